@@ -96,6 +96,11 @@ export const weeklyIdeaSchema = z.object({
   /** He skipped this week. */
   dismissed: z.boolean(),
   done: z.boolean().default(false),
+  /** The kind of thing and which of its actions was worded, so that later weeks can differ. */
+  kind: z.string().default(''),
+  action: z.number().int().min(0).default(0),
+  /** Notes that "Another idea" has moved on from in this week. */
+  passedNoteIds: z.array(id).default([]),
 });
 
 /** The settings that travel in a backup. */

@@ -1,0 +1,27 @@
+import type { Note } from '../records';
+import { isBlank } from '../text';
+import type { Liking } from './kinds';
+import { canGiveIdeas, likingOf } from './liking';
+import { blockerOf, warningOf } from './warning';
+
+export type NoIdeaReason =
+  'category' | 'empty' | 'warning' | 'blocked' | 'unclear' | 'switched_off';
+
+export interface NoIdea {
+  reason: NoIdeaReason;
+  blockedBy?: Note;
+}
+
+/** What a note offers among the other notes of its notebook, or why it offers nothing. */
+export function verdictOn(note: Note, notes: readonly Note[]): Liking | NoIdea {
+  if (!canGiveIdeas(note)) return { reason: 'category' };
+  if (isBlank(note.title) && isBlank(note.value)) return { reason: 'empty' };
+  if (note.ideaUse === 'never') return { reason: 'switched_off' };
+
+  const liking = likingOf(note);
+  if (!liking) return { reason: warningOf(note) ? 'warning' : 'unclear' };
+  if (note.ideaUse === 'always') return liking;
+
+  const blockedBy = blockerOf(note, notes);
+  return blockedBy ? { reason: 'blocked', blockedBy } : liking;
+}
