@@ -1,5 +1,6 @@
+import { missingFrom } from '../lists';
 import type { Note } from '../records';
-import { blockerOf } from './warning';
+import { blockerOf } from './blocking';
 
 const READ_FIELDS = ['title', 'value', 'category', 'questionKey'] as const;
 
@@ -10,6 +11,6 @@ export function releaseBlockedOverrides(before: readonly Note[], after: readonly
     READ_FIELDS.some((field) => earlier.get(note.id)?.[field] !== note[field]),
   );
   return after
-    .filter((note) => note.ideaUse === 'always' && blockerOf(note, changed))
+    .filter((note) => note.ideaUse === 'always' && blockerOf(note, missingFrom([note], changed)))
     .map((note) => note.id);
 }

@@ -1,7 +1,7 @@
 import { sortedBy } from '../lists';
 import type { Note, WeeklyIdea } from '../records';
 import type { Liking } from './kinds';
-import { likingOf } from './liking';
+import { likingOf } from './reader/liking';
 import type { Sentence } from './sentences';
 import { verdictOn } from './verdict';
 

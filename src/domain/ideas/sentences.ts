@@ -1,7 +1,7 @@
 import type { Note, Notebook } from '../records';
 import { oneLine } from '../text';
+import { isTemplateBlocked } from './blocking';
 import type { IdeaKind, Liking, Thing } from './kinds';
-import { blockerOfText } from './warning';
 
 /** One language's sentences. `{name}` stands for the person and `{thing}` for what they like. */
 export interface IdeaWording {
@@ -57,7 +57,7 @@ export function sentencesFor(
     text: fill(template, things, context),
   });
   const [first = word(wording.plain, 0), ...rest] = [...wording.actions[kind], ...romantic].flatMap(
-    (template, action) => (blockerOfText(template, notes) ? [] : [word(template, action)]),
+    (template, action) => (isTemplateBlocked(template, notes) ? [] : [word(template, action)]),
   );
   return [first, ...rest];
 }

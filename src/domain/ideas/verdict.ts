@@ -1,8 +1,9 @@
 import type { Note } from '../records';
 import { isBlank } from '../text';
+import { blockerOf } from './blocking';
 import type { Liking } from './kinds';
-import { canGiveIdeas, likingOf } from './liking';
-import { blockerOf, warningOf } from './warning';
+import { canGiveIdeas, likingOf } from './reader/liking';
+import { warningOf } from './reader/warning';
 
 export type NoIdeaReason =
   'category' | 'empty' | 'warning' | 'blocked' | 'unclear' | 'switched_off';

@@ -1,0 +1,41 @@
+import type { QuestionKey } from '../../questions';
+import type { Note } from '../../records';
+import type { IdeaKind } from '../kinds';
+import { is, type Role, type Token } from '../words/tokens';
+
+export const WARNING: readonly Role[] = ['harm', 'dislike', 'negation'];
+export const PRAISE: readonly Role[] = ['like', 'favourite', 'tendency'];
+export const BREAKS: readonly Role[] = ['pause', 'stop'];
+
+/** What the answer to each question is, unless its own words say otherwise. */
+const ANSWERS: Partial<Record<QuestionKey, IdeaKind | 'harm' | 'dislike'>> = {
+  allergies: 'harm',
+  biggest_fear: 'harm',
+  disliked_food: 'dislike',
+  favourite_food: 'dish',
+  coffee_sweetness: 'drink',
+  favourite_flower: 'flower',
+  favourite_song: 'music',
+  dream_trip: 'trip',
+  stress_wish: 'habits',
+  mood_booster: 'habits',
+};
+
+export type Filing = IdeaKind | 'harm' | 'dislike' | 'fact' | undefined;
+
+/** What he told about a note by where he filed it. */
+export function filingOf({ category, questionKey }: Note): Filing {
+  if (category === 'fears') return 'harm';
+  return questionKey ? (ANSWERS[questionKey] ?? 'fact') : undefined;
+}
+
+/** The kind of liking that the note's question asks for. */
+export function askedKind(note: Note): IdeaKind | undefined {
+  const filing = filingOf(note);
+  return filing === 'harm' || filing === 'dislike' || filing === 'fact' ? undefined : filing;
+}
+
+/** The next word that carries meaning. */
+export function wordAfter(tokens: readonly Token[], index: number): Token | undefined {
+  return tokens.find((token, at) => at > index && !is(token, ['filler', 'article']));
+}

@@ -1,0 +1,80 @@
+import type { Note } from '../../records';
+import { conceptOf, conceptsBehind } from '../words/concepts';
+import { has, is, type Token } from '../words/tokens';
+import { BREAKS, filingOf, PRAISE, WARNING, wordAfter } from './cues';
+import { fieldsOf, type Fields } from './fields';
+
+export type Clause = readonly Token[];
+
+export interface Stance {
+  /** The words that an idea may draw on. */
+  open: Fields;
+  /** The clauses that say what to keep away. Empty unless the note is a warning. */
+  against: readonly Clause[];
+  /** More than a matter of taste. */
+  harmful: boolean;
+}
+
+const NOTHING: Fields = { title: [], value: [] };
+
+/** "Hates olives" names its object; "gives her hives" may be about anything in the note. */
+function namesObject(tokens: readonly Token[], index: number): boolean {
+  if (!is(tokens[index], WARNING)) return false;
+  const object = wordAfter(tokens, index);
+  return object?.role === 'thing' || (object?.role === 'quality' && tokens[index]?.role !== 'harm');
+}
+
+function clausesOf(tokens: readonly Token[]): Clause[] {
+  const clauses: Token[][] = [];
+  tokens.forEach((token, index) => {
+    const clause = clauses.at(-1);
+    const turns =
+      clause &&
+      namesObject(tokens, index) &&
+      has(clause, PRAISE) &&
+      has(clause, ['thing', 'quality']);
+    if (!clause || turns || is(token, BREAKS) || token.role === 'contrast') clauses.push([token]);
+    else clause.push(token);
+  });
+  return clauses;
+}
+
+/** In "flowers: hates lilies" the title is only the topic, and other flowers are still welcome. */
+function topicsOf({ title, value }: Fields): Token[] {
+  const things = value.filter((token) => token.role === 'thing');
+  const named = conceptsBehind(things.map(({ key }) => key));
+  return title.filter(
+    (token, index) => named.has(conceptOf(token)) && !is(title[index - 1], ['harm', 'negation']),
+  );
+}
+
+/** Parts a note into what it warns against and what is left. Any doubt goes to the warning. */
+export function stanceOf(note: Note): Stance {
+  const fields = fieldsOf(note);
+  const { title, value } = fields;
+  const filing = filingOf(note);
+  const warnsThroughout = filing === 'harm' || filing === 'dislike' || has(title, WARNING);
+  if (!warnsThroughout && !has(value, WARNING))
+    return { open: fields, against: [], harmful: false };
+
+  const harmful = filing === 'harm' || has(title, ['harm']) || has(value, ['harm']);
+  const clauses = clausesOf(value);
+  const isAimed = (clause: Clause): boolean =>
+    !has(clause, WARNING) || clause.some((_, index) => namesObject(clause, index));
+  const aimed = !warnsThroughout && clauses.every(isAimed);
+
+  const praised = clauses.filter(
+    (clause) =>
+      aimed && has(clause, PRAISE) && has(clause, ['thing', 'quality']) && !has(clause, WARNING),
+  );
+  if (praised.length > 0) {
+    const liked = praised.flat().filter((token) => token.role !== 'contrast');
+    const open = harmful || has(value, ['negation']) ? NOTHING : { title, value: liked };
+    return { open, against: clauses.filter((clause) => !praised.includes(clause)), harmful };
+  }
+
+  const isNarrowed = has(title, ['thing', 'label']) && (aimed || !harmful);
+  const topics = isNarrowed ? topicsOf(fields).filter(({ role }) => aimed || role === 'label') : [];
+  const subject = title.filter((token) => !topics.includes(token));
+  return { open: NOTHING, against: [...clausesOf(subject), ...clauses], harmful };
+}

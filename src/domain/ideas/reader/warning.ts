@@ -1,0 +1,47 @@
+import { conceptOf, namesGroup, partsOf } from '../words/concepts';
+import { has, type Token } from '../words/tokens';
+import { isThai, keyOfUnits } from '../words/units';
+import { perNote } from './memo';
+import { stanceOf, type Clause } from './stance';
+
+export interface Warning {
+  /** What it rules out. */
+  concepts: readonly string[];
+  /** Unlisted Thai words. Their edges are unsure, so they are looked for inside other words. */
+  fragments: readonly string[];
+  /** The key of all that it says, in which to look for the title of a work. */
+  key: string;
+}
+
+const SHORTEST_UNLISTED_WORD = 3;
+
+function isRuledOut(token: Token, clause: Clause): boolean {
+  switch (token.role) {
+    case 'thing':
+      return true;
+    case 'unknown':
+      return token.end - token.start >= SHORTEST_UNLISTED_WORD;
+    case 'quality':
+      // "Hates pink" is about a colour, but "hates pink roses" is about roses.
+      return !has(clause, ['thing']);
+    default:
+      return namesGroup(token);
+  }
+}
+
+const isFragment = ({ role, key }: Token): boolean => role === 'unknown' && isThai(key);
+
+/** What a note of any category rules out, or null if it is no warning. */
+export const warningOf = perNote((note): Warning | null => {
+  const { against, harmful } = stanceOf(note);
+  if (against.length === 0) return null;
+
+  const named = against.flatMap((clause) => clause.filter((token) => isRuledOut(token, clause)));
+  // Disliking milk tea says nothing about milk, but falling ill from it might.
+  const parts = harmful ? named.flatMap(({ key }) => partsOf(key)) : [];
+  return {
+    concepts: [...named, ...parts.filter(({ role }) => role === 'thing')].map(conceptOf),
+    fragments: named.filter(isFragment).map(({ key }) => key),
+    key: keyOfUnits(against.flat()),
+  };
+});

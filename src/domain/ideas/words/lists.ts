@@ -1,0 +1,70 @@
+import type { ThingKind } from '../kinds';
+
+/**
+ * Phrases parted by commas or line breaks. Case, apostrophes, hyphens and plurals do not matter.
+ *
+ * - `(cant|wont) (eat|touch)` stands for all four phrases.
+ * - `prawn=shrimp` is another name for a thing, and names nothing else: `hot dog=sausage`.
+ * - `a latte`, `the beach` and `to bake` tell how an English thing fits into a sentence.
+ * - A capital marks a proper name.
+ */
+export type WordList = string;
+
+export interface RoleLists {
+  /** An allergy, symptom, limit, fear or grief, or something given up. */
+  harm: WordList;
+  dislike: WordList;
+  negation: WordList;
+  /** A bad feeling: an occasion after "when", and otherwise a dislike. */
+  mood: WordList;
+  /** Promises a catch. */
+  contrast: WordList;
+  /** A non-answer, a doubt or a shrug. */
+  blank: WordList;
+  /** Bills, work, sizes and bad habits. */
+  fact: WordList;
+  like: WordList;
+  /** Makes a heading, which needs an answer: "Favourite flower". */
+  favourite: WordList;
+  /** Means either "enjoys" or "tends to". */
+  tendency: WordList;
+  /** Tells that something happened, without telling whether it was good. */
+  story: WordList;
+  /** Someone else, himself included. */
+  person: WordList;
+  /** Opens an occasion: "when", "after". */
+  when: WordList;
+  time: WordList;
+  article: WordList;
+  /** Never starts or ends the name of a thing. */
+  filler: WordList;
+  /** Describes a thing. */
+  quality: WordList;
+  /** An everyday word that names nothing to offer or to rule out. */
+  plain: WordList;
+}
+
+export interface WordLists {
+  roles: RoleLists;
+  /** Words for a whole kind, as in a title: "snack", "song". */
+  labels: Partial<Record<ThingKind, WordList>>;
+  things: Record<ThingKind, WordList>;
+  /** Whatever a warning about the key also rules out. Keys are English in every language. */
+  groups: Record<string, WordList>;
+  /** What an order may leave out: "no sugar". */
+  extras: WordList;
+  /** Cues that mean nothing in the title of a work, in exactly this form. */
+  lyrics: WordList;
+  /** Marks an unlisted or misspelt word as a harm. */
+  harmStems: RegExp;
+}
+
+function spelledOut(phrase: string): string[] {
+  const match = phrase.includes('(') && /^(.*?)\((.*?)\)(.*)$/.exec(phrase);
+  if (!match) return [phrase.trim()];
+  const [, before, choices = '', after] = match;
+  return choices.split('|').flatMap((choice) => spelledOut(`${before}${choice}${after}`));
+}
+
+export const phrasesIn = (list: WordList): string[] =>
+  list.split(/[,\n]/).flatMap(spelledOut).filter(Boolean);

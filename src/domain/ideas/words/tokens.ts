@@ -1,0 +1,123 @@
+import type { ThingKind } from '../kinds';
+import { lexicon, looksHarmful, type ListedRole, type Word } from './lexicon';
+import { isThai, isWordy, keyOfUnits, unitsOf, type Unit } from './units';
+
+/** A `pause` may continue a list or an order, while a `stop` ends it. */
+export type Role = ListedRole | 'unknown' | 'number' | 'pause' | 'stop' | 'work' | 'omission';
+
+export interface Token extends Unit {
+  role: Role;
+  kind?: ThingKind;
+  word?: Word;
+  /** The whole text that `start` and `end` point into. */
+  source: string;
+}
+
+interface Step {
+  key: string;
+  length: number;
+  cost: number;
+}
+
+const UNKNOWN_COST = 2;
+const PAUSES = [',', ' ', '/', '\n', '('];
+const LONE_CONSONANT = /^[ก-ฮ]$/;
+const SHORT_WORD_LETTERS = 3;
+
+export const is = (token: Token | undefined, roles: readonly Role[]): boolean =>
+  token !== undefined && roles.includes(token.role);
+
+export const has = (tokens: readonly Token[], roles: readonly Role[]): boolean =>
+  tokens.some((token) => roles.includes(token.role));
+
+/** His own text, from the first token to the last. */
+export function textOf(tokens: readonly Token[]): string {
+  const [first] = tokens;
+  return first ? first.source.slice(first.start, tokens.at(-1)?.end) : '';
+}
+
+export function fused(first: Token, rest: readonly Token[], role: Role): Token {
+  const { source, start } = first;
+  const { end } = rest.at(-1) ?? first;
+  return { key: keyOfUnits([first, ...rest]), start, end, role, source };
+}
+
+/** For each unit, the first word of the cheapest way to read on: few words, and known ones. */
+function cheapestSteps(units: readonly Unit[], excludedKey: string | undefined): Step[] {
+  const { words, openings } = lexicon();
+  const steps = new Array<Step>(units.length);
+  for (let from = units.length - 1; from >= 0; from--) {
+    let key = units[from]?.key ?? '';
+    let best = { key, length: 1, cost: UNKNOWN_COST + (steps[from + 1]?.cost ?? 0) };
+    for (let to = from + 1; to <= units.length; to++) {
+      const cost = 1 + (steps[to]?.cost ?? 0);
+      if (cost <= best.cost && key !== excludedKey && words.has(key)) {
+        best = { key, length: to - from, cost };
+      }
+      if (!openings.has(key)) break;
+      key += ` ${units[to]?.key}`;
+    }
+    steps[from] = best;
+  }
+  return steps;
+}
+
+function unlistedRole(key: string): Role {
+  if (isWordy(key)) return 'unknown';
+  if (/^\d/.test(key)) return 'number';
+  return PAUSES.includes(key) ? 'pause' : 'stop';
+}
+
+const isStray = (token: Token | undefined): boolean =>
+  token?.role === 'unknown' && LONE_CONSONANT.test(token.key);
+
+const isShortThing = (token: Token): boolean =>
+  token.role === 'thing' && token.end - token.start <= SHORT_WORD_LETTERS;
+
+/** Joins each pair of touching Thai tokens for which `join` returns one. */
+function joinThai(tokens: readonly Token[], join: (a: Token, b: Token) => Token | false): Token[] {
+  const joined: Token[] = [];
+  for (const token of tokens) {
+    const last = joined.at(-1);
+    const both =
+      last?.end === token.start && isThai(last.key) && isThai(token.key) && join(last, token);
+    if (both) joined.pop();
+    joined.push(both || token);
+  }
+  return joined;
+}
+
+const joinUnknown = (a: Token, b: Token): Token | false =>
+  a.role === 'unknown' && b.role === 'unknown' && fused(a, [b], 'unknown');
+
+/** A consonant is no word alone: it is a doubled letter, or shows that นม is only part of พนม. */
+function joinStray(a: Token, b: Token): Token | false {
+  if (isStray(b) && a.key.endsWith(b.key)) return { ...a, end: b.end };
+  const oneWord = (isStray(b) && isShortThing(a)) || (isStray(a) && isShortThing(b));
+  return oneWord && fused(a, [b], 'unknown');
+}
+
+/** Splits text into words, with or without spaces. Excluding a compound gives its parts. */
+export function tokensOf(source: string, excludedKey?: string): Token[] {
+  const units = unitsOf(source);
+  const steps = cheapestSteps(units, excludedKey);
+  const tokens: Token[] = [];
+  for (let at = 0, step = steps[0]; step; at += step.length, step = steps[at]) {
+    const { key, length } = step;
+    const word = key === excludedKey ? undefined : lexicon().words.get(key);
+    const [start, end] = [units[at]?.start ?? 0, units[at + length - 1]?.end ?? 0];
+    tokens.push({
+      key,
+      start,
+      end,
+      role: word?.role ?? unlistedRole(key),
+      source,
+      kind: word?.kind,
+      word,
+    });
+  }
+  if (!has(tokens, ['unknown'])) return tokens;
+  return joinThai(joinThai(tokens, joinUnknown), joinStray).map((token) =>
+    token.role === 'unknown' && looksHarmful(textOf([token])) ? { ...token, role: 'harm' } : token,
+  );
+}

@@ -1,0 +1,77 @@
+import { comparable } from '../../text';
+
+/** The smallest piece of text that a word never starts or ends inside. */
+export interface Unit {
+  key: string;
+  start: number;
+  end: number;
+}
+
+const THAI_MARK = '[\\u0E30-\\u0E3A\\u0E45\\u0E47-\\u0E4E]';
+const LETTER = '[a-zÀ-ÖØ-öø-ɏ\\u0300-\\u0DFF\\u0E80-\\u1FFF\\u3040-\\uD7FF]';
+
+const UNIT = new RegExp(
+  [
+    // A stretched last letter, as in มากกกก.
+    `([ก-ฮ])\\1{2,}(?!${THAI_MARK})ๆ*`,
+    // A Thai consonant with the vowels, marks and silent letters that cannot leave it.
+    `[เ-ไ]*[ก-ฮ](?:\\u0E31[\\u0E48-\\u0E4B]?[ก-ฮ])?${THAI_MARK}*(?:[ก-ฮ][\\u0E34\\u0E38]?\\u0E4C)?(?: ?ๆ)*`,
+    `${LETTER}+(?:['’]${LETTER}+)*`,
+    '[\\d๐-๙]+(?:[.:/]\\d+)?%?',
+    // Thai parts its clauses with a space.
+    '(?<!\\d) (?=[ก-ไ])',
+    '[\\uD800-\\uDBFF][\\uDC00-\\uDFFF]',
+    `(?<!${LETTER})-|-(?!${LETTER})`,
+    '\\n|[^\\s\\-\\u200B-\\u200F\\u2060\\uFE0F]',
+  ].join('|'),
+  'gi',
+);
+
+export const isThai = (text: string): boolean => /^[ก-๛]/.test(text);
+
+const STARTS_WITH_LETTER = new RegExp(`^(?:[ก-ฮเ-ไ]|${LETTER})`, 'i');
+export const isWordy = (text: string): boolean => STARTS_WITH_LETTER.test(text);
+
+/** "Gives her" tells of a symptom, while "give her" is advice. */
+const TELLING_VERBS = ['gives', 'sleeps', 'calls', 'sees', 'listens', 'fancies', 'keeps'];
+
+/** Not always a real word: it need only be the same for "cookie" and "cookies". */
+function singular(word: string): string {
+  if (word.length < 4 || TELLING_VERBS.includes(word)) return word;
+  return word
+    .replace(/([^su])s$/, '$1')
+    .replace(/(..)ie$/, '$1y')
+    .replace(/(ch|sh|ss|x|..o)e$/, '$1');
+}
+
+function fold(text: string): string {
+  const plain = text.replace(/(.)\1{2,}/g, '$1');
+  if (isThai(text))
+    return comparable(plain.replace('เเ', 'แ').replace(/[ ๆ]/g, '').replace('าา', 'า'));
+  if (!isWordy(text)) return text;
+  return singular(
+    plain
+      .toLowerCase()
+      .normalize('NFD')
+      .replace(/[\u0300-\u036F'’]/g, ''),
+  );
+}
+
+// People use few distinct words and syllables, so each is folded once.
+const keys = new Map<string, string>();
+
+export function unitsOf(text: string): Unit[] {
+  const units: Unit[] = [];
+  for (let match = UNIT.exec(text); match; match = UNIT.exec(text)) {
+    const [piece] = match;
+    let key = keys.get(piece);
+    if (key === undefined) keys.set(piece, (key = fold(piece)));
+    units.push({ key, start: match.index, end: match.index + piece.length });
+  }
+  return units;
+}
+
+export const keyOfUnits = (units: readonly Unit[]): string => units.map(({ key }) => key).join(' ');
+
+/** The same for every way of writing a phrase. */
+export const keyOf = (phrase: string): string => keyOfUnits(unitsOf(phrase));
