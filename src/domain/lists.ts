@@ -62,3 +62,17 @@ export function grouped<Item, Key>(
   }
   return groups;
 }
+
+/** Like `map`, but keeps the list itself when no item changed, so that nothing is saved or drawn. */
+export function mapChanged<Item>(
+  items: readonly Item[],
+  update: (item: Item) => Item,
+): readonly Item[] {
+  const updated = items.map(update);
+  return sameItems(items, updated) ? items : updated;
+}
+
+/** One more than the highest position, for a record that goes last. */
+export function nextPosition(positions: readonly number[]): number {
+  return positions.reduce((next, position) => Math.max(next, position + 1), 0);
+}

@@ -1,0 +1,48 @@
+import { comparable, fitsIn, isBlank, oneLine, tidyLines } from '../text';
+
+export type FieldError =
+  | { code: 'tooLong' | 'daysBeforeRange'; limit: number }
+  | { code: 'dayNotInMonth'; month: number; limit: number }
+  | {
+      code:
+        | 'nameMissing'
+        | 'nameTaken'
+        | 'titleMissing'
+        | 'answerMissing'
+        | 'giftMissing'
+        | 'stepMissing'
+        | 'dayInvalid'
+        | 'monthMissing'
+        | 'notLeapYear'
+        | 'yearAmbiguous'
+        | 'yearInvalid';
+    };
+
+export type Field<Value> =
+  { value: Value; error?: undefined } | { value?: undefined; error: FieldError };
+
+export type FormErrors<Values> = Partial<Record<keyof Values, FieldError>>;
+
+/** `values` is set only when no field has an error. */
+export interface ParsedForm<Values> {
+  values?: Values;
+  errors: FormErrors<Values>;
+}
+
+function withinLimit(text: string, limit: number): Field<string> {
+  return fitsIn(text, limit) ? { value: text } : { error: { code: 'tooLong', limit } };
+}
+
+export function requiredLine(typed: string, limit: number, missing: FieldError): Field<string> {
+  return isBlank(typed) ? { error: missing } : withinLimit(oneLine(typed), limit);
+}
+
+export function optionalLines(typed: string, limit: number): Field<string> {
+  return withinLimit(tidyLines(typed), limit);
+}
+
+/** Reads Arabic or Thai digits. Anything else is NaN, which fails every range check. */
+export function wholeNumber(typed: string): number {
+  const digits = comparable(typed);
+  return /^\d+$/.test(digits) ? Number(digits) : NaN;
+}

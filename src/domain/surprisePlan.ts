@@ -1,0 +1,39 @@
+import { shiftDay, yearOf, type Day } from './day';
+import { sortedBy } from './lists';
+import { comingDay, type Recurrence } from './occurrence';
+import type { PlanStep } from './records';
+
+export interface StepStatus {
+  step: PlanStep;
+  /** Ticked for the coming day. Last year's tick does not count. */
+  done: boolean;
+  dueDay: Day | null;
+  overdue: boolean;
+}
+
+export interface SurprisePlan {
+  steps: StepStatus[];
+  done: number;
+  total: number;
+  next: StepStatus | undefined;
+}
+
+export function surprisePlanOf(
+  planSteps: readonly PlanStep[],
+  date: Recurrence,
+  today: Day,
+): SurprisePlan {
+  const day = comingDay(date, today);
+  const steps = sortedBy(planSteps, (step) => step.order).map((step): StepStatus => {
+    const done = step.done && step.tickedFor === yearOf(day);
+    const dueDay = step.daysBefore === null ? null : shiftDay(day, -step.daysBefore);
+    const overdue = !done && dueDay !== null && dueDay < today && today <= day;
+    return { step, done, dueDay, overdue };
+  });
+  return {
+    steps,
+    done: steps.filter((status) => status.done).length,
+    total: steps.length,
+    next: steps.find((status) => !status.done),
+  };
+}

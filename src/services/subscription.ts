@@ -1,0 +1,6 @@
+export type Unsubscribe = () => void;
+
+export const stopAll =
+  (subscriptions: readonly Unsubscribe[]): Unsubscribe =>
+  () =>
+    subscriptions.forEach((unsubscribe) => unsubscribe());
