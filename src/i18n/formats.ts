@@ -1,0 +1,76 @@
+import { LEAP_YEAR, makeDay, yearOf, type Day, type Time } from '../domain/day';
+import { ERA_OFFSET } from '../domain/forms/year';
+import type { Era, Language } from '../domain/records';
+
+export interface Conventions {
+  language: Language;
+  region: string | null;
+  era: Era;
+  uses24HourClock: boolean;
+}
+
+const STYLES = {
+  long: { weekday: 'long', day: 'numeric', month: 'long' },
+  short: { weekday: 'short', day: 'numeric', month: 'short' },
+  dayAndMonth: { day: 'numeric', month: 'short' },
+  month: { month: 'long' },
+  shortMonth: { month: 'short' },
+  shortWeekday: { weekday: 'short' },
+  twelveHour: { hour: 'numeric', minute: '2-digit', hour12: true },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+type Style = keyof typeof STYLES;
+export type DayStyle = Exclude<Style, 'twelveHour'>;
+
+export interface Formats {
+  day(day: Day, style: DayStyle): string;
+  dayWithYear(day: Day, style: DayStyle): string;
+  monthName(month: number): string;
+  time(time: Time): string;
+  /** With its era, where that is the Buddhist one. */
+  year(year: number): string;
+  /** Digits only, as he would type it. */
+  yearDigits(year: number): string;
+}
+
+/** Intl falls back to American order for a region without an English of its own, like Thailand. */
+function localeTag({ language, region }: Conventions): string {
+  if (language === 'th' || region === null) return language;
+  const { locale } = new Intl.DateTimeFormat(`en-${region}`).resolvedOptions();
+  return locale.includes(region) ? `en-${region}` : 'en-GB';
+}
+
+export function createFormats(
+  conventions: Conventions,
+  buddhistYear: (digits: string) => string,
+): Formats {
+  const formatters = new Map<Style, Intl.DateTimeFormat>();
+  let tag: string | undefined;
+
+  // A formatter keeps the zone that it was made in, so all of them work in UTC.
+  const format = (style: Style, day: Day, time: Time = '12:00'): string => {
+    tag ??= `${localeTag(conventions)}-u-ca-gregory`;
+    const formatter =
+      formatters.get(style) ?? new Intl.DateTimeFormat(tag, { ...STYLES[style], timeZone: 'UTC' });
+    formatters.set(style, formatter);
+    return formatter.format(new Date(`${day}T${time}:00Z`));
+  };
+
+  // Years are added here, since the platforms disagree on how Intl prints an era.
+  const yearDigits = (value: number): string => String(value + ERA_OFFSET[conventions.era]);
+  const year = (value: number): string =>
+    conventions.era === 'buddhist' ? buddhistYear(yearDigits(value)) : yearDigits(value);
+
+  return {
+    year,
+    yearDigits,
+    day: (day, style) => format(style, day),
+    dayWithYear(day, style) {
+      const text = format(style, day);
+      return `${text}${/\d$/.test(text) ? ',' : ''} ${year(yearOf(day))}`;
+    },
+    monthName: (month) => format('month', makeDay(LEAP_YEAR, month, 1)),
+    time: (time) =>
+      conventions.uses24HourClock ? time : format('twelveHour', makeDay(LEAP_YEAR, 1, 1), time),
+  };
+}
