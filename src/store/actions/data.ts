@@ -1,0 +1,78 @@
+import { mergeBackup, type BackupContents } from '../../domain/merge';
+import type { Settings } from '../../domain/records';
+import { repaired } from '../../domain/repair';
+import { backupFileName, encodeBackup, readBackup } from '../../storage/backupFile';
+import type { Core } from '../core';
+import { withOverridesReleased } from '../overrides';
+import type { Persistence } from '../persistence';
+import type { ReminderActions } from './reminders';
+
+/** What concerns his data as a whole. */
+export interface DataActions {
+  changeSettings: (changes: Partial<Settings>) => void;
+  saveBackup: () => Promise<void>;
+  pickBackup: () => Promise<void>;
+  closeBackup: () => void;
+  restoreBackup: (backup: BackupContents) => void;
+  dismissDamage: () => void;
+  /** False when something could not be deleted. */
+  deleteAllData: () => Promise<boolean>;
+}
+
+export function dataActions(
+  { store, services, data, commit, writeSettings, say }: Core,
+  persistence: Persistence,
+  reminders: ReminderActions,
+): DataActions {
+  const closeBackup = (): void => store.setState({ pickedBackup: null });
+  const dismissDamage = (): void =>
+    writeSettings({ acknowledgedDamage: [...store.getState().keptKeys] });
+
+  return {
+    changeSettings: writeSettings,
+    closeBackup,
+    dismissDamage,
+
+    async saveBackup() {
+      const now = services.now();
+      try {
+        await services.files.share(backupFileName(now), encodeBackup(data(), now));
+        writeSettings({ lastBackupAt: now.toISOString() });
+      } catch {
+        say('backup.saveFailed');
+      }
+    },
+
+    async pickBackup() {
+      try {
+        const file = await services.files.pick();
+        store.setState({ pickedBackup: file && (await readBackup(file)) });
+      } catch {
+        store.setState({ pickedBackup: 'unreadable' });
+      }
+    },
+
+    restoreBackup(backup) {
+      closeBackup();
+      const recoveredName = store.getState().words.t('storage.recovered');
+      const merged = repaired(mergeBackup(data(), backup), recoveredName, services.now());
+      // This phone's warnings are as new to the file's notes as the file's are to this phone's.
+      if (!commit({ ...merged, notes: withOverridesReleased(backup.notes, merged.notes) })) return;
+      dismissDamage();
+      say('backup.restored');
+      if (merged.dates.length > 0) void reminders.askPermissionOnce();
+    },
+
+    async deleteAllData() {
+      try {
+        await persistence.erase();
+        await reminders.cancelAllReminders();
+        services.files.clearCache();
+      } catch {
+        return false;
+      }
+      say('erase.done');
+      return true;
+    },
+  };
+}
