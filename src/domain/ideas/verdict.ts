@@ -2,7 +2,8 @@ import type { Note } from '../records';
 import { isBlank } from '../text';
 import { blockerOf } from './blocking';
 import type { Liking } from './kinds';
-import { canGiveIdeas, likingOf } from './reader/liking';
+import { canGiveIdeas } from './reader/cues';
+import { likingOf } from './reader/liking';
 import { warningOf } from './reader/warning';
 
 export type NoIdeaReason =
@@ -20,7 +21,7 @@ export function verdictOn(note: Note, notes: readonly Note[]): Liking | NoIdea {
   if (note.ideaUse === 'never') return { reason: 'switched_off' };
 
   const liking = likingOf(note);
-  if (!liking) return { reason: warningOf(note) ? 'warning' : 'unclear' };
+  if (!liking) return { reason: warningOf(note)?.isStated ? 'warning' : 'unclear' };
   if (note.ideaUse === 'always') return liking;
 
   const blockedBy = blockerOf(note, notes);

@@ -3,6 +3,13 @@ import type { Note } from '../../records';
 import type { IdeaKind } from '../kinds';
 import { is, type Role, type Token } from '../words/tokens';
 
+export interface Fields {
+  title: readonly Token[];
+  value: readonly Token[];
+}
+
+export const NAMING: readonly Role[] = ['thing', 'work', 'unknown'];
+export const DESCRIBING: readonly Role[] = ['thing', 'work', 'label', 'quality', 'omission'];
 export const WARNING: readonly Role[] = ['harm', 'dislike', 'negation'];
 export const PRAISE: readonly Role[] = ['like', 'favourite', 'tendency'];
 export const BREAKS: readonly Role[] = ['pause', 'stop'];
@@ -21,7 +28,12 @@ const ANSWERS: Partial<Record<QuestionKey, IdeaKind | 'harm' | 'dislike'>> = {
   mood_booster: 'habits',
 };
 
-export type Filing = IdeaKind | 'harm' | 'dislike' | 'fact' | undefined;
+type Filing = IdeaKind | 'harm' | 'dislike' | 'fact' | undefined;
+
+type IdeaNote = Note & { category: 'food' | 'habits' | 'small' };
+
+export const canGiveIdeas = (note: Note): note is IdeaNote =>
+  note.category === 'food' || note.category === 'habits' || note.category === 'small';
 
 /** What he told about a note by where he filed it. */
 export function filingOf({ category, questionKey }: Note): Filing {
@@ -38,4 +50,9 @@ export function askedKind(note: Note): IdeaKind | undefined {
 /** The next word that carries meaning. */
 export function wordAfter(tokens: readonly Token[], index: number): Token | undefined {
   return tokens.find((token, at) => at > index && !is(token, ['filler', 'article']));
+}
+
+export function restOfClause(tokens: readonly Token[], index: number): Token[] {
+  const end = tokens.findIndex((token, at) => at > index && is(token, BREAKS));
+  return tokens.slice(index + 1, end < 0 ? undefined : end);
 }

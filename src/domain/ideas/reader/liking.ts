@@ -3,20 +3,24 @@ import { fitsIn, isBlank, oneLine, shorten } from '../../text';
 import type { Liking } from '../kinds';
 import { namesGroup } from '../words/concepts';
 import { has, is, type Token } from '../words/tokens';
-import { askedKind, BREAKS, filingOf, PRAISE, wordAfter } from './cues';
-import type { Fields } from './fields';
+import {
+  askedKind,
+  BREAKS,
+  canGiveIdeas,
+  filingOf,
+  NAMING,
+  PRAISE,
+  restOfClause,
+  wordAfter,
+  type Fields,
+} from './cues';
 import { perNote } from './memo';
-import { coreOf, DESCRIBING, headOf, NAMING, phrasesOf } from './phrases';
+import { describes, headOf, openingOf } from './phrases';
 import { stanceOf } from './stance';
 import { subjectOf, type Subject } from './subject';
 
 const LONGEST_THING = 90;
 const LONGEST_QUOTE = 140;
-
-type IdeaNote = Note & { category: 'food' | 'habits' | 'small' };
-
-export const canGiveIdeas = (note: Note): note is IdeaNote =>
-  note.category === 'food' || note.category === 'habits' || note.category === 'small';
 
 /** "Her brother loves whisky", or a note headed "her brother". */
 function isAboutSomeoneElse({ title, value }: Fields): boolean {
@@ -27,38 +31,48 @@ function isAboutSomeoneElse({ title, value }: Fields): boolean {
   return isHeading || ownsPraise(title) || ownsPraise(value);
 }
 
-/** With no word of praise, only a note that names or describes a thing, and tells nothing, will do. */
-function isBareMention({ title, value }: Fields, { phrase, kind }: Subject, note: Note): boolean {
-  if (note.category === 'habits' || has([...title, ...value], ['story'])) return false;
-  if (!kind && !has(phrase, ['thing']) && (note.category !== 'food' || has(phrase, ['number'])))
-    return false;
-  const [comment] = phrasesOf(value);
-  const isUncommented =
-    value.every((token) => is(token, BREAKS)) || value.some((token) => token === phrase[0]);
-  return isUncommented || (comment !== undefined && has(coreOf(comment), DESCRIBING));
+/** "Loves it, but…" has a catch; "pricey, but she loves it" has none. */
+const hasCatch = (tokens: readonly Token[]): boolean =>
+  tokens.some((token, at) => {
+    if (token.role !== 'contrast') return false;
+    const rest = restOfClause(tokens, at);
+    return !has(rest, PRAISE) || has(rest, NAMING);
+  });
+
+/** A habit can be any verb at all, and ชอบ may mean "tends to", so only a listed pleasure counts. */
+function isPlausible({ phrase, kind }: Subject, note: Note): boolean {
+  if (note.category === 'food') return kind !== undefined || !has(phrase, ['number']);
+  if (note.category !== 'habits') return kind !== undefined || has(phrase, ['thing']);
+  const head = headOf(phrase);
+  return head !== undefined && (head.kind !== 'activity' || has(phrase, ['thing']));
+}
+
+/** With no word of praise, a note must only name or describe the thing, and tell nothing. */
+function isBareMention({ title, value }: Fields, { phrase }: Subject): boolean {
+  if (has([...title, ...value], ['story'])) return false;
+  const said = value.filter((token) => !is(token, BREAKS));
+  return (
+    said.length === 0 || said.some((token) => token === phrase[0]) || describes(openingOf(value))
+  );
 }
 
 function isLiking(fields: Fields, subject: Subject | undefined, note: Note): boolean {
-  const words = [...fields.title, ...fields.value];
-  if (filingOf(note) === 'fact' || has(words, ['blank', 'fact', 'contrast'])) return false;
-  if (isAboutSomeoneElse(fields)) return false;
+  const { title, value } = fields;
+  const words = [...title, ...value];
+  if (filingOf(note) === 'fact' || has(words, ['blank', 'fact'])) return false;
+  if (hasCatch(title) || hasCatch(value) || isAboutSomeoneElse(fields)) return false;
 
   const isHeaded = askedKind(note) !== undefined || has(words, ['favourite']);
-  if (!has(words, NAMING) && !(subject && has(words, ['quality']))) {
+  const isWish = has(value, ['plain']) && (askedKind(note) === 'habits' || has(words, ['like']));
+  if (!has(words, NAMING) && !isWish && !(subject && has(words, ['quality']))) {
     // "Loves flowers" is a liking, but "Favourite flower" still waits for its answer.
     return subject !== undefined && !isHeaded && (has(words, PRAISE) || words.every(namesGroup));
   }
-  if (isHeaded || has(words, ['like'])) return true;
-  if (has(words, ['tendency'])) {
-    // A habit can be any verb at all, so only a listed pleasure counts.
-    const phrase = subject?.phrase ?? [];
-    const head = headOf(phrase);
-    return (
-      note.category !== 'habits' ||
-      (head !== undefined && (head.kind !== 'activity' || has(phrase, ['thing'])))
-    );
-  }
-  return subject !== undefined && isBareMention(fields, subject, note);
+  if (has(words, ['like'])) return true;
+  if (isHeaded) return !has(value, ['story']) || has(words, ['thing', 'work', 'tendency']);
+  if (!subject) return false;
+  if (has(words, ['tendency'])) return note.category !== 'habits' || isPlausible(subject, note);
+  return isPlausible(subject, note) && isBareMention(fields, subject);
 }
 
 function quoted({ title, value }: Note): Liking {

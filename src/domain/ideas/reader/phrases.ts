@@ -2,14 +2,11 @@ import { oneLine } from '../../text';
 import type { Thing } from '../kinds';
 import { has, is, textOf, type Role, type Token } from '../words/tokens';
 import { isThai } from '../words/units';
-import { BREAKS, PRAISE } from './cues';
+import { BREAKS, DESCRIBING, NAMING, PRAISE } from './cues';
 
 export type Phrase = readonly Token[];
 
-export const NAMING: readonly Role[] = ['thing', 'work', 'unknown'];
-export const DESCRIBING: readonly Role[] = ['thing', 'work', 'label', 'quality', 'omission'];
-
-const DIVIDERS: readonly Role[] = [...BREAKS, ...PRAISE, 'story', 'when'];
+const DIVIDERS: readonly Role[] = [...BREAKS, ...PRAISE, 'story', 'when', 'contrast'];
 const BEFORE_NOUN: readonly Role[] = ['quality', 'number', 'article'];
 const LOOSE: readonly Role[] = ['filler', 'person'];
 
@@ -42,6 +39,16 @@ export function coreOf(phrase: Phrase): Phrase {
   return end < 0 ? phrase : phrase.slice(0, end);
 }
 
+/** The phrase that opens a value, unless the value opens by telling of something. */
+export function openingOf(value: readonly Token[]): Phrase | undefined {
+  const [phrase] = phrasesOf(value);
+  const lead = value.filter(({ start }) => start < (phrase?.[0]?.start ?? 0));
+  return has(lead, ['story']) ? undefined : phrase;
+}
+
+export const describes = (phrase: Phrase | undefined): phrase is Phrase =>
+  phrase !== undefined && has(coreOf(phrase), DESCRIBING);
+
 /** The word that says what a phrase is, if it is a listed one: first in Thai, last in English. */
 export function headOf(phrase: Phrase): Token | undefined {
   const nouns = coreOf(phrase).filter((token) => !is(token, BEFORE_NOUN));
@@ -60,7 +67,7 @@ export function withSequels(first: Phrase, tokens: readonly Token[]): Phrase[] {
     const between = tokens.filter(({ start }) => start >= from && start < to);
     const closer = tokens.find((token) => token.start > to && is(token, DIVIDERS));
     const carriesOn = between.every((token) => is(token, ['pause', 'filler', 'number']));
-    if (!carriesOn || closer?.role === 'story' || !has(coreOf(phrase), DESCRIBING)) break;
+    if (!carriesOn || closer?.role === 'story' || !describes(phrase)) break;
     chain.push(phrase);
   }
   return chain;

@@ -1,8 +1,9 @@
 import type { Note } from '../../records';
 import { conceptOf, conceptsBehind } from '../words/concepts';
 import { has, is, type Token } from '../words/tokens';
-import { BREAKS, filingOf, PRAISE, WARNING, wordAfter } from './cues';
-import { fieldsOf, type Fields } from './fields';
+import { BREAKS, canGiveIdeas, filingOf, PRAISE, WARNING, wordAfter, type Fields } from './cues';
+import { fieldsOf } from './fields';
+import { describes, openingOf } from './phrases';
 
 export type Clause = readonly Token[];
 
@@ -11,8 +12,7 @@ export interface Stance {
   open: Fields;
   /** The clauses that say what to keep away. Empty unless the note is a warning. */
   against: readonly Clause[];
-  /** More than a matter of taste. */
-  harmful: boolean;
+  concern: 'harm' | 'taste' | 'doubt' | null;
 }
 
 const NOTHING: Fields = { title: [], value: [] };
@@ -48,16 +48,28 @@ function topicsOf({ title, value }: Fields): Token[] {
   );
 }
 
+/** "Oysters: we left the party early" names a thing, and then says who knows what about it. */
+function hasUnreadRemark({ title, value }: Fields, note: Note): boolean {
+  if (!canGiveIdeas(note) || filingOf(note) || !has(title, ['thing'])) return false;
+  if (has([...title, ...value], [...PRAISE, 'fact'])) return false;
+  if (has(value, ['story', 'contrast'])) return true;
+  return note.category !== 'habits' && has(value, ['unknown']) && !describes(openingOf(value));
+}
+
 /** Parts a note into what it warns against and what is left. Any doubt goes to the warning. */
 export function stanceOf(note: Note): Stance {
   const fields = fieldsOf(note);
   const { title, value } = fields;
   const filing = filingOf(note);
   const warnsThroughout = filing === 'harm' || filing === 'dislike' || has(title, WARNING);
-  if (!warnsThroughout && !has(value, WARNING))
-    return { open: fields, against: [], harmful: false };
+  if (!warnsThroughout && !has(value, WARNING)) {
+    return hasUnreadRemark(fields, note)
+      ? { open: NOTHING, against: [title], concern: 'doubt' }
+      : { open: fields, against: [], concern: null };
+  }
 
   const harmful = filing === 'harm' || has(title, ['harm']) || has(value, ['harm']);
+  const concern = harmful ? 'harm' : 'taste';
   const clauses = clausesOf(value);
   const isAimed = (clause: Clause): boolean =>
     !has(clause, WARNING) || clause.some((_, index) => namesObject(clause, index));
@@ -68,13 +80,12 @@ export function stanceOf(note: Note): Stance {
       aimed && has(clause, PRAISE) && has(clause, ['thing', 'quality']) && !has(clause, WARNING),
   );
   if (praised.length > 0) {
-    const liked = praised.flat().filter((token) => token.role !== 'contrast');
-    const open = harmful || has(value, ['negation']) ? NOTHING : { title, value: liked };
-    return { open, against: clauses.filter((clause) => !praised.includes(clause)), harmful };
+    const open = harmful || has(value, ['negation']) ? NOTHING : { title, value: praised.flat() };
+    return { open, against: clauses.filter((clause) => !praised.includes(clause)), concern };
   }
 
   const isNarrowed = has(title, ['thing', 'label']) && (aimed || !harmful);
   const topics = isNarrowed ? topicsOf(fields).filter(({ role }) => aimed || role === 'label') : [];
   const subject = title.filter((token) => !topics.includes(token));
-  return { open: NOTHING, against: [...clausesOf(subject), ...clauses], harmful };
+  return { open: NOTHING, against: [...clausesOf(subject), ...clauses], concern };
 }

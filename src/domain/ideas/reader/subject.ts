@@ -2,17 +2,16 @@ import type { Note } from '../../records';
 import { fitsIn } from '../../text';
 import { EDIBLE_KINDS, isAmong, type IdeaKind, type Thing } from '../kinds';
 import { conceptOf, conceptsBehind } from '../words/concepts';
+import { lexicon } from '../words/lexicon';
 import { has, is, type Token } from '../words/tokens';
 import { isThai } from '../words/units';
-import { lexicon } from '../words/lexicon';
-import { askedKind } from './cues';
-import type { Fields } from './fields';
+import { askedKind, NAMING, PRAISE, type Fields } from './cues';
 import {
   articleFor,
   coreOf,
-  DESCRIBING,
+  describes,
   headOf,
-  NAMING,
+  openingOf,
   phrasesOf,
   withSequels,
   wordsOf,
@@ -72,74 +71,94 @@ function isList(chain: readonly Phrase[]): boolean {
   );
 }
 
-function thingsFrom(phrase: Phrase, field: readonly Token[]): Thing[] {
-  const chain = withSequels(phrase, field);
-  if (!isList(chain)) return [{ words: wordsOf(chain.flat()), article: articleFor(phrase) }];
-  return chain.map((item) => ({ words: wordsOf(item), article: articleFor(item) }));
-}
-
 /** "Dark chocolate" and เทียนหอมกลิ่นมะลิ where the grammar is sure, and brackets elsewhere. */
-function withDetail(phrase: Phrase, detail: Phrase): Thing {
+function withDetail(phrase: Phrase, detail: Phrase): string {
   const [thing, more] = [wordsOf(phrase), wordsOf(detail)];
-  const article = articleFor(phrase);
-  if (!fitsIn(more, LONGEST_DETAIL)) return { words: thing, article };
-  if (
-    (detail[0]?.role === 'quality' || (isThai(more) && detail[0]?.kind === 'motif')) &&
-    isThai(thing) === isThai(more)
-  ) {
-    if (isThai(thing)) return { words: `${thing}${more}` };
-    if (detail.length === 1 && phrase.length === 1) return { words: `${more} ${thing}`, article };
-  }
-  return { words: `${thing} (${more})`, article };
+  if (!fitsIn(more, LONGEST_DETAIL)) return thing;
+  const [lead] = detail;
+  const isAdjective = lead?.role === 'quality' || (lead?.role === 'label' && lead.kind === 'motif');
+  if (isAdjective && isThai(thing) && isThai(more)) return `${thing}${more}`;
+  const isPair =
+    isAdjective && detail.length === 1 && phrase.length === 1 && !isThai(thing) && !isThai(more);
+  return isPair ? `${more} ${thing}` : `${thing} (${more})`;
 }
 
-/** "Earl grey" says all that "tea" says, and more. */
+/** "Earl grey" says all that "tea" says, and more. "The green one" needs its title. */
 function refines(specific: Phrase, general: Phrase): boolean {
+  if (specific[0]?.role === 'article' || !headOf(specific)) return false;
   const concepts = conceptsBehind(coreOf(specific).map(({ key }) => key));
   return general.every(
     (token) => !is(token, [...NAMING, 'quality']) || concepts.has(conceptOf(token)),
   );
 }
 
-/** Finds the thing in the title, the value or both. Undefined when that takes guessing. */
-export function subjectOf(fields: Fields, note: Note): Subject | undefined {
+function isListed(phrase: Phrase, note: Note): boolean {
+  const isThing = (token: Token): boolean =>
+    is(token, ['thing', 'work']) && fitsCategory(token, note);
+  return fitsCategory(headOf(phrase), note) && phrase.some(isThing);
+}
+
+/** What the value adds to a thing in the title: "dark" in "chocolate: loves dark". */
+function detailIn({ title, value }: Fields): Phrase | undefined {
+  const opening = openingOf(value);
+  if (!opening || has(title, ['work'])) return undefined;
+  const isAnswer = has(title, ['favourite']) && opening[0] === value[0];
+  // Amid praise, "gone in one sitting" must not pass for a description.
+  const isClean =
+    !has(value, PRAISE) ||
+    headOf(opening) !== undefined ||
+    !has(opening, ['plain', 'unknown', 'filler']);
+  return isAnswer || (describes(opening) && isClean) ? opening : undefined;
+}
+
+/** The phrase that names the thing, and one that adds to it. Nothing when that takes guessing. */
+function choose(fields: Fields, note: Note): [phrase?: Phrase, detail?: Phrase] {
   const { title, value } = fields;
   const [inTitle, inValue] = [phrasesOf(title), phrasesOf(value)];
-  const about = (phrase: Phrase, detail?: Phrase): Subject => ({
-    phrase,
-    things: detail
-      ? [withDetail(phrase, detail)]
-      : thingsFrom(phrase, inTitle.includes(phrase) ? title : value),
-    kind: kindOf(phrase, fields, note),
-  });
-  const isListed = (phrase: Phrase): boolean => {
-    const head = headOf(phrase);
-    const holdsThing = phrase.some((token) => token.role === 'thing' && fitsCategory(token, note));
-    return fitsCategory(head, note) && (head.role !== 'label' || holdsThing);
-  };
-  const isUnlisted = (phrase: Phrase): boolean => has(phrase, NAMING) && !has(phrase, ['label']);
-
-  const [opening] = inValue;
-  const detail =
-    opening && has(coreOf(opening), DESCRIBING) ? withSequels(opening, value).flat() : undefined;
-  const [titleThing, valueThing] = [inTitle.find(isListed), inValue.find(isListed)];
-  const titleName = inTitle.find((phrase) => isUnlisted(phrase) && has(phrase, ['unknown']));
+  const [titleThing, valueThing] = [inTitle, inValue].map((phrases) =>
+    phrases.find((phrase) => isListed(phrase, note)),
+  );
+  const [titleName, valueName] = [inTitle, inValue].map((phrases) =>
+    phrases.find((phrase) => has(phrase, NAMING)),
+  );
   const label = inTitle.find((phrase) => has(phrase, ['label']));
-  const isAnswer = label !== undefined || askedKind(note) !== undefined;
+  const detail = detailIn(fields);
 
-  if (titleThing) {
-    const isRefined = opening && detail && refines(opening, titleThing);
-    return isRefined
-      ? about(opening)
-      : about(titleThing, titleThing[0]?.role === 'work' ? undefined : detail);
+  if (titleThing) return detail && refines(detail, titleThing) ? [detail] : [titleThing, detail];
+  const isHeading = label !== undefined || askedKind(note) !== undefined || has(title, PRAISE);
+  if (
+    isHeading &&
+    valueName &&
+    valueName[0] === value[0] &&
+    (!titleName || valueName === valueThing)
+  )
+    return [valueName];
+  // An unlisted title may be a heading or the thing itself, and reads well in brackets as either.
+  if (valueThing)
+    return [valueThing, !isHeading && has(title, ['unknown']) ? titleName : undefined];
+  if (titleName) return detail || !valueName ? [titleName, detail] : [];
+  if (valueName) return [valueName];
+  return label ? [label, detail] : [inValue.find((phrase) => has(phrase, ['label']))];
+}
+
+/** Finds the thing in the title, the value or both. */
+export function subjectOf(fields: Fields, note: Note): Subject | undefined {
+  const [phrase, detail] = choose(fields, note);
+  if (!phrase) return undefined;
+  const chainOf = (first: Phrase): Phrase[] =>
+    withSequels(
+      first,
+      fields.title.some((token) => token === first[0]) ? fields.title : fields.value,
+    );
+  const chain = chainOf(phrase);
+  const kind = kindOf(phrase, fields, note);
+  if (!detail && isList(chain)) {
+    return {
+      phrase,
+      kind,
+      things: chain.map((item) => ({ words: wordsOf(item), article: articleFor(item) })),
+    };
   }
-  if (isAnswer && opening && has(opening, NAMING) && opening[0] === value[0]) return about(opening);
-  if (valueThing) return about(valueThing, isAnswer ? undefined : titleName);
-
-  const valueName = inValue.find((phrase) => has(phrase, NAMING));
-  const name = inTitle.find((phrase) => has(phrase, NAMING));
-  if (name && (detail || !valueName)) return about(name, detail);
-  if (valueName) return name ? undefined : about(valueName);
-  const general = label ?? inValue.find((phrase) => has(phrase, ['label']));
-  return general && about(general, general === label ? detail : undefined);
+  const words = detail ? withDetail(chain.flat(), chainOf(detail).flat()) : wordsOf(chain.flat());
+  return { phrase, kind, things: [{ words, article: articleFor(phrase) }] };
 }

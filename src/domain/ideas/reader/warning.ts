@@ -5,6 +5,8 @@ import { perNote } from './memo';
 import { stanceOf, type Clause } from './stance';
 
 export interface Warning {
+  /** False when the note only might be a warning. */
+  isStated: boolean;
   /** What it rules out. */
   concepts: readonly string[];
   /** Unlisted Thai words. Their edges are unsure, so they are looked for inside other words. */
@@ -33,13 +35,14 @@ const isFragment = ({ role, key }: Token): boolean => role === 'unknown' && isTh
 
 /** What a note of any category rules out, or null if it is no warning. */
 export const warningOf = perNote((note): Warning | null => {
-  const { against, harmful } = stanceOf(note);
+  const { against, concern } = stanceOf(note);
   if (against.length === 0) return null;
 
   const named = against.flatMap((clause) => clause.filter((token) => isRuledOut(token, clause)));
   // Disliking milk tea says nothing about milk, but falling ill from it might.
-  const parts = harmful ? named.flatMap(({ key }) => partsOf(key)) : [];
+  const parts = concern === 'harm' ? named.flatMap(({ key }) => partsOf(key)) : [];
   return {
+    isStated: concern !== 'doubt',
     concepts: [...named, ...parts.filter(({ role }) => role === 'thing')].map(conceptOf),
     fragments: named.filter(isFragment).map(({ key }) => key),
     key: keyOfUnits(against.flat()),

@@ -25,6 +25,7 @@ interface Lexicon {
   groups: Set<string>;
   groupsByMember: Map<string, string[]>;
   extras: Set<string>;
+  letUps: Set<string>;
   lyrics: Set<string>;
 }
 
@@ -39,6 +40,7 @@ function build(): Lexicon {
     groups: new Set(),
     groupsByMember: new Map(),
     extras: new Set(LANGUAGES.flatMap(({ extras }) => phrasesIn(extras).map(keyOf))),
+    letUps: new Set(),
     lyrics: new Set(LANGUAGES.flatMap(({ lyrics }) => phrasesIn(lyrics))),
   };
 
@@ -62,12 +64,13 @@ function build(): Lexicon {
       return key;
     });
 
-  for (const { roles, labels, things, groups } of LANGUAGES) {
+  for (const { roles, labels, things, groups, letUps } of LANGUAGES) {
     for (const [role, list] of Object.entries(roles)) add(list, role as keyof RoleLists);
     for (const kind of THING_KINDS) add(labels[kind] ?? '', 'label', kind);
     for (const kind of THING_KINDS) add(things[kind], 'thing', kind);
+    for (const key of add(letUps, 'plain')) built.letUps.add(key);
     for (const [name, members] of Object.entries(groups)) {
-      const group = keyOf(name);
+      const [group = ''] = add(name, 'thing');
       built.groups.add(group);
       for (const member of add(members, 'thing')) {
         built.groupsByMember.set(member, [...(built.groupsByMember.get(member) ?? []), group]);

@@ -53,6 +53,8 @@ export interface WordLists {
   groups: Record<string, WordList>;
   /** What an order may leave out: "no sugar". */
   extras: WordList;
+  /** Words that a negation turns into praise: "never fails", "can't resist". */
+  letUps: WordList;
   /** Cues that mean nothing in the title of a work, in exactly this form. */
   lyrics: WordList;
   /** Marks an unlisted or misspelt word as a harm. */

@@ -19,7 +19,6 @@ interface Step {
   cost: number;
 }
 
-const UNKNOWN_COST = 2;
 const PAUSES = [',', ' ', '/', '\n', '('];
 const LONE_CONSONANT = /^[ก-ฮ]$/;
 const SHORT_WORD_LETTERS = 3;
@@ -42,13 +41,16 @@ export function fused(first: Token, rest: readonly Token[], role: Role): Token {
   return { key: keyOfUnits([first, ...rest]), start, end, role, source };
 }
 
+/** A known word costs 1. A consonant left over is the surest sign of a wrong cut. */
+const unknownCost = (key: string): number => (LONE_CONSONANT.test(key) ? 3 : 2);
+
 /** For each unit, the first word of the cheapest way to read on: few words, and known ones. */
 function cheapestSteps(units: readonly Unit[], excludedKey: string | undefined): Step[] {
   const { words, openings } = lexicon();
   const steps = new Array<Step>(units.length);
   for (let from = units.length - 1; from >= 0; from--) {
     let key = units[from]?.key ?? '';
-    let best = { key, length: 1, cost: UNKNOWN_COST + (steps[from + 1]?.cost ?? 0) };
+    let best = { key, length: 1, cost: unknownCost(key) + (steps[from + 1]?.cost ?? 0) };
     for (let to = from + 1; to <= units.length; to++) {
       const cost = 1 + (steps[to]?.cost ?? 0);
       if (cost <= best.cost && key !== excludedKey && words.has(key)) {
@@ -92,7 +94,7 @@ const joinUnknown = (a: Token, b: Token): Token | false =>
 
 /** A consonant is no word alone: it is a doubled letter, or shows that นม is only part of พนม. */
 function joinStray(a: Token, b: Token): Token | false {
-  if (isStray(b) && a.key.endsWith(b.key)) return { ...a, end: b.end };
+  if (isStray(b) && a.key.endsWith(b.key)) return a;
   const oneWord = (isStray(b) && isShortThing(a)) || (isStray(a) && isShortThing(b));
   return oneWord && fused(a, [b], 'unknown');
 }

@@ -1,0 +1,45 @@
+import type { Note } from '../../records';
+import { comparable } from '../../text';
+import { isAmong, WORK_KINDS, type ThingKind } from '../kinds';
+import { lexicon } from '../words/lexicon';
+import { fused, has, is, textOf, type Token } from '../words/tokens';
+import { askedKind, BREAKS, PRAISE, restOfClause, WARNING, type Fields } from './cues';
+
+const isOfWork = ({ kind }: Token): boolean => isAmong(WORK_KINDS, kind);
+
+/** "Comfort film" announces a title, while "horror films" and "film she hates" do not. */
+function announcedKind(heading: readonly Token[]): ThingKind | undefined {
+  return has(heading, [...WARNING, 'thing', 'story']) ? undefined : heading.find(isOfWork)?.kind;
+}
+
+/** A genre, or a cue that no title would hold, shows that he is telling and not naming. */
+function isTelling(token: Token, index: number, clause: readonly Token[]): boolean {
+  if (token.role === 'thing') return isOfWork(token) && !/^[A-Z]/.test(token.word?.written ?? '');
+  if (!is(token, ['harm', 'dislike', 'blank', ...PRAISE])) return false;
+  const text = textOf([token]);
+  // The keyboard gives the first letter its capital, and he gives the others theirs.
+  const isInTitleCase = /[A-Z][a-z]/.test(index === 0 ? text.slice(1) : text);
+  if (isInTitleCase || lexicon().lyrics.has(comparable(text))) return false;
+  return !is(token, PRAISE) || clause.length > 1;
+}
+
+function opensWithWork(tokens: readonly Token[], kind: ThingKind): readonly Token[] {
+  const start = tokens.findIndex((token) => !is(token, BREAKS));
+  const [first, rest] = [tokens[start], restOfClause(tokens, start)];
+  if (!first || [first, ...rest].some(isTelling)) return tokens;
+  return [{ ...fused(first, rest, 'work'), kind }, ...tokens.slice(start + 1 + rest.length)];
+}
+
+/** Makes one token of a song, film or book title, so that "Don't Stop Me Now" forbids nothing. */
+export function withWorkNamed({ title, value }: Fields, note: Note): Fields {
+  const inValue = announcedKind(title);
+  if (inValue) return { title, value: opensWithWork(value, inValue) };
+  const inTitle = has(value, ['unknown']) ? undefined : announcedKind(value);
+  if (inTitle) return { title: opensWithWork(title, inTitle), value };
+  if (askedKind(note) !== 'music') return { title, value };
+
+  const isHeaded = value.length > 0 && (has(title, PRAISE) || !has(value, PRAISE));
+  return isHeaded
+    ? { title, value: opensWithWork(value, 'music') }
+    : { title: opensWithWork(title, 'music'), value };
+}
