@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { dayOfMonthOf, yearOf } from '../domain/day';
+import { isPast, type Occurrence } from '../domain/occurrence';
+import { isComingUp } from '../domain/reminders/firings';
+import { useRecord } from '../hooks/records';
+import { useWords } from '../hooks/runtime';
+import { useNotebookTone } from '../hooks/theme';
+import {
+  capitalised,
+  countdown,
+  countdownSentence,
+  dotted,
+  spoken,
+  yearsReached,
+} from '../i18n/phrases';
+import { radius, space } from '../theme/tokens';
+import { Badge } from './Badge';
+import { Row, type RowBehaviour } from './Row';
+import { Text } from './Text';
+
+interface Props extends RowBehaviour {
+  occurrence: Occurrence;
+  /** Under a month's heading and among other people's dates: shows the weekday and the person. */
+  amongOthers?: boolean;
+}
+
+export function DateRow({ occurrence, amongOthers, ...behaviour }: Props): ReactNode {
+  const { date, day, daysLeft } = occurrence;
+  const navigation = useNavigation();
+  const words = useWords();
+  const notebook = useRecord('notebooks', date.notebookId);
+  const tone = useNotebookTone(notebook?.color ?? '');
+
+  const { format } = words;
+  const years = yearsReached(words, occurrence);
+  const underItsMonth = amongOthers && !isPast(occurrence);
+  const year = !underItsMonth && format.year(yearOf(day));
+  const whose = amongOthers && notebook?.name;
+  const sentence = countdownSentence(words, date.title, daysLeft);
+
+  return (
+    <Row
+      aria-label={spoken(sentence, format.dayWithYear(day, 'long'), whose, years)}
+      onPress={() => navigation.navigate('DateDetail', { dateId: date.id })}
+      {...behaviour}
+      title={date.title}
+      subtitle={whose ? dotted(whose, years, year) : capitalised(dotted(years, year))}
+      dot={amongOthers ? tone.ink : undefined}
+      leading={
+        <View style={[styles.leaf, { backgroundColor: tone.tint }]}>
+          <Text variant="labelSmall" color={tone.ink}>
+            {format.day(day, underItsMonth ? 'shortWeekday' : 'shortMonth')}
+          </Text>
+          <Text variant="titleMedium" color={tone.ink} style={styles.dayOfMonth}>
+            {dayOfMonthOf(day)}
+          </Text>
+        </View>
+      }
+      detail={
+        <Badge
+          label={countdown(words, daysLeft)}
+          tone={isComingUp(occurrence) ? 'soon' : 'quiet'}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  leaf: { minWidth: 46, alignItems: 'center', padding: 3, borderRadius: radius.sm },
+  dayOfMonth: { marginTop: -space.xs },
+});

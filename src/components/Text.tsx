@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import { Text as PaperText, type TextProps } from 'react-native-paper';
+import { useAppTheme } from '../hooks/theme';
+
+interface Props extends TextProps<never> {
+  color?: string;
+  muted?: boolean;
+}
+
+export function Text({ variant = 'bodyMedium', color, muted, style, ...rest }: Props): ReactNode {
+  const { colors } = useAppTheme();
+  const ink = color ?? (muted ? colors.onSurfaceVariant : colors.onSurface);
+  return <PaperText variant={variant} style={[{ color: ink }, style]} {...rest} />;
+}

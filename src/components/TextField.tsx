@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native-paper';
+import type { FieldError } from '../domain/forms/fields';
+import { useWords } from '../hooks/runtime';
+import { useAppTheme } from '../hooks/theme';
+import { errorMessage } from '../i18n/phrases';
+import { radius, space } from '../theme/tokens';
+import { Text } from './Text';
+
+export function ErrorText({ error }: { error: FieldError | string | undefined }): ReactNode {
+  const words = useWords();
+  const { colors } = useAppTheme();
+  if (!error) return null;
+  return (
+    <Text role="alert" aria-live="polite" color={colors.error} style={styles.error}>
+      {typeof error === 'string' ? error : errorMessage(words, error)}
+    </Text>
+  );
+}
+
+interface Props extends Omit<TextInputProps, 'label' | 'error' | 'style'> {
+  label: string;
+  error?: FieldError | string;
+  /** Marks a narrow field whose message stands under its whole row. */
+  invalid?: boolean;
+}
+
+/** It has no `maxLength`, which would cut a paste short without a word. */
+export function TextField({ label, error, invalid, ...input }: Props): ReactNode {
+  const { colors } = useAppTheme();
+  const isInvalid = invalid ?? error !== undefined;
+  return (
+    <View>
+      <TextInput
+        mode="outlined"
+        label={label}
+        aria-label={label}
+        aria-invalid={isInvalid}
+        error={isInvalid}
+        autoComplete="off"
+        outlineStyle={[styles.outline, { backgroundColor: colors.surface }]}
+        contentStyle={input.multiline && styles.tall}
+        {...input}
+      />
+      <ErrorText error={error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  outline: { borderRadius: radius.sm },
+  tall: { minHeight: 108 },
+  error: { paddingTop: space.xs, paddingHorizontal: space.xs },
+});

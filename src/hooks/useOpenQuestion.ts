@@ -1,0 +1,26 @@
+import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
+import { isDateQuestion, type QuestionKey } from '../domain/questions';
+import { answerTo } from '../domain/score';
+import { useChildren } from './records';
+
+/** Opens the screen that answers a question: a date question is answered in the Date Editor. */
+export function useOpenQuestion(
+  notebookId: string,
+  how: 'push' | 'replace' = 'push',
+): (key: QuestionKey) => void {
+  const navigation = useNavigation();
+  const dates = useChildren('dates', notebookId);
+
+  const open = <Name extends keyof ReactNavigation.RootParamList>(
+    name: Name,
+    params: ReactNavigation.RootParamList[Name],
+  ): void =>
+    navigation.dispatch(
+      how === 'replace' ? StackActions.replace(name, params) : CommonActions.navigate(name, params),
+    );
+
+  return (key) =>
+    isDateQuestion(key)
+      ? open('DateEditor', { notebookId, kind: key, dateId: answerTo(key, [], dates).date?.id })
+      : open('QuestionDetail', { notebookId, questionKey: key });
+}
