@@ -1,0 +1,57 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { AllDatesScreen } from '../screens/AllDatesScreen';
+import { CategoryListScreen } from '../screens/CategoryList/CategoryListScreen';
+import { DateDetailScreen } from '../screens/DateDetail/DateDetailScreen';
+import { DateEditorScreen } from '../screens/DateEditor/DateEditorScreen';
+import { NotebookHomeScreen } from '../screens/NotebookHome/NotebookHomeScreen';
+import { NotebooksScreen } from '../screens/Notebooks/NotebooksScreen';
+import { NotebookSettingsScreen } from '../screens/NotebookSettings/NotebookSettingsScreen';
+import { NoteEditorScreen } from '../screens/NoteEditor/NoteEditorScreen';
+import { PlanEditorScreen } from '../screens/PlanEditor/PlanEditorScreen';
+import { QuestionDetailScreen } from '../screens/QuestionDetailScreen';
+import { QuestionsScreen } from '../screens/QuestionsScreen';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { StepEditorScreen } from '../screens/StepEditorScreen';
+import type { StackRoutes, TabRoutes } from './routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+// Types `useNavigation()` everywhere, without screens importing from this layer.
+type StackType = typeof Stack;
+declare module '@react-navigation/core' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+  interface RootNavigator extends StackType {}
+}
+
+// With Metro's inline requires, `getComponent` loads a screen's code when it is first opened.
+function Tabs(): ReactNode {
+  return (
+    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Notebooks" component={NotebooksScreen} />
+      <Tab.Screen name="AllDates" getComponent={() => AllDatesScreen} />
+      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
+    </Tab.Navigator>
+  );
+}
+
+export function RootStack(): ReactNode {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="NotebookSettings" getComponent={() => NotebookSettingsScreen} />
+      <Stack.Screen name="NotebookHome" getComponent={() => NotebookHomeScreen} />
+      <Stack.Screen name="CategoryList" getComponent={() => CategoryListScreen} />
+      <Stack.Screen name="NoteEditor" getComponent={() => NoteEditorScreen} />
+      <Stack.Screen name="Questions" getComponent={() => QuestionsScreen} />
+      <Stack.Screen name="QuestionDetail" getComponent={() => QuestionDetailScreen} />
+      <Stack.Screen name="DateEditor" getComponent={() => DateEditorScreen} />
+      <Stack.Screen name="DateDetail" getComponent={() => DateDetailScreen} />
+      <Stack.Screen name="PlanEditor" getComponent={() => PlanEditorScreen} />
+      <Stack.Screen name="StepEditor" getComponent={() => StepEditorScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,46 @@
+import { useState, type ReactNode } from 'react';
+import { EraseDialog } from '../../components/EraseDialog';
+import { RowGroup } from '../../components/Panel';
+import { Row } from '../../components/Row';
+import { Section } from '../../components/Section';
+import { dayOf } from '../../domain/day';
+import { useSetting } from '../../hooks/records';
+import { useActions, useWords } from '../../hooks/runtime';
+import { useAppTheme } from '../../hooks/theme';
+
+export function DataSettings(): ReactNode {
+  const { t, format } = useWords();
+  const { colors } = useAppTheme();
+  const { saveBackup, pickBackup } = useActions();
+  const lastBackupAt = useSetting('lastBackupAt');
+  const [erasing, setErasing] = useState(false);
+  const day = lastBackupAt && format.dayWithYear(dayOf(new Date(lastBackupAt)), 'dayAndMonth');
+
+  return (
+    <Section title={t('settings.data')}>
+      <RowGroup>
+        <Row
+          chevron
+          icon="tray-arrow-up"
+          title={t('backup.save')}
+          subtitle={day ? t('backup.last', { day }) : t('backup.never')}
+          onPress={() => void saveBackup()}
+        />
+        <Row
+          chevron
+          icon="tray-arrow-down"
+          title={t('backup.restore')}
+          subtitle={t('backup.restoreHint')}
+          onPress={() => void pickBackup()}
+        />
+        <Row
+          icon="trash-can-outline"
+          color={colors.error}
+          title={t('erase.action')}
+          onPress={() => setErasing(true)}
+        />
+      </RowGroup>
+      {erasing && <EraseDialog onClose={() => setErasing(false)} />}
+    </Section>
+  );
+}
