@@ -1,0 +1,55 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { AppDialog } from '../components/AppDialog';
+import { useWords } from '../hooks/runtime';
+import { useAppTheme } from '../hooks/theme';
+import type { PickerProps } from '../services';
+
+/** The imperative call opens once. The component would reopen on every render. */
+function AndroidPicker({ mode, value, onPick, onDismiss }: PickerProps): ReactNode {
+  const { uses24HourClock } = useWords();
+  const open = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode,
+      value,
+      is24Hour: uses24HourClock,
+      onValueChange: (_event, picked) => onPick(picked),
+      onDismiss,
+      onError: onDismiss,
+    }),
+  );
+  useEffect(() => {
+    open();
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+  return null;
+}
+
+/** The wheels report every turn, so the value counts only once he confirms it. */
+function IosPicker({ mode, title, value, onPick, onDismiss }: PickerProps): ReactNode {
+  const { t } = useWords();
+  const { scheme } = useAppTheme();
+  const [shown, setShown] = useState(value);
+  return (
+    <AppDialog
+      placement="bottom"
+      title={title}
+      onClose={onDismiss}
+      confirm={{ label: t('common.ok'), onPress: () => onPick(shown) }}
+    >
+      <DateTimePicker
+        mode={mode}
+        display="spinner"
+        themeVariant={scheme}
+        value={shown}
+        onValueChange={(_event, turned) => setShown(turned)}
+        style={styles.wheels}
+      />
+    </AppDialog>
+  );
+}
+
+export const SystemPicker = Platform.OS === 'android' ? AndroidPicker : IosPicker;
+
+const styles = StyleSheet.create({ wheels: { alignSelf: 'center' } });
