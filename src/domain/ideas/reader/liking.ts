@@ -2,6 +2,7 @@ import type { Note } from '../../records';
 import { fitsIn, isBlank, oneLine, shorten } from '../../text';
 import type { Liking } from '../kinds';
 import { namesGroup } from '../words/concepts';
+import { lexicon } from '../words/lexicon';
 import { has, is, type Token } from '../words/tokens';
 import {
   askedKind,
@@ -49,7 +50,9 @@ function isPlausible({ phrase, kind }: Subject, note: Note): boolean {
 
 /** With no word of praise, a note must only name or describe the thing, and tell nothing. */
 function isBareMention({ title, value }: Fields, { phrase }: Subject): boolean {
-  if (has([...title, ...value], ['story'])) return false;
+  const isTelling = ({ role, key }: Token): boolean =>
+    role === 'story' || lexicon().sentenceMarks.has(key);
+  if ([...title, ...value].some(isTelling)) return false;
   const said = value.filter((token) => !is(token, BREAKS));
   return (
     said.length === 0 || said.some((token) => token === phrase[0]) || describes(openingOf(value))
@@ -59,10 +62,16 @@ function isBareMention({ title, value }: Fields, { phrase }: Subject): boolean {
 function isLiking(fields: Fields, subject: Subject | undefined, note: Note): boolean {
   const { title, value } = fields;
   const words = [...title, ...value];
-  if (filingOf(note) === 'fact' || has(words, ['blank', 'fact'])) return false;
+  if (filingOf(note) === 'fact' || has(words, ['blank', 'vice'])) return false;
   if (hasCatch(title) || hasCatch(value) || isAboutSomeoneElse(fields)) return false;
 
   const isHeaded = askedKind(note) !== undefined || has(words, ['favourite']);
+  // A fact may be only the occasion, as in "payday: loves sushi".
+  const praisesThing =
+    has(words, ['thing']) && (askedKind(note) !== undefined || has(words, ['like', 'tendency']));
+  if (has(words, ['fact']) && (!praisesThing || has(subject?.phrase ?? words, ['fact'])))
+    return false;
+
   const isWish = has(value, ['plain']) && (askedKind(note) === 'habits' || has(words, ['like']));
   if (!has(words, NAMING) && !isWish && !(subject && has(words, ['quality']))) {
     // "Loves flowers" is a liking, but "Favourite flower" still waits for its answer.

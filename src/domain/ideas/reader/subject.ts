@@ -5,7 +5,7 @@ import { conceptOf, conceptsBehind } from '../words/concepts';
 import { lexicon } from '../words/lexicon';
 import { has, is, type Token } from '../words/tokens';
 import { isThai } from '../words/units';
-import { askedKind, NAMING, PRAISE, type Fields } from './cues';
+import { askedKind, DESCRIBING, NAMING, PRAISE, type Fields } from './cues';
 import {
   articleFor,
   coreOf,
@@ -106,9 +106,13 @@ function detailIn({ title, value }: Fields): Phrase | undefined {
   // Amid praise, "gone in one sitting" must not pass for a description.
   const isClean =
     !has(value, PRAISE) ||
-    headOf(opening) !== undefined ||
-    !has(opening, ['plain', 'unknown', 'filler']);
-  return isAnswer || (describes(opening) && isClean) ? opening : undefined;
+    headOf(opening)?.role === 'thing' ||
+    opening.every((token) => is(token, DESCRIBING));
+  if (!isAnswer && !(describes(opening) && isClean)) return undefined;
+  // An unlisted word beside a further thing may be a verdict on it.
+  const core = coreOf(opening);
+  const rest = opening.slice(core.length);
+  return has(rest, ['thing']) && has(rest, ['unknown']) ? core : opening;
 }
 
 /** The phrase that names the thing, and one that adds to it. Nothing when that takes guessing. */
@@ -126,16 +130,14 @@ function choose(fields: Fields, note: Note): [phrase?: Phrase, detail?: Phrase] 
 
   if (titleThing) return detail && refines(detail, titleThing) ? [detail] : [titleThing, detail];
   const isHeading = label !== undefined || askedKind(note) !== undefined || has(title, PRAISE);
-  if (
-    isHeading &&
-    valueName &&
-    valueName[0] === value[0] &&
-    (!titleName || valueName === valueThing)
-  )
-    return [valueName];
-  // An unlisted title may be a heading or the thing itself, and reads well in brackets as either.
-  if (valueThing)
-    return [valueThing, !isHeading && has(title, ['unknown']) ? titleName : undefined];
+  if (isHeading && valueName && valueName[0] === value[0] && !titleName) return [valueName];
+  if (valueThing) {
+    // An unlisted title may be a heading or the thing itself, and reads well in brackets as either.
+    const isUnsure =
+      !label && !has(title, PRAISE) && has(title, ['unknown']) && valueThing[0] === value[0];
+    if (!isUnsure || !titleName) return [valueThing];
+    return has(value, PRAISE) ? [titleName, valueThing] : [valueThing, titleName];
+  }
   if (titleName) return detail || !valueName ? [titleName, detail] : [];
   if (valueName) return [valueName];
   return label ? [label, detail] : [inValue.find((phrase) => has(phrase, ['label']))];

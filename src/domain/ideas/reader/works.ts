@@ -9,13 +9,15 @@ const isOfWork = ({ kind }: Token): boolean => isAmong(WORK_KINDS, kind);
 
 /** "Comfort film" announces a title, while "horror films" and "film she hates" do not. */
 function announcedKind(heading: readonly Token[]): ThingKind | undefined {
-  return has(heading, [...WARNING, 'thing', 'story']) ? undefined : heading.find(isOfWork)?.kind;
+  const namesWork = has(heading, ['unknown']) && !has(heading, PRAISE);
+  if (namesWork || has(heading, [...WARNING, 'thing', 'story'])) return undefined;
+  return heading.find(isOfWork)?.kind;
 }
 
 /** A genre, or a cue that no title would hold, shows that he is telling and not naming. */
 function isTelling(token: Token, index: number, clause: readonly Token[]): boolean {
   if (token.role === 'thing') return isOfWork(token) && !/^[A-Z]/.test(token.word?.written ?? '');
-  if (!is(token, ['harm', 'dislike', 'blank', ...PRAISE])) return false;
+  if (!is(token, ['harm', 'dislike', 'blank', 'story', ...PRAISE])) return false;
   const text = textOf([token]);
   // The keyboard gives the first letter its capital, and he gives the others theirs.
   const isInTitleCase = /[A-Z][a-z]/.test(index === 0 ? text.slice(1) : text);

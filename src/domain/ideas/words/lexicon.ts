@@ -25,6 +25,7 @@ interface Lexicon {
   groups: Set<string>;
   groupsByMember: Map<string, string[]>;
   extras: Set<string>;
+  sentenceMarks: Set<string>;
   letUps: Set<string>;
   lyrics: Set<string>;
 }
@@ -33,14 +34,18 @@ const LANGUAGES = [en, th];
 const THING_ENTRY = /^(?:(a|the|to) )?([^=]*)=?(.*)$/;
 const OTHER_ENTRY = /^()([^=]*)=?(.*)$/;
 
+const keysIn = (list: 'extras' | 'sentenceMarks' | 'letUps'): Set<string> =>
+  new Set(LANGUAGES.flatMap((language) => phrasesIn(language[list]).map(keyOf)));
+
 function build(): Lexicon {
   const built: Lexicon = {
     words: new Map(),
     openings: new Set(),
     groups: new Set(),
     groupsByMember: new Map(),
-    extras: new Set(LANGUAGES.flatMap(({ extras }) => phrasesIn(extras).map(keyOf))),
-    letUps: new Set(),
+    extras: keysIn('extras'),
+    sentenceMarks: keysIn('sentenceMarks'),
+    letUps: keysIn('letUps'),
     lyrics: new Set(LANGUAGES.flatMap(({ lyrics }) => phrasesIn(lyrics))),
   };
 
@@ -68,7 +73,7 @@ function build(): Lexicon {
     for (const [role, list] of Object.entries(roles)) add(list, role as keyof RoleLists);
     for (const kind of THING_KINDS) add(labels[kind] ?? '', 'label', kind);
     for (const kind of THING_KINDS) add(things[kind], 'thing', kind);
-    for (const key of add(letUps, 'plain')) built.letUps.add(key);
+    add(letUps, 'dislike');
     for (const [name, members] of Object.entries(groups)) {
       const [group = ''] = add(name, 'thing');
       built.groups.add(group);
@@ -85,5 +90,5 @@ let cached: Lexicon | undefined;
 /** Built on first use, so that it does not delay the first screen. */
 export const lexicon = (): Lexicon => (cached ??= build());
 
-export const looksHarmful = (text: string): boolean =>
-  LANGUAGES.some(({ harmStems }) => harmStems.test(text));
+export const roleByStem = (text: string): ListedRole | undefined =>
+  (['harm', 'like'] as const).find((role) => LANGUAGES.some(({ stems }) => stems[role].test(text)));

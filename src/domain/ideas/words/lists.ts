@@ -21,8 +21,10 @@ export interface RoleLists {
   contrast: WordList;
   /** A non-answer, a doubt or a shrug. */
   blank: WordList;
-  /** Bills, work, sizes and bad habits. */
+  /** Bills, work and sizes. */
   fact: WordList;
+  /** A bad habit, which "loves to" does not make a pleasure. */
+  vice: WordList;
   like: WordList;
   /** Makes a heading, which needs an answer: "Favourite flower". */
   favourite: WordList;
@@ -57,8 +59,10 @@ export interface WordLists {
   letUps: WordList;
   /** Cues that mean nothing in the title of a work, in exactly this form. */
   lyrics: WordList;
-  /** Marks an unlisted or misspelt word as a harm. */
-  harmStems: RegExp;
+  /** Small words that show a sentence and not a description: "she", "is". */
+  sentenceMarks: WordList;
+  /** These catch the unlisted and misspelt forms of a cue. */
+  stems: Record<'harm' | 'like', RegExp>;
 }
 
 function spelledOut(phrase: string): string[] {

@@ -1,5 +1,5 @@
 import type { ThingKind } from '../kinds';
-import { lexicon, looksHarmful, type ListedRole, type Word } from './lexicon';
+import { lexicon, roleByStem, type ListedRole, type Word } from './lexicon';
 import { isThai, isWordy, keyOfUnits, unitsOf, type Unit } from './units';
 
 /** A `pause` may continue a list or an order, while a `stop` ends it. */
@@ -120,6 +120,6 @@ export function tokensOf(source: string, excludedKey?: string): Token[] {
   }
   if (!has(tokens, ['unknown'])) return tokens;
   return joinThai(joinThai(tokens, joinUnknown), joinStray).map((token) =>
-    token.role === 'unknown' && looksHarmful(textOf([token])) ? { ...token, role: 'harm' } : token,
+    token.role === 'unknown' ? { ...token, role: roleByStem(textOf([token])) ?? 'unknown' } : token,
   );
 }

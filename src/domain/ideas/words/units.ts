@@ -33,7 +33,7 @@ const STARTS_WITH_LETTER = new RegExp(`^(?:[ก-ฮเ-ไ]|${LETTER})`, 'i');
 export const isWordy = (text: string): boolean => STARTS_WITH_LETTER.test(text);
 
 /** "Gives her" tells of a symptom, while "give her" is advice. */
-const TELLING_VERBS = ['gives', 'sleeps', 'calls', 'sees', 'listens', 'fancies', 'keeps'];
+const TELLING_VERBS = ['gives', 'sleeps', 'sees', 'listens', 'fancies', 'keeps'];
 
 /** Not always a real word: it need only be the same for "cookie" and "cookies". */
 function singular(word: string): string {
