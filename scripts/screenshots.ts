@@ -44,7 +44,7 @@ async function tourLongestTexts(app, visit) {
     storedEntries(data),
   );
   await page.reload();
-  await app.text(longest('name')).waitFor();
+  await app.press('storage.dismiss');
   await visit('long-notebooks');
   await app.openNotebook(longest('name'));
   await visit('long-notebook');

@@ -5,7 +5,8 @@ import { useWords } from '../hooks/runtime';
 import { useAppTheme } from '../hooks/theme';
 import { space } from '../theme/tokens';
 import { Icon } from './Icon';
-import { MenuButton, type Option } from './OptionsSheet';
+import type { Option } from './OptionsSheet';
+import { RowMenu } from './RowMenu';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -24,7 +25,7 @@ interface Props {
 
 /** A gift idea or a plan step. */
 export function CheckRow(props: Props): ReactNode {
-  const { text, children, checked, onChange, onEdit, onDelete, moreOptions, trailing } = props;
+  const { text, children, checked, onChange, onEdit, onDelete, moreOptions = [], trailing } = props;
   const { t } = useWords();
   const { colors } = useAppTheme();
   const scale = useGlide(Number(checked)).interpolate({
@@ -53,20 +54,13 @@ export function CheckRow(props: Props): ReactNode {
           {children}
         </View>
       </Touchable>
-      <MenuButton
-        icon="dots-vertical"
-        label={t('common.optionsFor', { text })}
-        title={text}
+      <RowMenu
+        text={text}
         options={[
           { label: t('common.edit'), icon: 'pencil-outline', onPress: onEdit },
-          ...(moreOptions ?? []),
-          {
-            label: t('common.delete'),
-            icon: 'trash-can-outline',
-            destructive: true,
-            onPress: onDelete,
-          },
+          ...moreOptions,
         ]}
+        onDelete={onDelete}
       />
       {trailing}
     </View>

@@ -60,7 +60,7 @@ export function Choices<Value extends string | number>(props: Props<Value>): Rea
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap' },
-  chips: { gap: space.sm },
+  chips: { gap: 6 },
   track: { padding: 3, borderRadius: radius.md },
   option: {
     minHeight: TOUCH_TARGET,
@@ -71,6 +71,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.sm + 2,
   },
-  chip: { paddingHorizontal: space.md },
+  chip: { paddingHorizontal: 10 },
   segment: { flexGrow: 1, paddingHorizontal: space.sm },
 });

@@ -14,15 +14,15 @@ interface Props {
   actions: readonly Action[];
 }
 
-/** A banner about something that is wrong, with what he can do about it. */
+/** A banner about something that is wrong, with its remedy. Outlined, unlike a rose notebook. */
 export function Notice({ icon, title, body, actions }: Props): ReactNode {
-  const tone = useAppTheme().tones.error;
+  const { ink } = useAppTheme().tones.error;
   return (
-    <Panel tone={tone} style={styles.notice}>
-      <Row bold icon={icon} title={title} subtitle={body} color={tone.ink} />
+    <Panel style={[styles.notice, { borderColor: ink }]}>
+      <Row bold icon={icon} title={title} subtitle={body} color={ink} />
       <View style={styles.actions}>
         {actions.map((action) => (
-          <Button key={action.label} color={tone.ink} {...action} />
+          <Button key={action.label} {...action} />
         ))}
       </View>
     </Panel>

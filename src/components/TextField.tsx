@@ -28,7 +28,7 @@ interface Props extends Omit<TextInputProps, 'label' | 'error' | 'style'> {
 
 /** It has no `maxLength`, which would cut a paste short without a word. */
 export function TextField({ label, error, invalid, ...input }: Props): ReactNode {
-  const { colors } = useAppTheme();
+  const { colors, fonts } = useAppTheme();
   const isInvalid = invalid ?? error !== undefined;
   return (
     <View>
@@ -40,7 +40,7 @@ export function TextField({ label, error, invalid, ...input }: Props): ReactNode
         error={isInvalid}
         autoComplete="off"
         outlineStyle={[styles.outline, { backgroundColor: colors.surface }]}
-        contentStyle={input.multiline && styles.tall}
+        contentStyle={input.multiline && [styles.tall, { lineHeight: fonts.bodyLarge.lineHeight }]}
         {...input}
       />
       <ErrorText error={error} />
@@ -50,6 +50,6 @@ export function TextField({ label, error, invalid, ...input }: Props): ReactNode
 
 const styles = StyleSheet.create({
   outline: { borderRadius: radius.sm },
-  tall: { minHeight: 108 },
+  tall: { minHeight: 112 },
   error: { paddingTop: space.xs, paddingHorizontal: space.xs },
 });

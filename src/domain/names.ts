@@ -31,5 +31,5 @@ function mentionsName(text: string, name: string): boolean {
 /** The person's name, when there are several people and the title does not say whose date it is. */
 export function nameToAdd(date: ImportantDate, notebooks: readonly Notebook[]): string | null {
   const owner = notebooks.length > 1 ? findById(notebooks, date.notebookId) : undefined;
-  return owner && !mentionsName(date.title, owner.name) ? owner.name : null;
+  return !owner || owner.recovered || mentionsName(date.title, owner.name) ? null : owner.name;
 }

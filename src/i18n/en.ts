@@ -183,9 +183,9 @@ export const en = {
     noIdea: {
       category: 'Ideas come from food, habits and small things',
       empty: 'Write what %{name} loves to see the idea here',
-      warning: 'No idea: this reads like something to avoid',
-      blocked: 'No idea: your note “%{title}” rules it out',
-      unclear: 'No idea: this does not read as something %{name} loves',
+      warning: 'Left out: this reads like something to avoid',
+      blocked: 'Left out: your note “%{title}” rules it out',
+      unclear: 'Left out: this does not read as something %{name} loves',
       switched_off: 'You turned ideas off for this note',
     },
   },
@@ -228,6 +228,7 @@ export const en = {
     field: 'Gift idea',
     deleted: 'Gift idea deleted',
     given: 'Given before',
+    putBack: 'Put back on the list',
   },
   plan: {
     title: 'Surprise plan',
@@ -260,7 +261,7 @@ export const en = {
     keepGoing: 'Each question has a tip for finding out unnoticed',
     complete: 'You know %{name} by heart',
     unanswered: 'Unanswered',
-    tip: 'Find out without asking',
+    tip: 'How to find out unnoticed',
     answer: 'Answer',
     saved: 'Answer saved',
     upNext: 'Next question',
@@ -336,7 +337,7 @@ export const en = {
     eras: { device: 'Device', buddhist: 'Buddhist', gregorian: 'Gregorian' },
     data: 'Your data',
     privacy:
-      'No data leaves this device unless you send a backup file yourself. Saijai has no account, server or ads, and your notes are left out of cloud backups, so take a backup file with you to a new phone.',
+      'No data leaves this device unless you move it yourself. Saijai has no account, server or ads, and your notes are left out of cloud backups, so a new phone needs a backup file.',
     version: 'Saijai %{version}',
   },
   erase: {
@@ -356,7 +357,7 @@ export const en = {
     last: 'The file is not encrypted. Last made %{day}.',
     saveFailed: 'The backup could not be saved',
     restore: 'Restore a backup',
-    restoreHint: 'Adds what is missing and deletes nothing',
+    restoreHint: 'Adds what is missing, deletes nothing',
     confirmTitle: 'Restore this backup?',
     confirmBody: 'Nothing on this phone is deleted. The file brings:',
     nothingNew: 'Everything in this file is already on this phone.',

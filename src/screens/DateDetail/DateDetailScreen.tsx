@@ -7,17 +7,20 @@ import { ReminderNotice } from '../../components/ReminderNotice';
 import { dateScreen, type ParamsOf } from '../../components/screen/recordScreens';
 import { blocksBody, Screen } from '../../components/screen/Screen';
 import { Text } from '../../components/Text';
+import { giftListOf } from '../../domain/gifts';
 import { nameToAdd } from '../../domain/names';
 import { occurrenceOf } from '../../domain/occurrence';
 import type { DateKind, ImportantDate } from '../../domain/records';
-import { useRecord } from '../../hooks/records';
+import { useChildren, useRecord } from '../../hooks/records';
 import { useAppState, useToday, useWords } from '../../hooks/runtime';
 import { useNotebookTone } from '../../hooks/theme';
 import { countdown, countdownSentence, dotted, withName, yearsReached } from '../../i18n/phrases';
 import { space } from '../../theme/tokens';
-import { Gifts } from './Gifts';
+import { GiftIdeas } from './GiftIdeas';
+import { GivenBefore } from './GivenBefore';
 import { PlanCard } from './PlanCard';
 import { ScheduledReminders } from './ScheduledReminders';
+import { Sizes } from './Sizes';
 
 const KIND_ICONS: Record<DateKind, IconName> = {
   birthday: 'cake-variant-outline',
@@ -58,6 +61,7 @@ function DateDetail({ date }: { date: ImportantDate }): ReactNode {
   const navigation = useNavigation();
   const { t } = useWords();
   const name = useAppState((state) => nameToAdd(date, state.data.notebooks));
+  const { current, given } = giftListOf(useChildren('gifts', date.id), date, useToday());
   const edit = (): void =>
     navigation.navigate('DateEditor', { notebookId: date.notebookId, dateId: date.id });
 
@@ -69,9 +73,11 @@ function DateDetail({ date }: { date: ImportantDate }): ReactNode {
       <ScrollView {...blocksBody}>
         <Countdown date={date} />
         <ReminderNotice />
-        <Gifts date={date} />
+        <GiftIdeas dateId={date.id} gifts={current} />
+        <Sizes notebookId={date.notebookId} />
         <PlanCard date={date} />
         <ScheduledReminders date={date} />
+        {given.length > 0 && <GivenBefore gifts={given} />}
       </ScrollView>
     </Screen>
   );

@@ -3,6 +3,7 @@ import { IconLine } from '../../components/IconLine';
 import { RowGroup } from '../../components/Panel';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
 import type { ImportantDate } from '../../domain/records';
 import { nextFirings, whySilent } from '../../domain/reminders/firings';
 import { useAppState, useRuntime, useToday, useWords } from '../../hooks/runtime';
@@ -48,7 +49,7 @@ export function ScheduledReminders({ date }: { date: ImportantDate }): ReactNode
               key={lead}
               icon="bell-outline"
               title={t(LEAD_LABELS[lead] ?? 'reminders.daysAhead', { count: lead })}
-              subtitle={moment(words, fireAt, today)}
+              detail={<Text muted>{moment(words, fireAt, today)}</Text>}
             />
           ))}
         </RowGroup>

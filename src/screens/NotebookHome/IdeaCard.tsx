@@ -164,6 +164,7 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
     marginTop: -space.xs,
+    paddingVertical: space.sm,
     borderRadius: radius.sm,
   },
   link: { textDecorationLine: 'underline' },
