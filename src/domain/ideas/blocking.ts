@@ -1,29 +1,47 @@
 import type { Note } from '../records';
 import { EDIBLE_KINDS, isAmong } from './kinds';
-import { askedKind } from './reader/cues';
+
 import { fieldsOf } from './reader/fields';
+import { likingOf } from './reader/liking';
 import { stanceOf } from './reader/stance';
 import { warningOf, type Warning } from './reader/warning';
+import { remembered } from './remembered';
 import { conceptsBehind } from './words/concepts';
-import { textOf, tokensOf, type Token } from './words/tokens';
-import { keyOfUnits } from './words/units';
+import { is, textOf, tokensOf, type Token } from './words/tokens';
+import { isThai, keyOfUnits, undoubled } from './words/units';
 
 interface Mentions {
   concepts: ReadonlySet<string>;
   key: string;
+  /** Unlisted English words, which may be compounds such as "applesauce". */
+  unlisted?: readonly string[];
   workKey?: string;
 }
 
 const contains = (key: string, part: string): boolean => ` ${key} `.includes(` ${part} `);
 
-function rulesOut(warning: Warning | null, { concepts, key, workKey }: Mentions): boolean {
+/** Shorter words turn up inside others by chance, like the cat in "catamaran". */
+const SHORTEST_PART = 4;
+
+const isCompoundOf = (word: string, part: string): boolean =>
+  part.length >= SHORTEST_PART && (word.startsWith(part) || word.endsWith(part));
+
+function rulesOut(
+  warning: Warning | null,
+  { concepts, key, unlisted, workKey }: Mentions,
+): boolean {
+  if (!warning) return false;
   return (
-    warning !== null &&
-    (warning.concepts.some((concept) => concepts.has(concept)) ||
-      warning.fragments.some((fragment) => contains(key, fragment)) ||
-      (workKey !== undefined && contains(warning.key, workKey)))
+    warning.concepts.some(
+      (concept) => concepts.has(concept) || unlisted?.some((word) => isCompoundOf(word, concept)),
+    ) ||
+    warning.fragments.some((fragment) => contains(key, fragment)) ||
+    (workKey !== undefined && contains(warning.key, workKey))
   );
 }
+
+const conceptsIn = (keys: readonly string[]): Set<string> =>
+  new Set([...conceptsBehind(keys)].map(undoubled));
 
 /** Nobody eats "Watermelon Sugar". */
 const wordsInWork = (work: Token): Token[] =>
@@ -35,11 +53,15 @@ function mentionsOf(note: Note): Mentions {
   const words = [...title, ...value].flatMap((token) =>
     token === work ? wordsInWork(token) : token,
   );
-  const topic = note.questionKey === 'coffee_sweetness' ? 'coffee' : askedKind(note);
+  // An unlisted flower is still a flower.
+  const topic = note.questionKey === 'coffee_sweetness' ? 'coffee' : likingOf(note)?.kind;
   const keys = words.map(({ key }) => key);
   return {
-    concepts: conceptsBehind(topic ? [...keys, topic] : keys),
+    concepts: conceptsIn(topic ? [...keys, topic] : keys),
     key: keyOfUnits(words),
+    unlisted: words.flatMap(({ role, key }) =>
+      role === 'unknown' && !isThai(key) ? undoubled(key) : [],
+    ),
     workKey: work?.key.split(' by ')[0],
   };
 }
@@ -50,14 +72,13 @@ export function blockerOf(note: Note, notes: readonly Note[]): Note | undefined 
   return notes.find((other) => rulesOut(warningOf(other), mentions));
 }
 
-const templateMentions = new Map<string, Mentions>();
+const mentionsInTemplate = remembered(new Map(), (template: string): Mentions => {
+  const named = tokensOf(template).filter((token) => is(token, ['thing', 'label']));
+  return { concepts: conceptsIn(named.map(({ key }) => key)), key: '' };
+});
 
 /** Whether the app's own words name something that one of the notes warns against. */
 export function isTemplateBlocked(template: string, notes: readonly Note[]): boolean {
-  const mentions = templateMentions.get(template) ?? {
-    concepts: conceptsBehind(tokensOf(template).flatMap(({ kind, key }) => (kind ? key : []))),
-    key: '',
-  };
-  templateMentions.set(template, mentions);
+  const mentions = mentionsInTemplate(template);
   return notes.some((note) => rulesOut(warningOf(note), mentions));
 }

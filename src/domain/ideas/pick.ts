@@ -1,4 +1,4 @@
-import { sortedBy } from '../lists';
+import { findById, sortedBy } from '../lists';
 import type { Note, WeeklyIdea } from '../records';
 import type { Liking } from './kinds';
 import { likingOf } from './reader/liking';
@@ -15,43 +15,62 @@ export interface Draw {
   random: () => number;
 }
 
+interface Choice {
+  note: Note;
+  liking: Liking;
+}
+
 const RESTING_WEEKS = 4;
 const CERTAIN_WEIGHT = 2;
-const SAME_KIND_WEIGHT = 0.2;
 
-/** A weighted shuffle: the heavier a note, the likelier it is to come early. */
-function shuffled(notes: readonly Note[], { history, random }: Draw): Note[] {
-  const lastKind = history.find((idea) => idea.weeksAgo === 1)?.kind;
-  const drawn = notes.map((note) => {
-    const certainty = note.certainty === 'certain' ? CERTAIN_WEIGHT : 1;
-    const variety = likingOf(note)?.kind === lastKind ? SAME_KIND_WEIGHT : 1;
-    return { note, place: -Math.log(1 - random()) / (certainty * variety) };
-  });
+/** A weighted shuffle, in which certain notes tend to come early. */
+function shuffled(notes: readonly Note[], random: () => number): Note[] {
+  const drawn = notes.map((note) => ({
+    note,
+    place: -Math.log(1 - random()) / (note.certainty === 'certain' ? CERTAIN_WEIGHT : 1),
+  }));
   return sortedBy(drawn, ({ place }) => place).map(({ note }) => note);
 }
 
-function inOrderOfPreference(notes: readonly Note[], draw: Draw): Note[] {
+/** A tier is drawn from only when those before it have nothing to offer. */
+function tiersOf(
+  notes: readonly Note[],
+  passedNoteIds: readonly string[],
+  { history, random }: Draw,
+): Note[][] {
   const weeksSinceUse = (note: Note): number =>
-    draw.history.find((idea) => idea.sourceNoteId === note.id)?.weeksAgo ?? Infinity;
-  const rested = notes.filter((note) => weeksSinceUse(note) > RESTING_WEEKS);
-  const recent = notes.filter((note) => weeksSinceUse(note) <= RESTING_WEEKS);
+    history.find((idea) => idea.sourceNoteId === note.id)?.weeksAgo ?? Infinity;
+  const unseen = notes.filter(({ id }) => !passedNoteIds.includes(id));
+  const rested = shuffled(
+    unseen.filter((note) => weeksSinceUse(note) > RESTING_WEEKS),
+    random,
+  );
+  const recent = unseen.filter((note) => weeksSinceUse(note) <= RESTING_WEEKS);
+  const passed = passedNoteIds.flatMap((id) => findById(notes, id) ?? []);
   return [
-    ...sortedBy(shuffled(rested, draw), (note) => Number(note.certainty === 'ask_again')),
-    ...sortedBy(recent, (note) => -weeksSinceUse(note)),
+    rested.filter((note) => note.certainty !== 'ask_again'),
+    rested.filter((note) => note.certainty === 'ask_again'),
+    ...[...sortedBy(recent, (note) => -weeksSinceUse(note)), ...passed].map((note) => [note]),
   ];
 }
 
-/** Notes that he passed over come last, in the order in which he saw them. */
+/** Reads notes only until one will do. Those that he passed over come last, oldest first. */
 export function pickNote(
   notes: readonly Note[],
   passedNoteIds: readonly string[],
   draw: Draw,
-): { note: Note; liking: Liking } | undefined {
-  const preferred = inOrderOfPreference(notes.filter(likingOf), draw);
-  // Warnings are checked last, so usually for one note only.
-  for (const note of sortedBy(preferred, ({ id }) => passedNoteIds.indexOf(id))) {
-    const verdict = verdictOn(note, notes);
-    if (!('reason' in verdict)) return { note, liking: verdict };
+): Choice | undefined {
+  const lastKind = draw.history.find((idea) => idea.weeksAgo === 1)?.kind;
+  for (const tier of tiersOf(notes, passedNoteIds, draw)) {
+    let sameKind: Choice | undefined;
+    for (const note of tier) {
+      if (sameKind && likingOf(note)?.kind === lastKind) continue;
+      const liking = verdictOn(note, notes);
+      if ('reason' in liking) continue;
+      if (liking.kind !== lastKind) return { note, liking };
+      sameKind ??= { note, liking };
+    }
+    if (sameKind) return sameKind;
   }
   return undefined;
 }

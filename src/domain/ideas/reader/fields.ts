@@ -1,7 +1,7 @@
 import type { Note } from '../../records';
 import { tidyLines } from '../../text';
 import { EDIBLE_KINDS, isAmong } from '../kinds';
-import { lexicon } from '../words/lexicon';
+import { hasTrait } from '../words/lexicon';
 import { fused, has, is, tokensOf, type Token } from '../words/tokens';
 import { isThai } from '../words/units';
 import { askedKind, BREAKS, PRAISE, restOfClause, wordAfter, type Fields } from './cues';
@@ -12,8 +12,7 @@ type Tokens = readonly Token[];
 const isOrderable = ({ role, kind }: Token): boolean =>
   role === 'thing' && isAmong(EDIBLE_KINDS, kind);
 
-const isLetUp = (token: Token | undefined): token is Token =>
-  lexicon().letUps.has(token?.key ?? '');
+const isLetUp = (token: Token | undefined): token is Token => hasTrait(token?.word, 'letUp');
 
 /** Makes one token of a negation that is part of an order ("no sugar") or a praise ("never fails"). */
 function withNegationsExplained(tokens: Tokens, earlier: Tokens): Tokens {
@@ -21,7 +20,7 @@ function withNegationsExplained(tokens: Tokens, earlier: Tokens): Tokens {
   const read: Token[] = [];
   const explained = (negation: Token, index: number): Token => {
     const next = tokens[index + 1];
-    if (next && lexicon().extras.has(next.key) && [...earlier, ...read].some(isOrderable)) {
+    if (next && hasTrait(next.word, 'extra') && [...earlier, ...read].some(isOrderable)) {
       return fused(negation, [next], 'omission');
     }
     const negated = tokens

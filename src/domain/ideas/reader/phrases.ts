@@ -46,8 +46,11 @@ export function openingOf(value: readonly Token[]): Phrase | undefined {
   return has(lead, ['story']) ? undefined : phrase;
 }
 
-export const describes = (phrase: Phrase | undefined): phrase is Phrase =>
-  phrase !== undefined && has(coreOf(phrase), DESCRIBING);
+/** "Extra crispy" describes a thing. "Awake whole night" merely has an adjective in it. */
+export function describes(phrase: Phrase | undefined): boolean {
+  const core = coreOf(phrase ?? []).filter((token) => !is(token, ['article', 'number']));
+  return has(core, ['thing']) || (is(core[0], DESCRIBING) && !has(core, ['time']));
+}
 
 /** The word that says what a phrase is, if it is a listed one: first in Thai, last in English. */
 export function headOf(phrase: Phrase): Token | undefined {

@@ -2,7 +2,7 @@ import type { Note } from '../../records';
 import { fitsIn } from '../../text';
 import { EDIBLE_KINDS, isAmong, type IdeaKind, type Thing } from '../kinds';
 import { conceptOf, conceptsBehind } from '../words/concepts';
-import { lexicon } from '../words/lexicon';
+import { hasTrait } from '../words/lexicon';
 import { has, is, type Token } from '../words/tokens';
 import { isThai } from '../words/units';
 import { askedKind, DESCRIBING, NAMING, PRAISE, type Fields } from './cues';
@@ -42,7 +42,7 @@ const LOOSE_HEADINGS: readonly IdeaKind[] = [
 ];
 
 /** In a food note, "cinema" is an occasion and "rose" is a flavour. */
-const fitsCategory = (token: Token | undefined, note: Note): token is Token =>
+export const fitsCategory = (token: Token | undefined, note: Note): token is Token =>
   token !== undefined && (note.category !== 'food' || isAmong(EDIBLE_KINDS, token.kind ?? 'food'));
 
 function kindOf(phrase: Phrase, { title }: Fields, note: Note): IdeaKind | undefined {
@@ -66,7 +66,7 @@ function isList(chain: readonly Phrase[]): boolean {
     kind !== 'trip' &&
     /^[^(]*[,/]/.test(wordsOf(chain.flat())) &&
     heads.every(
-      (head) => head?.role === 'thing' && head.kind === kind && !lexicon().extras.has(head.key),
+      (head) => head?.role === 'thing' && head.kind === kind && !hasTrait(head.word, 'extra'),
     )
   );
 }
@@ -83,9 +83,11 @@ function withDetail(phrase: Phrase, detail: Phrase): string {
   return isPair ? `${more} ${thing}` : `${thing} (${more})`;
 }
 
+const isSameKind = (a: Phrase, b: Phrase): boolean => headOf(a)?.kind === headOf(b)?.kind;
+
 /** "Earl grey" says all that "tea" says, and more. "The green one" needs its title. */
 function refines(specific: Phrase, general: Phrase): boolean {
-  if (specific[0]?.role === 'article' || !headOf(specific)) return false;
+  if (specific[0]?.role === 'article' || !isSameKind(specific, general)) return false;
   const concepts = conceptsBehind(coreOf(specific).map(({ key }) => key));
   return general.every(
     (token) => !is(token, [...NAMING, 'quality']) || concepts.has(conceptOf(token)),
@@ -102,7 +104,7 @@ function isListed(phrase: Phrase, note: Note): boolean {
 function detailIn({ title, value }: Fields): Phrase | undefined {
   const opening = openingOf(value);
   if (!opening || has(title, ['work'])) return undefined;
-  const isAnswer = has(title, ['favourite']) && opening[0] === value[0];
+  const isAnswer = has(title, PRAISE) && opening[0] === value[0];
   // Amid praise, "gone in one sitting" must not pass for a description.
   const isClean =
     !has(value, PRAISE) ||
@@ -128,7 +130,12 @@ function choose(fields: Fields, note: Note): [phrase?: Phrase, detail?: Phrase] 
   const label = inTitle.find((phrase) => has(phrase, ['label']));
   const detail = detailIn(fields);
 
-  if (titleThing) return detail && refines(detail, titleThing) ? [detail] : [titleThing, detail];
+  if (titleThing) {
+    // The answer to "Coffee order" may well be a tea.
+    const isAnswered =
+      note.questionKey !== null && has(title, ['favourite']) && detail === valueThing;
+    return detail && (isAnswered || refines(detail, titleThing)) ? [detail] : [titleThing, detail];
+  }
   const isHeading = label !== undefined || askedKind(note) !== undefined || has(title, PRAISE);
   if (isHeading && valueName && valueName[0] === value[0] && !titleName) return [valueName];
   if (valueThing) {
@@ -138,7 +145,14 @@ function choose(fields: Fields, note: Note): [phrase?: Phrase, detail?: Phrase] 
     if (!isUnsure || !titleName) return [valueThing];
     return has(value, PRAISE) ? [titleName, valueThing] : [valueThing, titleName];
   }
-  if (titleName) return detail || !valueName ? [titleName, detail] : [];
+  if (titleName) {
+    // Words that open the value, or that a praise points at, rival the title.
+    const lead = value[value.findIndex((token) => token === valueName?.[0]) - 1];
+    const hasRival =
+      valueName !== undefined && (lead === undefined || is(lead, PRAISE) || has(value, ['thing']));
+    return detail || !hasRival ? [titleName, detail] : [];
+  }
+  if (label && has(label, ['quality']) && has(value, PRAISE)) return [label];
   if (valueName) return [valueName];
   return label ? [label, detail] : [inValue.find((phrase) => has(phrase, ['label']))];
 }

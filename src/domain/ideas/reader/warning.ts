@@ -1,7 +1,8 @@
+import type { Note } from '../../records';
+import { remembered } from '../remembered';
 import { conceptOf, namesGroup, partsOf } from '../words/concepts';
 import { has, type Token } from '../words/tokens';
-import { isThai, keyOfUnits } from '../words/units';
-import { perNote } from './memo';
+import { isThai, keyOfUnits, undoubled } from '../words/units';
 import { stanceOf, type Clause } from './stance';
 
 export interface Warning {
@@ -34,17 +35,22 @@ function isRuledOut(token: Token, clause: Clause): boolean {
 const isFragment = ({ role, key }: Token): boolean => role === 'unknown' && isThai(key);
 
 /** What a note of any category rules out, or null if it is no warning. */
-export const warningOf = perNote((note): Warning | null => {
-  const { against, concern } = stanceOf(note);
-  if (against.length === 0) return null;
+export const warningOf = remembered(
+  new WeakMap<Note, Warning | null>(),
+  (note: Note): Warning | null => {
+    const { against, concern } = stanceOf(note);
+    if (against.length === 0) return null;
 
-  const named = against.flatMap((clause) => clause.filter((token) => isRuledOut(token, clause)));
-  // Disliking milk tea says nothing about milk, but falling ill from it might.
-  const parts = concern === 'harm' ? named.flatMap(({ key }) => partsOf(key)) : [];
-  return {
-    isStated: concern !== 'doubt',
-    concepts: [...named, ...parts.filter(({ role }) => role === 'thing')].map(conceptOf),
-    fragments: named.filter(isFragment).map(({ key }) => key),
-    key: keyOfUnits(against.flat()),
-  };
-});
+    const named = against.flatMap((clause) => clause.filter((token) => isRuledOut(token, clause)));
+    // Disliking milk tea says nothing about milk, but falling ill from it might.
+    const parts = concern === 'harm' ? named.flatMap(({ key }) => partsOf(key)) : [];
+    return {
+      isStated: concern !== 'doubt',
+      concepts: [...named, ...parts.filter(({ role }) => role === 'thing')]
+        .map(conceptOf)
+        .map(undoubled),
+      fragments: named.filter(isFragment).map(({ key }) => key),
+      key: keyOfUnits(against.flat()),
+    };
+  },
+);

@@ -1,27 +1,31 @@
 import type { Note } from '../../records';
 import { comparable } from '../../text';
 import { isAmong, WORK_KINDS, type ThingKind } from '../kinds';
-import { lexicon } from '../words/lexicon';
+import { conceptOf } from '../words/concepts';
+import { isLyric, wordFor } from '../words/lexicon';
 import { fused, has, is, textOf, type Token } from '../words/tokens';
 import { askedKind, BREAKS, PRAISE, restOfClause, WARNING, type Fields } from './cues';
 
-const isOfWork = ({ kind }: Token): boolean => isAmong(WORK_KINDS, kind);
+const isGenre = ({ kind, word }: Token): boolean =>
+  isAmong(WORK_KINDS, kind) && !/^[A-Z]/.test(word?.written ?? '');
 
 /** "Comfort film" announces a title, while "horror films" and "film she hates" do not. */
 function announcedKind(heading: readonly Token[]): ThingKind | undefined {
   const namesWork = has(heading, ['unknown']) && !has(heading, PRAISE);
   if (namesWork || has(heading, [...WARNING, 'thing', 'story'])) return undefined;
-  return heading.find(isOfWork)?.kind;
+  // "Rewatches" is listed as another name for "film".
+  const kinds = heading.map((token) => wordFor(conceptOf(token))?.kind);
+  return kinds.find((kind) => isAmong(WORK_KINDS, kind));
 }
 
 /** A genre, or a cue that no title would hold, shows that he is telling and not naming. */
 function isTelling(token: Token, index: number, clause: readonly Token[]): boolean {
-  if (token.role === 'thing') return isOfWork(token) && !/^[A-Z]/.test(token.word?.written ?? '');
+  if (token.role === 'thing') return isGenre(token);
   if (!is(token, ['harm', 'dislike', 'blank', 'story', ...PRAISE])) return false;
   const text = textOf([token]);
   // The keyboard gives the first letter its capital, and he gives the others theirs.
   const isInTitleCase = /[A-Z][a-z]/.test(index === 0 ? text.slice(1) : text);
-  if (isInTitleCase || lexicon().lyrics.has(comparable(text))) return false;
+  if (isInTitleCase || isLyric(comparable(text))) return false;
   return !is(token, PRAISE) || clause.length > 1;
 }
 
@@ -40,7 +44,8 @@ export function withWorkNamed({ title, value }: Fields, note: Note): Fields {
   if (inTitle) return { title: opensWithWork(title, inTitle), value };
   if (askedKind(note) !== 'music') return { title, value };
 
-  const isHeaded = value.length > 0 && (has(title, PRAISE) || !has(value, PRAISE));
+  const isPraised = value.some((token, at) => is(token, PRAISE) && isTelling(token, at, value));
+  const isHeaded = value.length > 0 && (!isPraised || title.some(isTelling));
   return isHeaded
     ? { title, value: opensWithWork(value, 'music') }
     : { title: opensWithWork(title, 'music'), value };

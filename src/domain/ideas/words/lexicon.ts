@@ -1,10 +1,15 @@
+import { grouped } from '../../lists';
 import { THING_KINDS, type ThingKind } from '../kinds';
+import { remembered } from '../remembered';
 import { en } from './en';
-import { phrasesIn, type RoleLists, type WordList } from './lists';
+import { entriesIn, phrasesIn, type RoleLists, type WordList, type WordLists } from './lists';
 import { th } from './th';
-import { keyOf } from './units';
+import { firstKeyOf, keyOf } from './units';
 
 export type ListedRole = keyof RoleLists | 'label' | 'thing';
+
+/** What a word may be besides its role. */
+type Trait = 'extra' | 'sentenceMark' | 'letUp' | 'group';
 
 export interface Word {
   /** As its list spells it. */
@@ -15,80 +20,107 @@ export interface Word {
   marker?: string;
   /** The key of the word that this is another name for. */
   synonym?: string;
+  /** The keys of the groups that list it. */
+  groups: string[];
+  traits: Trait[];
 }
 
-/** The lists of every language in one, since he may mix languages in a note. */
-interface Lexicon {
+interface Source {
+  list: WordList;
+  role: ListedRole;
+  kind?: ThingKind;
+  group?: string;
+  trait?: Trait;
+}
+
+interface Entry {
+  text: string;
+  marker?: string;
+  source: Source;
+}
+
+/** The words that start with the same unit, by key. */
+interface Shelf {
   words: Map<string, Word>;
   /** Keys that a longer word starts with. */
   openings: Set<string>;
-  groups: Set<string>;
-  groupsByMember: Map<string, string[]>;
-  extras: Set<string>;
-  sentenceMarks: Set<string>;
-  letUps: Set<string>;
-  lyrics: Set<string>;
 }
 
+/** All in one lexicon, since he may mix languages in a note. */
 const LANGUAGES = [en, th];
-const THING_ENTRY = /^(?:(a|the|to) )?([^=]*)=?(.*)$/;
-const OTHER_ENTRY = /^()([^=]*)=?(.*)$/;
 
-const keysIn = (list: 'extras' | 'sentenceMarks' | 'letUps'): Set<string> =>
-  new Set(LANGUAGES.flatMap((language) => phrasesIn(language[list]).map(keyOf)));
+/** In order of precedence: a word keeps the role that it is given first. */
+function sourcesOf(lists: WordLists): Source[] {
+  return [
+    ...Object.entries(lists.roles).map(([role, list]): Source => ({
+      list,
+      role: role as ListedRole,
+    })),
+    ...THING_KINDS.map((kind): Source => ({ list: lists.labels[kind] ?? '', role: 'label', kind })),
+    ...THING_KINDS.map((kind): Source => ({ list: lists.things[kind], role: 'thing', kind })),
+    ...Object.entries(lists.groups).flatMap(([name, list]): Source[] => [
+      { list: name, role: 'thing', trait: 'group' },
+      { list, role: 'thing', group: keyOf(name) },
+    ]),
+    { list: lists.letUps, role: 'dislike', trait: 'letUp' },
+    { list: lists.extras, role: 'plain', trait: 'extra' },
+    { list: lists.sentenceMarks, role: 'filler', trait: 'sentenceMark' },
+  ];
+}
 
-function build(): Lexicon {
-  const built: Lexicon = {
-    words: new Map(),
-    openings: new Set(),
-    groups: new Set(),
-    groupsByMember: new Map(),
-    extras: keysIn('extras'),
-    sentenceMarks: keysIn('sentenceMarks'),
-    letUps: keysIn('letUps'),
-    lyrics: new Set(LANGUAGES.flatMap(({ lyrics }) => phrasesIn(lyrics))),
-  };
+function entriesOf(source: Source): Entry[] {
+  return entriesIn(source.list).map((text) => {
+    const marker = source.kind && /^(?:a|the|to)(?= )/.exec(text)?.[0];
+    return { text: marker ? text.slice(marker.length + 1) : text, marker, source };
+  });
+}
 
-  /** Returns the list's keys. A word keeps the role that it was given first. */
-  const add = (list: WordList, role: ListedRole, kind?: ThingKind): string[] =>
-    phrasesIn(list).map((entry) => {
-      const [, marker, written = '', synonym] =
-        (role === 'thing' ? THING_ENTRY : OTHER_ENTRY).exec(entry) ?? [];
+function shelve(entries: readonly Entry[]): Shelf {
+  const { words, openings }: Shelf = { words: new Map(), openings: new Set() };
+  for (const { text, marker, source } of entries) {
+    const { role, kind, group, trait } = source;
+    const [pattern = '', otherName] = text.split('=');
+    const synonym = otherName && keyOf(otherName);
+    for (const written of phrasesIn(pattern)) {
       const key = keyOf(written);
-      if (built.words.has(key)) return key;
-      built.words.set(key, {
+      const word = words.get(key) ?? {
         written,
         role,
         kind,
         marker,
-        synonym: synonym ? keyOf(synonym) : undefined,
-      });
+        synonym,
+        groups: [],
+        traits: [],
+      };
+      words.set(key, word);
+      if (group) word.groups.push(group);
+      if (trait) word.traits.push(trait);
       for (let end = key.indexOf(' '); end > 0; end = key.indexOf(' ', end + 1)) {
-        built.openings.add(key.slice(0, end));
-      }
-      return key;
-    });
-
-  for (const { roles, labels, things, groups, letUps } of LANGUAGES) {
-    for (const [role, list] of Object.entries(roles)) add(list, role as keyof RoleLists);
-    for (const kind of THING_KINDS) add(labels[kind] ?? '', 'label', kind);
-    for (const kind of THING_KINDS) add(things[kind], 'thing', kind);
-    add(letUps, 'dislike');
-    for (const [name, members] of Object.entries(groups)) {
-      const [group = ''] = add(name, 'thing');
-      built.groups.add(group);
-      for (const member of add(members, 'thing')) {
-        built.groupsByMember.set(member, [...(built.groupsByMember.get(member) ?? []), group]);
+        openings.add(key.slice(0, end));
       }
     }
   }
-  return built;
+  return { words, openings };
 }
 
-let cached: Lexicon | undefined;
+let index: Map<string, Entry[]> | undefined;
 
-/** Built on first use, so that it does not delay the first screen. */
-export const lexicon = (): Lexicon => (cached ??= build());
+/** Made on first use: reading every list in full would hold up the first screen. */
+export const shelfFor = remembered(new Map(), (firstKey: string): Shelf => {
+  index ??= grouped(LANGUAGES.flatMap(sourcesOf).flatMap(entriesOf), ({ text }) =>
+    firstKeyOf(text),
+  );
+  return shelve(index.get(firstKey) ?? []);
+});
+
+export const wordFor = (key: string): Word | undefined =>
+  shelfFor(key.split(' ', 1).join()).words.get(key);
+
+export const hasTrait = (word: Word | undefined, trait: Trait): boolean =>
+  word?.traits.includes(trait) ?? false;
+
+export const isLyric = (text: string): boolean =>
+  LANGUAGES.some(({ lyrics }) => phrasesIn(lyrics).includes(text));
 
 export const roleByStem = (text: string): ListedRole | undefined =>
   (['harm', 'like'] as const).find((role) => LANGUAGES.some(({ stems }) => stems[role].test(text)));

@@ -65,12 +65,24 @@ export interface WordLists {
   stems: Record<'harm' | 'like', RegExp>;
 }
 
-function spelledOut(phrase: string): string[] {
-  const match = phrase.includes('(') && /^(.*?)\((.*?)\)(.*)$/.exec(phrase);
-  if (!match) return [phrase.trim()];
-  const [, before, choices = '', after] = match;
-  return choices.split('|').flatMap((choice) => spelledOut(`${before}${choice}${after}`));
+function expand(list: WordList, needsExpanding: RegExp): string[] {
+  const phrases: string[] = [];
+  const spellOut = (phrase: string): void => {
+    if (!needsExpanding.test(phrase)) {
+      phrases.push(phrase.trim());
+      return;
+    }
+    const [open, close] = [phrase.indexOf('('), phrase.indexOf(')')];
+    for (const choice of phrase.slice(open + 1, close).split('|')) {
+      spellOut(phrase.slice(0, open) + choice + phrase.slice(close + 1));
+    }
+  };
+  list.split(/[,\n]/).forEach(spellOut);
+  return phrases.filter(Boolean);
 }
 
-export const phrasesIn = (list: WordList): string[] =>
-  list.split(/[,\n]/).flatMap(spelledOut).filter(Boolean);
+export const phrasesIn = (list: WordList): string[] => expand(list, /\(/);
+
+/** Spells out just enough to tell how each phrase starts. */
+export const entriesIn = (list: WordList): string[] =>
+  expand(list, /^ *(?:(?:a|the|to) +|[ก-๛]{0,4})\(/);

@@ -1,5 +1,5 @@
 import type { ThingKind } from '../kinds';
-import { lexicon, roleByStem, type ListedRole, type Word } from './lexicon';
+import { roleByStem, shelfFor, type ListedRole, type Word } from './lexicon';
 import { isThai, isWordy, keyOfUnits, unitsOf, type Unit } from './units';
 
 /** A `pause` may continue a list or an order, while a `stop` ends it. */
@@ -15,6 +15,7 @@ export interface Token extends Unit {
 
 interface Step {
   key: string;
+  word?: Word;
   length: number;
   cost: number;
 }
@@ -46,16 +47,15 @@ const unknownCost = (key: string): number => (LONE_CONSONANT.test(key) ? 3 : 2);
 
 /** For each unit, the first word of the cheapest way to read on: few words, and known ones. */
 function cheapestSteps(units: readonly Unit[], excludedKey: string | undefined): Step[] {
-  const { words, openings } = lexicon();
   const steps = new Array<Step>(units.length);
   for (let from = units.length - 1; from >= 0; from--) {
     let key = units[from]?.key ?? '';
-    let best = { key, length: 1, cost: unknownCost(key) + (steps[from + 1]?.cost ?? 0) };
+    const { words, openings } = shelfFor(key);
+    let best: Step = { key, length: 1, cost: unknownCost(key) + (steps[from + 1]?.cost ?? 0) };
     for (let to = from + 1; to <= units.length; to++) {
       const cost = 1 + (steps[to]?.cost ?? 0);
-      if (cost <= best.cost && key !== excludedKey && words.has(key)) {
-        best = { key, length: to - from, cost };
-      }
+      const word = key === excludedKey ? undefined : words.get(key);
+      if (word && cost <= best.cost) best = { key, word, length: to - from, cost };
       if (!openings.has(key)) break;
       key += ` ${units[to]?.key}`;
     }
@@ -105,8 +105,7 @@ export function tokensOf(source: string, excludedKey?: string): Token[] {
   const steps = cheapestSteps(units, excludedKey);
   const tokens: Token[] = [];
   for (let at = 0, step = steps[0]; step; at += step.length, step = steps[at]) {
-    const { key, length } = step;
-    const word = key === excludedKey ? undefined : lexicon().words.get(key);
+    const { key, word, length } = step;
     const [start, end] = [units[at]?.start ?? 0, units[at + length - 1]?.end ?? 0];
     tokens.push({
       key,

@@ -1,4 +1,5 @@
 import { comparable } from '../../text';
+import { remembered } from '../remembered';
 
 /** The smallest piece of text that a word never starts or ends inside. */
 export interface Unit {
@@ -33,11 +34,11 @@ const STARTS_WITH_LETTER = new RegExp(`^(?:[ก-ฮเ-ไ]|${LETTER})`, 'i');
 export const isWordy = (text: string): boolean => STARTS_WITH_LETTER.test(text);
 
 /** "Gives her" tells of a symptom, while "give her" is advice. */
-const TELLING_VERBS = ['gives', 'sleeps', 'sees', 'listens', 'fancies', 'keeps'];
+const TELLING_VERBS = ['gives', 'likes', 'sleeps', 'sees', 'listens', 'fancies', 'keeps'];
 
 /** Not always a real word: it need only be the same for "cookie" and "cookies". */
 function singular(word: string): string {
-  if (word.length < 4 || TELLING_VERBS.includes(word)) return word;
+  if (!/...[se]$/.test(word) || TELLING_VERBS.includes(word)) return word;
   return word
     .replace(/([^su])s$/, '$1')
     .replace(/(..)ie$/, '$1y')
@@ -58,15 +59,12 @@ function fold(text: string): string {
 }
 
 // People use few distinct words and syllables, so each is folded once.
-const keys = new Map<string, string>();
+const keyOfPiece = remembered(new Map(), fold);
 
 export function unitsOf(text: string): Unit[] {
   const units: Unit[] = [];
   for (let match = UNIT.exec(text); match; match = UNIT.exec(text)) {
-    const [piece] = match;
-    let key = keys.get(piece);
-    if (key === undefined) keys.set(piece, (key = fold(piece)));
-    units.push({ key, start: match.index, end: match.index + piece.length });
+    units.push({ key: keyOfPiece(match[0]), start: match.index, end: UNIT.lastIndex });
   }
   return units;
 }
@@ -74,4 +72,13 @@ export function unitsOf(text: string): Unit[] {
 export const keyOfUnits = (units: readonly Unit[]): string => units.map(({ key }) => key).join(' ');
 
 /** The same for every way of writing a phrase. */
-export const keyOf = (phrase: string): string => keyOfUnits(unitsOf(phrase));
+export const keyOf = (phrase: string): string =>
+  (phrase.match(UNIT) ?? []).map(keyOfPiece).join(' ');
+
+const FIRST_UNIT = new RegExp(UNIT.source, 'i');
+
+export const firstKeyOf = (phrase: string): string =>
+  keyOfPiece(FIRST_UNIT.exec(phrase)?.[0] ?? '');
+
+/** Forgives the commonest misspelling: "strawbery", "bannana". */
+export const undoubled = (key: string): string => key.replace(/([a-z])\1/g, '$1');
