@@ -99,6 +99,17 @@ function saysWhat({ title, value }: Fields, subject: Subject | undefined, note: 
   );
 }
 
+/** A title that promises a liking is let down by "was sushi", "if only I knew" or "???". */
+function isAnswered({ title, value }: Fields, note: Note): boolean {
+  if (value.length === 0 || has(value, PRAISE)) return true;
+  if (title.some((token) => token.role === 'thing' && !namesGroup(token))) return true;
+  if (value[0]?.role === 'story') return false;
+  if (has([...title, ...value], ['thing', 'work']) || value[0]?.role === 'when') return true;
+  if (value.every((token) => is(token, BREAKS))) return note.questionKey === null;
+  const answer = restOfClause(value, -1);
+  return !has(answer, ['person']) && !answer.some(tellsSomething);
+}
+
 /** Weighs the evidence, from plain praise down to a bare mention. When unsure, the answer is no. */
 export function showsLiking(fields: Fields, subject: Subject | undefined, note: Note): boolean {
   if (isSomethingElse(fields, subject, note)) return false;
@@ -107,18 +118,13 @@ export function showsLiking(fields: Fields, subject: Subject | undefined, note: 
   const isHeaded = askedKind(note) !== undefined || has(words, ['favourite']);
   // "Loves coffee" is a liking, but "Coffee order" still waits for its answer.
   const isGeneral = words.every((token) => !is(token, NAMING) || namesGroup(token));
-  if (isGeneral && value.length === 0 && has(title, ['favourite'])) return false;
+  if (isGeneral && value.every((token) => is(token, BREAKS)) && has(title, ['favourite']))
+    return false;
   if (!saysWhat(fields, subject, note)) {
     return subject !== undefined && !isHeaded && (has(words, PRAISE) || words.every(namesGroup));
   }
-  if (has(words, ['like'])) return true;
-  // Under a heading, "was sushi" is no answer.
-  if (isHeaded)
-    return (
-      !has(value, ['story']) ||
-      has(value, PRAISE) ||
-      (value[0]?.role !== 'story' && has(words, ['thing', 'work']))
-    );
+  if (has(value, ['like'])) return true;
+  if (isHeaded || has(title, ['like'])) return isAnswered(fields, note);
   if (has(words, ['tendency']) && note.category !== 'habits') return true;
   if (!subject || !isPlausible(fields, subject, note)) return false;
   return has(words, ['tendency']) || isBareMention(fields, subject, note);

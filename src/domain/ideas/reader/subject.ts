@@ -5,7 +5,7 @@ import { conceptOf, conceptsBehind } from '../words/concepts';
 import { hasTrait } from '../words/lexicon';
 import { has, is, type Token } from '../words/tokens';
 import { isThai } from '../words/units';
-import { askedKind, DESCRIBING, NAMING, PRAISE, type Fields } from './cues';
+import { askedKind, BREAKS, DESCRIBING, NAMING, PRAISE, type Fields } from './cues';
 import {
   articleFor,
   coreOf,
@@ -105,11 +105,12 @@ function detailIn({ title, value }: Fields): Phrase | undefined {
   const opening = openingOf(value);
   if (!opening || has(title, ['work'])) return undefined;
   const isAnswer = has(title, PRAISE) && opening[0] === value[0];
-  // Amid praise, "gone in one sitting" must not pass for a description.
-  const isClean =
-    !has(value, PRAISE) ||
-    headOf(opening)?.role === 'thing' ||
-    opening.every((token) => is(token, DESCRIBING));
+  // Amid praise, a detail follows the cue or has a clause to itself, unlike "gone in one bite".
+  const start = value.findIndex((token) => token === opening[0]);
+  const standsApart = is(value[start - 1], PRAISE) || is(value[start + opening.length], BREAKS);
+  const isNoun =
+    headOf(opening)?.role === 'thing' || opening.every((token) => is(token, DESCRIBING));
+  const isClean = !has(value, PRAISE) || (standsApart && isNoun);
   if (!isAnswer && !(describes(opening) && isClean)) return undefined;
   // An unlisted word beside a further thing may be a verdict on it.
   const core = coreOf(opening);
@@ -137,7 +138,9 @@ function choose(fields: Fields, note: Note): [phrase?: Phrase, detail?: Phrase] 
     return detail && (isAnswered || refines(detail, titleThing)) ? [detail] : [titleThing, detail];
   }
   const isHeading = label !== undefined || askedKind(note) !== undefined || has(title, PRAISE);
-  if (isHeading && valueName && valueName[0] === value[0] && !titleName) return [valueName];
+  const isQuestion =
+    !titleName || (has(value, ['thing']) && !has(value, PRAISE) && !has(title, ['thing']));
+  if (isHeading && isQuestion && valueName && valueName[0] === value[0]) return [valueName];
   if (valueThing) {
     // An unlisted title may be a heading or the thing itself, and reads well in brackets as either.
     const isUnsure =
