@@ -60,7 +60,7 @@ function mentionsOf(note: Note): Mentions {
     concepts: conceptsIn(topic ? [...keys, topic] : keys),
     key: keyOfUnits(words),
     unlisted: words.flatMap(({ role, key }) =>
-      role === 'unknown' && !isThai(key) ? undoubled(key) : [],
+      role === 'unknown' && !isThai(key) ? [key, undoubled(key)] : [],
     ),
     workKey: work?.key.split(' by ')[0],
   };

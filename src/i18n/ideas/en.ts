@@ -8,11 +8,17 @@ function withArticle({ words, article }: Thing): string {
   return `${article === 'a' && VOWEL_SOUND.test(words) ? 'an' : article} ${words}`;
 }
 
+function list(things: readonly Thing[]): string {
+  const words = things.map(withArticle);
+  const last = words.pop() ?? '';
+  return words.length > 0 ? `${words.join(', ')} or ${last}` : last;
+}
+
 // A thing may be singular or plural, so no sentence makes it a subject or calls it "it".
 export const en: IdeaWording = {
   actions: {
     dish: [
-      'Take one meal off {name}’s mind this week and turn up with {thing}',
+      'Save {name} from deciding what to eat: turn up with {thing}',
       'Find out where people go for {thing} near you, and take {name}',
       'On {name}’s busiest day this week, have {thing} delivered',
       'Have a go at making {thing} for {name}, however it turns out',
@@ -39,7 +45,7 @@ export const en: IdeaWording = {
     ],
     fruit: [
       'Look out for {thing} this week and pick the best for {name}',
-      'Bring {name} {thing}, ready to eat',
+      'Get {thing} ready to eat and hand {name} the plate',
       'Leave {thing} in the fridge with {name}’s name on the box',
       'Sit down with {name} over {thing} and catch up on the day',
     ],
@@ -73,7 +79,7 @@ export const en: IdeaWording = {
       'Put on {thing} next time you’re with {name}, and say nothing',
       'Send {name} a link to {thing} in the middle of a working day',
       'Make {name} a short playlist that opens with {thing}',
-      'Listen to {thing} with {name} and ask how it all started',
+      'Listen to {thing} with {name} and ask what memories come back',
     ],
     screen: [
       'Keep an evening free to watch {thing} with {name}, phones away',
@@ -88,7 +94,7 @@ export const en: IdeaWording = {
       'Dip into {thing} yourself, then tell {name} what stayed with you',
     ],
     gift: [
-      'Keep an eye out for {thing} for {name} this week',
+      'Keep an eye out for {thing} this week, and surprise {name}',
       'Wrap up {thing} for {name}, no occasion needed',
       'Leave {thing} somewhere for {name} to find',
       'Go browsing for {thing} together and let {name} choose',
@@ -101,7 +107,7 @@ export const en: IdeaWording = {
     ],
     animal: [
       'Send {name} the best video of {thing} that you can find',
-      'Find something small for {name} with {thing} on it',
+      'Find {name} a little something that features {thing}',
       'Doodle {thing} on a note and leave it for {name}',
       'Save up pictures of {thing} for when {name} needs a smile',
     ],
@@ -127,16 +133,16 @@ export const en: IdeaWording = {
       'Make time for {thing} with {name} this week',
       'Be the one to suggest {thing}, and let {name} pick the day',
       'Take a chore off {name}’s hands to leave time for {thing}',
-      'Sort out the details for {thing}, so {name} only has to show up',
+      'When {name} has a free hour, say “How about {thing}?”',
     ],
     game: [
       'Set an evening aside for {thing} with {name}',
       'Have {thing} ready to go when {name} is done for the day',
-      'Ask {name} to show you a trick or two at {thing}',
+      'Ask {name} to teach you the secret of {thing}',
       'Swap half an hour of scrolling for {thing} with {name}',
     ],
     care: [
-      'Don’t wait for {name} to ask for {thing} this week',
+      'This week, don’t make {name} ask for {thing}',
       'When {name} has had a long day, remember what helps: {thing}',
       'Put your phone away and make time for something {name} loves: {thing}',
       'See that {name} doesn’t go the whole week without {thing}',
@@ -156,7 +162,7 @@ export const en: IdeaWording = {
     small: [
       'Surprise {name} with {thing}',
       'Brighten an ordinary day for {name} with {thing}',
-      'Let {name} see that you remembered about {thing}',
+      'Let {name} see that you haven’t forgotten about {thing}',
       'Find a way to work {thing} into {name}’s week',
     ],
     quote: [
@@ -179,9 +185,6 @@ export const en: IdeaWording = {
   },
   plain: 'For {name} this week: {thing}',
   withoutNote: 'Something small for {name}',
-  list: (things) =>
-    things
-      .map(withArticle)
-      .reduce((text, next, at) => `${text}${at === things.length - 1 ? ' or' : ','} ${next}`),
+  list,
   join: (pieces) => pieces.join(''),
 };

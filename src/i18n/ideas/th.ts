@@ -1,12 +1,20 @@
+import type { Thing } from '../../domain/ideas/kinds';
 import type { IdeaWording } from '../../domain/ideas/sentences';
 
-/** Thai runs together, but takes a space after ๆ and around anything in another script. */
+/** Thai runs together, but takes a space after ๆ and around quotations and other scripts. */
 function join(pieces: readonly string[]): string {
   return pieces.reduce((text, piece) => {
     const seam = text.slice(-1) + piece.charAt(0);
-    const runsOn = seam.length < 2 || /[\s“”]|^(?!ๆ)[ก-๛]{2}/.test(seam);
+    const runsOn = seam.length < 2 || /\s|^“|”$|^(?!ๆ)[ก-๛]{2}/.test(seam);
     return `${text}${runsOn ? '' : ' '}${piece}`;
   }, '');
+}
+
+function list(things: readonly Thing[]): string {
+  const words = things.map((thing) => thing.words);
+  const last = words.pop() ?? '';
+  if (words.length === 0) return last;
+  return join([words.join(' '), words.length > 1 ? ' หรือ' : 'หรือ', last]);
 }
 
 export const th: IdeaWording = {
@@ -22,7 +30,7 @@ export const th: IdeaWording = {
       'สัปดาห์นี้พา{name}ไปกิน{thing} ไม่ต้องรอโอกาสพิเศษ',
       'ทักไปหา{name}สั้น ๆ ว่า “ไปกิน{thing}กัน มื้อนี้เลี้ยงเอง”',
       'นัด{name}ไปกิน{thing}ไว้แต่เนิ่น ๆ จะได้มีอะไรให้ตั้งตารอ',
-      'ชวนคนสนิทของ{name}มาล้อมวงกิน{thing}ด้วยกัน',
+      'นัดคนสนิทของ{name}ไปกิน{thing}ให้พร้อมหน้า',
     ],
     dessert: [
       'ขากลับแวะซื้อ{thing}ไปฝาก{name}',
@@ -35,10 +43,10 @@ export const th: IdeaWording = {
       'เตรียม{thing}ไว้ เผื่อ{name}หิวขึ้นมาระหว่างวัน',
       'ไปซื้อของรอบนี้ หยิบ{thing}ติดมือมาฝาก{name}ด้วย',
       'ซื้อ{thing}มานั่งกินกับ{name} แล้วถามว่าช่วงนี้เป็นยังไงบ้าง',
-      'วันไหน{name}เหนื่อย ๆ ยื่น{thing}ให้โดยไม่ต้องพูดอะไร',
+      'วันไหน{name}เหนื่อย ๆ ซื้อ{thing}ไปเติมแรงให้',
     ],
     fruit: [
-      'ถ้าเจอ{thing}น่ากิน เลือกที่ดีที่สุดไปฝาก{name}',
+      'ถ้าเจอ{thing}น่ากิน คัดสวย ๆ ไปฝาก{name}',
       'จัด{thing}ใส่จานให้{name}แบบพร้อมกิน',
       'แช่{thing}ไว้ในตู้เย็น แล้วเขียนชื่อ{name}ติดกล่องไว้',
       'ชวน{name}มานั่งกิน{thing}ไปคุยกันไป',
@@ -48,7 +56,7 @@ export const th: IdeaWording = {
       'ไปเจอ{name}คราวหน้า ถือ{thing}ติดมือไปด้วย',
       'ชวน{name}พักสักสิบนาที พร้อม{thing}สักแก้ว',
       'วันไหน{name}ยุ่งทั้งวัน ส่ง{thing}ไปเป็นกำลังใจ',
-      'ออกไปข้างนอกกับ{name}ครั้งหน้า อาสาเลี้ยง{thing}',
+      'ออกไปข้างนอกด้วยกันคราวหน้า แวะซื้อ{thing}ให้{name}สักแก้ว',
     ],
     alcohol: [
       'ชวน{name}นั่งจิบ{thing}ส่งท้ายสัปดาห์',
@@ -60,7 +68,7 @@ export const th: IdeaWording = {
       'เซอร์ไพรส์{name}ด้วย{thing}',
       'มื้อหน้าที่ได้กินกับ{name} อย่าลืมให้มี{thing}อยู่บนโต๊ะ',
       'สัปดาห์นี้ลองตามหา{thing}มาฝาก{name}',
-      'วันไหน{name}อยากได้กำลังใจ พาไปเลี้ยง{thing}',
+      'วันไหน{name}ดูเหนื่อย พาไปกิน{thing}ให้ชื่นใจ',
     ],
     flower: [
       'ขากลับแวะซื้อ{thing}ไปฝาก{name}',
@@ -102,7 +110,7 @@ export const th: IdeaWording = {
     animal: [
       'หาคลิป{thing}ที่น่ารักที่สุดส่งให้{name}ดู',
       'หาของชิ้นเล็ก ๆ ลาย{thing}ไปฝาก{name}',
-      'วาด{thing}ลงกระดาษโน้ต แล้วแปะไว้ให้{name}มาเจอ',
+      'วาดรูป{thing}ลงกระดาษโน้ต แล้วแปะไว้ให้{name}มาเจอ',
       'เก็บรูป{thing}ไว้ส่งให้{name}ในวันที่อยากเห็นรอยยิ้ม',
     ],
     trip: [
@@ -125,12 +133,12 @@ export const th: IdeaWording = {
     ],
     activity: [
       'สัปดาห์นี้หาเวลา{thing}กับ{name}สักครั้ง',
-      'เป็นฝ่ายชวน{name}{thing}บ้าง แล้วให้เจ้าตัวเลือกวันเอง',
+      'เป็นฝ่ายชวน{name}ไป{thing}บ้าง แล้วให้เจ้าตัวเลือกวันเอง',
       'ช่วยทำธุระแทน{name}สักอย่าง จะได้มีเวลา{thing}',
-      'เตรียมทุกอย่างไว้ให้พร้อม แล้วชวน{name}{thing}',
+      'เตรียมทุกอย่างไว้ให้พร้อม แล้วชวน{name}ไป{thing}',
     ],
     game: [
-      'หาเวลาสักเย็นนั่งเล่น{thing}กับ{name}',
+      'เย็นไหนว่าง มาเล่น{thing}กับ{name}',
       'เตรียม{thing}รอไว้ พอ{name}เสร็จงานจะได้เล่นกันเลย',
       'ขอให้{name}สอนเคล็ดลับการเล่น{thing}ให้หน่อย',
       'เปลี่ยนเวลาไถมือถือสักครึ่งชั่วโมง มาเล่น{thing}กับ{name}',
@@ -148,8 +156,8 @@ export const th: IdeaWording = {
       'ถ้า{name}ดูล้า ๆ เปิดทางให้ได้{thing}โดยไม่ต้องเอ่ยปาก',
     ],
     habits: [
-      'สัปดาห์นี้เติมความสดใสให้{name}ด้วยสิ่งที่ชอบ อย่าง “{thing}”',
-      'หาเวลาให้กับเรื่องที่ทำให้{name}อารมณ์ดี นั่นคือ “{thing}”',
+      'สัปดาห์นี้เติมความสดใสให้{name}ด้วย “{thing}”',
+      '“{thing}” ทำให้{name}อารมณ์ดีได้เสมอ สัปดาห์นี้หาเวลาให้สักหน่อย',
       'วันไหน{name}เหนื่อย ลองใช้วิธีที่จดไว้ว่า “{thing}”',
       'ทำให้{name}เห็นว่าใส่ใจ เริ่มจากเรื่อง “{thing}”',
     ],
@@ -169,21 +177,16 @@ export const th: IdeaWording = {
   romantic: {
     dish: ['หรี่ไฟ จัดโต๊ะ แล้วเปลี่ยน{thing}ให้เป็นมื้อเดตกับ{name}'],
     feast: ['ชวน{name}ไปกิน{thing}ให้เหมือนเดตแรก'],
-    dessert: ['ปิดท้ายวันด้วยการนั่งอิงกัน ผลัดกันป้อน{thing}กับ{name}'],
+    dessert: ['คืนไหนว่าง ชวน{name}มานั่งอิงกัน แล้วแบ่ง{thing}กันคนละคำ'],
     flower: ['ยื่น{thing}ให้{name} พร้อมการ์ดบอกว่าตกหลุมรักตอนไหน'],
     music: ['เปิด{thing}เบา ๆ แล้วดึง{name}มากอดสักพัก'],
     screen: ['ซุกผ้าห่มผืนเดียวกับ{name} แล้วเปิด{thing}ดูด้วยกัน'],
     trip: ['เขียนจดหมายรักจากอนาคตถึง{name} เล่าถึงทริป{thing}ของสองคน'],
     place: ['ชวน{name}ไปเดตที่{thing}เหมือนตอนจีบกันใหม่ ๆ'],
-    activity: ['ชวน{name}{thing}กันสองคน ถือเป็นเดตของสัปดาห์นี้'],
+    activity: ['ชวน{name}ไป{thing}กันสองคน ถือเป็นเดตของสัปดาห์นี้'],
   },
   plain: 'สัปดาห์นี้นึกถึง{name}กับ “{thing}”',
   withoutNote: 'เรื่องเล็ก ๆ เพื่อ{name}',
-  list: (things) =>
-    things
-      .map(({ words }) => words)
-      .reduce((text, next, at) =>
-        at === things.length - 1 ? join([text, 'หรือ', next]) : `${text} ${next}`,
-      ),
+  list,
   join,
 };

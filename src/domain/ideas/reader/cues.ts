@@ -1,6 +1,6 @@
 import type { QuestionKey } from '../../questions';
 import type { Note } from '../../records';
-import type { IdeaKind } from '../kinds';
+import { EDIBLE_KINDS, isAmong, type IdeaKind } from '../kinds';
 import { is, type Role, type Token } from '../words/tokens';
 
 export interface Fields {
@@ -56,3 +56,7 @@ export function restOfClause(tokens: readonly Token[], index: number): Token[] {
   const end = tokens.findIndex((token, at) => at > index && is(token, BREAKS));
   return tokens.slice(index + 1, end < 0 ? undefined : end);
 }
+
+/** In a food note, "cinema" is an occasion and "rose" is a flavour. */
+export const fitsCategory = (token: Token | undefined, note: Note): token is Token =>
+  token !== undefined && (note.category !== 'food' || isAmong(EDIBLE_KINDS, token.kind ?? 'food'));

@@ -6,6 +6,7 @@ import {
   askedKind,
   BREAKS,
   filingOf,
+  fitsCategory,
   NAMING,
   PRAISE,
   restOfClause,
@@ -13,7 +14,7 @@ import {
   type Fields,
 } from './cues';
 import { describes, headOf, openingOf, phrasesOf, type Phrase } from './phrases';
-import { fitsCategory, type Subject } from './subject';
+import type { Subject } from './subject';
 
 /** "Her brother loves whisky", or a note headed "her brother". */
 function isAboutSomeoneElse({ title, value }: Fields): boolean {
@@ -73,6 +74,10 @@ function isBareMention({ title, value }: Fields, { phrase, kind }: Subject, note
   // "Pad thai: no peanuts" may be there only for the peanuts.
   if (kind !== 'drink' && has(value, ['omission']) && title.some((token) => token === phrase[0]))
     return false;
+  // "Sugar: two" is how to take something else.
+  if (kind === 'food' && hasTrait(headOf(phrase)?.word, 'extra') && !has(value, ['quality']))
+    return false;
+
   const isFood = note.category === 'food';
   const isPuzzling = (remark: Phrase): boolean =>
     (has(remark, ['unknown']) && !describes(remark)) ||

@@ -16,7 +16,7 @@ function quoted({ title, value }: Note): Liking {
     .filter((text) => !isBlank(text))
     .map(oneLine)
     .join(': ');
-  return { kind: 'quote', things: [{ words: shorten(said, LONGEST_QUOTE) }] };
+  return { kind: 'quote', things: [{ words: shorten(said.replace(/\.$/, ''), LONGEST_QUOTE) }] };
 }
 
 /** An unlisted thing with small words in it may be a sentence, which no action could hold. */

@@ -70,7 +70,9 @@ export function withSequels(first: Phrase, tokens: readonly Token[]): Phrase[] {
     const between = tokens.filter(({ start }) => start >= from && start < to);
     const closer = tokens.find((token) => token.start > to && is(token, DIVIDERS));
     const carriesOn = between.every((token) => is(token, ['pause', 'filler', 'number']));
-    if (!carriesOn || closer?.role === 'story' || !describes(phrase)) break;
+    // A disliked clause may have been taken out in between.
+    const isAdjacent = (between[0]?.start ?? to) <= from + 1;
+    if (!isAdjacent || !carriesOn || closer?.role === 'story' || !describes(phrase)) break;
     chain.push(phrase);
   }
   return chain;

@@ -50,8 +50,8 @@ function topicsOf({ title, value }: Fields): Token[] {
 
 /** "Oysters: we left the party early" names a thing, and then says who knows what about it. */
 function hasUnreadRemark({ title, value }: Fields, note: Note): boolean {
-  if (!canGiveIdeas(note) || filingOf(note) || !has(title, ['thing'])) return false;
-  if (has([...title, ...value], [...PRAISE, 'fact'])) return false;
+  if (!canGiveIdeas(note) || filingOf(note) || note.ideaUse === 'always') return false;
+  if (!has(title, ['thing']) || has([...title, ...value], [...PRAISE, 'fact'])) return false;
   if (has(value, ['story', 'contrast'])) return true;
   return note.category !== 'habits' && has(value, ['unknown']) && !describes(openingOf(value));
 }
@@ -74,18 +74,24 @@ export function stanceOf(note: Note): Stance {
   const isAimed = (clause: Clause): boolean =>
     !has(clause, WARNING) || clause.some((_, index) => namesObject(clause, index));
   const aimed = !warnsThroughout && clauses.every(isAimed);
+  const isOnlyTaste = aimed && !has(value, ['harm', 'negation']);
 
   const praised = clauses.filter(
     (clause) =>
       aimed && has(clause, PRAISE) && has(clause, ['thing', 'quality']) && !has(clause, WARNING),
   );
   if (praised.length > 0) {
-    const open = harmful || has(value, ['negation']) ? NOTHING : { title, value: praised.flat() };
+    const open = isOnlyTaste ? { title, value: praised.flat() } : NOTHING;
     return { open, against: clauses.filter((clause) => !praised.includes(clause)), concern };
   }
 
-  const isNarrowed = has(title, ['thing', 'label']) && (aimed || !harmful);
-  const topics = isNarrowed ? topicsOf(fields).filter(({ role }) => aimed || role === 'label') : [];
-  const subject = title.filter((token) => !topics.includes(token));
+  // "Gluten: no bread" still rules out gluten, so only a taste can narrow more than a label.
+  const mayNarrow = !harmful || (!warnsThroughout && (aimed || has(value, PRAISE)));
+  const topics = (mayNarrow ? topicsOf(fields) : []).filter(
+    ({ role }) => role === 'label' || isOnlyTaste,
+  );
+  const isTopical = (token: Token): boolean =>
+    topics.includes(token) || (topics.length > 0 && token.role === 'quality');
+  const subject = title.filter((token) => !isTopical(token));
   return { open: NOTHING, against: [...clausesOf(subject), ...clauses], concern };
 }

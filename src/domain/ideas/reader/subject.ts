@@ -1,22 +1,12 @@
 import type { Note } from '../../records';
 import { fitsIn } from '../../text';
-import { EDIBLE_KINDS, isAmong, type IdeaKind, type Thing } from '../kinds';
-import { conceptOf, conceptsBehind } from '../words/concepts';
+import { isAmong, WORK_KINDS, type IdeaKind, type Thing } from '../kinds';
 import { hasTrait } from '../words/lexicon';
-import { has, is, type Token } from '../words/tokens';
+import { has } from '../words/tokens';
 import { isThai } from '../words/units';
-import { askedKind, BREAKS, DESCRIBING, NAMING, PRAISE, type Fields } from './cues';
-import {
-  articleFor,
-  coreOf,
-  describes,
-  headOf,
-  openingOf,
-  phrasesOf,
-  withSequels,
-  wordsOf,
-  type Phrase,
-} from './phrases';
+import { choosePhrase } from './choice';
+import { askedKind, fitsCategory, type Fields } from './cues';
+import { articleFor, headOf, withSequels, wordsOf, type Phrase } from './phrases';
 
 /** What a note is about. */
 export interface Subject {
@@ -40,10 +30,6 @@ const LOOSE_HEADINGS: readonly IdeaKind[] = [
   'place',
   'habits',
 ];
-
-/** In a food note, "cinema" is an occasion and "rose" is a flavour. */
-export const fitsCategory = (token: Token | undefined, note: Note): token is Token =>
-  token !== undefined && (note.category !== 'food' || isAmong(EDIBLE_KINDS, token.kind ?? 'food'));
 
 function kindOf(phrase: Phrase, { title }: Fields, note: Note): IdeaKind | undefined {
   const head = headOf(phrase);
@@ -83,86 +69,9 @@ function withDetail(phrase: Phrase, detail: Phrase): string {
   return isPair ? `${more} ${thing}` : `${thing} (${more})`;
 }
 
-const isSameKind = (a: Phrase, b: Phrase): boolean => headOf(a)?.kind === headOf(b)?.kind;
-
-/** "Earl grey" says all that "tea" says, and more. "The green one" needs its title. */
-function refines(specific: Phrase, general: Phrase): boolean {
-  if (specific[0]?.role === 'article' || !isSameKind(specific, general)) return false;
-  const concepts = conceptsBehind(coreOf(specific).map(({ key }) => key));
-  return general.every(
-    (token) => !is(token, [...NAMING, 'quality']) || concepts.has(conceptOf(token)),
-  );
-}
-
-function isListed(phrase: Phrase, note: Note): boolean {
-  const isThing = (token: Token): boolean =>
-    is(token, ['thing', 'work']) && fitsCategory(token, note);
-  return fitsCategory(headOf(phrase), note) && phrase.some(isThing);
-}
-
-/** What the value adds to a thing in the title: "dark" in "chocolate: loves dark". */
-function detailIn({ title, value }: Fields): Phrase | undefined {
-  const opening = openingOf(value);
-  if (!opening || has(title, ['work'])) return undefined;
-  const isAnswer = has(title, PRAISE) && opening[0] === value[0];
-  // Amid praise, a detail follows the cue or has a clause to itself, unlike "gone in one bite".
-  const start = value.findIndex((token) => token === opening[0]);
-  const standsApart = is(value[start - 1], PRAISE) || is(value[start + opening.length], BREAKS);
-  const isNoun =
-    headOf(opening)?.role === 'thing' || opening.every((token) => is(token, DESCRIBING));
-  const isClean = !has(value, PRAISE) || (standsApart && isNoun);
-  if (!isAnswer && !(describes(opening) && isClean)) return undefined;
-  // An unlisted word beside a further thing may be a verdict on it.
-  const core = coreOf(opening);
-  const rest = opening.slice(core.length);
-  return has(rest, ['thing']) && has(rest, ['unknown']) ? core : opening;
-}
-
-/** The phrase that names the thing, and one that adds to it. Nothing when that takes guessing. */
-function choose(fields: Fields, note: Note): [phrase?: Phrase, detail?: Phrase] {
-  const { title, value } = fields;
-  const [inTitle, inValue] = [phrasesOf(title), phrasesOf(value)];
-  const [titleThing, valueThing] = [inTitle, inValue].map((phrases) =>
-    phrases.find((phrase) => isListed(phrase, note)),
-  );
-  const [titleName, valueName] = [inTitle, inValue].map((phrases) =>
-    phrases.find((phrase) => has(phrase, NAMING)),
-  );
-  const label = inTitle.find((phrase) => has(phrase, ['label']));
-  const detail = detailIn(fields);
-
-  if (titleThing) {
-    // The answer to "Coffee order" may well be a tea.
-    const isAnswered =
-      note.questionKey !== null && has(title, ['favourite']) && detail === valueThing;
-    return detail && (isAnswered || refines(detail, titleThing)) ? [detail] : [titleThing, detail];
-  }
-  const isHeading = label !== undefined || askedKind(note) !== undefined || has(title, PRAISE);
-  const isQuestion =
-    !titleName || (has(value, ['thing']) && !has(value, PRAISE) && !has(title, ['thing']));
-  if (isHeading && isQuestion && valueName && valueName[0] === value[0]) return [valueName];
-  if (valueThing) {
-    // An unlisted title may be a heading or the thing itself, and reads well in brackets as either.
-    const isUnsure =
-      !label && !has(title, PRAISE) && has(title, ['unknown']) && valueThing[0] === value[0];
-    if (!isUnsure || !titleName) return [valueThing];
-    return has(value, PRAISE) ? [titleName, valueThing] : [valueThing, titleName];
-  }
-  if (titleName) {
-    // Words that open the value, or that a praise points at, rival the title.
-    const lead = value[value.findIndex((token) => token === valueName?.[0]) - 1];
-    const hasRival =
-      valueName !== undefined && (lead === undefined || is(lead, PRAISE) || has(value, ['thing']));
-    return detail || !hasRival ? [titleName, detail] : [];
-  }
-  if (label && has(label, ['quality']) && has(value, PRAISE)) return [label];
-  if (valueName) return [valueName];
-  return label ? [label, detail] : [inValue.find((phrase) => has(phrase, ['label']))];
-}
-
 /** Finds the thing in the title, the value or both. */
 export function subjectOf(fields: Fields, note: Note): Subject | undefined {
-  const [phrase, detail] = choose(fields, note);
+  const [phrase, detail] = choosePhrase(fields, note);
   if (!phrase) return undefined;
   const chainOf = (first: Phrase): Phrase[] =>
     withSequels(
@@ -179,5 +88,10 @@ export function subjectOf(fields: Fields, note: Note): Subject | undefined {
     };
   }
   const words = detail ? withDetail(chain.flat(), chainOf(detail).flat()) : wordsOf(chain.flat());
-  return { phrase, kind, things: [{ words, article: articleFor(phrase) }] };
+  const isTitle = has(phrase, ['work']) && isAmong(WORK_KINDS, kind);
+  return {
+    phrase,
+    kind,
+    things: [{ words: isTitle ? `“${wordsOf(phrase)}”` : words, article: articleFor(phrase) }],
+  };
 }

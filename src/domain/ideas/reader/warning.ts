@@ -32,7 +32,9 @@ function isRuledOut(token: Token, clause: Clause): boolean {
   }
 }
 
-const isFragment = ({ role, key }: Token): boolean => role === 'unknown' && isThai(key);
+// A shorter piece would turn up by chance.
+const isFragment = ({ role, key }: Token): boolean =>
+  role === 'unknown' && isThai(key) && key.split(' ').length > 2;
 
 /** What a note of any category rules out, or null if it is no warning. */
 export const warningOf = remembered(

@@ -10,7 +10,7 @@ export const namesGroup = (token: Token): boolean => hasTrait(wordFor(conceptOf(
 /** The words inside a listed compound, such as the mango in "mango sticky rice". */
 export function partsOf(key: string): Token[] {
   const word = wordFor(key);
-  if (word?.role !== 'thing' || word.synonym) return [];
+  if (word?.role !== 'thing' || word.synonym || hasTrait(word, 'group')) return [];
   return tokensOf(word.written, key).filter((part) =>
     is(part, ['thing', 'label', 'quality', 'unknown']),
   );

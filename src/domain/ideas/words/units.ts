@@ -80,5 +80,6 @@ const FIRST_UNIT = new RegExp(UNIT.source, 'i');
 export const firstKeyOf = (phrase: string): string =>
   keyOfPiece(FIRST_UNIT.exec(phrase)?.[0] ?? '');
 
-/** Forgives the commonest misspelling: "strawbery", "bannana". */
-export const undoubled = (key: string): string => key.replace(/([a-z])\1/g, '$1');
+/** Forgives the commonest misspelling: "strawbery", "bannana". A reed is still not red. */
+export const undoubled = (key: string): string =>
+  key.length > 4 ? key.replace(/([a-z])\1/g, '$1') : key;

@@ -1,0 +1,94 @@
+import { likingOf } from '../../../src/domain/ideas/reader/liking';
+import { en } from '../../../src/domain/ideas/words/en';
+import { wordFor } from '../../../src/domain/ideas/words/lexicon';
+import { phrasesIn } from '../../../src/domain/ideas/words/lists';
+import { th } from '../../../src/domain/ideas/words/th';
+import { textOf, tokensOf } from '../../../src/domain/ideas/words/tokens';
+import { keyOf } from '../../../src/domain/ideas/words/units';
+import { QUESTION_KEYS } from '../../../src/domain/questions';
+import { LANGUAGES } from '../../../src/domain/records';
+import { QUESTION_TEXTS } from '../../../src/i18n/questions';
+import { preview, written } from './notes';
+
+test.each([
+  ['small | Sunflowers', 'flower', 'sunflowers'],
+  ['food | Thai tea | her favourite', 'drink', 'Thai tea'],
+  ['food | weakness | cant resist mango, lychee', 'fruit', 'mango; lychee'],
+  ['food | chocolate | loves dark, hates white', 'dessert', 'dark chocolate'],
+  ['food | snack | loves mango, hates durian, mochi is a hit', 'fruit', 'mango'],
+  ['food | payday | loves sushi', 'dish', 'sushi'],
+  ['food | Favourite restaurant | Sushi Hiro', 'feast', 'Sushi Hiro'],
+  ['coffee_sweetness | Coffee order | Iced latte, no sugar', 'drink', 'iced latte, no sugar'],
+  ['coffee_sweetness | Coffee order | hot chocolate', 'drink', 'hot chocolate'],
+  ["favourite_song | Favourite song | Don't Stop Me Now", 'music', "“Don't Stop Me Now”"],
+  ['small | comfort film | Ratatouille', 'screen', '“Ratatouille”'],
+  ['small | lego | the flower sets', 'gift', 'lego (the flower sets)'],
+  ['stress_wish | When stressed | rub her feet', 'habits', 'rub her feet'],
+  ['habits | loves it when I cook', 'quote', 'loves it when I cook'],
+  ['food | ขาดกาแฟไม่ได้', 'drink', 'กาแฟ'],
+  ['food | นางชอบกินข้าวซอยไก่มากกกก', 'dish', 'ข้าวซอยไก่'],
+  ['coffee_sweetness | กาแฟที่สั่งประจำ | ลาเต้เย็นไม่หวาน', 'drink', 'ลาเต้เย็นไม่หวาน'],
+  ['small | เทียนหอม | กลิ่นมะลิ', 'gift', 'เทียนหอมกลิ่นมะลิ'],
+  ['mood_booster | อารมณ์ไม่ดี | พาไปกินหมูกระทะ', 'feast', 'หมูกระทะ'],
+])('"%s" is a liking', (line, kind, words) => {
+  const liking = likingOf(written(line));
+  expect([liking?.kind, liking?.things.map((thing) => thing.words).join('; ')]).toEqual([
+    kind,
+    words,
+  ]);
+});
+
+test.each([
+  ['favourite_food | Favourite dish | prawns, but allergic now', 'warning'],
+  ['food | alergick | kiwi', 'warning'],
+  ['food | sushi | stopped eating it', 'warning'],
+  ['food | olives | never been a fan', 'warning'],
+  ['food | no sugar', 'warning'],
+  ['small | Yellow | makes her sad', 'warning'],
+  ['favourite_song | song | the one from her ex', 'warning'],
+  ['food | เเพ้กุ้ง', 'warning'],
+  ['food | oysters | we left the party early', 'unclear'],
+  ['food | her brother | loves whisky', 'unclear'],
+  ['favourite_food | Favourite dish | none', 'unclear'],
+  ['mood_booster | Mood booster | if only I knew', 'unclear'],
+  ['sleep_time | Bedtime | loves an early night', 'unclear'],
+  ['habits | ชอบเปิดแอร์แรง', 'unclear'],
+  ['sizes | ring | loves silver', 'category'],
+  ['food', 'empty'],
+])('"%s" gives no idea: %s', (line, reason) => {
+  expect(preview(written(line))).toEqual({ reason });
+});
+
+test.each(LANGUAGES)(
+  'a question’s own title in %s gives no idea until it is answered',
+  (language) => {
+    const drafts = QUESTION_KEYS.map((key) =>
+      written(`${key} | ${QUESTION_TEXTS[key][language].title}`),
+    );
+    expect(drafts.filter((draft) => 'text' in preview(draft))).toEqual([]);
+  },
+);
+
+test.each([
+  ['ขนมจีน', 'ขนมจีน'],
+  ['กินมะม่วง', 'กิน มะม่วง'],
+  ['ข่าวข้าวข่า', 'ข่าว ข้าว ข่า'],
+  ['สนม', 'สนม'],
+  ['แพ้นมม', 'แพ้ นม'],
+  ['ฟังดนตรี', 'ฟัง ดนตรี'],
+])('%s is read as "%s"', (text, words) => {
+  expect(
+    tokensOf(text)
+      .map((token) => textOf([token]))
+      .join(' '),
+  ).toBe(words);
+});
+
+test('no cue is hidden by the same word in an earlier list', () => {
+  const hidden = [en, th]
+    .flatMap(({ roles }) => Object.entries(roles))
+    .flatMap(([role, list]) =>
+      phrasesIn(list).filter((entry) => wordFor(keyOf(entry.replace(/=.*/, '')))?.role !== role),
+    );
+  expect(hidden).toEqual([]);
+});
