@@ -1,5 +1,5 @@
 import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
-import { MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import type { MD3Theme } from 'react-native-paper';
 import type { Tone } from '../domain/colors';
 import { TYPE_SCALE } from './fonts';
 
@@ -51,12 +51,16 @@ const DARK: typeof LIGHT = {
   },
 };
 
-/** Every Material role is filled, or Paper's lavender would show through. */
+/** Spelled out in full, since importing Paper's own theme would bundle every Paper component. */
 function createTheme(scheme: Scheme, palette: typeof LIGHT): AppTheme {
   const { background, surface, text, primary, onPrimary, border, tones } = palette;
   const dark = scheme === 'dark';
   return {
-    ...MD3LightTheme,
+    version: 3,
+    isV3: true,
+    // Paper multiplies it: by 4 for the floating button.
+    roundness: 4,
+    animation: { scale: 1 },
     scheme,
     dark,
     tones,
