@@ -1,0 +1,40 @@
+import { QUESTION_KEYS } from '../../src/domain/questions';
+import { answersOf, knowScore, nextUnanswered, scoreIfConfirmed } from '../../src/domain/score';
+import { aDate, aNote } from '../support/records';
+
+const answer = (questionKey, certainty) => aNote({ questionKey, certainty });
+const bothDates = [aDate(), aDate({ kind: 'first_meeting' })];
+
+test.each([
+  ['nothing', [], [], 0],
+  ['one certain', [answer('ring_size', 'certain')], [], 6],
+  ['one observed', [answer('ring_size', 'observed')], [], 3],
+  ['one to ask again', [answer('ring_size', 'ask_again')], [], 0],
+  [
+    'two notes for one question',
+    [answer('ring_size', 'observed'), answer('ring_size', 'certain')],
+    [],
+    6,
+  ],
+  ['both dates', [], bothDates, 13],
+  ['an anniversary', [], [aDate({ kind: 'anniversary' })], 0],
+  ['a note in place of a birthday', [answer('birthday', 'certain')], [], 0],
+  ['everything', QUESTION_KEYS.map((key) => answer(key, 'certain')), bothDates, 100],
+])('the score for %s', (_name, notes, dates, score) => {
+  expect(knowScore(answersOf(notes, dates))).toBe(score);
+});
+
+test('confirming lifts observed answers only', () => {
+  const notes = [
+    answer('allergies', 'observed'),
+    answer('shoe_size', 'observed'),
+    answer('ring_size', 'ask_again'),
+  ];
+  expect(scoreIfConfirmed(answersOf(notes, []))).toBe(13);
+});
+
+test('the next question goes round to the top and skips answered ones', () => {
+  expect(
+    nextUnanswered(answersOf([answer('allergies', 'certain')], bothDates), 'biggest_fear'),
+  ).toBe('favourite_food');
+});

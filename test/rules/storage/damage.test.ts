@@ -1,0 +1,72 @@
+import fc from 'fast-check';
+import { encodeBackup } from '../../../src/storage/backupFile';
+import { wholeData } from '../../support/arbitraries';
+import { launch, newPhone } from '../../support/phone';
+
+const LISTS = ['notebooks', 'dates', 'notes', 'gifts', 'steps'];
+const DEEP = `${'['.repeat(20_000)}${']'.repeat(20_000)}`;
+
+const damage = fc.record({
+  list: fc.constantFrom(...LISTS),
+  kind: fc.constantFrom('cut', 'wrongType', 'notAList', 'duplicateId', 'missingParent'),
+  position: fc.nat(),
+  junk: fc.constantFrom(null, -1.5, 1e300, '', true, {}, [], 'DEEP'),
+});
+
+/** The damaged list, and the records of it that must survive. */
+function harm(records, { kind, position, junk }) {
+  const [first, ...rest] = records;
+  const fields = Object.keys(first);
+  return {
+    cut: [records, []],
+    notAList: [junk, []],
+    wrongType: [[{ ...first, [fields[position % fields.length]]: junk }, junk, ...rest], rest],
+    duplicateId: [[...rest, { ...first, id: rest[0].id }], records],
+    missingParent: [rest, rest],
+  }[kind];
+}
+
+function toText(json, { kind, position }) {
+  const text = JSON.stringify(json).replaceAll('"DEEP"', DEEP);
+  return kind === 'cut' ? text.slice(0, 1 + (position % (text.length - 1))) : text;
+}
+
+async function expectToHold(phone, app, good) {
+  app.close();
+  const data = (await launch(phone)).data();
+  for (const name of LISTS) {
+    // The app may renumber a record, and release a forced note that another now blocks.
+    for (const { id, scheduledIds, ideaUse, ...content } of good[name]) {
+      expect(data[name]).toContainEqual(expect.objectContaining(content));
+    }
+  }
+  const notebookIds = data.notebooks.map(({ id }) => id);
+  expect(
+    [...data.notes, ...data.dates].filter(({ notebookId }) => !notebookIds.includes(notebookId)),
+  ).toEqual([]);
+}
+
+test('damage to a stored value never stops the app or costs a good record', () =>
+  fc.assert(
+    fc.asyncProperty(wholeData, damage, async (data, fault) => {
+      const [harmed, good] = harm(data[fault.list], fault);
+      const phone = newPhone({ data });
+      phone.storage.values.set(`saijai.${fault.list}`, toText({ version: 1, data: harmed }, fault));
+      await expectToHold(phone, await launch(phone), { ...data, [fault.list]: good });
+    }),
+    { seed: 11, numRuns: 200 },
+  ));
+
+test('damage to a backup file never stops the app or costs a good record', () =>
+  fc.assert(
+    fc.asyncProperty(wholeData, damage, async (data, fault) => {
+      const [harmed, good] = harm(data[fault.list], fault);
+      const file = { ...JSON.parse(encodeBackup(data, new Date(0))), [fault.list]: harmed };
+      const phone = newPhone();
+      const app = await launch(phone);
+      const picked = await app.restore(toText(file, fault));
+      if (fault.kind === 'cut') expect(picked).toBe('cutOff');
+      else await expectToHold(phone, app, { ...data, [fault.list]: good });
+    }),
+    { seed: 12, numRuns: 200 },
+  ));

@@ -1,0 +1,82 @@
+import fc from 'fast-check';
+import { CATEGORIES, QUESTION_KEYS } from '../../src/domain/questions';
+import { ADVANCE_DAYS, CERTAINTIES, DATE_KINDS, RELATIONS } from '../../src/domain/records';
+import { aDate, aGift, aNote, aNotebook, aStep, someData } from './records';
+
+const MONTH_LENGTHS = [31, 29, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
+const between = (min, max) => fc.noBias(fc.integer({ min, max }));
+
+// Leap days, the turn of the year and clock changes come up far more often than by chance.
+const monthAndDay = fc.oneof(
+  fc
+    .tuple(between(1, 12), between(1, 31))
+    .filter(([month, day]) => day <= MONTH_LENGTHS[month - 1]),
+  fc.constantFrom([2, 29], [2, 28], [3, 1], [3, 3], [3, 14], [3, 30], [1, 1], [12, 31], [9, 26]),
+);
+
+export const dateValues = fc
+  .record({
+    monthAndDay,
+    kind: fc.constantFrom(...DATE_KINDS),
+    year: fc.constantFrom(null, 1990, 2027, 2028, 2029),
+    repeatsYearly: fc.constantFrom(true, true, false),
+    advanceDays: fc.constantFrom(...ADVANCE_DAYS),
+    remindDayBefore: fc.boolean(),
+    remindOnDay: fc.boolean(),
+    remindTime: fc.constantFrom('00:00', '02:30', '09:00', '23:59'),
+  })
+  .map(({ monthAndDay: [month, day], year, ...rest }) => ({
+    ...rest,
+    title: 'A day',
+    month,
+    day,
+    year: rest.repeatsYearly ? year : (year ?? 2027),
+  }));
+
+export const anyText = fc.oneof(
+  fc.constantFrom('sunflowers', 'แพ้กุ้ง', 'ต้มยำกุ้ง', '%{name} $& "quoted" \\', 'two\nlines'),
+  fc.string({ unit: 'grapheme', minLength: 1, maxLength: 12 }),
+);
+
+export const noteValues = fc.record({
+  category: fc.constantFrom(...CATEGORIES),
+  title: anyText,
+  value: anyText,
+  certainty: fc.constantFrom(...CERTAINTIES),
+  questionKey: fc.constantFrom(null, ...QUESTION_KEYS),
+  ideaUse: fc.constantFrom('auto', 'always', 'never'),
+});
+
+const some = (item) => fc.array(item, { minLength: 2, maxLength: 6 });
+const ticks = some(fc.record({ text: anyText, tickedFor: fc.constantFrom(null, 2026, 2027) }));
+
+/** A whole store in which every record has its parent. */
+export const wholeData = fc
+  .record({
+    relations: some(fc.constantFrom(...RELATIONS)),
+    notes: some(noteValues),
+    dates: some(dateValues),
+    gifts: ticks,
+    steps: ticks,
+    settings: fc.record({
+      discreet: fc.boolean(),
+      weeklyNudge: fc.boolean(),
+      language: fc.constantFrom('device', 'th'),
+    }),
+  })
+  .map(({ relations, notes, dates, gifts, steps, settings }) => {
+    const ofPerson = (kind, index) => ({ id: `${kind}${index}`, notebookId: `p${index % 2}` });
+    const ofDate = (kind, index) => ({ id: `${kind}${index}`, dateId: `d${index % 2}` });
+    return someData({
+      settings,
+      notebooks: relations.map((relation, i) =>
+        aNotebook({ id: `p${i}`, name: `Person ${i}`, relation, sortIndex: i }),
+      ),
+      notes: notes.map((note, i) => aNote({ ...note, ...ofPerson('n', i) })),
+      dates: dates.map((date, i) => aDate({ ...date, ...ofPerson('d', i) })),
+      gifts: gifts.map((gift, i) =>
+        aGift({ ...gift, ...ofDate('g', i), bought: !!gift.tickedFor }),
+      ),
+      steps: steps.map((step, i) => aStep({ ...step, ...ofDate('s', i), done: !!step.tickedFor })),
+    });
+  });
