@@ -16,10 +16,10 @@ const LOOKS = [
   { language: 'th', colorScheme: 'light', width: 390, height: 844, largeText: true },
 ];
 
-/** A browser has no system font size, so this scales the text that a phone would scale. */
+/** A browser has no system font size. As on a phone, icons, rings and the countdown keep theirs. */
 function scaleText(factor) {
   const texts = [...document.querySelectorAll('main [dir=auto], main input, main textarea')]
-    .filter((text) => !text.closest('[aria-hidden=true]'))
+    .filter((text) => !text.closest('[aria-hidden=true], [role=img], h2[aria-label]'))
     .map((text) => ({ text, ...getComputedStyle(text) }));
   for (const { text, fontSize, lineHeight } of texts) {
     text.style.fontSize = `${parseFloat(fontSize) * factor}px`;
@@ -37,7 +37,6 @@ async function tourLongestTexts(app, visit) {
     dates: [aDate({ title: longest('dateTitle'), day: 8 })],
     gifts: [aGift({ text: longest('gift') })],
     steps: [aStep({ text: longest('step'), daysBefore: 365 })],
-    settings: { deliveryGuideOffered: true },
   });
   await page.evaluate(
     (entries) => entries.forEach((entry) => localStorage.setItem(...entry)),

@@ -50,7 +50,6 @@ export function ScoreRing({ notebook, score, size = 52, from = score }: Props): 
         </Svg>
       </View>
       <Text
-        aria-hidden
         variant="titleSmall"
         allowFontScaling={false}
         style={{ fontSize: size / 4, lineHeight: size / 2 }}

@@ -78,5 +78,5 @@ export const someData = ({ settings = {}, ...lists } = {}) => ({
   ...EMPTY_DATA,
   notebooks: [aNotebook()],
   ...lists,
-  settings: { ...EMPTY_DATA.settings, ...settings },
+  settings: { ...EMPTY_DATA.settings, deliveryGuideOffered: true, ...settings },
 });

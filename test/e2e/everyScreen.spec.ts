@@ -1,0 +1,46 @@
+import { expect, test } from '@playwright/test';
+import axe from 'axe-core';
+import { LOCALES, openPreview } from './previewApp';
+import { tourScreens, tourStorageFaults } from './tour';
+
+const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+
+test('12. Airplane mode', async ({ page, context, baseURL }) => {
+  const unwanted = [];
+  page.on('request', (request) => !request.url().includes(baseURL) && unwanted.push(request.url()));
+  page.on('requestfailed', (request) => unwanted.push(request.url()));
+  const app = await openPreview(page);
+  await page.waitForLoadState('networkidle');
+  await context.setOffline(true);
+
+  const visited = [];
+  await tourScreens(app, (name) => visited.push(name));
+  expect(visited.at(-1)).toBe('delete-all');
+  expect([...unwanted, ...app.errors]).toEqual([]);
+});
+
+for (const [colorScheme, language] of [
+  ['light', 'en'],
+  ['dark', 'th'],
+]) {
+  test.describe(() => {
+    test.use({ colorScheme, locale: LOCALES[language], reducedMotion: 'reduce' });
+    test(`no screen breaks WCAG 2.2 AA in the ${colorScheme} theme`, async ({ page }) => {
+      await page.addInitScript(axe.source);
+      const app = await openPreview(page, language);
+      const found = [];
+      const check = async (screen) => {
+        // Contrast cannot be judged in the middle of a fade.
+        await page.waitForTimeout(400);
+        const { violations } = await page.evaluate(
+          (runOnly) => window.axe.run({ runOnly }),
+          WCAG_AA,
+        );
+        for (const { id, nodes } of violations) found.push(`${screen}: ${id}: ${nodes[0].html}`);
+      };
+      await tourScreens(app, check);
+      await tourStorageFaults(app, check);
+      expect(found).toEqual([]);
+    });
+  });
+}

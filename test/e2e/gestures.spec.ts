@@ -1,0 +1,85 @@
+import { expect, test } from '@playwright/test';
+import { openPreview } from './previewApp';
+
+async function pointerOf(page, hasTouch) {
+  const devtools = await page.context().newCDPSession(page);
+  const touch = (type, ...touchPoints) =>
+    devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const { mouse } = page;
+  return hasTouch
+    ? {
+        down: (x, y) => touch('touchStart', { x, y }),
+        move: (x, y) => touch('touchMove', { x, y }),
+        up: () => touch('touchEnd'),
+      }
+    : {
+        down: (x, y) => mouse.move(x, y).then(() => mouse.down()),
+        move: (x, y) => mouse.move(x, y),
+        up: () => mouse.up(),
+      };
+}
+
+for (const hasTouch of [false, true]) {
+  test.describe(hasTouch ? 'with touch' : 'with a mouse', () => {
+    test.use({ hasTouch });
+    let app;
+    test.beforeEach(async ({ page }) => {
+      app = await openPreview(page);
+      await app.loadSampleData();
+    });
+
+    async function drag(target, right, down) {
+      const { page } = app;
+      const pointer = await pointerOf(page, hasTouch);
+      // Rows measure themselves before they can move, and a finger rests at both ends of a drag.
+      await page.waitForTimeout(500);
+      const box = await target.boundingBox();
+      const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+      await pointer.down(x, y);
+      await page.waitForTimeout(300);
+      for (let step = 1; step <= 15; step += 1) {
+        await pointer.move(x + (right * step) / 15, y + (down * step) / 15);
+        await page.waitForTimeout(25);
+      }
+      await page.waitForTimeout(200);
+      await pointer.up();
+    }
+
+    test('a swipe deletes a note, and Undo puts it back', async () => {
+      await app.openNotebook('Nim');
+      await app.tap('Food, ');
+      await drag(app.control('Late snack'), -160, 0);
+      await expect(app.text('Late snack')).toBeHidden();
+      await app.tap('Undo');
+      await app.tap('Late snack');
+      await expect(app.control('Details', 'textbox')).toHaveValue('Mango sticky rice');
+    });
+
+    test('a swipe deletes a date and its reminders', async () => {
+      await app.openNotebook('Nim');
+      await app.tap('Dates, ');
+      await drag(app.control('Anniversary'), -160, 0);
+      await expect(app.text('Date deleted')).toBeVisible();
+      await expect(app.control('Important dates', 'heading')).toBeVisible();
+      await expect.poll(() => app.preview('pending')).toHaveLength(12);
+    });
+
+    test('a drag reorders the plan, and a long plan still scrolls', async ({ page }) => {
+      await app.tap('3 gift ideas to buy');
+      await app.tap('Surprise plan');
+      await drag(page.getByTestId('drag-handle').first(), 0, 135);
+      await expect(page.getByRole('checkbox')).toContainText(['Invite', 'Collect', 'Book']);
+      expect((await app.stored('steps')).map(({ order }) => order)).toEqual([2, 0, 1]);
+
+      await page.setViewportSize({ width: 390, height: 330 });
+      await expect(app.control('Add a step')).not.toBeInViewport();
+      if (hasTouch) await drag(app.control('Collect', 'checkbox'), 0, -180);
+      else
+        await app
+          .control('Invite', 'checkbox')
+          .hover()
+          .then(() => page.mouse.wheel(0, 300));
+      await expect(app.control('Add a step')).toBeInViewport();
+    });
+  });
+}
