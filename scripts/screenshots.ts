@@ -19,7 +19,7 @@ const LOOKS = [
 /** A browser has no system font size. As on a phone, icons, rings and the countdown keep theirs. */
 function scaleText(factor) {
   const texts = [...document.querySelectorAll('main [dir=auto], main input, main textarea')]
-    .filter((text) => !text.closest('[aria-hidden=true], [role=img], h2[aria-label]'))
+    .filter((text) => !text.closest('[aria-hidden=true], [role=img]:has(svg), h2[aria-label]'))
     .map((text) => ({ text, ...getComputedStyle(text) }));
   for (const { text, fontSize, lineHeight } of texts) {
     text.style.fontSize = `${parseFloat(fontSize) * factor}px`;

@@ -7,17 +7,11 @@ import { isComingUp } from '../domain/reminders/firings';
 import { useRecord } from '../hooks/records';
 import { useWords } from '../hooks/runtime';
 import { useNotebookTone } from '../hooks/theme';
-import {
-  capitalised,
-  countdown,
-  countdownSentence,
-  dotted,
-  spoken,
-  yearsReached,
-} from '../i18n/phrases';
+import { capitalised, countdown, countdownSentence, dotted, yearsReached } from '../i18n/phrases';
 import { radius, space } from '../theme/tokens';
 import { Badge } from './Badge';
 import { Row, type RowBehaviour } from './Row';
+import { SpokenAs } from './SpokenAs';
 import { Text } from './Text';
 
 interface Props extends RowBehaviour {
@@ -42,7 +36,6 @@ export function DateRow({ occurrence, amongOthers, ...behaviour }: Props): React
 
   return (
     <Row
-      aria-label={spoken(sentence, format.dayWithYear(day, 'long'), whose, years)}
       onPress={() => navigation.navigate('DateDetail', { dateId: date.id })}
       {...behaviour}
       title={date.title}
@@ -59,10 +52,12 @@ export function DateRow({ occurrence, amongOthers, ...behaviour }: Props): React
         </View>
       }
       detail={
-        <Badge
-          label={countdown(words, daysLeft)}
-          tone={isComingUp(occurrence) ? 'soon' : 'quiet'}
-        />
+        <SpokenAs sentence={sentence}>
+          <Badge
+            label={countdown(words, daysLeft)}
+            tone={isComingUp(occurrence) ? 'soon' : 'quiet'}
+          />
+        </SpokenAs>
       }
     />
   );

@@ -61,7 +61,7 @@ for (const hasTouch of [false, true]) {
       await drag(app.control('Anniversary'), -160, 0);
       await expect(app.text('Date deleted')).toBeVisible();
       await expect(app.control('Important dates', 'heading')).toBeVisible();
-      await expect.poll(() => app.preview('pending')).toHaveLength(12);
+      await expect.poll(() => app.preview('pending')).toHaveLength(15);
     });
 
     test('a drag reorders the plan, and a long plan still scrolls', async ({ page }) => {

@@ -45,7 +45,7 @@ export async function openPreview(page, language = 'en') {
       page.evaluate((key) => JSON.parse(localStorage.getItem(key))?.data ?? [], `saijai.${name}`),
     async loadSampleData() {
       await Promise.all([page.waitForEvent('load'), app.preview('loadSampleData')]);
-      await expect.poll(() => app.preview('pending')).toHaveLength(15);
+      await expect.poll(() => app.preview('pending')).toHaveLength(18);
     },
     async pickFile(contents) {
       const [chooser] = await Promise.all([

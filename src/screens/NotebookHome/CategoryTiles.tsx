@@ -35,6 +35,7 @@ function Tile({ notebookId, category }: { notebookId: string; category: Category
         onPress={() => navigation.navigate('CategoryList', { notebookId, category })}
         style={[styles.grow, styles.tile]}
       >
+        <Text variant="labelMedium">{name}</Text>
         <View style={styles.top}>
           <View style={styles.grow}>
             <Icon name={CATEGORY_ICONS[category]} color={colors.primary} />
@@ -42,7 +43,6 @@ function Tile({ notebookId, category }: { notebookId: string; category: Category
           {toAsk > 0 && <Disc size={22} tone={tones[CERTAINTY_LOOKS.ask_again.tone]} icon="help" />}
           <Text muted>{count}</Text>
         </View>
-        <Text variant="labelMedium">{name}</Text>
       </Touchable>
     </Panel>
   );
@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
   // Three to a row, and fewer once large text makes a name wider than a third.
   cell: { minWidth: '33.3%', padding: space.xs },
-  tile: { gap: 6, paddingVertical: 10, paddingLeft: space.md },
+  // Reversed, so that the name is read before the count.
+  tile: { flexDirection: 'column-reverse', gap: 6, paddingVertical: 10, paddingLeft: space.md },
   top: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingRight: space.md },
 });

@@ -5,6 +5,7 @@ import { Disc } from '../../components/Disc';
 import { IconLine } from '../../components/IconLine';
 import { Panel } from '../../components/Panel';
 import { ScoreRing } from '../../components/ScoreRing';
+import { SpokenAs } from '../../components/SpokenAs';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { upcomingOf } from '../../domain/occurrence';
@@ -28,13 +29,9 @@ function NextDate({ notebook }: { notebook: Notebook }): ReactNode {
   return (
     <View style={styles.nextDate}>
       <IconLine icon="calendar-heart">{dotted(title, words.format.day(day, 'short'))}</IconLine>
-      <View
-        role="group"
-        aria-label={countdownSentence(words, title, daysLeft)}
-        style={styles.countdown}
-      >
+      <SpokenAs sentence={countdownSentence(words, title, daysLeft)} style={styles.countdown}>
         <Text muted>{countdown(words, daysLeft)}</Text>
-      </View>
+      </SpokenAs>
     </View>
   );
 }
