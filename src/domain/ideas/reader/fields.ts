@@ -4,7 +4,7 @@ import { EDIBLE_KINDS, isAmong } from '../kinds';
 import { hasTrait } from '../words/lexicon';
 import { fused, has, is, tokensOf, type Token } from '../words/tokens';
 import { isThai } from '../words/units';
-import { askedKind, BREAKS, PRAISE, restOfClause, wordAfter, type Fields } from './cues';
+import { askedKind, BREAKS, NAMING, PRAISE, restOfClause, wordAfter, type Fields } from './cues';
 import { withWorkNamed } from './works';
 
 type Tokens = readonly Token[];
@@ -21,7 +21,13 @@ function withNegationsExplained(tokens: Tokens, earlier: Tokens): Tokens {
   const explained = (negation: Token, index: number): Token => {
     const next = tokens[index + 1];
     if (next && hasTrait(next.word, 'extra') && [...earlier, ...read].some(isOrderable)) {
-      return fused(negation, [next], 'omission');
+      // "Loves pizza, no olives" tells of two tastes, where "pizza, no olives" is one order.
+      const isOwnTaste =
+        next.role === 'thing' &&
+        is(read.at(-1), BREAKS) &&
+        has(read, ['like', 'tendency']) &&
+        ![...earlier, ...read].some(({ kind }) => kind === 'drink');
+      return isOwnTaste ? negation : fused(negation, [next], 'omission');
     }
     const negated = tokens
       .slice(index + 1)
@@ -55,12 +61,26 @@ function withMoodsPlaced(tokens: Tokens, later: Tokens, note: Note): Tokens {
   });
 }
 
+/** In "prefers mountains to beaches", the "to" sets one thing against another. */
+function withComparisonsMarked(tokens: Tokens, earlier: Tokens): Tokens {
+  return tokens.map((token, index) => {
+    const compares =
+      token.key === 'to' &&
+      is(tokens[index - 1], [...NAMING, 'quality', 'label']) &&
+      [...earlier, ...tokens.slice(0, index)].some(({ key }) => key.startsWith('prefer'));
+    return compares ? { ...token, role: 'contrast' } : token;
+  });
+}
+
 /** A note's words, each with the role that it has in its place. */
 export function fieldsOf(note: Note): Fields {
   const words = { title: tokensOf(tidyLines(note.title)), value: tokensOf(tidyLines(note.value)) };
   const { title, value } = withWorkNamed(words, note);
-  return {
-    title: withMoodsPlaced(withNegationsExplained(title, []), value, note),
-    value: withMoodsPlaced(withNegationsExplained(value, title), [], note),
-  };
+  const placed = (tokens: Tokens, earlier: Tokens, later: Tokens): Tokens =>
+    withMoodsPlaced(
+      withComparisonsMarked(withNegationsExplained(tokens, earlier), earlier),
+      later,
+      note,
+    );
+  return { title: placed(title, [], value), value: placed(value, title, []) };
 }

@@ -129,7 +129,7 @@ export const en: WordLists = {
       died, dying, dead, death, passed, passed away, passing, grief, grieving, mourning, widow, rip
       loss, lost, late ${RELATIVE}, put (down|to sleep), was alive, is gone, too raw, too soon
       reminded, reminder of, brings (back|it all back|up), bring it up, memories of
-      misses (her|his), cry, cried, crying, tears, tearful, teary, sob, sobbed, weeps, wells up
+      misses (her|his), cry, cried, crying, tear, tears, tearful, teary, sob, sobbed, weeps, wells up
       (breaks|broke) down, (goes|went|gets) (|very|all) quiet, heartbreak, heartbroken
 
       ex, exs, exbf, exgf
@@ -389,6 +389,7 @@ export const en: WordLists = {
       (on repeat|on loop|sings along|belts|blasts|cranks|hums)=song
       (rewatches|rewatched|binges|binged|bingeing)=film, rereads=book
 
+      (usually|often|normally|mostly|tends to) (orders|order|get a|get the|buys|picks|asks for|goes for|go for|chooses|grabs)
       always (orders|gets|buys|picks|asks for|wants|goes for|chooses|stops|has room|says yes|reaches for|grabs|sings|dances|steals|points)
       (orders|buys|gets|eats|drinks|watches|plays|wears|reads|has) (it|them|one|some|this) (every|daily|whenever|constantly|all the time|weekly)
       (asks|asked|asking|begs|begging|begged) (for|me to|to)
@@ -435,7 +436,7 @@ export const en: WordLists = {
       regular, order, signature, top pick, top, best, number (one|1), no 1, no.1, #1, comfort
       all time, of choice, preferred, ideal, our, must have, staple, death row meal, last meal
       cheat (day|meal), gift idea, treat, reward, wish`,
-    tendency: `likes, (i|we|they|she|he|really|does|to) like, wants, wanted, wanting, needs, into`,
+    tendency: `likes, (i|we|they|she|he|really|does|to) like, wants, wanted, wanting, needs, into, (usually|often|normally) gets`,
     story: `
       makes, made, gives, gave, given, gets, got, goes, went, was, were, had, did, came, ended
       happened, started, began, became, turns, turned, caused, causes, leaves, left, took, takes
@@ -480,7 +481,7 @@ export const en: WordLists = {
       secretly, definitely, def, obviously, apparently, basically, actually, probably, maybe, quite
       super, much, most, a lot, lots, loads, so much, ever, forever, again, now, rn, right now, atm
       lately, currently, recently, these days, at the moment, instantly, immediately, anything
-      something, everything, all, both, either, kind of, (any|all|every) (kind|sort|type), etc, eg
+      on it, on them, something, everything, all, both, either, kind of, (any|all|every) (kind|sort|type), etc, eg
       ie, lol, lmao, haha, hahaha, omg, tbh, btw, fyi, ngl, imo, pls, please, yes, yeah, oh, well
       i think, i guess, her words, remember, (dont|do not|never) forget, note to self, for no reason
       no reason, just because, without (asking|being asked|her asking), unprompted, eat, eating
@@ -565,7 +566,7 @@ export const en: WordLists = {
     alcohol: `tipple=alcohol, nightcap=alcohol`,
     flower: `flower, bloom=flower, bouquet=flower`,
     music: `
-      song, tune, track, music, album, band, singer, artist, playlist, anthem, karaoke song
+      wedding dance, song, tune, track, music, album, band, singer, artist, playlist, anthem, karaoke song
       first dance, musician, rapper, composer, bias`,
     screen: `
       film, movie, show, tv, tv show, series, programme, drama, channel, youtuber, Netflix, telly
@@ -1103,6 +1104,7 @@ export const en: WordLists = {
   letUps: `
     resist, refuse, refused, get enough, (say|said) no, (turn|turned) (|it|them|one) down, pass up
     (walk|go) (past|by), go wrong, put (it|them) down, have (too many|enough), enough of
+    let (|it|them) go, leave (it|them) alone, keep (her|his) hands off, sit still for
     help herself, be trusted, beat, shut up
     (stop|stopped) (eating|talking|going on|watching|playing|buying|listening|smiling|grinning|laughing|singing|humming|reading|wearing|thinking|raving|looking|staring|sniffing|ordering|mentioning|asking|at one)
     share, fail, failed, get old, tire, tired, bored, (tired|sick) of, disappoint, skips

@@ -17,6 +17,8 @@ const UNIT = new RegExp(
     `([ก-ฮ])\\1{2,}(?!${THAI_MARK})ๆ*`,
     // A Thai consonant with the vowels, marks and silent letters that cannot leave it.
     `[เ-ไ]*[ก-ฮ](?:\\u0E31[\\u0E48-\\u0E4B]?[ก-ฮ])?${THAI_MARK}*(?:[ก-ฮ][\\u0E34\\u0E38]?\\u0E4C)?(?: ?ๆ)*`,
+    // This full stop ends no sentence.
+    '(?:mrs?|ms|dr|st|mt|vol|feat|ft|pt)\\.',
     `${LETTER}+(?:['’]${LETTER}+)*`,
     '[\\d๐-๙]+(?:[.:/]\\d+)?%?',
     // Thai parts its clauses with a space.
@@ -54,7 +56,7 @@ function fold(text: string): string {
     plain
       .toLowerCase()
       .normalize('NFD')
-      .replace(/[\u0300-\u036F'’]/g, ''),
+      .replace(/[\u0300-\u036F'’.]/g, ''),
   );
 }
 
