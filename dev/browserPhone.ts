@@ -1,3 +1,4 @@
+import { Dimensions } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import type { DeviceLocale } from '../src/services';
 import type { PermissionState, ReminderRequest } from '../src/services/reminderScheduler';
@@ -100,6 +101,11 @@ export const preview = {
   setPlatform(platform: PhonePlatform): void {
     reminders.platform = platform;
     returnToApp();
+  },
+
+  /** What layouts read as the system font size. The text itself keeps its size in a browser. */
+  setFontScale(scale: number): void {
+    Dimensions.get('window').fontScale = scale;
   },
 
   refuseReminders(refuse: boolean): void {

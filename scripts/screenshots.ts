@@ -19,7 +19,12 @@ const LOOKS = [
 /** A browser has no system font size. As on a phone, icons, rings and the countdown keep theirs. */
 function scaleText(factor) {
   const texts = [...document.querySelectorAll('main [dir=auto], main input, main textarea')]
-    .filter((text) => !text.closest('[aria-hidden=true], [role=img]:has(svg), h2[aria-label]'))
+    .filter(
+      (text) =>
+        !text.matches(
+          '[aria-hidden], [aria-hidden] > :only-child, div:has(> svg) + *, h2[aria-label]',
+        ),
+    )
     .map((text) => ({ text, ...getComputedStyle(text) }));
   for (const { text, fontSize, lineHeight } of texts) {
     text.style.fontSize = `${parseFloat(fontSize) * factor}px`;
@@ -63,6 +68,7 @@ for (const { language, colorScheme, width, height, largeText } of LOOKS) {
   test.describe(() => {
     test.use({ locale: LOCALES[language], colorScheme, viewport: { width, height } });
     test(look, async ({ page }) => {
+      if (largeText) await page.addInitScript('onload = () => preview.setFontScale(2)');
       const app = await openPreview(page, language);
       const capture = async (name) => {
         await page.mouse.move(0, 0);

@@ -64,6 +64,6 @@ export function DateRow({ occurrence, amongOthers, ...behaviour }: Props): React
 }
 
 const styles = StyleSheet.create({
-  leaf: { minWidth: 46, alignItems: 'center', padding: 3, borderRadius: radius.sm },
+  leaf: { minWidth: 48, alignItems: 'center', padding: 3, borderRadius: radius.sm },
   dayOfMonth: { marginTop: -space.xs },
 });

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { PixelRatio, StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { space } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const NARROWEST_TITLE = 110;
 
 export interface RowBehaviour extends AccessibilityProps {
   onPress?: () => void;
@@ -34,7 +36,7 @@ export function Row(props: RowProps): ReactNode {
     <>
       {icon ? <Icon name={icon} color={color} /> : leading}
       <View style={styles.body}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, { flexBasis: NARROWEST_TITLE * PixelRatio.getFontScale() }]}>
           <Text variant={bold ? 'titleSmall' : 'labelLarge'} color={color}>
             {title}
           </Text>
@@ -83,7 +85,7 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
     rowGap: space.xs,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
+  texts: { flexGrow: 1, flexShrink: 1 },
   subtitle: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   subtitleText: { flex: 1 },
   dot: { width: 10, height: 10, borderRadius: 5 },

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppTheme } from '../hooks/theme';
 import { spoken } from '../i18n/phrases';
 import { radius, space } from '../theme/tokens';
+import { FieldLabel } from './FieldLabel';
 import { Icon } from './Icon';
 import { ValueSheet, type ValueSheetProps } from './OptionsSheet';
 import { Text } from './Text';
@@ -18,47 +19,33 @@ export function SelectField<Value>({ invalid, ...sheet }: Props<Value>): ReactNo
   const { colors } = useAppTheme();
   const [open, setOpen] = useState(false);
   const chosen = value === null ? null : labelOf(value);
-  const errorColor = invalid ? colors.error : undefined;
-  const outline = { borderColor: errorColor ?? colors.outline, borderWidth: invalid ? 2 : 1 };
+  const outline = {
+    borderColor: invalid ? colors.error : colors.outline,
+    borderWidth: invalid ? 2 : 1,
+  };
 
   return (
-    <View style={styles.field}>
+    <View>
+      <FieldLabel label={label} invalid={invalid} />
       <Touchable
         aria-label={spoken(label, chosen)}
         aria-expanded={open}
         onPress={() => setOpen(true)}
         style={[styles.box, outline, { backgroundColor: colors.surface }]}
       >
-        <Text
-          variant="bodyLarge"
-          muted={!chosen}
-          color={chosen ? undefined : errorColor}
-          style={styles.value}
-        >
-          {chosen ?? label}
+        <Text variant="bodyLarge" style={styles.value}>
+          {chosen}
         </Text>
         <Icon name="menu-down" />
       </Touchable>
-      {chosen !== null && (
-        <View aria-hidden style={styles.labelAnchor}>
-          <View style={styles.label}>
-            <View style={[styles.notch, { backgroundColor: colors.background }]} />
-            <Text variant="bodySmall" muted>
-              {label}
-            </Text>
-          </View>
-        </View>
-      )}
       {open && <ValueSheet {...sheet} onClose={() => setOpen(false)} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // Paper leaves the same room above a text field for its label.
-  field: { marginTop: 6 },
   box: {
-    minHeight: 50,
+    minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: space.screen,
@@ -66,14 +53,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.sm,
   },
   value: { flexGrow: 1, flexShrink: 1 },
-  labelAnchor: {
-    position: 'absolute',
-    top: -30,
-    height: 60,
-    left: space.md,
-    justifyContent: 'center',
-    pointerEvents: 'none',
-  },
-  label: { paddingHorizontal: space.xs, justifyContent: 'center' },
-  notch: { position: 'absolute', left: 0, right: 0, height: 4 },
 });

@@ -6,6 +6,7 @@ import { useWords } from '../hooks/runtime';
 import { useAppTheme } from '../hooks/theme';
 import { errorMessage } from '../i18n/phrases';
 import { radius, space } from '../theme/tokens';
+import { FieldLabel } from './FieldLabel';
 import { Text } from './Text';
 
 export function ErrorText({ error }: { error: FieldError | string | undefined }): ReactNode {
@@ -32,9 +33,10 @@ export function TextField({ label, error, invalid, ...input }: Props): ReactNode
   const isInvalid = invalid ?? error !== undefined;
   return (
     <View>
+      <FieldLabel label={label} invalid={isInvalid} />
       <TextInput
         mode="outlined"
-        label={label}
+        maxFontSizeMultiplier={2}
         aria-label={label}
         aria-invalid={isInvalid}
         error={isInvalid}

@@ -62,6 +62,7 @@ export const en = {
     titleDays: '%{title} in %{count} days',
     turns: 'turns %{count}',
     years: { one: '1 year', other: '%{count} years' },
+    moment: '%{day}, %{time}',
     buddhistYear: '%{year} BE',
   },
   errors: {

@@ -1,17 +1,17 @@
 export type TextValues = Record<string, string | number>;
 
-const MIXED_SCRIPTS = /^([\u0E01-\u0E4E][a-z\d]|[a-z\d][\u0E01-\u0E4E])$/i;
+const NEEDS_SPACE = /^([ก-๎][a-z\d“(]|[a-z\d”)ๆ][ก-๎])$/i;
 
-const gap = (left = '', right = ''): string => (MIXED_SCRIPTS.test(left + right) ? ' ' : '');
+/** Thai runs its words together, but takes a space after ๆ and around quotations and Latin words. */
+export function joinText(pieces: readonly string[]): string {
+  return pieces.reduce((text, piece) => {
+    const seam = text.slice(-1) + piece.charAt(0);
+    return `${text}${NEEDS_SPACE.test(seam) ? ' ' : ''}${piece}`;
+  }, '');
+}
 
-/**
- * Fills `%{slots}` in one pass, so a value that looks like a slot or a pattern stays text. Thai
- * runs its words together but sets a Latin word off with spaces.
- */
+/** Fills `%{slots}` in one pass, so a value that looks like a slot or a pattern stays text. */
 export function fill(template: string, values: TextValues): string {
-  return template.replace(/%\{(\w+)\}/g, (slot: string, name: string, start: number) => {
-    const value = String(values[name] ?? '');
-    const [before, after] = [template[start - 1], template[start + slot.length]];
-    return gap(before, value.at(0)) + value + gap(value.at(-1), after);
-  });
+  const pieces = template.split(/%\{(\w+)\}/);
+  return joinText(pieces.map((piece, index) => (index % 2 ? String(values[piece] ?? '') : piece)));
 }

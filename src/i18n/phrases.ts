@@ -57,7 +57,8 @@ export function nearDay(
 
 /** "Mon 11 Jan, 09:00" */
 export function moment(words: Words, instant: Date, today: Day): string {
-  return `${nearDay(words, dayOf(instant), today)}, ${words.format.time(timeOf(instant))}`;
+  const day = nearDay(words, dayOf(instant), today);
+  return words.t('countdown.moment', { day, time: words.format.time(timeOf(instant)) });
 }
 
 export function errorMessage({ t, format }: Words, error: FieldError): string {

@@ -64,6 +64,7 @@ export const th: Translation = {
     titleDays: '%{title} อีก %{count} วัน',
     turns: 'ครบ %{count} ปี',
     years: 'ครบ %{count} ปี',
+    moment: '%{day} %{time}',
     buddhistYear: 'พ.ศ. %{year}',
   },
   errors: {
@@ -83,8 +84,8 @@ export const th: Translation = {
     daysBeforeRange: 'ใส่จำนวนวันเป็นเลขจำนวนเต็มตั้งแต่ 0 ถึง %{limit}',
   },
   notebooks: {
-    welcome: 'จำทุกเรื่องสำคัญของคนที่คุณรัก',
-    welcomeBody: 'จดของโปรดกับวันสำคัญไว้ แล้วใส่ใจจะเตือนล่วงหน้าให้เตรียมตัวทัน',
+    welcome: 'จำทุกเรื่องสำคัญ\nของคนที่คุณรัก',
+    welcomeBody: 'จดของโปรดกับวันสำคัญไว้\nแล้วแอปจะเตือนให้เตรียมตัวทัน',
     addFirst: 'เพิ่มคนแรก',
     staysHere: 'ทุกอย่างอยู่แค่ในเครื่องนี้',
     add: 'เพิ่มคน',

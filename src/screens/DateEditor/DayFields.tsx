@@ -59,7 +59,7 @@ export function DayFields({ editor: { draft, change, errorOf }, autoFocus }: Pro
             autoFocus={autoFocus}
           />
         </View>
-        <View style={[styles.grow, { flexBasis: 124 * fontScale }]}>
+        <View style={[styles.grow, styles.month]}>
           <SelectField
             label={t('dateEditor.month')}
             options={MONTHS}
@@ -116,6 +116,7 @@ export function DayFields({ editor: { draft, change, errorOf }, autoFocus }: Pro
 const styles = StyleSheet.create({
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   grow: { flexGrow: 1, flexShrink: 1 },
+  month: { minWidth: 132 },
   fill: { flex: 1 },
   year: { flexDirection: 'row', alignItems: 'center' },
   hint: { padding: space.xs, paddingBottom: 0 },

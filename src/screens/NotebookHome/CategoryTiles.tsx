@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CERTAINTY_LOOKS } from '../../components/Badge';
 import { CATEGORY_ICONS } from '../../components/categoryIcons';
 import { Disc } from '../../components/Disc';
@@ -49,10 +49,11 @@ function Tile({ notebookId, category }: { notebookId: string; category: Category
 }
 
 export function CategoryTiles({ notebookId }: { notebookId: string }): ReactNode {
+  const width = useWindowDimensions().fontScale > 1.3 ? '50%' : '33.3%';
   return (
     <View style={styles.grid}>
       {CATEGORIES.map((category) => (
-        <View key={category} style={[styles.grow, styles.cell]}>
+        <View key={category} style={[styles.cell, { width }]}>
           <Tile notebookId={notebookId} category={category} />
         </View>
       ))}
@@ -63,9 +64,14 @@ export function CategoryTiles({ notebookId }: { notebookId: string }): ReactNode
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
-  // Three to a row, and fewer once large text makes a name wider than a third.
-  cell: { minWidth: '33.3%', padding: space.xs },
+  cell: { padding: space.xs },
   // Reversed, so that the name is read before the count.
-  tile: { flexDirection: 'column-reverse', gap: 6, paddingVertical: 10, paddingLeft: space.md },
+  tile: {
+    flexDirection: 'column-reverse',
+    justifyContent: 'flex-end',
+    gap: 6,
+    paddingVertical: 10,
+    paddingLeft: space.md,
+  },
   top: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingRight: space.md },
 });

@@ -39,6 +39,8 @@ export function NotebooksScreen(): ReactNode {
       add={notebooks.length > 0 ? { label: t('notebooks.add'), onPress: addPerson } : undefined}
     >
       <FlatList
+        // The first cards must not inherit how far the welcome was scrolled.
+        key={String(notebooks.length === 0)}
         {...listBody}
         initialNumToRender={4}
         data={sortedBy(notebooks, (notebook) => notebook.sortIndex)}
