@@ -23,8 +23,12 @@ const contains = (key: string, part: string): boolean => ` ${key} `.includes(` $
 /** Shorter words turn up inside others by chance, like the cat in "catamaran". */
 const SHORTEST_PART = 4;
 
+/** These make another word and not a compound: there is no corn in "Cornish". */
+const ENDING = /^(?:ish|ese|ian|e[rt]|le|ry)$/;
+
 const isCompoundOf = (word: string, part: string): boolean =>
-  part.length >= SHORTEST_PART && (word.startsWith(part) || word.endsWith(part));
+  part.length >= SHORTEST_PART &&
+  (word.endsWith(part) || (word.startsWith(part) && !ENDING.test(word.slice(part.length))));
 
 function rulesOut(
   warning: Warning | null,

@@ -3,7 +3,17 @@ import { conceptOf, conceptsBehind } from '../words/concepts';
 import { has, is, type Token } from '../words/tokens';
 import { isThai } from '../words/units';
 import { askedKind, BREAKS, DESCRIBING, fitsCategory, NAMING, PRAISE, type Fields } from './cues';
-import { coreOf, describes, headOf, openingOf, phrasesOf, wordsOf, type Phrase } from './phrases';
+import { namesVariety } from './names';
+import {
+  coreOf,
+  describes,
+  headOf,
+  isAdjective,
+  openingOf,
+  phrasesOf,
+  wordsOf,
+  type Phrase,
+} from './phrases';
 
 const isSameKind = (a: Phrase, b: Phrase): boolean => headOf(a)?.kind === headOf(b)?.kind;
 
@@ -23,16 +33,21 @@ function isListed(phrase: Phrase, note: Note): boolean {
 }
 
 /** What the value adds to a thing in the title: "dark" in "chocolate: loves dark". */
-function detailIn({ title, value }: Fields): Phrase | undefined {
+function detailIn(fields: Fields): Phrase | undefined {
+  const { title, value } = fields;
   const opening = openingOf(value);
   if (!opening || has(title, ['work'])) return undefined;
-  const isAnswer = has(title, PRAISE) && opening[0] === value[0];
+  const isAnswer = (has(title, PRAISE) && opening[0] === value[0]) || namesVariety(fields);
   // Amid praise, a detail follows the cue or has a clause to itself, unlike "gone in one bite".
   const start = value.findIndex((token) => token === opening[0]);
   const standsApart = is(value[start - 1], PRAISE) || is(value[start + opening.length], BREAKS);
   const isNoun =
-    headOf(opening)?.role === 'thing' || opening.every((token) => is(token, DESCRIBING));
+    headOf(opening)?.role === 'thing' ||
+    (is(value[start - 1], PRAISE) && is(opening[0], ['thing'])) ||
+    opening.every((token) => is(token, DESCRIBING));
   const isClean = !has(value, PRAISE) || (standsApart && isNoun);
+  // In "anything with little my on it", the adjective belongs to another word.
+  if (opening.every(isAdjective) && is(value[start + opening.length], ['person'])) return undefined;
   if (!isAnswer && !(describes(opening) && isClean)) return undefined;
   // An unlisted word beside a further thing may be a verdict on it.
   const core = coreOf(opening);
@@ -71,7 +86,8 @@ export function choosePhrase(fields: Fields, note: Note): [phrase?: Phrase, deta
       !has(title, [...PRAISE, 'label', 'filler']) &&
       opensValue(valueThing);
     if (!isUnsure || !titleName) return [valueThing];
-    return has(value, PRAISE) ? [titleName, valueThing] : [valueThing, titleName];
+    const isDetail = has(value, PRAISE) || (is(value[0], ['label']) && isAdjective(value[0]));
+    return isDetail ? [titleName, valueThing] : [valueThing, titleName];
   }
   if (titleName) {
     // Words that open the value, or that a praise points at, rival the title.

@@ -13,6 +13,7 @@ import {
   wordAfter,
   type Fields,
 } from './cues';
+import { isVouchedFor, namesVariety } from './names';
 import { describes, headOf, openingOf, phrasesOf, type Phrase } from './phrases';
 import type { Subject } from './subject';
 
@@ -69,7 +70,8 @@ const tellsSomething = ({ role, word }: Token): boolean =>
   role === 'story' || hasTrait(word, 'sentenceMark');
 
 /** With no word of praise, a note must only name or describe the thing. */
-function isBareMention({ title, value }: Fields, { phrase, kind }: Subject, note: Note): boolean {
+function isBareMention(fields: Fields, { phrase, kind }: Subject, note: Note): boolean {
+  const { title, value } = fields;
   if ([...title, ...value].some(tellsSomething)) return false;
   // "Pad thai: no peanuts" may be there only for the peanuts.
   if (kind !== 'drink' && has(value, ['omission']) && title.some((token) => token === phrase[0]))
@@ -78,9 +80,11 @@ function isBareMention({ title, value }: Fields, { phrase, kind }: Subject, note
   if (kind === 'food' && hasTrait(headOf(phrase)?.word, 'extra') && !has(value, ['quality']))
     return false;
 
+  if (namesVariety(fields)) return true;
+
   const isFood = note.category === 'food';
   const isPuzzling = (remark: Phrase): boolean =>
-    (has(remark, ['unknown']) && !describes(remark)) ||
+    (has(remark, ['unknown']) && !describes(remark) && !isVouchedFor(remark, value)) ||
     // "Soap" is no flavour, and a number beside anything but food is probably a size.
     (isFood ? !fitsCategory(remark[0], note) : has(remark, ['number']));
   if (phrasesOf(value).some((remark) => remark[0] !== phrase[0] && isPuzzling(remark)))

@@ -72,13 +72,28 @@ function withComparisonsMarked(tokens: Tokens, earlier: Tokens): Tokens {
   });
 }
 
+/** "Bedtime treat" is no fact, and in น่ารักไม่ไหว the gloomy word only strengthens the praise. */
+function withNeighboursWeighed(tokens: Tokens): Tokens {
+  return tokens.map((token, index) => {
+    const [before, after] = [tokens[index - 1], tokens[index + 1]];
+    if (hasTrait(token.word, 'occasion') && is(after, ['favourite', 'label']))
+      return { ...token, role: 'time' };
+    const strengthens =
+      hasTrait(token.word, 'intensifier') && is(before, ['like']) && (!after || is(after, BREAKS));
+    return strengthens ? { ...token, role: 'filler' } : token;
+  });
+}
+
 /** A note's words, each with the role that it has in its place. */
 export function fieldsOf(note: Note): Fields {
   const words = { title: tokensOf(tidyLines(note.title)), value: tokensOf(tidyLines(note.value)) };
   const { title, value } = withWorkNamed(words, note);
   const placed = (tokens: Tokens, earlier: Tokens, later: Tokens): Tokens =>
     withMoodsPlaced(
-      withComparisonsMarked(withNegationsExplained(tokens, earlier), earlier),
+      withComparisonsMarked(
+        withNegationsExplained(withNeighboursWeighed(tokens), earlier),
+        earlier,
+      ),
       later,
       note,
     );

@@ -52,6 +52,10 @@ export function describes(phrase: Phrase | undefined): boolean {
   return has(core, ['thing']) || (is(core[0], DESCRIBING) && !has(core, ['time']));
 }
 
+/** "Dark" and กลิ่น say what something else is like. */
+export const isAdjective = (token: Token | undefined): boolean =>
+  token?.role === 'quality' || (token?.role === 'label' && token.kind === 'motif');
+
 /** The word that says what a phrase is, if it is a listed one: first in Thai, last in English. */
 export function headOf(phrase: Phrase): Token | undefined {
   const nouns = coreOf(phrase).filter((token) => !is(token, BEFORE_NOUN));

@@ -1,9 +1,9 @@
 import type { Note } from '../../records';
 import { conceptOf, conceptsBehind } from '../words/concepts';
 import { has, is, type Token } from '../words/tokens';
-import { BREAKS, canGiveIdeas, filingOf, PRAISE, WARNING, wordAfter, type Fields } from './cues';
+import { BREAKS, filingOf, PRAISE, WARNING, wordAfter, type Fields } from './cues';
+import { doubtedField } from './doubt';
 import { fieldsOf } from './fields';
-import { describes, openingOf } from './phrases';
 
 export type Clause = readonly Token[];
 
@@ -48,14 +48,6 @@ function topicsOf({ title, value }: Fields): Token[] {
   );
 }
 
-/** "Oysters: we left the party early" names a thing, and then says who knows what about it. */
-function hasUnreadRemark({ title, value }: Fields, note: Note): boolean {
-  if (!canGiveIdeas(note) || filingOf(note) || note.ideaUse === 'always') return false;
-  if (!has(title, ['thing']) || has([...title, ...value], [...PRAISE, 'fact'])) return false;
-  if (has(value, ['story', 'contrast'])) return true;
-  return note.category !== 'habits' && has(value, ['unknown']) && !describes(openingOf(value));
-}
-
 /** Parts a note into what it warns against and what is left. Any doubt goes to the warning. */
 export function stanceOf(note: Note): Stance {
   const fields = fieldsOf(note);
@@ -63,8 +55,9 @@ export function stanceOf(note: Note): Stance {
   const filing = filingOf(note);
   const warnsThroughout = filing === 'harm' || filing === 'dislike' || has(title, WARNING);
   if (!warnsThroughout && !has(value, WARNING)) {
-    return hasUnreadRemark(fields, note)
-      ? { open: NOTHING, against: [title], concern: 'doubt' }
+    const doubted = doubtedField(fields, note);
+    return doubted
+      ? { open: NOTHING, against: [doubted], concern: 'doubt' }
       : { open: fields, against: [], concern: null };
   }
 

@@ -2,11 +2,11 @@ import type { Note } from '../../records';
 import { fitsIn } from '../../text';
 import { isAmong, WORK_KINDS, type IdeaKind, type Thing } from '../kinds';
 import { hasTrait } from '../words/lexicon';
-import { has } from '../words/tokens';
+import { has, type Token } from '../words/tokens';
 import { isThai } from '../words/units';
 import { choosePhrase } from './choice';
 import { askedKind, fitsCategory, type Fields } from './cues';
-import { articleFor, headOf, withSequels, wordsOf, type Phrase } from './phrases';
+import { articleFor, headOf, isAdjective, withSequels, wordsOf, type Phrase } from './phrases';
 
 /** What a note is about. */
 export interface Subject {
@@ -57,27 +57,33 @@ function isList(chain: readonly Phrase[]): boolean {
   );
 }
 
+const unbracketed = (text: string): string => text.replace(/ ?\(([^)]*)\)/g, ', $1');
+
 /** "Dark chocolate" and เทียนหอมกลิ่นมะลิ where the grammar is sure, and brackets elsewhere. */
 function withDetail(phrase: Phrase, detail: Phrase): string {
   const [thing, more] = [wordsOf(phrase), wordsOf(detail)];
   if (!fitsIn(more, LONGEST_DETAIL)) return thing;
-  const [lead] = detail;
-  const isAdjective = lead?.role === 'quality' || (lead?.role === 'label' && lead.kind === 'motif');
-  if (isAdjective && isThai(thing) && isThai(more)) return `${thing}${more}`;
+  const qualifies = isAdjective(detail[0]);
+  if (qualifies && isThai(thing) && isThai(more)) return `${thing}${more}`;
   const isPair =
-    isAdjective && detail.length === 1 && phrase.length === 1 && !isThai(thing) && !isThai(more);
-  return isPair ? `${more} ${thing}` : `${thing} (${more})`;
+    qualifies && detail.length === 1 && phrase.length === 1 && !isThai(thing) && !isThai(more);
+  return isPair ? `${more} ${thing}` : `${unbracketed(thing)} (${unbracketed(more)})`;
+}
+
+/** "Our dumpling spot" is not just any dumpling spot. */
+function withOwner(phrase: Phrase, tokens: readonly Token[]): Phrase {
+  const before = tokens[tokens.findIndex((token) => token === phrase[0]) - 1];
+  return before?.key === 'our' ? [{ ...before, role: 'article' }, ...phrase] : phrase;
 }
 
 /** Finds the thing in the title, the value or both. */
 export function subjectOf(fields: Fields, note: Note): Subject | undefined {
   const [phrase, detail] = choosePhrase(fields, note);
   if (!phrase) return undefined;
-  const chainOf = (first: Phrase): Phrase[] =>
-    withSequels(
-      first,
-      fields.title.some((token) => token === first[0]) ? fields.title : fields.value,
-    );
+  const chainOf = (first: Phrase): Phrase[] => {
+    const tokens = fields.title.some((token) => token === first[0]) ? fields.title : fields.value;
+    return withSequels(withOwner(first, tokens), tokens);
+  };
   const chain = chainOf(phrase);
   const kind = kindOf(phrase, fields, note);
   if (!detail && isList(chain)) {
@@ -92,6 +98,8 @@ export function subjectOf(fields: Fields, note: Note): Subject | undefined {
   return {
     phrase,
     kind,
-    things: [{ words: isTitle ? `“${wordsOf(phrase)}”` : words, article: articleFor(phrase) }],
+    things: [
+      { words: isTitle ? `“${wordsOf(phrase)}”` : words, article: articleFor(chain[0] ?? phrase) },
+    ],
   };
 }

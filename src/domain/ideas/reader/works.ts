@@ -4,19 +4,29 @@ import { isAmong, WORK_KINDS, type ThingKind } from '../kinds';
 import { conceptOf } from '../words/concepts';
 import { isLyric, wordFor } from '../words/lexicon';
 import { fused, has, is, textOf, type Token } from '../words/tokens';
+import { keyOf } from '../words/units';
 import { askedKind, BREAKS, PRAISE, restOfClause, WARNING, type Fields } from './cues';
 
 const isGenre = ({ kind, word }: Token): boolean =>
   isAmong(WORK_KINDS, kind) && !/^[A-Z]/.test(word?.written ?? '');
 
-/** "Comfort film" announces a title, while "horror films" and "film she hates" do not. */
+/** "Favourite anime" announces a title, while "horror films" and "film she hates" do not. */
 function announcedKind(heading: readonly Token[]): ThingKind | undefined {
   const namesWork = has(heading, ['unknown']) && !has(heading, PRAISE);
-  if (namesWork || has(heading, [...WARNING, 'thing', 'story'])) return undefined;
+  const asksWhich = has(heading, ['favourite']);
+  const namesThing = heading.some(
+    (token) => token.role === 'thing' && !(asksWhich && isGenre(token)),
+  );
+  if (namesWork || namesThing || has(heading, [...WARNING, 'story'])) return undefined;
   // "Rewatches" is listed as another name for "film".
   const kinds = heading.map((token) => wordFor(conceptOf(token))?.kind);
   return kinds.find((kind) => isAmong(WORK_KINDS, kind));
 }
+
+/** Songs say "me" and "you", so "made her cry" is his own remark. */
+const isThirdPerson = (token: Token): boolean => /^(?:she|her|นาง|เค้า)$/.test(textOf([token]));
+
+const isSungTo = ({ key }: Token): boolean => key === 'you' || key === keyOf('เธอ');
 
 /** A genre, or a cue that no title would hold, shows that he is telling and not naming. */
 function isTelling(token: Token, index: number, clause: readonly Token[]): boolean {
@@ -25,14 +35,27 @@ function isTelling(token: Token, index: number, clause: readonly Token[]): boole
   const text = textOf([token]);
   // The keyboard gives the first letter its capital, and he gives the others theirs.
   const isInTitleCase = /[A-Z][a-z]/.test(index === 0 ? text.slice(1) : text);
-  if (isInTitleCase || isLyric(comparable(text))) return false;
-  return !is(token, PRAISE) || clause.length > 1;
+  if (isInTitleCase) return false;
+  if (!isLyric(comparable(text))) return !is(token, PRAISE) || clause.length > 1;
+  // "Nothing else matters" is a title, and "nothing" is no answer.
+  if (token.role === 'blank') return !has(clause, ['unknown', 'thing']) && !clause.some(isSungTo);
+  return is(token, WARNING) && clause.some(isThirdPerson);
 }
+
+/** A Thai title runs on past a space if it echoes itself: ห้ามป่วย ห้ามพัก ห้ามรักหมอ. */
+const echoes = (token: Token, index: number, tokens: readonly Token[]): boolean =>
+  tokens[index - 1]?.key === ' ' && tokens.slice(0, index).some(({ key }) => key === token.key);
 
 function opensWithWork(tokens: readonly Token[], kind: ThingKind): readonly Token[] {
   const start = tokens.findIndex((token) => !is(token, BREAKS));
-  const [first, rest] = [tokens[start], restOfClause(tokens, start)];
-  if (!first || [first, ...rest].some(isTelling)) return tokens;
+  if (start < 0) return tokens;
+  const throughClause = (index: number): Token[] =>
+    tokens.slice(start, index + 1 + restOfClause(tokens, index).length);
+  const [first, ...rest] =
+    [Math.max(start, tokens.findLastIndex(echoes)), start]
+      .map(throughClause)
+      .find((words) => !words.some(isTelling)) ?? [];
+  if (!first) return tokens;
   return [{ ...fused(first, rest, 'work'), kind }, ...tokens.slice(start + 1 + rest.length)];
 }
 

@@ -10,6 +10,8 @@ export const en: WordLists = {
     harm: /^al+[eu]r?[gj][eiy]|^al+re?g|^intol|^anaph|tarian$|^pharm|^arthr|^osteo|phobi|^diar+h?o?e|^nause|^pre+g|itis$|osis$|emia$|(?:head|belly|tummy|tooth|back|ear)ache|^vom|^migr[ae]i?n|^diabet|^hospit|^a[ns]+th?ma|cillin$|ectomy$|ologist$|^traum|^poison/i,
     like: /^(?:happ[iy]|enjoy|ador[aei]|admir|delight|obs+es+|fascinat|enchant|cherish|relish|thrill(?!er)|excit|cheer(?!io)|fav(?!a)|yumm)/i,
   },
+  nameSpelling:
+    /^(?!un|.*(?:ed|ing|ly|ous|ful|less|ble|ive|[^aeio][sy]|gh|ck|[aeu][hw])$)[a-zà-ÿ]{4,}$/i,
 
   roles: {
     harm: `
@@ -136,7 +138,10 @@ export const en: WordLists = {
       (old|last|previous|first) (boyfriend|bf|girlfriend|gf|husband|wife|partner|relationship|marriage|fiance|guy)
       breakup, broke up, divorce, divorced, cheated, cheating, dumped, affair, before me
 
-      🤧, 🤒, 😷, 🏥, 🚑, 💊, 💉, ⚠, ☠, 😱, 😨, 😰, 💔, 😢, 🪦, ⚰, 🕊, 🤰=pregnant`,
+      🤧, 🤒, 😷, 🏥, 🚑, 💊, 💉, ⚠, ☠, 😱, 😨, 😰, 💔, 😢, 🪦, ⚰, 🕊, 🤰=pregnant, innards
+      disagree, (shes|hes|theyre) gone, (loved|liked|adored) (it|them) (once|before|back|as a)
+      used to (be|love|like), seizes, spasms, steroids, (comes|came) back up, wipes her out
+      knocks her (sick|for six), floors her, tinnitus, rosacea, enamel damage, misses (him|them)`,
     dislike: `
       hate, hated, hating, hatred, h 8, haets, htaes, dislike, disliked, detest, loathe, despise
       abhors, averse, aversion, anti, against, refuse, refused, rejects, objects, enemy, nemesis
@@ -156,7 +161,7 @@ export const en: WordLists = {
       soggy, soapy, bland, sickly, cloying, texture, (tastes|tasted) (like|of)
       smells like (feet|socks|old), weird, tacky, cheesy and, cringe, cringey, cringy, corny, cliche
       naff, lame, ugly, hideous, childish, stupid, silly, dumb, pointless, useless, waste, wasteful
-      overrated, overpriced, rip off, scam, clutter, dust, junk, basic, old fashioned, uncomfortable
+      overrated, overpriced, rip off, scam, clutter, dust, junk, basic, (too|so|is|are|its|theyre|them|it|bit) old fashioned, uncomfortable
       scratchy, awkward, embarrass, embarrassed, embarrassing, mortified, torture, hell, miserable
       offended, offensive, rude, no bueno, not it, not her cup of tea, miss me with, pass, a crime
       abomination, evil, the devil, satan, cursed, sin, grim, minging, manky, icky
@@ -191,9 +196,16 @@ export const en: WordLists = {
       zero stars
 
       🤮, 🤢, 👎, ❌, ✖, ✗, 🚫, ⛔, 🛑, 🙅, 😡, 😠, 🤬, 😤, 😖, 😣, 😫, 😒, 🙄, 🙃, 😬, 💩, 😞, ☹, 🙁, 🥲, 😔, 😟, 😕, 😓, 😥, 😵
-      🥴, 🤕, 😑, 🥱, 😴, 🗑, ❎, 🆘, 🚨, 🚩, ‼`,
+      🥴, 🤕, 😑, 🥱, 😴, 🗑, ❎, 🆘, 🚨, 🚩, ‼, veto, vetoed, villain, crimes
+      (bottom|last) (of|on) (the|her) (list|pile), last (place|resort|choice)
+      last thing (shed|hed), dead last, can (get in|do one|go to|get lost|jog on), ruin
+      spoils, best (left|forgotten|skipped), shuns, dodges, swerves, declines, declined
+      wide berth, barge pole, bargepole, ten foot pole, draws the line
+      (waves|waved) (it|them) away, do without, struggles with, blacklisted, barred, outlawed
+      unwelcome, unwanted, unoriginal, inedible, unbearable, sore loser, room 101, hall of shame
+      naughty list, no fly, offends, scowls, gone cold on, cooled on, wore off, worn off`,
     negation: `
-      no, not, never, nor, neither, non, without, w/o, hold the, minus, zero, not (too|very|so)
+      no, not, never, nor, neither, non, without (|the), w/o, hold the, minus, zero, not (too|very|so)
       no added, dont, doesnt, doesn, dosent, doesent, dosnt, dnt, didnt, cant, cannot, couldnt, wont
       wouldnt, isnt, arent, wasnt, werent, hasnt, havent, aint, hardly, barely, rarely, seldom, nvr
       (refuses|refused|impossible|unable) to`,
@@ -259,7 +271,7 @@ export const en: WordLists = {
       doomscrolling, speeding, drunk
       loses (her|his) (keys|phone|glasses|temper|things|wallet|purse), loses (things|everything)
       leaves everything, gossip, gossiping, moaning, worrying, skipping (meals|breakfast|lunch)
-      picky, fussy, slowly, road rage`,
+      picky, fussy, slowly, road rage, always picks (|at) (her|his), cuticles`,
     like: `
       love, loved, loving, luv, lvoes, lover, in love, adore, adored, enjoy, enjoyed, liked
       really likes, fond of, keen on
@@ -430,12 +442,48 @@ export const en: WordLists = {
       hands down, (theres|like theres) no tomorrow, over and over, not (just|only)
 
       ❤, ♥, 🧡, 💛, 💚, 💙, 💜, 🤍, 🩷, 💕, 💖, 💗, 💓, 💞, 💘, 😍, 🥰, 😘, 😋, 🤤, 🤩, 😻, 😊, 😁, 🥹, 👍, 👌, 🙌, 🫶, 💯, 🔥, ⭐
-      ✅, <3`,
+      ✅, <3, hunts for, on the (hunt|lookout) for, seeks out, switches off (with|by)
+      chills (out|with), reset button, resets, misses from home, is the one
+      (fastest|quickest|surest) way to her heart, (no|zero) restraint, (cross|crosses) town
+      loses her mind, (have|had) to drag her (out|away), (gets|goes|ploughs) through a, thirds
+      never (wants|want) (it|them) to (end|stop), never (wants|want) to leave
+      (cant|cannot) be left alone with, (cant|cannot) stop once
+      not once (has she|) (said no|refused), (dont|do not) expect her to share
+      stops (dead|in her tracks), (orders|buys) (a dozen|two|extra|in bulk), gravitates to
+      drawn to, dotes on, fawns, gushes, revels in, thrives on, runs on, fuelled by, soft on
+      mesmerised, mesmerized, transfixed, enamoured, spellbound, overjoyed, elated, cloud nine
+      seventh heaven, eyes sparkle, twinkle, all smiles, ear to ear, stocks up, bulk buys, rations
+      sneaks, polished off, wolfed, scoffed, inhaled, licked the
+      scrapes the (bowl|plate|pan|dish), saves room, makes room, (second|separate|dessert) stomach
+      crowd pleaser, sure bet, surefire, guaranteed (win|hit)
+      always (lands|delivers|a good shout), cant lose, magic (fix|cure|trick), works like magic
+      her (idea of|medicine|reset), would not stop, counts the days, (first|front) row
+      camera roll is, any time of day, three meals a day, with her life
+      (hard|impossible) to (say no|resist), always in her (bag|fridge|basket|pocket)
+      (room|laptop|fridge|flat|house|desk|wall|shelf) is (covered in|full of)
+      likes (me to|it when)
+      (finishes|finished|empties|emptied|clears|cleared|demolishes) (the|a|her) (bag|box|pack|packet|tub|jar|punnet|tin|plate|bowl|lot|tray|loaf)
+      (eats|ate) (the lot|them all|half the), gone (by morning|before|within)
+      (have|had|has) to (drag|prise|pry|pull|tear|wrestle) her
+      (has|had) to be dragged (out|away|off), (wherever|everywhere) (we go|she goes|we are)
+      (if|whenever|when) (its|theyre) on the menu
+      (gets|picks|chooses|grabs) (it|them|one) (every|whenever), (grabs|hogs) the mic
+      (sits|sat|stays|stands|browses|watches|plays|talks) (|there) for hours
+      (every|each) (flavour|flavor|colour|color|episode|one she sees)
+      (photographs|sniffs|pets|greets|smells|reads|tries|saves) every
+      takes (photos|pics|a photo) of (every|them)
+      (plans|planned) (her|the|our) (day|week|trips|weekend) around, detour
+      knows (her|them) by name, (know|knows) her order, sets an alarm for, pre orders, preorders
+      (eats|drinks) (it|them) like, (steals|nicks) (them|it) off, wont let me (have|near)
+      never (a leftover|one left), (doesnt|never) (survive|survives|make it home|makes it home)`,
     favourite: `
       favourite, favorite, fav, fave, favorit, favourit, favorate, faveourite, go to, goto, usual
       regular, order, signature, top pick, top, best, number (one|1), no 1, no.1, #1, comfort
       all time, of choice, preferred, ideal, our, must have, staple, death row meal, last meal
-      cheat (day|meal), gift idea, treat, reward, wish`,
+      cheat (day|meal), gift idea, treat, reward, wish, desert island, standing order, default
+      old faithful, mainstay, (first|her) (choice|pick)
+      most (played|watched|ordered|wanted|loved), (present|date|surprise) idea
+      to (buy|get|try) (her|for her)`,
     tendency: `likes, (i|we|they|she|he|really|does|to) like, wants, wanted, wanting, needs, into, (usually|often|normally) gets`,
     story: `
       makes, made, gives, gave, given, gets, got, goes, went, was, were, had, did, came, ended
@@ -448,7 +496,7 @@ export const en: WordLists = {
       but (|has|shes) never (been|tried), (hasnt|never) got one, last time, like
       ${CANNOT} (cope|deal|even), criminal, (terrible|bad|awful|rubbish|useless|hopeless) at
       without (getting|buying|stopping|ordering|grabbing|petting|going in|taking a), 😭, 💀, 🥺, 😳, 😩
-      🙈, 😅`,
+      🙈, 😅, loses it, so bad, so badly`,
     person: `
       (her|his|my|their) ${RELATIVE}
       (her|his|my) (bestie|bff|mate|son|daughter|kids|family|sis|bro), cousin, niece, nephew, boss
@@ -462,7 +510,8 @@ export const en: WordLists = {
       (shit|crap|crappy|shitty|busy|bad work) (day|week), time of the month
       after (a|the) (meeting|exam|deadline), on payday, me to, mood is (off|low|bad|down)
       (rough|long|bad|hard|double|late) shift, off day, feeling off
-      when (she|he|shes|hes) (cries|crying|sick|ill|hungover), hangover (cure|food)`,
+      when (she|he|shes|hes) (cries|crying|sick|ill|hungover), hangover (cure|food)
+      work (is|gets|was) (awful|bad|horrible|hell|too much), (its|gets|is) all too much`,
     time: `
       monday, tuesday, wednesday, thursday, friday, saturday, sunday, mon, tue, wed, thu, thur, fri
       sat, weekend, weekday, morning, afternoon, evening, night, midnight, late night, noon, tonight
@@ -493,7 +542,9 @@ export const en: WordLists = {
       for hours, one day, dad, father, mother, amma, mama, gran, granny, grandma, nan, bro, sis
       wifey, gf, babe, bae, soon, thoroughly, genuinely, actively, simply, above all, best of all
       most of all, in particular, on top, papa, mummy, mommy, daddy, generally, very much, go, going
-      trying, own, through, thru, heaps`,
+      trying, own, through, thru, heaps, anyway its, exactly, precisely, pretty much, no joke
+      not kidding, no lie, no doubt, no surprise, direct quote, apparantly, constantly, regularly
+      easily, clearly, properly, officially`,
     quality: `
       red, pink, blue, green, yellow, purple, white, black, brown, grey, gray, beige, navy, teal
       turquoise, maroon, burgundy, emerald, sage, coral, nude, pastel, neon, gold, golden
@@ -519,7 +570,15 @@ export const en: WordLists = {
       English, Belgian, Swiss, Sichuan, Isaan, Asian, Ethiopian, Portuguese, Taiwanese, xtra
       no bake, (non|no) alcoholic
       (glass|cup|mug|bottle|slice|bowl|box|bunch|bag|pint|plate|bar|tub|pot|jar|pair|piece) of
-      (drowning|drowned|smothered|swimming|covered) in, nothing (added|in it|else|fancy), corned`,
+      (drowning|drowned|smothered|swimming|covered) in, nothing (added|in it|else|fancy), corned
+      Cornish, Scottish, Irish, Welsh, German, Polish, Danish style, Swedish, Dutch, Persian
+      Moroccan, Malaysian, Filipino, Indonesian, Caribbean, Jamaican, Cajun, Cantonese, Neapolitan
+      Sicilian, Basque, Peruvian, Brazilian, Burmese, Nepali, Sri Lankan, American, British
+      cryptic, enamel, wooden, knitted, woven, embroidered, pressed, beaded, velvet, cotton, satin
+      brass, copper, ivory, indigo, mauve, spiced, seared, braised, charred, caramelised
+      caramelized, candied, smashed, pulled, melty, flaky, fudgy, tangy, zesty, smoky, silky
+      frothy, filled, buttered, battered, marinated, cone, pocket, wide, round ones
+      square, oval, slim, hardcover, dotted, lined, unscented, lightly`,
     plain: `
       thing, stuff, note, idea, info, misc, random, general, other, important, fact, tip, list, type
       kind, sort, way, bit, piece, part, level, choice, pick, option, habit, routine, ritual
@@ -559,20 +618,22 @@ export const en: WordLists = {
     feast: `
       restaurant, resto, eatery, diner, bistro, place to eat, eating out, dinner spot, lunch spot
       brunch spot, joint`,
-    dessert: `dessert=sugar, pudding, pud, sweet treat=sugar, bakery, baked goods`,
+    dessert: `dessert=sugar, pudding, pud, sweet treat=sugar, bakery, baked goods, bakes`,
     snack: `snack, nibbles, munchies`,
     fruit: `fruit`,
-    drink: `drink, beverage`,
+    drink: `drink, beverage, brew, bar order, cafe order`,
     alcohol: `tipple=alcohol, nightcap=alcohol`,
     flower: `flower, bloom=flower, bouquet=flower`,
     music: `
       wedding dance, song, tune, track, music, album, band, singer, artist, playlist, anthem, karaoke song
-      first dance, musician, rapper, composer, bias`,
+      first dance, musician, rapper, composer, bias, singalong, bop, earworm, ringtone
+      karaoke (pick|number)
+      (shower|hype|gym|car|road trip|kitchen|driving|running|party) (song|anthem|playlist)`,
     screen: `
       film, movie, show, tv, tv show, series, programme, drama, channel, youtuber, Netflix, telly
-      soap opera, box set`,
+      soap opera, box set, comfort watch, boxset, flick`,
     book: `book, novel, author, writer, read, poem, poet, book series`,
-    gift: `gift, present, accessory`,
+    gift: `gift, present, accessory, keepsake, souvenir, stocking filler, pressie`,
     motif: `
       colour, color, scent, character, pattern, team, club, aesthetic, actor, actress, celebrity
       idol`,
@@ -615,14 +676,28 @@ export const en: WordLists = {
       unagi, okonomiyaki, takoyaki, gyoza, dumplings, wonton, bao, xiao long bao, momos, pierogi
       spring rolls, summer rolls, bibimbap, bulgogi, tteokbokki, japchae, kimbap, jjigae, jollof
       jerk chicken, gumbo, jambalaya, empanada, arepa, poutine, scampi, calamari=squid
-      a lobster roll, crab cakes=crab, fish cakes=fish, moules=mussel`,
+      a lobster roll, crab cakes=crab, fish cakes=fish, moules=mussel, eggs (royale|florentine)
+      a reuben=beef, a croque (monsieur|madame)=toastie, a cubano=pork, a cheesesteak=beef
+      a sloppy joe=beef, a po boy=shrimp, tamales, chilaquiles, pozole=pork, elote=corn
+      huevos rancheros=egg, adobo=meat, sinigang, lumpia=spring rolls, char kway teow=shrimp
+      mee goreng=noodles, banh xeo=shrimp, bo kho=beef, idli, chole=chickpea, rajma=bean, thali
+      pav bhaji, rogan josh=lamb, kofta=meat, spanakopita=cheese, dolma, borscht=beetroot
+      latkes=potato, rosti=potato, coq au vin=chicken, bourguignon=beef, bouillabaisse=seafood
+      cassoulet=pork, ragu=beef, amatriciana=pork, aglio e olio=pasta
+      (pappardelle|orzo|bucatini)=pasta, kedgeree=fish, bubble and squeak, welsh rarebit=cheese
+      pigs in blankets=sausage, mushy peas=pea, stinky tofu=tofu, dirty fries=fries
+      (devilled|deviled) eggs=egg, bang bang chicken, omurice=egg, oyakodon=chicken
+      naengmyeon=noodles, jajangmyeon=noodles, mandu=dumplings, khao kha moo=pork, kai jeow=egg
+      gai yang=chicken, sai (ua|oua)=pork, nam tok=meat, khanom jeen, rad na, yen ta fo=seafood`,
     feast: `
       bbq, barbecue=bbq, kbbq, Korean bbq, hot pot, hotpot=hot pot, shabu, shabu shabu=shabu
       sukiyaki, mookata, moo kata=mookata, yakiniku, omakase, izakaya, dim sum, yum cha, tapas
       mezze, fondue, raclette, a buffet, brunch, afternoon tea, high tea, street food
       a tasting menu, a steakhouse, mala, fast food, junk food, McDonalds, KFC, Nandos, Wagamama
       Chipotle
-      the (ramen|sushi|pizza|noodle|taco|burger|curry|dumpling|pho|thai|italian|indian) (place|spot|bar|shop|joint|truck)`,
+      the (ramen|sushi|pizza|noodle|taco|burger|curry|dumpling|pho|thai|italian|indian) (place|spot|bar|shop|joint|truck)
+      a tapas bar, a carvery=meat, the chippy, a trattoria, a pizzeria=pizza, a taqueria
+      teppanyaki, the deli`,
     dessert: `
       cake, chocolate cake, cheesecake, shortcake, cupcake, carrot cake, red velvet, black forest
       sponge, gateau, lemon drizzle, lava cake, devils food=chocolate cake, death by chocolate
@@ -648,7 +723,12 @@ export const en: WordLists = {
       cookie dough, stroopwafel, kouign amann=pastry, mille feuille=pastry, babka=bread
       panettone=bread, mince pies, knafeh=pastry, a ice lolly, a popsicle, a slushie, lamington=cake
       kulfi=ice cream, falooda=dairy, jalebi, ladoo, rasmalai=dairy, kaju katli=cashew
-      snickerdoodle=cookie`,
+      snickerdoodle=cookie, spotted dick, a pain (au|aux) raisin=pastry, tarte tatin=pastry
+      battenberg=cake, parkin=cake, posset=cream, roly poly, knickerbocker glory=ice cream
+      baked alaska=ice cream, clafoutis=cake, galette=pastry, beignet=doughnut, alfajores=cookie
+      brigadeiro=chocolate, dulce de leche=dairy, kunafa=pastry, barfi=dairy, kheer=dairy
+      halo halo=dairy, cendol=coconut, lod chong=coconut, bua loy=coconut, khanom krok=coconut
+      hotteok, castella=cake, daifuku=mochi, honeycomb, tiffin slice, teacake=bun, eccles cake`,
     snack: `
       crisps, chips, fries, french fries=fries, wedges, hash browns, onion rings=onion, nachos
       popcorn, pretzel, cracker, rice (cakes|crackers)=rice, prawn crackers, seaweed, nori=seaweed
@@ -698,7 +778,9 @@ export const en: WordLists = {
       a (whisky|whiskey|amaretto|pisco) sour, a moscow mule, a paloma, a painkiller=cocktail
       a dark (and|n) stormy=cocktail, Pimms, mulled wine, a mai tai=cocktail, a caipirinha=cocktail
       a pint=beer, guiness=Guinness, Jager, a shandy, a hard seltzer, White Claw, Hennessy, advocaat
-      ouzo, makgeolli, a hot toddy`,
+      ouzo, makgeolli, a hot toddy, a old fashioned=cocktail
+      a (corpse reviver|sex on the beach|gimlet|sidecar|french 75|kir royale|white russian|sazerac)=cocktail
+      vermouth, mead, a (albarino|chianti|sancerre|chablis|beaujolais)=wine`,
     food: `
       seafood=sealife, sea food=sealife, shellfish, crustacean=shellfish, shrimp, prawn=shrimp
       🦐=shrimp, crab, 🦀=crab, lobster, crayfish, oyster, mussel, clam, scallop, cockle, squid
@@ -736,7 +818,10 @@ export const en: WordLists = {
       plumeria=frangipani, hibiscus, cornflower, buttercup, cosmos, zinnia, delphinium, gladioli
       calla, stargazer, amaryllis, bird of paradise=strelitzia, foxglove, aster, geranium, begonia
       petunia, primrose, crocus, fuchsia, azalea, rhododendron, clematis, honeysuckle, heather
-      lupin, hollyhock, cyclamen, poinsettia, bougainvillea, narcissus, alstroemeria`,
+      lupin, hollyhock, cyclamen, poinsettia, bougainvillea, narcissus, alstroemeria, allium
+      agapanthus, hellebore, nasturtium, cowslip, wallflower, sweet william, love lies bleeding
+      black eyed susan, red hot poker, busy lizzie, queen annes lace, larkspur, phlox, scabious
+      verbena, anthurium, tuberose, edelweiss, thistle, gladiolus=gladioli`,
     music: `
       jazz, blues music, soul music, rock, indie, pop, kpop, k pop=kpop, jpop, city pop, hip hop
       rap, r&b, rnb, reggae, techno, edm, disco, metal, death metal=metal, punk, folk, country music
@@ -750,7 +835,7 @@ export const en: WordLists = {
       sci fi, period drama, reality (tv|show), Ghibli, Studio Ghibli, Pixar, Marvel, Star Wars
       Harry Potter, Bake Off, Gilmore Girls, Bridgerton, Breaking Bad, Walking Dead, Killing Eve
       Stranger Things, Love Island, Love Actually, Spirited Away, F 1, Formula 1, videos, vlogs
-      bloopers`,
+      bloopers, a musical, a western, telenovela`,
     book: `
       poetry, manga, comics, webtoon, fiction, non fiction, nonfiction, fantasy, romance, romantasy
       mystery, murder mystery, whodunnit, memoir, biography, audiobook, cookbook, paperback
@@ -788,12 +873,19 @@ export const en: WordLists = {
       a colouring book, a voucher, wax melts, a tea towel, a apron, trinkets, a fountain pen
       a music box, wind chimes, a suncatcher, a bird feeder, a picture frame, a calendar, a radio
       a shawl, a sari, a jersey, a shirt, a jacket, a coat, a skirt, a watch strap, keycaps
-      a keyboard, trading cards, model kits, Gunpla, seeds, bulbs, talc, handkerchiefs, a thermos`,
+      a keyboard, trading cards, model kits, Gunpla, seeds, bulbs, talc, handkerchiefs, a thermos
+      a reed diffuser=diffuser, a (room|pillow|body) (spray|mist)=perfume, a yoga mat
+      a book light, a hair claw, a star map, a pasta maker=utensil
+      a (coffee grinder|milk frother|moka pot)=utensil, a trinket dish, patches, zines, maps
+      fossils, pebbles, buttons, beads, thimbles, baubles, a lantern, a quilt, a dressing gown
+      a beret, dungarees, leggings, a gua sha, ink`,
     motif: `
       Sanrio, Hello Kitty, Kuromi, Cinnamoroll, My Melody, Snoopy, Miffy, Moomin, Totoro, Pokemon
       Pikachu, Disney, Pooh, Pusheen, Chiikawa, Doraemon, dinosaurs, unicorns, dragons, astrology
       tarot, polka dots, gingham, sandalwood, cedar, bergamot, musk, oud, patchouli, clowns, needles
-      Arsenal, Liverpool`,
+      Arsenal, Liverpool, Gudetama, Pompompurin, Pochacco, Rilakkuma
+      Sumikko Gurashi, Kirby, Paddington, Peter Rabbit, Eeyore, Garfield, Sylvanian Families
+      Sailor Moon, Care Bears, Mofusand, neroli, vetiver, amber`,
     animal: `
       cat, kitten=cat, kitty=cat, dog, puppy=dog, pup=dog, doggo=dog, corgi, shiba, dachshund
       sausage dog=dachshund, golden retriever, labrador, pug, poodle, husky, beagle, samoyed
@@ -825,7 +917,7 @@ export const en: WordLists = {
       the mall, a (thrift|charity|antique|record|vintage) (shop|store), the garden (centre|center)
       a car boot sale, IKEA, Muji, Daiso, Target, Costco, Sephora, a cafe, a coffee shop=cafe, a bar
       the pub, a rooftop, a rooftop bar, a nightclub, a vineyard, a winery, a brewery, the cinema
-      the theatre, the theater=theatre, a musical, the ballet, a concert, a gig=concert
+      the theatre, the theater=theatre, the ballet, a concert, a gig=concert
       live (music|jazz|bands), a festival, stand up, stand up comedy, a (theme|amusement) park
       a water park, the funfair, roller coasters, rollercoasters=roller coasters, the ferris wheel
       a cable car, the arcade, a escape room, a haunted house, a spa, a sauna, a onsen, hot springs
@@ -835,7 +927,7 @@ export const en: WordLists = {
       a nature reserve, a tea room, a tearoom, a craft fair, a fair, a fete, a matinee
       the pantomime, a open mic, a comedy (club|night|show), a drive in, the stadium, the races
       the ice rink, the bowling alley, the lido, a food (court|hall), Chinatown, the old town
-      a petting zoo, a animal shelter`,
+      a petting zoo, a animal shelter, a photobooth=photo booth`,
     sight: `
       the sunset, the sunrise, golden hour, the moon, the full moon, stars, the sky, the night sky
       clouds, rainbows, the rain, the (smell|sound) of rain, thunder, thunderstorms=thunder
@@ -865,7 +957,10 @@ export const en: WordLists = {
       archery, go karting, axe throwing, trampolining, foraging, beachcombing, rock pooling
       geocaching, volunteering, diy, decorating, tie dye, candle making, wild swimming, a dog walk
       dog spotting, rollerblading, skateboarding, spin class, reformer, sightseeing, house hunting
-      charity shopping`,
+      charity shopping, macrame, quilting, weaving, felting, tufting, lino printing, linocut
+      woodworking, collage, upcycling, whittling, doodling, choir, tai chi, rowing, canoeing
+      rambling, mudlarking, pottering, tango, swing dancing=dancing, slow dancing=dancing
+      sledging, kite flying, unboxing`,
     game: `
       board games, card games, video games, gaming, a jigsaw, a puzzle, a crossword, sudoku, Wordle
       chess, Scrabble, Monopoly, Catan, Uno, mahjong, backgammon, rummy, poker, darts, Mario Kart
@@ -1089,6 +1184,10 @@ export const en: WordLists = {
     darkness: `the dark=darkness, caves, haunted house, dim the lights`,
     beach: `snorkelling, scuba, surfing, cruise`,
     horror: `haunted house, zombie, Halloween, Conjuring`,
+    stationery: `
+      pen, pencils, markers, notebook, journal, planner, sketchbook, washi tape, stickers
+      post its`,
+    biscuit: `shortbread, gingerbread, Oreo, Biscoff, Tim Tams`,
   },
 
   extras: `
@@ -1097,7 +1196,31 @@ export const en: WordLists = {
     spring onion, garlic, ginger, coriander, cilantro, parsley, mint, celery, cucumber, tomato
     lettuce, pickle, gherkin, olive, capers, anchovy, mushroom, pineapple, raisin, bean
     bean sprouts, sprouts, veg, cheese, butter, mayo, ketchup, mustard, sauce, gravy, wasabi
-    jalapeno, lemon, lime, egg, peanut, rice, crust, pulp, bits, dressing, icing, frosting, skin`,
+    jalapeno, lemon, lime, egg, peanut, rice, crust, pulp, bits, dressing, icing, frosting, skin
+    sprinkles, sweetener, chocolate, cocoa, caramel, vanilla, drizzle, marshmallow, froth, nutmeg
+    water, dill, sesame, vinegar, salad, beetroot, relish`,
+
+  headings: `
+    thing, stuff, note, idea, info, misc, random, general, other, tip, type, kind, sort, choice, pick
+    option, habit, routine, ritual, tradition, secret, special, current, latest, first, perfect, great
+    time, home, house, bed, sofa, couch, kitchen, balcony, desk, shelf, fridge, freezer, cupboard, car
+    office, work, town, outside, outdoors, together, childhood, rainy, sunny, smell, sound, cup, bite
+    fun, plan, outing, date, activity, adventure, essential, luxury, indulgent, request, haul
+    stop, run, fix, fuel, sip, side, starter, appetiser, appetizer, filling, spread, dip, protein
+    listening, viewing, wear, wardrobe, decor, beauty, craft, art, interest, gesture, touch
+    moment, detail, weather, view, bedside, pantry, lunchbox, elevenses, corner, street, stall
+    airport, train, vibe, memory, nostalgia, nostalgic, hometown, seasonal, festive
+    everyday, quick, easy, late, early, post, pre, one`,
+
+  varied: `
+    cake, pie, tart, pastry, cookie, biscuit, doughnut, ice cream, candy, chocolate, crisps, bread
+    cheese, sandwich, burger, pizza, pasta, noodles, dumplings, sushi, curry, soup, stew, salad, taco
+    tea, coffee, juice, cocktail, wine, beer, plant, perfume, lipstick, pen, plushie, board games
+    anime, cartoon, podcast, cafe, museum, park, market`,
+
+  occasions: `bedtime, bed time, payday, commute, lunch break, wfh, exam, deadline, shift`,
+
+  intensifiers: `too much, no end, no cap, like mad, like hell, something awful`,
 
   sentenceMarks: `she, he, hes, him, it, its, they, theyre, is, are, has`,
 
@@ -1124,5 +1247,11 @@ export const en: WordLists = {
     alright, later, changes, change, ask, unknown, forgotten, anti, against, give up, giving up
     used to, rush, hide, got, get, was, were, had, did, would, will, could, should, must, said, say
     made, make, take, took, think, tell, told, leave, left, turn, found, find, felt, heard, saw
-    came, because, cause, since, once, almost, never been, try, goes, gave`,
+    came, because, cause, since, once, almost, never been, try, goes, gave, tear, cried, cries
+    weeps, hurting, ache, broke, torn, bleed, bruises, burns, choke, dizzy, faint, drowning, sore
+    scary, fears, ill, cure, medicine, pills, disease, therapy, trauma, funeral, buried, cemetery
+    grief, loss, mourning, widow, evil, the devil, sin, cursed, a crime, criminal, war, the war
+    affair, cheating, heartbroken, bittersweet, remind, reminds, insomnia, vertigo, anxiety
+    hangover, trash, nasty, rude, junk, miserable, miserables, terrible, horrible, worst, gave up
+    kill me, takes, makes, says, goes, gets, keeps, thinks, thought, happened, started, might`,
 };

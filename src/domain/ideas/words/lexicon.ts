@@ -9,7 +9,8 @@ import { firstKeyOf, keyOf } from './units';
 export type ListedRole = keyof RoleLists | 'label' | 'thing';
 
 /** What a word may be besides its role. */
-type Trait = 'extra' | 'sentenceMark' | 'letUp' | 'group';
+type Trait =
+  'extra' | 'sentenceMark' | 'letUp' | 'group' | 'heading' | 'varied' | 'occasion' | 'intensifier';
 
 export interface Word {
   /** As its list spells it. */
@@ -64,6 +65,10 @@ function sourcesOf(lists: WordLists): Source[] {
     ]),
     { list: lists.letUps, role: 'dislike', trait: 'letUp' },
     { list: lists.extras, role: 'plain', trait: 'extra' },
+    { list: lists.headings, role: 'plain', trait: 'heading' },
+    { list: lists.varied, role: 'thing', trait: 'varied' },
+    { list: lists.occasions, role: 'fact', trait: 'occasion' },
+    { list: lists.intensifiers, role: 'dislike', trait: 'intensifier' },
     { list: lists.sentenceMarks, role: 'filler', trait: 'sentenceMark' },
   ];
 }
@@ -121,6 +126,9 @@ export const hasTrait = (word: Word | undefined, trait: Trait): boolean =>
 
 export const isLyric = (text: string): boolean =>
   LANGUAGES.some(({ lyrics }) => phrasesIn(lyrics).includes(text));
+
+export const isSpeltLikeName = (text: string): boolean =>
+  LANGUAGES.some(({ nameSpelling }) => nameSpelling.test(text));
 
 export const roleByStem = (text: string): ListedRole | undefined =>
   (['harm', 'like'] as const).find((role) => LANGUAGES.some(({ stems }) => stems[role].test(text)));

@@ -55,6 +55,14 @@ export interface WordLists {
   groups: Record<string, WordList>;
   /** What an order may leave out: "no sugar". */
   extras: WordList;
+  /** Everyday words that pass no verdict as a title: "idea", "at home". */
+  headings: WordList;
+  /** Things that come in more named varieties than a list could hold: "cake". */
+  varied: WordList;
+  /** Facts that may only say when a treat is had: "payday lunch". */
+  occasions: WordList;
+  /** Gloomy words that strengthen a praise just before them. */
+  intensifiers: WordList;
   /** Words that a negation turns into praise: "never fails", "can't resist". */
   letUps: WordList;
   /** Cues that mean nothing in the title of a work, in exactly this form. */
@@ -63,6 +71,8 @@ export interface WordLists {
   sentenceMarks: WordList;
   /** These catch the unlisted and misspelt forms of a cue. */
   stems: Record<'harm' | 'like', RegExp>;
+  /** An unlisted word that may be a name, since it is not spelt like a verb or a groan. */
+  nameSpelling: RegExp;
 }
 
 function expand(list: WordList, needsExpanding: RegExp): string[] {

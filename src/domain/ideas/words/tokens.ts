@@ -73,8 +73,9 @@ function unlistedRole(key: string): Role {
 const isStray = (token: Token | undefined): boolean =>
   token?.role === 'unknown' && LONE_CONSONANT.test(token.key);
 
-const isShortThing = (token: Token): boolean =>
-  token.role === 'thing' && token.end - token.start <= SHORT_WORD_LETTERS;
+const isShortWord = (token: Token): boolean =>
+  is(token, ['thing', 'harm', 'dislike', 'blank', 'fact', 'vice']) &&
+  token.end - token.start <= SHORT_WORD_LETTERS;
 
 /** Joins each pair of touching Thai tokens for which `join` returns one. */
 function joinThai(tokens: readonly Token[], join: (a: Token, b: Token) => Token | false): Token[] {
@@ -92,10 +93,10 @@ function joinThai(tokens: readonly Token[], join: (a: Token, b: Token) => Token 
 const joinUnknown = (a: Token, b: Token): Token | false =>
   a.role === 'unknown' && b.role === 'unknown' && fused(a, [b], 'unknown');
 
-/** A consonant is no word alone: it is a doubled letter, or shows that นม is only part of พนม. */
+/** A consonant is no word alone: it is a doubled letter, or shows that รก is only part of นรก. */
 function joinStray(a: Token, b: Token): Token | false {
   if (isStray(b) && a.key.endsWith(b.key)) return a;
-  const oneWord = (isStray(b) && isShortThing(a)) || (isStray(a) && isShortThing(b));
+  const oneWord = (isStray(b) && isShortWord(a)) || (isStray(a) && isShortWord(b));
   return oneWord && fused(a, [b], 'unknown');
 }
 
