@@ -3,7 +3,7 @@ import { conceptOf, conceptsBehind } from '../words/concepts';
 import { has, is, type Token } from '../words/tokens';
 import { isThai } from '../words/units';
 import { askedKind, BREAKS, DESCRIBING, fitsCategory, NAMING, PRAISE, type Fields } from './cues';
-import { namesVariety } from './names';
+import { saysWhich } from './names';
 import {
   coreOf,
   describes,
@@ -26,10 +26,29 @@ function refines(specific: Phrase, general: Phrase): boolean {
   );
 }
 
+/** In "brunch: shakshuka" and "for the garden: a bird feeder", the title only sets the scene. */
+function isSetting(general: Phrase, specific: Phrase): boolean {
+  const [outer, inner] = [headOf(general)?.kind, headOf(specific)?.kind];
+  return (outer === 'feast' && inner === 'dish') || (outer === 'place' && inner === 'gift');
+}
+
 function isListed(phrase: Phrase, note: Note): boolean {
   const isThing = (token: Token): boolean =>
     is(token, ['thing', 'work']) && fitsCategory(token, note);
   return fitsCategory(headOf(phrase), note) && phrase.some(isThing);
+}
+
+/** Amid praise, a detail follows a verb or has a clause to itself, unlike "gone in one bite". */
+function standsApart(phrase: Phrase, value: readonly Token[]): boolean {
+  const start = value.findIndex((token) => token === phrase[0]);
+  const isObject = is(value[start - 1], [...PRAISE, 'story']);
+  const isNoun =
+    is(headOf(phrase), ['thing']) ||
+    (isObject && is(phrase[0], ['thing'])) ||
+    phrase.every((token) => is(token, DESCRIBING));
+  // "Sends me 5 videos" and ขออีกเพลง only finish the praise.
+  const isIdiom = is(phrase[0], ['number']) || phrase.every(({ role }) => role === 'label');
+  return isNoun && !isIdiom && (isObject || is(value[start + phrase.length], BREAKS));
 }
 
 /** What the value adds to a thing in the title: "dark" in "chocolate: loves dark". */
@@ -37,17 +56,10 @@ function detailIn(fields: Fields): Phrase | undefined {
   const { title, value } = fields;
   const opening = openingOf(value);
   if (!opening || has(title, ['work'])) return undefined;
-  const isAnswer = (has(title, PRAISE) && opening[0] === value[0]) || namesVariety(fields);
-  // Amid praise, a detail follows the cue or has a clause to itself, unlike "gone in one bite".
-  const start = value.findIndex((token) => token === opening[0]);
-  const standsApart = is(value[start - 1], PRAISE) || is(value[start + opening.length], BREAKS);
-  const isNoun =
-    headOf(opening)?.role === 'thing' ||
-    (is(value[start - 1], PRAISE) && is(opening[0], ['thing'])) ||
-    opening.every((token) => is(token, DESCRIBING));
-  const isClean = !has(value, PRAISE) || (standsApart && isNoun);
   // In "anything with little my on it", the adjective belongs to another word.
-  if (opening.every(isAdjective) && is(value[start + opening.length], ['person'])) return undefined;
+  if (opening.every(isAdjective) && has(value, ['person'])) return undefined;
+  const isAnswer = (has(title, PRAISE) && opening[0] === value[0]) || saysWhich(fields);
+  const isClean = !has(value, PRAISE) || standsApart(opening, value);
   if (!isAnswer && !(describes(opening) && isClean)) return undefined;
   // An unlisted word beside a further thing may be a verdict on it.
   const core = coreOf(opening);
@@ -73,7 +85,13 @@ export function choosePhrase(fields: Fields, note: Note): [phrase?: Phrase, deta
     // The answer to "Coffee order" may well be a tea.
     const isAnswered =
       note.questionKey !== null && has(title, ['favourite']) && detail?.[0] === valueThing?.[0];
-    return detail && (isAnswered || refines(detail, titleThing)) ? [detail] : [titleThing, detail];
+    if (!detail) return [titleThing];
+    const standsAlone =
+      isAnswered ||
+      has(detail, ['work']) ||
+      refines(detail, titleThing) ||
+      isSetting(titleThing, detail);
+    return standsAlone ? [detail] : [titleThing, detail];
   }
   const isHeading = label !== undefined || askedKind(note) !== undefined || has(title, PRAISE);
   const isQuestion =

@@ -1,6 +1,7 @@
 import type { QuestionKey } from '../../questions';
 import type { Note } from '../../records';
 import { EDIBLE_KINDS, isAmong, type IdeaKind } from '../kinds';
+import { hasTrait } from '../words/lexicon';
 import { is, type Role, type Token } from '../words/tokens';
 
 export interface Fields {
@@ -46,6 +47,9 @@ export function askedKind(note: Note): IdeaKind | undefined {
   const filing = filingOf(note);
   return filing === 'harm' || filing === 'dislike' || filing === 'fact' ? undefined : filing;
 }
+
+export const tellsSomething = ({ role, word }: Token): boolean =>
+  role === 'story' || hasTrait(word, 'sentenceMark');
 
 /** The next word that carries meaning. */
 export function wordAfter(tokens: readonly Token[], index: number): Token | undefined {

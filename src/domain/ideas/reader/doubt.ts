@@ -2,7 +2,7 @@ import type { Note } from '../../records';
 import { hasTrait } from '../words/lexicon';
 import { has, is, type Token } from '../words/tokens';
 import { canGiveIdeas, filingOf, PRAISE, type Fields } from './cues';
-import { namesVariety } from './names';
+import { saysWhich } from './names';
 import { describes, isAdjective, openingOf } from './phrases';
 
 /** "Oysters: we left the party early" names a thing, and then says who knows what about it. */
@@ -10,7 +10,7 @@ function hasUnreadRemark(fields: Fields, note: Note): boolean {
   const { value } = fields;
   if (has(value, ['story', 'contrast'])) return true;
   if (note.category === 'habits' || !has(value, ['unknown'])) return false;
-  return !describes(openingOf(value)) && !namesVariety(fields);
+  return !describes(openingOf(value)) && !saysWhich(fields);
 }
 
 /** "Bottom of the list: marzipan" does the same the other way round. */

@@ -10,10 +10,11 @@ import {
   NAMING,
   PRAISE,
   restOfClause,
+  tellsSomething,
   wordAfter,
   type Fields,
 } from './cues';
-import { isVouchedFor, namesVariety } from './names';
+import { isVouchedFor, saysWhich } from './names';
 import { describes, headOf, openingOf, phrasesOf, type Phrase } from './phrases';
 import type { Subject } from './subject';
 
@@ -66,9 +67,6 @@ function isPlausible({ title, value }: Fields, { phrase, kind }: Subject, note: 
   return kind !== undefined || has(phrase, ['thing']) || isLoneName;
 }
 
-const tellsSomething = ({ role, word }: Token): boolean =>
-  role === 'story' || hasTrait(word, 'sentenceMark');
-
 /** With no word of praise, a note must only name or describe the thing. */
 function isBareMention(fields: Fields, { phrase, kind }: Subject, note: Note): boolean {
   const { title, value } = fields;
@@ -80,7 +78,7 @@ function isBareMention(fields: Fields, { phrase, kind }: Subject, note: Note): b
   if (kind === 'food' && hasTrait(headOf(phrase)?.word, 'extra') && !has(value, ['quality']))
     return false;
 
-  if (namesVariety(fields)) return true;
+  if (saysWhich(fields)) return true;
 
   const isFood = note.category === 'food';
   const isPuzzling = (remark: Phrase): boolean =>
@@ -134,7 +132,8 @@ export function showsLiking(fields: Fields, subject: Subject | undefined, note: 
   }
   if (has(value, ['like'])) return true;
   if (isHeaded || has(title, ['like'])) return isAnswered(fields, note);
-  if (has(words, ['tendency']) && note.category !== 'habits') return true;
+  const asksFavour = words.some(({ key }) => key === 'me to');
+  if (has(words, ['tendency']) && (note.category !== 'habits' || asksFavour)) return true;
   if (!subject || !isPlausible(fields, subject, note)) return false;
   return has(words, ['tendency']) || isBareMention(fields, subject, note);
 }

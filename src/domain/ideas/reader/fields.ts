@@ -5,6 +5,7 @@ import { hasTrait } from '../words/lexicon';
 import { fused, has, is, tokensOf, type Token } from '../words/tokens';
 import { isThai } from '../words/units';
 import { askedKind, BREAKS, NAMING, PRAISE, restOfClause, wordAfter, type Fields } from './cues';
+import { withPraiseStrengthened, withPursuitsPraised } from './praise';
 import { withWorkNamed } from './works';
 
 type Tokens = readonly Token[];
@@ -72,30 +73,35 @@ function withComparisonsMarked(tokens: Tokens, earlier: Tokens): Tokens {
   });
 }
 
-/** "Bedtime treat" is no fact, and in น่ารักไม่ไหว the gloomy word only strengthens the praise. */
-function withNeighboursWeighed(tokens: Tokens): Tokens {
-  return tokens.map((token, index) => {
-    const [before, after] = [tokens[index - 1], tokens[index + 1]];
-    if (hasTrait(token.word, 'occasion') && is(after, ['favourite', 'label']))
-      return { ...token, role: 'time' };
-    const strengthens =
-      hasTrait(token.word, 'intensifier') && is(before, ['like']) && (!after || is(after, BREAKS));
-    return strengthens ? { ...token, role: 'filler' } : token;
+/** "Bedtime treat" is no fact. */
+const withOccasionsMarked = (tokens: Tokens): Tokens =>
+  tokens.map((token, index) =>
+    hasTrait(token.word, 'occasion') && is(tokens[index + 1], ['favourite', 'label'])
+      ? { ...token, role: 'time' }
+      : token,
+  );
+
+/** In her usual order, "skip the whip" and งดไซรัป say no more than "no". */
+function withOrderSoftened({ title, value }: Fields, note: Note): Tokens {
+  if (askedKind(note) !== 'drink' && !has(title, ['favourite'])) return value;
+  return value.map((token, index) => {
+    if (!hasTrait(token.word, 'omitter')) return token;
+    const [extra, ...more] = restOfClause(value, index);
+    const followsDrink = value.slice(0, index).some(({ kind }) => kind === 'drink');
+    const omits = followsDrink && hasTrait(extra?.word, 'extra') && more.length === 0;
+    return omits ? { ...token, role: 'negation' } : token;
   });
 }
 
 /** A note's words, each with the role that it has in its place. */
 export function fieldsOf(note: Note): Fields {
   const words = { title: tokensOf(tidyLines(note.title)), value: tokensOf(tidyLines(note.value)) };
-  const { title, value } = withWorkNamed(words, note);
-  const placed = (tokens: Tokens, earlier: Tokens, later: Tokens): Tokens =>
-    withMoodsPlaced(
-      withComparisonsMarked(
-        withNegationsExplained(withNeighboursWeighed(tokens), earlier),
-        earlier,
-      ),
-      later,
-      note,
-    );
+  const named = withWorkNamed(words, note);
+  const [title, value] = [withOccasionsMarked(named.title), withOrderSoftened(named, note)];
+  const placed = (tokens: Tokens, earlier: Tokens, later: Tokens): Tokens => {
+    const praised = withPursuitsPraised(withPraiseStrengthened(tokens), [...earlier, ...later]);
+    const explained = withNegationsExplained(praised, earlier);
+    return withMoodsPlaced(withComparisonsMarked(explained, earlier), later, note);
+  };
   return { title: placed(title, [], value), value: placed(value, title, []) };
 }

@@ -1,41 +1,54 @@
 import { conceptOf } from '../words/concepts';
-import { hasTrait, isSpeltLikeName, wordFor } from '../words/lexicon';
+import { hasTrait, isLoanword, wordFor } from '../words/lexicon';
 import { has, is, textOf, type Token } from '../words/tokens';
-import type { Fields } from './cues';
-import { coreOf, openingOf, type Phrase } from './phrases';
+import { PRAISE, tellsSomething, type Fields } from './cues';
+import { coreOf, phrasesOf, type Phrase } from './phrases';
 
 const LONGEST_NAME = 2;
-const SERVED = ['in', 'with', 'w', 'from'];
 
-/** "The reuben from the deli" and เรดเวลเว็ท are unlisted names, where a remark would have a verb. */
+/** "The reuben from the deli" and เรดเวลเว็ท are unlisted names, and "the pits" is not. */
 function isName(phrase: Phrase): boolean {
-  const nouns = coreOf(phrase).filter((token) => !is(token, ['article', 'quality']));
-  return (
-    nouns.length <= LONGEST_NAME &&
-    nouns.every((token) => token.role === 'unknown' && isSpeltLikeName(textOf([token]))) &&
-    !has(phrase, ['time', 'person', 'number'])
-  );
+  const core = coreOf(phrase);
+  const nouns = core.filter((token) => !is(token, ['article', 'quality']));
+  if (nouns.length > LONGEST_NAME || nouns.some(({ role }) => role !== 'unknown')) return false;
+  const hasSource = is(core[0], ['article']) && phrase[core.length]?.key === 'from';
+  return hasSource || nouns.some((token) => isLoanword(textOf([token])));
 }
 
 const hasVarieties = (token: Token): boolean => hasTrait(wordFor(conceptOf(token)), 'varied');
 
-/** Whether the title names a sort of thing, and the value says which one. */
-export function namesVariety({ title, value }: Fields): boolean {
-  const opening = openingOf(value);
+function namesVariety({ title, value }: Fields): boolean {
+  const names = phrasesOf(value).filter(isName).flat();
   return (
-    opening !== undefined &&
-    opening.length === value.length &&
-    isName(opening) &&
+    names.length > 0 &&
+    value.every((token) => names.includes(token) || token.key === '/') &&
     title.some(hasVarieties) &&
     title.every((token) => hasVarieties(token) || is(token, ['label', 'time']))
   );
 }
 
-/** Its place shows it to be no remark: beside a slash, before a gloss, or as in ", in a cone". */
+/** "Mugs: wonky handmade ones". Beside a food, the same shape could be a symptom. */
+const namesStyle = ({ title, value }: Fields): boolean =>
+  title.length === 1 &&
+  title[0]?.kind === 'gift' &&
+  has(coreOf(phrasesOf(value)[0] ?? []), ['quality']);
+
+/** Whether the title names a sort of thing, and the value's unlisted words only say which one. */
+export function saysWhich(fields: Fields): boolean {
+  const { value } = fields;
+  if (value.some(tellsSomething) || has(value, ['time', 'person', 'number', ...PRAISE]))
+    return false;
+  return namesVariety(fields) || namesStyle(fields);
+}
+
+/** No remark stands beside a slash, before a gloss in brackets, or after ", from". */
 export function isVouchedFor(phrase: Phrase, tokens: readonly Token[]): boolean {
   const start = tokens.findIndex((token) => token === phrase[0]);
   const [before, after, gloss] = [tokens[start - 1], ...tokens.slice(start + phrase.length)];
   if (before?.key === '/' || after?.key === '/') return true;
   if (after?.key === '(' && is(gloss, ['thing'])) return true;
-  return start > 1 && SERVED.includes(before?.key ?? '') && isName(phrase);
+  return (
+    start > 1 &&
+    (isName(phrase) || [before, phrase[0]].some((token) => hasTrait(token?.word, 'leadIn')))
+  );
 }

@@ -43,7 +43,8 @@ export function coreOf(phrase: Phrase): Phrase {
 export function openingOf(value: readonly Token[]): Phrase | undefined {
   const [phrase] = phrasesOf(value);
   const lead = value.filter(({ start }) => start < (phrase?.[0]?.start ?? 0));
-  return has(lead, ['story']) ? undefined : phrase;
+  const isPraised = is(value[lead.length + (phrase?.length ?? 0)], ['like']);
+  return has(lead, ['story']) && !isPraised ? undefined : phrase;
 }
 
 /** "Extra crispy" describes a thing. "Awake whole night" merely has an adjective in it. */
@@ -94,7 +95,8 @@ export function wordsOf(phrase: Phrase): string {
 /** "Iced latte" lacks an article, while "lattes" and "the usual latte" do not. */
 export function articleFor(phrase: Phrase): Thing['article'] {
   const head = headOf(phrase);
-  if (!head?.word || is(phrase[0], ['article', 'number'])) return undefined;
+  if (!head?.word || is(phrase[0], ['number']) || has(coreOf(phrase), ['article']))
+    return undefined;
   const { marker, written } = head.word;
   const isPlural = /[^s]s$/i.test(textOf([head])) && !written.endsWith('s');
   const isName = /[A-Z]/.test(textOf([head])) && phrase[0] !== head;

@@ -1,6 +1,7 @@
 import type { Note } from '../../records';
 import { remembered } from '../remembered';
 import { conceptOf, namesGroup, partsOf } from '../words/concepts';
+import { hasTrait } from '../words/lexicon';
 import { has, type Token } from '../words/tokens';
 import { isThai, keyOfUnits, undoubled } from '../words/units';
 import { stanceOf, type Clause } from './stance';
@@ -26,7 +27,7 @@ function isRuledOut(token: Token, clause: Clause): boolean {
       return token.end - token.start >= SHORTEST_UNLISTED_WORD;
     case 'quality':
       // "Hates pink" is about a colour, but "hates pink roses" is about roses.
-      return !has(clause, ['thing']);
+      return !has(clause, ['thing']) && !hasTrait(token.word, 'leadIn');
     default:
       return namesGroup(token);
   }

@@ -61,6 +61,8 @@ function opensWithWork(tokens: readonly Token[], kind: ThingKind): readonly Toke
 
 /** Makes one token of a song, film or book title, so that "Don't Stop Me Now" forbids nothing. */
 export function withWorkNamed({ title, value }: Fields, note: Note): Fields {
+  // In a food note, หนัง is skin and "movie" is an occasion.
+  if (note.category === 'food') return { title, value };
   const inValue = announcedKind(title);
   if (inValue) return { title, value: opensWithWork(value, inValue) };
   const inTitle = has(value, ['unknown']) ? undefined : announcedKind(value);

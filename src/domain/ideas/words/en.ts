@@ -7,11 +7,10 @@ const RELATIVE =
 
 export const en: WordLists = {
   stems: {
-    harm: /^al+[eu]r?[gj][eiy]|^al+re?g|^intol|^anaph|tarian$|^pharm|^arthr|^osteo|phobi|^diar+h?o?e|^nause|^pre+g|itis$|osis$|emia$|(?:head|belly|tummy|tooth|back|ear)ache|^vom|^migr[ae]i?n|^diabet|^hospit|^a[ns]+th?ma|cillin$|ectomy$|ologist$|^traum|^poison/i,
+    harm: /^al+[eu]r?[gj][eiy]|^al+re?g|^intol|^anaph|tarian$|^pharm|^arthr|^osteo|phobi|^diar+h?o?e|^nause|^pre+g|itis$|osis$|emia$|(?:head|belly|tummy|tooth|back|ear)ache|^vom|^migr[ae]i?n|^diabet|^hospit|^a[ns]+th?ma|cillin$|ectomy$|ologist$|^traum|^poison|^over(?:power|whelming|ly)|^painful|^horrib|^hazard|^digesti[ob]|^parasit/i,
     like: /^(?:happ[iy]|enjoy|ador[aei]|admir|delight|obs+es+|fascinat|enchant|cherish|relish|thrill(?!er)|excit|cheer(?!io)|fav(?!a)|yumm)/i,
   },
-  nameSpelling:
-    /^(?!un|.*(?:ed|ing|ly|ous|ful|less|ble|ive|[^aeio][sy]|gh|ck|[aeu][hw])$)[a-zà-ÿ]{4,}$/i,
+  loanword: /...(?:[aiu]|[ao]s|tte|lle)$|[à-ÿ]/i,
 
   roles: {
     harm: `
@@ -141,7 +140,10 @@ export const en: WordLists = {
       🤧, 🤒, 😷, 🏥, 🚑, 💊, 💉, ⚠, ☠, 😱, 😨, 😰, 💔, 😢, 🪦, ⚰, 🕊, 🤰=pregnant, innards
       disagree, (shes|hes|theyre) gone, (loved|liked|adored) (it|them) (once|before|back|as a)
       used to (be|love|like), seizes, spasms, steroids, (comes|came) back up, wipes her out
-      knocks her (sick|for six), floors her, tinnitus, rosacea, enamel damage, misses (him|them)`,
+      knocks her (sick|for six), floors her, tinnitus, rosacea, enamel damage, misses (him|them)
+      alert, trouble, agony, emergency, (because|cos|only cos) (she|he) (has|needs) to, forced
+      forces, since (he|she) (went|left), his things, say no more, ballooned, dots all over, zits
+      verboten`,
     dislike: `
       hate, hated, hating, hatred, h 8, haets, htaes, dislike, disliked, detest, loathe, despise
       abhors, averse, aversion, anti, against, refuse, refused, rejects, objects, enemy, nemesis
@@ -203,7 +205,8 @@ export const en: WordLists = {
       wide berth, barge pole, bargepole, ten foot pole, draws the line
       (waves|waved) (it|them) away, do without, struggles with, blacklisted, barred, outlawed
       unwelcome, unwanted, unoriginal, inedible, unbearable, sore loser, room 101, hall of shame
-      naughty list, no fly, offends, scowls, gone cold on, cooled on, wore off, worn off`,
+      naughty list, no fly, offends, scowls, gone cold on, cooled on, wore off, worn off
+      bins (it|them), dishwater, cardboard, tar, snot, sawdust, toothpaste`,
     negation: `
       no, not, never, nor, neither, non, without (|the), w/o, hold the, minus, zero, not (too|very|so)
       no added, dont, doesnt, doesn, dosent, doesent, dosnt, dnt, didnt, cant, cannot, couldnt, wont
@@ -213,7 +216,9 @@ export const en: WordLists = {
       sad, sadness, upset, stress, stressed, stressful, stressed out, angry, mad, cross, furious
       grumpy, cranky, moody, sulking, sulky, sulks, hangry, annoyed, irritable, anxious, nervous
       worried, worries, overwhelmed, depressed, depressing, unhappy, lonely, homesick, tired
-      exhausted, drained, drains, burnt out, frustrated, tense, uneasy, jealous`,
+      exhausted, drained, drains, burnt out, frustrated, tense, uneasy, jealous, frazzled
+      fried brain, knackered, shattered, wound up, on edge, spiralling, spiraling, meltdown, glum
+      gloomy, moping, mopey, overstimulated, swamped, run down, worn out`,
     contrast: `
       but, though, tho, although, however, yet, unless, until, than, instead, versus, vs, over
       unfortunately, sadly, shame, pity, alas, ever since, since (the|that|then|her|his|last)
@@ -237,7 +242,9 @@ export const en: WordLists = {
       not applicable, same as, see (above|below|other), placeholder, hmm, um, umm, shrug, shrugged
       too many to, nowhere, nobody, no one, whichever, wherever, none yet, nada, zilch, not a clue
       no answer, (wouldnt|wont) tell, (wish|if only) i knew, your guess, no one knows, anyones guess
-      havent a clue, work in progress, wip`,
+      havent a clue, work in progress, wip, (still a|its a|total|complete|remains a) mystery
+      get back to (this|you|it), come back to this, watch this space, top secret, classified
+      no comment, jury is (out|still)`,
     fact: `
       size, sizing, measurements, waist, bust, inseam, cm, kg, lbs, eu, blood (type|group), password
       passcode, pin (code|number), wifi, login, account, passport, visa, licence, license, id number
@@ -257,7 +264,8 @@ export const en: WordLists = {
       (starts|finishes) (work|at), work (hours|schedule), office days, schedule, appointment, appt
       checkup, check up, exam, interview, presentation, school run, alarm, snooze, bedtime, bed time
       (goes|go) to (bed|sleep), in bed by, asleep by, sleeps, sleep time, wake, up at, lights out
-      vitamins, supplements, lunch break, takes the (bus|train|tube|bts|mrt|subway)`,
+      vitamins, supplements, lunch break, takes the (bus|train|tube|bts|mrt|subway), mg, dose, jab
+      injection, injects, eye drops, (before|after|with) meals`,
     vice: `
       snore, snoring, grinds, grinding
       (bites|biting|chews|picks|picking|cracks|cracking|twirls|taps) (|at) (her|his), nail biting
@@ -461,7 +469,7 @@ export const en: WordLists = {
       camera roll is, any time of day, three meals a day, with her life
       (hard|impossible) to (say no|resist), always in her (bag|fridge|basket|pocket)
       (room|laptop|fridge|flat|house|desk|wall|shelf) is (covered in|full of)
-      likes (me to|it when)
+      likes it
       (finishes|finished|empties|emptied|clears|cleared|demolishes) (the|a|her) (bag|box|pack|packet|tub|jar|punnet|tin|plate|bowl|lot|tray|loaf)
       (eats|ate) (the lot|them all|half the), gone (by morning|before|within)
       (have|had|has) to (drag|prise|pry|pull|tear|wrestle) her
@@ -475,7 +483,32 @@ export const en: WordLists = {
       (plans|planned) (her|the|our) (day|week|trips|weekend) around, detour
       knows (her|them) by name, (know|knows) her order, sets an alarm for, pre orders, preorders
       (eats|drinks) (it|them) like, (steals|nicks) (them|it) off, wont let me (have|near)
-      never (a leftover|one left), (doesnt|never) (survive|survives|make it home|makes it home)`,
+      never (a leftover|one left), (doesnt|never) (survive|survives|make it home|makes it home)
+      (cant|cannot|never|wont) (walk|go|pass) by, her answer to (every|everything)
+      (never|doesnt|wont) (comes|come|leaves|leave) (|out|home|back) empty handed, soppy
+      (saw|caught) her (looking|eyeing|admiring|browsing), first one (up|on|in)
+      (doesnt|dont|never|wont) (last|lasts) (the|a|an|till|until|two)
+      (anything|everything) with (one|them|it|him) on, willingly, gladly
+      (no|zero) (conversation|questions|chat|plans|screens|rush|agenda)
+      (small|little|tiny|big|huge|guaranteed) win, last drop, ask her and she says, same answer
+      still (thinks|thinking|dreams|dreaming|going on) about
+      (talked|talking|went on|going on|banging on|bangs on) about (it|them), lighting up
+      (goes|went|going) (all|) (gooey|soft|mushy|starry eyed)
+      (asked|asks) (if|when) we (can|could), (wants|wanted|booked|planning) (another|the next)
+      went (twice|again)
+      (cleared|cleaned|scraped|licks|licked) (her|the) (plate|bowl|spoon|fingers)
+      (didnt|doesnt|never) (leave|leaves|left) a (crumb|drop|scrap|bite)
+      (didnt|doesnt) want (it to end|to leave|to go home|to stop)
+      (wouldnt|wont|didnt) (get out|come out|come home)
+      (i|never) (never get|get) a (bite|look in), best (shes|she has|she) ever
+      top (marks|three|of her list|of the list), full marks, rates (it|them) highly
+      sings (its|their) praises, recommends, evangelical, converted, a convert
+      fell (for|hard for|in love), head over heels, (on|going through) a kick, cant get over
+      (gasps|gasped|shrieks|shrieked|screamed) with (joy|delight), awww, aww, heart melts
+      lives in (it|them|hers), wears (it|them) to bits, pride of place, lock screen, lockscreen
+      her wallpaper, names them, talks to them, tattoo of, shelf (full|of them), drawer full
+      season ticket, annual pass, loyalty card, never (complains|gets bored), (zero|no) hesitation
+      in a heartbeat, like a shot, dont have to ask twice`,
     favourite: `
       favourite, favorite, fav, fave, favorit, favourit, favorate, faveourite, go to, goto, usual
       regular, order, signature, top pick, top, best, number (one|1), no 1, no.1, #1, comfort
@@ -511,14 +544,16 @@ export const en: WordLists = {
       after (a|the) (meeting|exam|deadline), on payday, me to, mood is (off|low|bad|down)
       (rough|long|bad|hard|double|late) shift, off day, feeling off
       when (she|he|shes|hes) (cries|crying|sick|ill|hungover), hangover (cure|food)
-      work (is|gets|was) (awful|bad|horrible|hell|too much), (its|gets|is) all too much`,
+      work (is|gets|was) (awful|bad|horrible|hell|too much), (its|gets|is) all too much
+      (deadline|exam|hell) (week|season|day), (hungover|hangover) (day|morning)
+      if money (was|were) no object`,
     time: `
       monday, tuesday, wednesday, thursday, friday, saturday, sunday, mon, tue, wed, thu, thur, fri
       sat, weekend, weekday, morning, afternoon, evening, night, midnight, late night, noon, tonight
       today, day, week, month, year, yr, yrs, hour, minute, min, daily, weekly, monthly, nightly, am
       pm, oclock, summer, winter, spring, autumn, season, january, february, march, april, june
       july, august, september, october, november, december, birthday, bday, anniversary, Christmas
-      xmas, valentines, nite, arvo, wknd, lunchtime, teatime`,
+      xmas, valentines, nite, arvo, wknd, lunchtime, teatime, (day|week|month|year|hour) later`,
     article: `a, an, the, those, these, some, any`,
     filler: `
       she, shes, shed, he, hes, they, theyre, her, him, his, their, them, em, herself, himself, we
@@ -544,7 +579,8 @@ export const en: WordLists = {
       most of all, in particular, on top, papa, mummy, mommy, daddy, generally, very much, go, going
       trying, own, through, thru, heaps, anyway its, exactly, precisely, pretty much, no joke
       not kidding, no lie, no doubt, no surprise, direct quote, apparantly, constantly, regularly
-      easily, clearly, properly, officially`,
+      easily, clearly, properly, officially, (shed|hed|would) (pick|choose|go for)
+      (has|got) to be`,
     quality: `
       red, pink, blue, green, yellow, purple, white, black, brown, grey, gray, beige, navy, teal
       turquoise, maroon, burgundy, emerald, sage, coral, nude, pastel, neon, gold, golden
@@ -578,7 +614,8 @@ export const en: WordLists = {
       brass, copper, ivory, indigo, mauve, spiced, seared, braised, charred, caramelised
       caramelized, candied, smashed, pulled, melty, flaky, fudgy, tangy, zesty, smoky, silky
       frothy, filled, buttered, battered, marinated, cone, pocket, wide, round ones
-      square, oval, slim, hardcover, dotted, lined, unscented, lightly`,
+      square, oval, slim, hardcover, dotted, lined, unscented, lightly, trailing, hanging
+      splash of, wonky, dangly, cured, dusted, melting, smashing, whipped, pounded`,
     plain: `
       thing, stuff, note, idea, info, misc, random, general, other, important, fact, tip, list, type
       kind, sort, way, bit, piece, part, level, choice, pick, option, habit, routine, ritual
@@ -614,14 +651,16 @@ export const en: WordLists = {
     dish: `
       dish, meal, dinner, lunch, breakfast, supper, main, takeaway, takeout, take out, delivery
       recipe, brekky, feed, tiffin`,
-    food: `food, cuisine, veg=vegetable, veggie=vegetable, vegetable, side dish, condiment, sauce`,
+    food: `
+      food, cuisine, veg=vegetable, veggie=vegetable, vegetable, side dish, condiment, sauce
+      starter, appetiser, appetizer, dip, spread, filling`,
     feast: `
       restaurant, resto, eatery, diner, bistro, place to eat, eating out, dinner spot, lunch spot
       brunch spot, joint`,
     dessert: `dessert=sugar, pudding, pud, sweet treat=sugar, bakery, baked goods, bakes`,
     snack: `snack, nibbles, munchies`,
     fruit: `fruit`,
-    drink: `drink, beverage, brew, bar order, cafe order`,
+    drink: `drink, beverage, brew, bar order, cafe order, fizz, refresher, pour, cooler`,
     alcohol: `tipple=alcohol, nightcap=alcohol`,
     flower: `flower, bloom=flower, bouquet=flower`,
     music: `
@@ -688,7 +727,8 @@ export const en: WordLists = {
       pigs in blankets=sausage, mushy peas=pea, stinky tofu=tofu, dirty fries=fries
       (devilled|deviled) eggs=egg, bang bang chicken, omurice=egg, oyakodon=chicken
       naengmyeon=noodles, jajangmyeon=noodles, mandu=dumplings, khao kha moo=pork, kai jeow=egg
-      gai yang=chicken, sai (ua|oua)=pork, nam tok=meat, khanom jeen, rad na, yen ta fo=seafood`,
+      gai yang=chicken, sai (ua|oua)=pork, nam tok=meat, khanom jeen, rad na, yen ta fo=seafood
+      a caesar=caesar salad, a (cobb|nicoise|panzanella|fattoush|tabbouleh)=salad`,
     feast: `
       bbq, barbecue=bbq, kbbq, Korean bbq, hot pot, hotpot=hot pot, shabu, shabu shabu=shabu
       sukiyaki, mookata, moo kata=mookata, yakiniku, omakase, izakaya, dim sum, yum cha, tapas
@@ -728,7 +768,8 @@ export const en: WordLists = {
       baked alaska=ice cream, clafoutis=cake, galette=pastry, beignet=doughnut, alfajores=cookie
       brigadeiro=chocolate, dulce de leche=dairy, kunafa=pastry, barfi=dairy, kheer=dairy
       halo halo=dairy, cendol=coconut, lod chong=coconut, bua loy=coconut, khanom krok=coconut
-      hotteok, castella=cake, daifuku=mochi, honeycomb, tiffin slice, teacake=bun, eccles cake`,
+      hotteok, castella=cake, daifuku=mochi, honeycomb, tiffin slice, teacake=bun, eccles cake
+      wine gums=candy`,
     snack: `
       crisps, chips, fries, french fries=fries, wedges, hash browns, onion rings=onion, nachos
       popcorn, pretzel, cracker, rice (cakes|crackers)=rice, prawn crackers, seaweed, nori=seaweed
@@ -742,7 +783,8 @@ export const en: WordLists = {
       tortilla, samosa, a sausage roll, a pasty, a scotch egg=egg, Pringles, Doritos, Cheetos, Takis
       shio pan=bread, salt bread=bread, garlic bread, Monster Munch=crisps, arancini, croquettes
       bruschetta, scratchings=pork, pork rinds, cheese straws, fritters, (pakora|pakoda)=fried
-      pani puri, chaat, vada pav, a (granola|protein|cereal) bar=granola`,
+      pani puri, chaat, vada pav, a (granola|protein|cereal) bar=granola, patatas bravas=potato
+      croquetas=croquettes, padron peppers`,
     fruit: `
       apple, pear, peach, nectarine, plum, apricot, cherry, grape, berry, strawberry
       strawbs=strawberry, raspberry, blueberry, blackberry, cranberry, blackcurrant, banana, mango
@@ -766,7 +808,8 @@ export const en: WordLists = {
       ginger (beer|ale)=ginger, tonic, coconut water=coconut, sparkling water, a mocktail
       a virgin (mojito|colada|mary)=mocktail, a energy drink, Red Bull=energy drink, milk=dairy
       🥛=dairy, oat milk=oat, (soy|soya) milk=soy, almond milk=almond, coconut (milk|cream)=coconut
-      Yakult, Milo, Ovaltine, horchata, eggnog, Starbucks`,
+      Yakult, Milo, Ovaltine, horchata, eggnog, Starbucks, cordial, presse, iced tea=tea
+      lady grey=tea, lapsang=tea, genmaicha=green tea`,
     alcohol: `
       alcohol, booze=alcohol, liquor=alcohol, spirits=alcohol, wine, prosecco, champagne, cava
       bubbly, merlot, malbec, pinot, pinot (noir|grigio), rioja, shiraz, cabernet, chardonnay
@@ -807,7 +850,7 @@ export const en: WordLists = {
       clove, saffron, paprika, oregano, thyme, chives, horseradish, chutney, watercress, marrow
       swede, plantain, cassava, ube, kumquat, plaice, sole, monkfish, whitebait, pheasant
       kidney beans=bean, butter beans=bean, yorkshire pudding, stuffing, polenta, grits, cornbread
-      buckwheat`,
+      buckwheat, sea salt=salt, nduja=pork, raita=yogurt, croutons=bread`,
     flower: `
       sunflower, rose, tulip, peony, lily, lillies=lily, lily of the valley, daisy, orchid
       hydrangea, lavender, jasmine, lilac, daffodil, carnation, chrysanthemum, dahlia, freesia
@@ -835,11 +878,12 @@ export const en: WordLists = {
       sci fi, period drama, reality (tv|show), Ghibli, Studio Ghibli, Pixar, Marvel, Star Wars
       Harry Potter, Bake Off, Gilmore Girls, Bridgerton, Breaking Bad, Walking Dead, Killing Eve
       Stranger Things, Love Island, Love Actually, Spirited Away, F 1, Formula 1, videos, vlogs
-      bloopers, a musical, a western, telenovela`,
+      bloopers, a musical, a western, telenovela, crime (drama|show|series|documentary|podcast)`,
     book: `
       poetry, manga, comics, webtoon, fiction, non fiction, nonfiction, fantasy, romance, romantasy
       mystery, murder mystery, whodunnit, memoir, biography, audiobook, cookbook, paperback
-      hardback, magazine, Murakami, Jane Austen, Agatha Christie, Pride and Prejudice`,
+      hardback, magazine, Murakami, Jane Austen, Agatha Christie, Pride and Prejudice
+      (cosy|cozy) crime, crime (novels|fiction)`,
     gift: `
       a candle, incense, a diffuser, essential oils, perfume, fragrance=perfume, cologne=perfume
       soap, bath bombs, bath salts=bath bombs, (hand|face|body|eye) cream=lotion
@@ -878,7 +922,10 @@ export const en: WordLists = {
       a book light, a hair claw, a star map, a pasta maker=utensil
       a (coffee grinder|milk frother|moka pot)=utensil, a trinket dish, patches, zines, maps
       fossils, pebbles, buttons, beads, thimbles, baubles, a lantern, a quilt, a dressing gown
-      a beret, dungarees, leggings, a gua sha, ink`,
+      a beret, dungarees, leggings, a gua sha, ink
+      notes (in|on) (her|the) (lunchbox|lunch|bag|mirror|fridge|pillow|pocket)=note
+      (Poison by Dior|Dior Poison|Lost Cherry|Gucci Guilty|Chanel No 5|Chanel|Le Labo|Byredo)=perfume
+      a air fryer`,
     motif: `
       Sanrio, Hello Kitty, Kuromi, Cinnamoroll, My Melody, Snoopy, Miffy, Moomin, Totoro, Pokemon
       Pikachu, Disney, Pooh, Pusheen, Chiikawa, Doraemon, dinosaurs, unicorns, dragons, astrology
@@ -932,7 +979,7 @@ export const en: WordLists = {
       the sunset, the sunrise, golden hour, the moon, the full moon, stars, the sky, the night sky
       clouds, rainbows, the rain, the (smell|sound) of rain, thunder, thunderstorms=thunder
       storms=thunder, lightning=thunder, snow, fireworks, fireflies, city lights, Christmas lights
-      autumn leaves, cherry blossom=sakura, sakura, waves, views, nature`,
+      autumn leaves, cherry blossom=sakura, sakura, waves, views, nature, crashing waves=waves`,
     activity: `
       a walk, walking=walk, a stroll=walk, strolling=walk, wandering, browsing, exploring, a hike
       hiking=hike, trekking=hike, camping, glamping=camping, a picnic, running, jogging=running
@@ -1190,50 +1237,60 @@ export const en: WordLists = {
     biscuit: `shortbread, gingerbread, Oreo, Biscoff, Tim Tams`,
   },
 
-  extras: `
-    sugar, sweet, syrup, honey, ice, milk, cream, whipped cream, whip, foam, topping, pearls, boba
-    jelly, cinnamon, spicy, spice, chilli, chili, hot, strong, salt, pepper, msg, onion
-    spring onion, garlic, ginger, coriander, cilantro, parsley, mint, celery, cucumber, tomato
-    lettuce, pickle, gherkin, olive, capers, anchovy, mushroom, pineapple, raisin, bean
-    bean sprouts, sprouts, veg, cheese, butter, mayo, ketchup, mustard, sauce, gravy, wasabi
-    jalapeno, lemon, lime, egg, peanut, rice, crust, pulp, bits, dressing, icing, frosting, skin
-    sprinkles, sweetener, chocolate, cocoa, caramel, vanilla, drizzle, marshmallow, froth, nutmeg
-    water, dill, sesame, vinegar, salad, beetroot, relish`,
-
-  headings: `
-    thing, stuff, note, idea, info, misc, random, general, other, tip, type, kind, sort, choice, pick
-    option, habit, routine, ritual, tradition, secret, special, current, latest, first, perfect, great
-    time, home, house, bed, sofa, couch, kitchen, balcony, desk, shelf, fridge, freezer, cupboard, car
-    office, work, town, outside, outdoors, together, childhood, rainy, sunny, smell, sound, cup, bite
-    fun, plan, outing, date, activity, adventure, essential, luxury, indulgent, request, haul
-    stop, run, fix, fuel, sip, side, starter, appetiser, appetizer, filling, spread, dip, protein
-    listening, viewing, wear, wardrobe, decor, beauty, craft, art, interest, gesture, touch
-    moment, detail, weather, view, bedside, pantry, lunchbox, elevenses, corner, street, stall
-    airport, train, vibe, memory, nostalgia, nostalgic, hometown, seasonal, festive
-    everyday, quick, easy, late, early, post, pre, one`,
-
-  varied: `
-    cake, pie, tart, pastry, cookie, biscuit, doughnut, ice cream, candy, chocolate, crisps, bread
-    cheese, sandwich, burger, pizza, pasta, noodles, dumplings, sushi, curry, soup, stew, salad, taco
-    tea, coffee, juice, cocktail, wine, beer, plant, perfume, lipstick, pen, plushie, board games
-    anime, cartoon, podcast, cafe, museum, park, market`,
-
-  occasions: `bedtime, bed time, payday, commute, lunch break, wfh, exam, deadline, shift`,
-
-  intensifiers: `too much, no end, no cap, like mad, like hell, something awful`,
-
-  sentenceMarks: `she, he, hes, him, it, its, they, theyre, is, are, has`,
-
-  letUps: `
-    resist, refuse, refused, get enough, (say|said) no, (turn|turned) (|it|them|one) down, pass up
-    (walk|go) (past|by), go wrong, put (it|them) down, have (too many|enough), enough of
-    let (|it|them) go, leave (it|them) alone, keep (her|his) hands off, sit still for
-    help herself, be trusted, beat, shut up
-    (stop|stopped) (eating|talking|going on|watching|playing|buying|listening|smiling|grinning|laughing|singing|humming|reading|wearing|thinking|raving|looking|staring|sniffing|ordering|mentioning|asking|at one)
-    share, fail, failed, get old, tire, tired, bored, (tired|sick) of, disappoint, skips
-    take (it|them) off, taken (it|them) off, happier, (be|been) happier, drag her (out|away)
-    keep her (out|away), get her (out|off)
-    (stop|stopped) (telling|showing|using|dancing|giggling|quoting|snacking|drinking|rewatching|scrolling|sending|saying)`,
+  traits: {
+    extra: `
+      sugar, sweet, syrup, honey, ice, milk, cream, whipped cream, whip, foam, topping, pearls, boba
+      jelly, cinnamon, spicy, spice, chilli, chili, hot, strong, salt, pepper, msg, onion
+      spring onion, garlic, ginger, coriander, cilantro, parsley, mint, celery, cucumber, tomato
+      lettuce, pickle, gherkin, olive, capers, anchovy, mushroom, pineapple, raisin, bean
+      bean sprouts, sprouts, veg, cheese, butter, mayo, ketchup, mustard, sauce, gravy, wasabi
+      jalapeno, lemon, lime, egg, peanut, rice, crust, pulp, bits, dressing, icing, frosting, skin
+      sprinkles, sweetener, chocolate, cocoa, caramel, vanilla, drizzle, marshmallow, froth, nutmeg
+      water, dill, sesame, vinegar, salad, beetroot, relish`,
+    heading: `
+      thing, stuff, note, idea, info, misc, random, general, other, tip, type, kind, sort, choice, pick
+      option, habit, routine, ritual, tradition, secret, special, current, latest, first, perfect, great
+      time, home, house, bed, sofa, couch, kitchen, balcony, desk, shelf, fridge, freezer, cupboard, car
+      office, work, town, outside, outdoors, together, childhood, rainy, sunny, smell, sound, cup, bite
+      fun, plan, outing, date, activity, adventure, essential, luxury, indulgent, request, haul
+      stop, run, fix, fuel, sip, side
+      listening, viewing, wear, wardrobe, decor, beauty, craft, interest, gesture, touch
+      moment, detail, view, bedside, pantry, elevenses, corner, street, stall
+      vibe, memory, nostalgia, nostalgic, hometown, seasonal, festive
+      everyday, quick, easy, late, early, post, pre, one, celebration, warmer, win, petrol
+      station, supermarket, end, start, bonus, perk, gem, find
+      discovery, round, nibble`,
+    varied: `
+      cake, pie, tart, pastry, cookie, biscuit, doughnut, ice cream, candy, chocolate, crisps, bread
+      cheese, sandwich, burger, pizza, pasta, noodles, dumplings, sushi, curry, soup, stew, salad, taco
+      tea, coffee, juice, cocktail, wine, beer, plant, perfume, lipstick, pen, plushie, board games
+      anime, cartoon, podcast, cafe, museum, park, market, tapas, mezze, dim sum, street food
+      brunch`,
+    occasion: `bedtime, bed time, payday, commute, lunch break, wfh, exam, deadline, shift`,
+    intensifier: `too much, no end, no cap, like mad, like hell, something awful`,
+    omitter: `skip, skip the, lose the, cut the, drop the`,
+    leadIn: `from, near, opposite, behind, brand, style, flavour, flavor, flavoured`,
+    pursuit: `
+      eats, buys, bought, ordered, chooses, chose, grabs, grabbed, finishes, finished, keeps
+      kept, saves, saved, wears, wore, watches, watched, listens, listens to, visits, visited, follows
+      photographs, munches, snacks on, hunts, brings, picks up, packs, stocks, cooks`,
+    frequency: `
+      every, every time, every single time, each time, whenever, always, daily, weekly, nightly, all
+      whole, entire, everywhere, constantly, regularly, for hours, dozens, nonstop, non stop`,
+    sentenceMark: `
+      she, he, hes, him, it, its, they, theyre, is, are, has, tongue, mouth, lips, face, nose
+      eyes, ears, finger, neck, apparently, her words`,
+    letUp: `
+      resist, refuse, refused, get enough, (say|said) no, (turn|turned) (|it|them|one) down, pass up
+      (walk|go) past, go wrong, put (it|them) down, have (too many|enough), enough of
+      let (|it|them) go, leave (it|them) alone, keep (her|his) hands off, sit still for
+      help herself, be trusted, beat, shut up
+      (stop|stopped) (eating|talking|going on|watching|playing|buying|listening|smiling|grinning|laughing|singing|humming|reading|wearing|thinking|raving|looking|staring|sniffing|ordering|mentioning|asking|at one)
+      share, fail, failed, get old, tire, tired, bored, (tired|sick) of, disappoint, skips
+      take (it|them) off, taken (it|them) off, happier, (be|been) happier, drag her (out|away)
+      keep her (out|away), get her (out|off)
+      (stop|stopped) (telling|showing|using|dancing|giggling|quoting|snacking|drinking|rewatching|scrolling|sending|saying)`,
+  },
 
   lyrics: `
     love, loved, loving, lover, in love, like, want, wanted, need, into, adore, enjoy, crazy for

@@ -2,15 +2,35 @@ import { grouped } from '../../lists';
 import { THING_KINDS, type ThingKind } from '../kinds';
 import { remembered } from '../remembered';
 import { en } from './en';
-import { entriesIn, phrasesIn, type RoleLists, type WordList, type WordLists } from './lists';
+import {
+  entriesIn,
+  phrasesIn,
+  type RoleLists,
+  type TraitLists,
+  type WordList,
+  type WordLists,
+} from './lists';
 import { th } from './th';
 import { firstKeyOf, keyOf } from './units';
 
 export type ListedRole = keyof RoleLists | 'label' | 'thing';
 
-/** What a word may be besides its role. */
-type Trait =
-  'extra' | 'sentenceMark' | 'letUp' | 'group' | 'heading' | 'varied' | 'occasion' | 'intensifier';
+type Trait = keyof TraitLists | 'group';
+
+/** The role of a word that has a trait and is in no other list. */
+const ROLE_BY_TRAIT: Record<keyof TraitLists, ListedRole> = {
+  letUp: 'dislike',
+  extra: 'plain',
+  omitter: 'dislike',
+  heading: 'plain',
+  varied: 'thing',
+  occasion: 'fact',
+  intensifier: 'dislike',
+  leadIn: 'plain',
+  pursuit: 'story',
+  frequency: 'plain',
+  sentenceMark: 'filler',
+};
 
 export interface Word {
   /** As its list spells it. */
@@ -63,13 +83,11 @@ function sourcesOf(lists: WordLists): Source[] {
       { list: name, role: 'thing', trait: 'group' },
       { list, role: 'thing', group: keyOf(name) },
     ]),
-    { list: lists.letUps, role: 'dislike', trait: 'letUp' },
-    { list: lists.extras, role: 'plain', trait: 'extra' },
-    { list: lists.headings, role: 'plain', trait: 'heading' },
-    { list: lists.varied, role: 'thing', trait: 'varied' },
-    { list: lists.occasions, role: 'fact', trait: 'occasion' },
-    { list: lists.intensifiers, role: 'dislike', trait: 'intensifier' },
-    { list: lists.sentenceMarks, role: 'filler', trait: 'sentenceMark' },
+    ...(Object.keys(ROLE_BY_TRAIT) as (keyof TraitLists)[]).map((trait): Source => ({
+      list: lists.traits[trait],
+      role: ROLE_BY_TRAIT[trait],
+      trait,
+    })),
   ];
 }
 
@@ -127,8 +145,8 @@ export const hasTrait = (word: Word | undefined, trait: Trait): boolean =>
 export const isLyric = (text: string): boolean =>
   LANGUAGES.some(({ lyrics }) => phrasesIn(lyrics).includes(text));
 
-export const isSpeltLikeName = (text: string): boolean =>
-  LANGUAGES.some(({ nameSpelling }) => nameSpelling.test(text));
+export const isLoanword = (text: string): boolean =>
+  LANGUAGES.some(({ loanword }) => loanword.test(text));
 
 export const roleByStem = (text: string): ListedRole | undefined =>
   (['harm', 'like'] as const).find((role) => LANGUAGES.some(({ stems }) => stems[role].test(text)));

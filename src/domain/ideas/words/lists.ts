@@ -46,6 +46,32 @@ export interface RoleLists {
   plain: WordList;
 }
 
+/** What a word may be besides its role. */
+export interface TraitLists {
+  /** What an order may leave out: "no sugar". */
+  extra: WordList;
+  /** Everyday words that pass no verdict as a title: "idea", "at home". */
+  heading: WordList;
+  /** Things that come in more named varieties than a list could hold: "cake". */
+  varied: WordList;
+  /** Facts that may only say when a treat is had: "payday lunch". */
+  occasion: WordList;
+  /** Gloomy words that strengthen a praise just before them. */
+  intensifier: WordList;
+  /** Words that a negation turns into praise: "never fails", "can't resist". */
+  letUp: WordList;
+  /** Words that show a remark and not a description: "she", "is", "tongue". */
+  sentenceMark: WordList;
+  /** Warnings that, in a drink order, only leave an extra out: "skip the". */
+  omitter: WordList;
+  /** Opens a detail, and is none itself: "from", "flavour". */
+  leadIn: WordList;
+  /** What one does with a thing by choice: "buys". */
+  pursuit: WordList;
+  /** Shows that a pursuit is frequent or wholehearted: "every", "all". */
+  frequency: WordList;
+}
+
 export interface WordLists {
   roles: RoleLists;
   /** Words for a whole kind, as in a title: "snack", "song". */
@@ -53,26 +79,13 @@ export interface WordLists {
   things: Record<ThingKind, WordList>;
   /** Whatever a warning about the key also rules out. Keys are English in every language. */
   groups: Record<string, WordList>;
-  /** What an order may leave out: "no sugar". */
-  extras: WordList;
-  /** Everyday words that pass no verdict as a title: "idea", "at home". */
-  headings: WordList;
-  /** Things that come in more named varieties than a list could hold: "cake". */
-  varied: WordList;
-  /** Facts that may only say when a treat is had: "payday lunch". */
-  occasions: WordList;
-  /** Gloomy words that strengthen a praise just before them. */
-  intensifiers: WordList;
-  /** Words that a negation turns into praise: "never fails", "can't resist". */
-  letUps: WordList;
+  traits: TraitLists;
   /** Cues that mean nothing in the title of a work, in exactly this form. */
   lyrics: WordList;
-  /** Small words that show a sentence and not a description: "she", "is". */
-  sentenceMarks: WordList;
   /** These catch the unlisted and misspelt forms of a cue. */
   stems: Record<'harm' | 'like', RegExp>;
-  /** An unlisted word that may be a name, since it is not spelt like a verb or a groan. */
-  nameSpelling: RegExp;
+  /** How a borrowed word is spelt. An unlisted one is a name rather than a remark. */
+  loanword: RegExp;
 }
 
 function expand(list: WordList, needsExpanding: RegExp): string[] {

@@ -1,5 +1,6 @@
 import type { ThingKind } from '../kinds';
-import { roleByStem, shelfFor, type ListedRole, type Word } from './lexicon';
+import { guessedRole, mistypedWord } from './guesses';
+import { shelfFor, type ListedRole, type Word } from './lexicon';
 import { isThai, isWordy, keyOfUnits, unitsOf, type Unit } from './units';
 
 /** A `pause` may continue a list or an order, while a `stop` ends it. */
@@ -73,9 +74,10 @@ function unlistedRole(key: string): Role {
 const isStray = (token: Token | undefined): boolean =>
   token?.role === 'unknown' && LONE_CONSONANT.test(token.key);
 
+const isShort = ({ start, end }: Token): boolean => end - start <= SHORT_WORD_LETTERS;
+
 const isShortWord = (token: Token): boolean =>
-  is(token, ['thing', 'harm', 'dislike', 'blank', 'fact', 'vice']) &&
-  token.end - token.start <= SHORT_WORD_LETTERS;
+  isShort(token) && is(token, ['thing', 'quality', 'harm', 'dislike', 'blank', 'fact', 'vice']);
 
 /** Joins each pair of touching Thai tokens for which `join` returns one. */
 function joinThai(tokens: readonly Token[], join: (a: Token, b: Token) => Token | false): Token[] {
@@ -100,6 +102,21 @@ function joinStray(a: Token, b: Token): Token | false {
   return oneWord && fused(a, [b], 'unknown');
 }
 
+/** A short praise that touches an unlisted word may be part of it, as อิน is of อินซูลิน. */
+function joinShortPraise(a: Token, b: Token): Token | false {
+  const oneWord =
+    has([a, b], ['unknown']) && [a, b].some((token) => is(token, ['like']) && isShort(token));
+  return oneWord ? fused(a, [b], 'unknown') : joinUnknown(a, b);
+}
+
+function guessed(token: Token): Token {
+  if (token.role !== 'unknown') return token;
+  const role = guessedRole(textOf([token]));
+  if (role) return { ...token, role };
+  const meant = mistypedWord(token.key);
+  return meant ? { ...token, ...meant, role: meant.word.role, kind: meant.word.kind } : token;
+}
+
 /** Splits text into words, with or without spaces. Excluding a compound gives its parts. */
 export function tokensOf(source: string, excludedKey?: string): Token[] {
   const units = unitsOf(source);
@@ -119,7 +136,5 @@ export function tokensOf(source: string, excludedKey?: string): Token[] {
     });
   }
   if (!has(tokens, ['unknown'])) return tokens;
-  return joinThai(joinThai(tokens, joinUnknown), joinStray).map((token) =>
-    token.role === 'unknown' ? { ...token, role: roleByStem(textOf([token])) ?? 'unknown' } : token,
-  );
+  return [joinUnknown, joinStray, joinShortPraise].reduce(joinThai, tokens).map(guessed);
 }
