@@ -7,7 +7,6 @@ import { stanceOf } from './reader/stance';
 import { warningOf, type Warning } from './reader/warning';
 import { remembered } from './remembered';
 import { conceptsBehind } from './words/concepts';
-import { isLoanword } from './words/lexicon';
 import { is, textOf, tokensOf, type Token } from './words/tokens';
 import { isThai, keyOfUnits, undoubled } from './words/units';
 
@@ -52,19 +51,12 @@ const conceptsIn = (keys: readonly string[]): Set<string> =>
 const wordsInWork = (work: Token): Token[] =>
   tokensOf(textOf([work])).filter(({ kind }) => !isAmong(EDIBLE_KINDS, kind));
 
-/** There is no monkey in ลิงกวินี. */
-function isNoChanceAnimal({ kind, end }: Token, index: number, tokens: readonly Token[]): boolean {
-  const next = tokens[index + 1];
-  const runsIntoName = next?.start === end && next.role === 'unknown' && isLoanword(textOf([next]));
-  return kind !== 'animal' || !runsIntoName;
-}
-
 function mentionsOf(note: Note): Mentions {
   const { title, value } = note.ideaUse === 'always' ? fieldsOf(note) : stanceOf(note).open;
   const work = [...title, ...value].find(({ role }) => role === 'work');
-  const words = [title, value]
-    .flatMap((tokens) => (note.category === 'food' ? tokens.filter(isNoChanceAnimal) : tokens))
-    .flatMap((token) => (token === work ? wordsInWork(token) : token));
+  const words = [...title, ...value].flatMap((token) =>
+    token === work ? wordsInWork(token) : token,
+  );
   // An unlisted flower is still a flower.
   const topic = note.questionKey === 'coffee_sweetness' ? 'coffee' : likingOf(note)?.kind;
   const keys = words.map(({ key }) => key);

@@ -32,6 +32,8 @@ test.each([
   ['food | no sugar', 'favourite_song | song | Watermelon Sugar'],
   ['small | flowers | hates lilies', 'favourite_flower | flower | tulips'],
   ['food | seafood | likes salmon but allergic to crab', 'food | loves | grilled salmon'],
+  ['allergies | Allergies | corn', 'food | loves | vanilla cornets'],
+  ['fears | ลิง', 'food | ชอบพาสต้าลิงกวินี'],
   ['fears | dogs', 'food | loves | hot dogs'],
   ['food | แพ้ไข่', 'food | ชอบ | ชานมไข่มุก'],
   ['food | แพ้อาหารทะเล', 'habits | ชอบไปทะเล'],

@@ -85,7 +85,10 @@ export function choosePhrase(fields: Fields, note: Note): [phrase?: Phrase, deta
     // The answer to "Coffee order" may well be a tea.
     const isAnswered =
       note.questionKey !== null && has(title, ['favourite']) && detail?.[0] === valueThing?.[0];
-    if (!detail) return [titleThing];
+    if (!detail) {
+      const isNarrowed = valueThing && opensValue(valueThing) && refines(valueThing, titleThing);
+      return [isNarrowed ? valueThing : titleThing];
+    }
     const standsAlone =
       isAnswered ||
       has(detail, ['work']) ||

@@ -1,8 +1,8 @@
 import type { QuestionKey } from '../../questions';
 import type { Note } from '../../records';
 import { EDIBLE_KINDS, isAmong, type IdeaKind } from '../kinds';
-import { hasTrait } from '../words/lexicon';
-import { is, type Role, type Token } from '../words/tokens';
+import { hasTrait, isLyric } from '../words/lexicon';
+import { has, is, textOf, type Role, type Token } from '../words/tokens';
 
 export interface Fields {
   title: readonly Token[];
@@ -50,6 +50,11 @@ export function askedKind(note: Note): IdeaKind | undefined {
 
 export const tellsSomething = ({ role, word }: Token): boolean =>
   role === 'story' || hasTrait(word, 'sentenceMark');
+
+/** "Still looking" and "some indie thing" put a question off. "Some Nights" has its capitals. */
+export const isEvasive = (answer: readonly Token[]): boolean =>
+  (answer.length === 1 && has(answer, ['negation']) && !isLyric(textOf(answer))) ||
+  (hasTrait(answer[0]?.word, 'hedge') && !/ [A-Z]/.test(textOf(answer)));
 
 /** The next word that carries meaning. */
 export function wordAfter(tokens: readonly Token[], index: number): Token | undefined {

@@ -7,6 +7,7 @@ import {
   BREAKS,
   filingOf,
   fitsCategory,
+  isEvasive,
   NAMING,
   PRAISE,
   restOfClause,
@@ -18,13 +19,14 @@ import { isVouchedFor, saysWhich } from './names';
 import { describes, headOf, openingOf, phrasesOf, type Phrase } from './phrases';
 import type { Subject } from './subject';
 
-/** "Her brother loves whisky", or a note headed "her brother". */
+/** "Her brother loves whisky", ของโปรดแม่ยาย, or a note headed "her brother". */
 function isAboutSomeoneElse({ title, value }: Fields): boolean {
   const ownsPraise = (tokens: readonly Token[]): boolean =>
     tokens.some((token, at) => token.role === 'person' && is(wordAfter(tokens, at), PRAISE));
+  const isOwner = is(value.at(-1), ['person']) && is(value.at(-2), ['favourite']);
   const isHeading =
     has(title, ['person']) && title.every((token) => is(token, ['person', 'filler']));
-  return isHeading || ownsPraise(title) || ownsPraise(value);
+  return isOwner || isHeading || ownsPraise(title) || ownsPraise(value);
 }
 
 /** "Loves it, but…" has a catch; "pricey, but she loves it" has none. */
@@ -114,6 +116,7 @@ function isAnswered({ title, value }: Fields, note: Note): boolean {
   if (has([...title, ...value], ['thing', 'work']) || value[0]?.role === 'when') return true;
   if (value.every((token) => is(token, BREAKS))) return note.questionKey === null;
   const answer = restOfClause(value, -1);
+  if (isEvasive(answer) || value.at(-1)?.key === '?') return false;
   return !has(answer, ['person']) && !answer.some(tellsSomething);
 }
 

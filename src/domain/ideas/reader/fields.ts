@@ -62,9 +62,11 @@ function withMoodsPlaced(tokens: Tokens, later: Tokens, note: Note): Tokens {
   });
 }
 
-/** In "prefers mountains to beaches", the "to" sets one thing against another. */
+/** "Prefers mountains to beaches" sets one thing against another, and "geeks out over" does not. */
 function withComparisonsMarked(tokens: Tokens, earlier: Tokens): Tokens {
   return tokens.map((token, index) => {
+    if (token.key === 'over' && is(tokens[index - 1], ['like']))
+      return { ...token, role: 'filler' };
     const compares =
       token.key === 'to' &&
       is(tokens[index - 1], [...NAMING, 'quality', 'label']) &&
@@ -78,6 +80,14 @@ const withOccasionsMarked = (tokens: Tokens): Tokens =>
   tokens.map((token, index) =>
     hasTrait(token.word, 'occasion') && is(tokens[index + 1], ['favourite', 'label'])
       ? { ...token, role: 'time' }
+      : token,
+  );
+
+/** In a food note, a "place" is a place to eat. */
+const withEateriesMarked = (tokens: Tokens, note: Note): Tokens =>
+  tokens.map((token) =>
+    note.category === 'food' && token.role === 'label' && token.kind === 'place'
+      ? { ...token, kind: 'feast' }
       : token,
   );
 
@@ -95,8 +105,8 @@ function withOrderSoftened({ title, value }: Fields, note: Note): Tokens {
 
 /** A note's words, each with the role that it has in its place. */
 export function fieldsOf(note: Note): Fields {
-  const words = { title: tokensOf(tidyLines(note.title)), value: tokensOf(tidyLines(note.value)) };
-  const named = withWorkNamed(words, note);
+  const wordsIn = (text: string): Tokens => withEateriesMarked(tokensOf(tidyLines(text)), note);
+  const named = withWorkNamed({ title: wordsIn(note.title), value: wordsIn(note.value) }, note);
   const [title, value] = [withOccasionsMarked(named.title), withOrderSoftened(named, note)];
   const placed = (tokens: Tokens, earlier: Tokens, later: Tokens): Tokens => {
     const praised = withPursuitsPraised(withPraiseStrengthened(tokens), [...earlier, ...later]);

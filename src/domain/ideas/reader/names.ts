@@ -12,7 +12,8 @@ function isName(phrase: Phrase): boolean {
   const nouns = core.filter((token) => !is(token, ['article', 'quality']));
   if (nouns.length > LONGEST_NAME || nouns.some(({ role }) => role !== 'unknown')) return false;
   const hasSource = is(core[0], ['article']) && phrase[core.length]?.key === 'from';
-  return hasSource || nouns.some((token) => isLoanword(textOf([token])));
+  const hasTrimmings = phrase.slice(core.length).some(({ word }) => hasTrait(word, 'extra'));
+  return hasSource || hasTrimmings || nouns.some((token) => isLoanword(textOf([token])));
 }
 
 const hasVarieties = (token: Token): boolean => hasTrait(wordFor(conceptOf(token)), 'varied');

@@ -1,6 +1,6 @@
 import { hasTrait } from '../words/lexicon';
 import { has, is, type Token } from '../words/tokens';
-import { BREAKS, restOfClause } from './cues';
+import { restOfClause } from './cues';
 
 type Tokens = readonly Token[];
 

@@ -70,10 +70,12 @@ function withDetail(phrase: Phrase, detail: Phrase): string {
   return isPair ? `${more} ${thing}` : `${unbracketed(thing)} (${unbracketed(more)})`;
 }
 
-/** "Our dumpling spot" is not just any dumpling spot. */
-function withOwner(phrase: Phrase, tokens: readonly Token[]): Phrase {
+/** "Our dumpling spot" is not just any dumpling spot, and พี่เบิร์ด keeps his title. */
+function withPrefix(phrase: Phrase, tokens: readonly Token[]): Phrase {
   const before = tokens[tokens.findIndex((token) => token === phrase[0]) - 1];
-  return before?.key === 'our' ? [{ ...before, role: 'article' }, ...phrase] : phrase;
+  return before && hasTrait(before.word, 'prefix')
+    ? [{ ...before, role: 'article' }, ...phrase]
+    : phrase;
 }
 
 /** Finds the thing in the title, the value or both. */
@@ -82,7 +84,7 @@ export function subjectOf(fields: Fields, note: Note): Subject | undefined {
   if (!phrase) return undefined;
   const chainOf = (first: Phrase): Phrase[] => {
     const tokens = fields.title.some((token) => token === first[0]) ? fields.title : fields.value;
-    return withSequels(withOwner(first, tokens), tokens);
+    return withSequels(withPrefix(first, tokens), tokens);
   };
   const chain = chainOf(phrase);
   const kind = kindOf(phrase, fields, note);

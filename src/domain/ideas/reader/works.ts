@@ -5,7 +5,7 @@ import { conceptOf } from '../words/concepts';
 import { isLyric, wordFor } from '../words/lexicon';
 import { fused, has, is, textOf, type Token } from '../words/tokens';
 import { keyOf } from '../words/units';
-import { askedKind, BREAKS, PRAISE, restOfClause, WARNING, type Fields } from './cues';
+import { askedKind, BREAKS, isEvasive, PRAISE, restOfClause, WARNING, type Fields } from './cues';
 
 const isGenre = ({ kind, word }: Token): boolean =>
   isAmong(WORK_KINDS, kind) && !/^[A-Z]/.test(word?.written ?? '');
@@ -54,7 +54,7 @@ function opensWithWork(tokens: readonly Token[], kind: ThingKind): readonly Toke
   const [first, ...rest] =
     [Math.max(start, tokens.findLastIndex(echoes)), start]
       .map(throughClause)
-      .find((words) => !words.some(isTelling)) ?? [];
+      .find((words) => !isEvasive(words) && !words.some(isTelling)) ?? [];
   if (!first) return tokens;
   return [{ ...fused(first, rest, 'work'), kind }, ...tokens.slice(start + 1 + rest.length)];
 }

@@ -15,23 +15,23 @@ export const en: WordLists = {
   roles: {
     harm: `
       allergy, allergic, allergen, intolerant, intolerance, sensitive, sensitivity, reaction, react
-      reacted, anaphylaxis, epipen, epi pen, antihistamine, inhaler, benadryl, piriton, zyrtec
+      anaphylaxis, epipen, epi pen, antihistamine, inhaler, benadryl, piriton, zyrtec
       claritin, lactaid=dairy, lactose=dairy, coeliac=gluten, celiac=gluten, hay fever=flower
       hayfever=flower, asthma, eczema, bumps, lips (blow|puff)
       (mouth|tongue|face|lips|eyes|ears|skin) (goes|go|went|gets|feels), (feels|go|goes) funny
-      streaming, sniffles, congested, phlegm, farts, burps, windy, spew, hurl, chunder, sicked
+      streaming, sniffles, congested, phlegm, farts, burps, windy, spew, hurl, chunder
       poorly, rough (next|the next|for), next day, for days, out of action, doubled over, bathroom
       does a number, bad news, not pretty, never ends well, ends badly, red face, face goes red
 
-      rash, hives, welts, itch, itchy, itching, swell, swelled, swelling, swollen, puffy
+      rash, hives, welts, itch, itchy, swell, swollen, puffy
       (puffs|puffed|blows|blew|flares|flared|closes|closed|seizes) up, flare, blotchy, blotches
-      blister, sneeze, sneezing, sneezy, wheeze, wheezy, wheezing, cough, coughing, choke, choked
-      choking, throat, airway, breathe, breathing, tingle, tingly, tingling, numb, sting, stung
+      blister, sneeze, sneezy, wheeze, wheezy, cough, choke
+      throat, airway, breathe, tingle, tingly, numb, sting, stung
       burns, eyes (water|stream|run), watery eyes, runny nose, sinuses
       (break|broke|breaking) (|her|him) out, breakout, acne, pimples, gives (her|him)
       gave (her|him) (spots|wind|the), (goes|turns|went) (|bright) red, flushes
-      skin (green|red|peels), (ears|finger) green, irritate, irritated, irritation, infection
-      infected, inflamed, bleed, bleeding, bruise, repeats on, g 6 pd, deficiency, lump
+      skin (green|red|peels), (ears|finger) green, irritate, irritation, infection
+      infected, inflamed, bleed, bruise, repeats on, g 6 pd, deficiency, lump
       (comes|came) (up|out) in, brings (her|him) out, goes straight through, runs for the
       keeps her in the, pays the price, laid up, bedridden, chest, lungs
       liver (count|results|function), hip, her joints, bones, hearing aid, consultant, ward
@@ -40,20 +40,20 @@ export const en: WordLists = {
       (hasnt|has not|not) been able, the fall, not safe
 
       sick, sickness, seasick=boat, carsick=car ride, car sick=car ride, sea sick=boat
-      motion sickness, ill, illness, unwell, nausea, queasy, vomit, puke, puked, puking, barf
-      (throw|threw|throwing|thrown) (|it) up, gag, gagged, gagging, retch, heave, bloat, bloated
-      bloating, gassy, gas, cramps, stomach, stomachache, tummy, gut, bowel, ibs, crohns, fodmap
+      motion sickness, ill, illness, unwell, nausea, queasy, vomit, puke, barf
+      (throw|threw|throwing|thrown) (|it) up, gag, retch, heave, bloat
+      gassy, gas, cramps, stomach, stomachache, tummy, gut, bowel, ibs, crohns, fodmap
       reflux, gerd=reflux, heartburn=reflux, indigestion, digest, ulcer, constipated, the runs
       toilet, loo, bathroom floor, food poisoning, (agree|disagrees) with, sit well, pays for it
-      paid for it, regret, regretted, suffer, wrecks, destroys, messes (with|up), plays up
-      sets (|her|him|it) off, trigger, triggered, triggering
+      paid for it, regret, suffer, wrecks, destroys, messes (with|up), plays up
+      sets (|her|him|it) off, trigger
 
-      headache, migraine, dizzy, dizziness, vertigo=heights, faint, fainted
+      headache, migraine, dizzy, dizziness, vertigo=heights, faint
       (pass|passed|blacked) out, palpitations, heart (race|racing|condition|problem|attack|pound)
       jitters, jittery, the shakes, shaky, wired, insomnia, keeps (her|him) (up|awake), up all night
-      hangover, hungover, pain, painful, ache, aching, hurt, hurting, sore, injury, injured, sprain
-      sprained, torn, tore, fracture, broke, broken, (bad|dodgy|weak) (knee|back|hip|ankle|shoulder)
-      knee, slipped disc, acl, cavity, braces, teeth, tooth, dentures, kill, killed, killing, deadly
+      hangover, hungover, pain, painful, ache, hurt, sore, injury, injured, sprain
+      torn, tore, fracture, broke, broken, (bad|dodgy|weak) (knee|back|hip|ankle|shoulder)
+      knee, slipped disc, acl, cavity, braces, teeth, tooth, dentures, kill, deadly
       fatal, toxic, dangerous, danger, unsafe, risk, risky, careful, warning, caution, beware
       watch out, bad for, gluten free=gluten, dairy free=dairy, nut free=nut
       (alcohol|booze) free=alcohol, caffeine free=caffeine, meat free=flesh, shredding, on a cut
@@ -71,7 +71,7 @@ export const en: WordLists = {
 
       pregnant, pregnancy=pregnant, expecting=pregnant, trimester=pregnant, weeks along=pregnant
       the baby=pregnant, baby (comes|due|arrives|on the way)=pregnant, for a baby, breastfeeding
-      nursing, ivf, ttc, conceive, miscarriage, days off (it|them), (weeks|months|years) off
+      ivf, ttc, conceive, miscarriage, days off (it|them), (weeks|months|years) off
       off (it|them|the menu|the table|the list), (on|taking) a break, break from, on (hold|pause)
       paused, for now, not right now, cold turkey, weaning
       (days|weeks|months|years|yrs) (free|without|dry), swapped, packed it in
@@ -83,12 +83,12 @@ export const en: WordLists = {
       thats (over|out|done|finished), is out, are out, hung up, ruled out, crossed off, no can do
       the hard way, lesson learned, learned (her|my|our) lesson, long story, dont ask
 
-      diet, dieting, keto=carbs, low carb=carbs, paleo, whole 30, detox, cleanse, fasting, calories
+      diet, keto=carbs, low carb=carbs, paleo, whole 30, detox, cleanse, fasting, calories
       macros, weight, slimming, (cut|cutting) (out|down|back|it|them), cutting, watching (her|his)
-      limit, limiting, restricted, restriction, off limits, forbidden, banned, ban
+      limit, restricted, restriction, off limits, forbidden, ban
       (not|isnt) (allowed|supposed|meant)
       ${CANNOT} (eat|have|drink|do|wear|use|take|go near|be near|be around|tolerate), shouldnt
-      mustnt, must not, avoid, avoided, avoiding
+      mustnt, must not, avoid
       (stay|staying|keep|keeping) (away|off|it away|them away), steer clear
       (is|shes|hes|gone|went|been|sworn|swore|laying|coming) off, abstains
       trying to (stop|cut|eat less|drink less|lose)
@@ -96,9 +96,9 @@ export const en: WordLists = {
       vegan, vegetarian=flesh, is veggie=flesh, (went|gone) veggie=flesh, plant based=vegan
       pescatarian=meat, pescetarian=meat, halal, haram=halal, muslim=halal, islam=halal, kosher
       jewish=kosher, hindu=beef, jain=flesh, buddhist, mormon, religion, religious, faith, belief
-      vow, vowed, lent, ramadan, guan yin=beef, ethical, ethics, on principle, boycott, boycotting
+      vow, lent, ramadan, guan yin=beef, ethical, ethics, on principle, boycott
       cruel, cruelty, taboo, bad luck, unlucky, superstition, superstitious, raw spot, weepy
-      (tears|teared|tearing) up, chokes up, bawls, bawled, devastated, gutted, still raw, remind
+      (tears|teared|tearing) up, chokes up, bawls, devastated, still raw, remind
       last (meal|thing|gift|trip|song) (her|his|she|they|with), before (he|she) (went|left|passed)
       (was|were) (her|his) ${RELATIVE}, their (song|place|spot|thing), he who, you know who
       got engaged, first wedding, from him, estranged, fell out, buried, burial, cremated
@@ -108,7 +108,7 @@ export const en: WordLists = {
       (mum|mom|dad|gran|nan|grandad|grandma|grandpa) (used to|always bought|last)
       (cant|cannot) swim=deep water
 
-      quit, quitting, (gave|given|give|giving) (|it|them|that) up, stopped, stopping, ditched
+      quit, (gave|given|give|giving) (|it|them|that) up, stopped, stopping, ditched
       dropped, kicked, sober=alcohol, sobriety=alcohol, teetotal=alcohol, alcoholic=alcohol
       aa=alcohol, dry (january|jan|july)=alcohol, (quit|stopped|gave up|no|not) drinking=alcohol
       recovery, recovering, rehab, relapse, (days|months|years|yrs) clean, used to, use to
@@ -118,34 +118,35 @@ export const en: WordLists = {
       sold (her|his|it|the), back then, phase, ruined, put (her|him) off, overdid, retired
       their (first dance|wedding)
 
-      fear, feared, afraid, scare, scared, scary, terrified, terrifies, terrifying, frightened
+      fear, afraid, scare, scary, terrified, terrifies
       frightens, petrified, phobia, panic, panicked, panicky, anxiety, dread, nightmare
       (freak|freaked|creep|creeped) (|her|him) out, the creeps, creepy, spooked, claustrophobic
-      trauma, ptsd, flashbacks, bitten, bit her, attacked, attack, drowned, drowning, accident
-      crash, crashed, incident, bad (experience|memory|time|night|one), bullied, teased, abuse
+      trauma, ptsd, flashbacks, bitten, bit her, attack, drowned, drowning, accident
+      crash, incident, bad (experience|memory|time|night|one), bullied, teased, abuse
       abusive, assault, mugged, stalker, insecure, self conscious, ashamed, touchy
       sore (spot|subject|point), freezes, shakes with, hides, flinches, trembles, shudders
 
       funeral, wake for, memorial, grave, cemetery, coffin, casket, ashes, cremation, hospice, die
       died, dying, dead, death, passed, passed away, passing, grief, grieving, mourning, widow, rip
       loss, lost, late ${RELATIVE}, put (down|to sleep), was alive, is gone, too raw, too soon
-      reminded, reminder of, brings (back|it all back|up), bring it up, memories of
-      misses (her|his), cry, cried, crying, tear, tears, tearful, teary, sob, sobbed, weeps, wells up
+      reminder of, brings (back|it all back|up), bring it up, memories of
+      misses (her|his), cry, cried, tear, tears, tearful, teary, sob, weeps, wells up
       (breaks|broke) down, (goes|went|gets) (|very|all) quiet, heartbreak, heartbroken
 
       ex, exs, exbf, exgf
       (old|last|previous|first) (boyfriend|bf|girlfriend|gf|husband|wife|partner|relationship|marriage|fiance|guy)
-      breakup, broke up, divorce, divorced, cheated, cheating, dumped, affair, before me
+      breakup, broke up, divorce, cheated, cheating, dumped, affair, before me
 
       🤧, 🤒, 😷, 🏥, 🚑, 💊, 💉, ⚠, ☠, 😱, 😨, 😰, 💔, 😢, 🪦, ⚰, 🕊, 🤰=pregnant, innards
       disagree, (shes|hes|theyre) gone, (loved|liked|adored) (it|them) (once|before|back|as a)
       used to (be|love|like), seizes, spasms, steroids, (comes|came) back up, wipes her out
-      knocks her (sick|for six), floors her, tinnitus, rosacea, enamel damage, misses (him|them)
-      alert, trouble, agony, emergency, (because|cos|only cos) (she|he) (has|needs) to, forced
+      knocks her (sick|for six), floors her, tinnitus, rosacea, misses (him|them)
+      alert, trouble, agony, emergency, (because|cos|only cos) (she|he) (has|needs) to
       forces, since (he|she) (went|left), his things, say no more, ballooned, dots all over, zits
-      verboten`,
+      verboten, (if|whether) (it|they) (contains|contain|has any)
+      checks (the label|labels|ingredients), (they|we) split, split up`,
     dislike: `
-      hate, hated, hating, hatred, h 8, haets, htaes, dislike, disliked, detest, loathe, despise
+      hate, hatred, h 8, haets, htaes, dislike, detest, loathe, despise
       abhors, averse, aversion, anti, against, refuse, refused, rejects, objects, enemy, nemesis
       (least|not her|not his|not a) (fav|fave|favourite|favorite), worst, pet peeve, peeve, pet hate
       ick, turn off, dealbreaker, deal breaker, red flag, no go, no no, no way, no thanks
@@ -157,19 +158,19 @@ export const en: WordLists = {
       (not|isnt) (|really|that|too) (into|keen|fond|big on|for her|her thing|his thing|her style)
       rather (die|starve|not|eat), except, anything but, everything but, apart from, other than
 
-      gross, grossed, disgust, disgusted, disgusting, revolting, repulsive, vile, nasty, foul, rank
+      gross, disgust, revolting, repulsive, vile, nasty, foul, rank
       yuck, yuk, yucky, ew, eww, ugh, bleh, blegh, awful, horrible, horrid, terrible, dreadful, bad
       rubbish, trash, garbage, crap, sucks, stink, stinky, smelly, reeks, slimy, mushy, rubbery
       soggy, soapy, bland, sickly, cloying, texture, (tastes|tasted) (like|of)
       smells like (feet|socks|old), weird, tacky, cheesy and, cringe, cringey, cringy, corny, cliche
       naff, lame, ugly, hideous, childish, stupid, silly, dumb, pointless, useless, waste, wasteful
       overrated, overpriced, rip off, scam, clutter, dust, junk, basic, (too|so|is|are|its|theyre|them|it|bit) old fashioned, uncomfortable
-      scratchy, awkward, embarrass, embarrassed, embarrassing, mortified, torture, hell, miserable
-      offended, offensive, rude, no bueno, not it, not her cup of tea, miss me with, pass, a crime
+      scratchy, awkward, embarrass, mortified, torture, hell, miserable
+      offensive, rude, no bueno, not it, not her cup of tea, miss me with, pass, a crime
       abomination, evil, the devil, satan, cursed, sin, grim, minging, manky, icky
       gives her the ick, skin crawl, recoils, grimaces, wrinkles her nose, groans, sighs, yawns
       snoozefest, zones out, endures, suffers through, grudgingly, humours, humors, under protest
-      chore, unimpressed, underwhelmed, disappointed, disappointing, letdown, mid, went down badly
+      chore, unimpressed, underwhelmed, letdown, mid, went down badly
       lead balloon, in the drawer, gathering, charity bag, unworn, tags still on, on my plate
       gives me hers, feeds it to, wouldnt be (seen|caught), over (her|my) dead body, grandma ish
       old lady, for (old people|kids|grannies), lazy gift, low effort, cop out, thoughtless
@@ -183,30 +184,33 @@ export const en: WordLists = {
       bleurgh, non starter, punch me, kill me
 
       too (sweet|spicy|hot|cold|rich|strong|bitter|sour|salty|greasy|oily|heavy|loud|noisy|busy|crowded|much|many|girly|long|slow|violent|sad|fishy|flashy|expensive)
-      bore, bored, boring, dull, (tired|sick) of, fed up, had enough, over (it|them|that)
-      (so|shes|is|totally) over, burnt out on, lost interest, annoy, annoying, irritating, bothers
+      bore, bored, dull, (tired|sick) of, fed up, had enough, over (it|them|that)
+      (so|shes|is|totally) over, burnt out on, lost interest, annoy, irritating, bothers
       bugs (her|him), (drives|winds) (her|him) (mad|crazy|nuts|up|insane), on (her|his) nerves
-      complains, complained, moans, (rolls|rolled) (her|his) eyes, eye roll
+      complains, moans, (rolls|rolled) (her|his) eyes, eye roll
       (makes|made|pulls|pulled) a face, turns (her|his) nose, winces, (falls|fell) asleep
       walked out
       (pick|picked|picking|scrapes|takes|spits|spat|fishes) (it|them|em|every one|them all) (out|off)
       picks (out|off|around), spits, spat, (leaves|left) (it|them), pushes
-      (sends|sent) (it|them) back, untouched, unopened, unused, returned, regifted, regifts
+      (sends|sent) (it|them) back, untouched, unopened, unused, returned, regifts
       (gave|gives|threw|throws) (it|them) (away|out|to me), binned, the bin, skips
-      (turns|switches) it off, changes the (station|channel), pretends, pretended, fakes, polite
+      (turns|switches) it off, changes the (station|channel), pretends, fakes, polite
       yeah right, as if, sarcasm, sarcastic, jk, just kidding, said no one, 0/10, 1/10, 2/10, 3/10
       zero stars
 
       🤮, 🤢, 👎, ❌, ✖, ✗, 🚫, ⛔, 🛑, 🙅, 😡, 😠, 🤬, 😤, 😖, 😣, 😫, 😒, 🙄, 🙃, 😬, 💩, 😞, ☹, 🙁, 🥲, 😔, 😟, 😕, 😓, 😥, 😵
-      🥴, 🤕, 😑, 🥱, 😴, 🗑, ❎, 🆘, 🚨, 🚩, ‼, veto, vetoed, villain, crimes
+      🥴, 🤕, 😑, 🥱, 😴, 🗑, ❎, 🆘, 🚨, 🚩, ‼, veto, villain, crimes
       (bottom|last) (of|on) (the|her) (list|pile), last (place|resort|choice)
-      last thing (shed|hed), dead last, can (get in|do one|go to|get lost|jog on), ruin
-      spoils, best (left|forgotten|skipped), shuns, dodges, swerves, declines, declined
+      last thing (shed|hed), dead last, can (get in|do one|go to|get lost|jog on)
+      best (left|forgotten|skipped), shuns, dodges, swerves, declines
       wide berth, barge pole, bargepole, ten foot pole, draws the line
-      (waves|waved) (it|them) away, do without, struggles with, blacklisted, barred, outlawed
-      unwelcome, unwanted, unoriginal, inedible, unbearable, sore loser, room 101, hall of shame
-      naughty list, no fly, offends, scowls, gone cold on, cooled on, wore off, worn off
-      bins (it|them), dishwater, cardboard, tar, snot, sawdust, toothpaste`,
+      (waves|waved) (it|them) away, do without, struggles with, barred, outlawed
+      unwelcome, unwanted, unoriginal, inedible, unbearable
+      naughty list, offends, scowls, gone cold on, cooled on, wore off, worn off
+      bins (it|them), dishwater, cardboard, tar, snot, sawdust, toothpaste, to stop
+      stop (buying|bringing|getting|giving|sending|making|ordering|cooking|with), to ruin, fewer
+      (ease|lay) off, enough (already|now|with), give it a rest, rid of, out of the house
+      in my face, good luck getting`,
     negation: `
       no, not, never, nor, neither, non, without (|the), w/o, hold the, minus, zero, not (too|very|so)
       no added, dont, doesnt, doesn, dosent, doesent, dosnt, dnt, didnt, cant, cannot, couldnt, wont
@@ -217,7 +221,7 @@ export const en: WordLists = {
       grumpy, cranky, moody, sulking, sulky, sulks, hangry, annoyed, irritable, anxious, nervous
       worried, worries, overwhelmed, depressed, depressing, unhappy, lonely, homesick, tired
       exhausted, drained, drains, burnt out, frustrated, tense, uneasy, jealous, frazzled
-      fried brain, knackered, shattered, wound up, on edge, spiralling, spiraling, meltdown, glum
+      knackered, shattered, wound up, on edge, spiralling, spiraling, meltdown, glum
       gloomy, moping, mopey, overstimulated, swamped, run down, worn out`,
     contrast: `
       but, though, tho, although, however, yet, unless, until, than, instead, versus, vs, over
@@ -244,7 +248,10 @@ export const en: WordLists = {
       no answer, (wouldnt|wont) tell, (wish|if only) i knew, your guess, no one knows, anyones guess
       havent a clue, work in progress, wip, (still a|its a|total|complete|remains a) mystery
       get back to (this|you|it), come back to this, watch this space, top secret, classified
-      no comment, jury is (out|still)`,
+      no comment, jury is (out|still), something (by|or other|with a|beginning)
+      something from the (60|70|80|90)s, or something, or other, whatsit, thingy, whats its
+      (the|that) one that goes, some (song|band|film|old|random|guy), somewhere or
+      (60|70|80|90)s thing, the one from that`,
     fact: `
       size, sizing, measurements, waist, bust, inseam, cm, kg, lbs, eu, blood (type|group), password
       passcode, pin (code|number), wifi, login, account, passport, visa, licence, license, id number
@@ -265,32 +272,33 @@ export const en: WordLists = {
       checkup, check up, exam, interview, presentation, school run, alarm, snooze, bedtime, bed time
       (goes|go) to (bed|sleep), in bed by, asleep by, sleeps, sleep time, wake, up at, lights out
       vitamins, supplements, lunch break, takes the (bus|train|tube|bts|mrt|subway), mg, dose, jab
-      injection, injects, eye drops, (before|after|with) meals`,
+      injection, injects, eye drops, (before|after|with) meals, (dog|cat|pet) (food|treats)
+      best friend, tyres, deposit, top (drawer|shelf), charger`,
     vice: `
-      snore, snoring, grinds, grinding
+      snore, grinds
       (bites|biting|chews|picks|picking|cracks|cracking|twirls|taps) (|at) (her|his), nail biting
-      knuckles, fidgets, sleepwalks, drools, hogs, steals the, forgets, forgetting, forgetful
+      knuckles, fidgets, sleepwalks, drools, hogs, steals the, forgets, forgetful
       losing, misplaces, (always|runs|running|being|is|usually|mins|minutes) late, procrastinates
-      procrastinating, overthinks, overthinking, overspends, overspending, interrupt, interrupting
-      argue, arguing, argument, fight, fighting, nag, nagging, complain about, complaining
+      overthinks, overspends, interrupt
+      argue, argument, fight, nag, complain about, complaining
       to complain, criticising, correcting, yells, shouts, swears at, slams, silent treatment
       shuts down, being right, last word, leaving, leaves (her|his|the|wet|dirty|dishes|lights|cups)
-      wet towels, messy, smokes, smoking, cigarettes, vape, vaping, gambling, gambles, doomscrolls
-      doomscrolling, speeding, drunk
+      wet towels, messy, smokes, cigarettes, vape, gambles, doomscrolls
+      speeding, drunk
       loses (her|his) (keys|phone|glasses|temper|things|wallet|purse), loses (things|everything)
-      leaves everything, gossip, gossiping, moaning, worrying, skipping (meals|breakfast|lunch)
+      leaves everything, gossip, moaning, worrying, skipping (meals|breakfast|lunch)
       picky, fussy, slowly, road rage, always picks (|at) (her|his), cuticles`,
     like: `
-      love, loved, loving, luv, lvoes, lover, in love, adore, adored, enjoy, enjoyed, liked
+      love, luv, lvoes, lover, in love, adore, enjoy, liked
       really likes, fond of, keen on
       (really|so|very|super|big|is|shes|hes|currently|getting|massively) into, big on, fan, fangirl
-      stan, obsessed, obsesed, obssessed, obsession
+      stan, obsession
       (obsesses|obsessing|swoons|drools|gushes|squeals|fawns|coos|melts) over, addicted, addiction
       hooked, (crazy|mad|nuts|wild|feral|gaga|bonkers) (about|for|over), sucker for, soft spot
       weak spot, weak for, weakness, kryptonite, guilty pleasure, pleasure, partial to, crave
-      craving, fancies, lives (for|on|off), swears by, raves, raved, treasures, cherishes
-      appreciates, prefers, collects, collecting, collection, collector, passion, passionate
-      devours, devoured, inhales, demolishes, demolished, wolfs, scoffs, polishes off
+      fancies, lives (for|on|off), swears by, raves, treasures, cherishes
+      appreciates, prefers, collects, collection, collector, passion, passionate
+      devours, inhales, demolishes, wolfs, scoffs, polishes off
       (went|goes) back for, (had|has|asks for|asked for) seconds, licks the, geeks out, nerd, junkie
       fiend, enthusiast, her (jam|thing|happy place|kind of), happy place, love language
       sweet tooth, chocoholic=chocolate, fond, besotted, smitten, infatuated, mad on, all about
@@ -307,7 +315,7 @@ export const en: WordLists = {
       five stars, 5 stars, 5/5, 9/10, 100/10, (a|is|is a) must
       must (try|do|see|visit|get|buy|order), bees knees, cats pyjamas, since sliced bread
       out of this world, next level, life changing, changed her life, game changer, perfection
-      unbeatable, undefeated, unmatched, reigns, ripper, bonzer, frothing, froths, rapt, keen as
+      unbeatable, undefeated, unmatched, reigns, ripper, bonzer, froths, rapt, keen as
       too much fun, her vibe, a vibe, so her, her speed
       (her|his) (achilles heel|downfall|catnip|fuel|oxygen|lifeline|sanctuary|escape|zen|sacred)
       catnip, food group, is life, all day (every day|long), any day
@@ -334,23 +342,23 @@ export const en: WordLists = {
       unhealthy obsession, (has|had) (a ball|a blast|the time of her life), so much fun, good fun
       great time, asks for more, wants more, worth (the|every) (wait|queue|penny|mess|drive|calorie)
 
-      happy, happier, happiest, happiness, joy, delight, delighted, thrilled, excited, giddy
-      over the moon, in heaven, heaven, bliss, smile, smiled, smiling, grin, grinning, beams
-      beaming, giggle, laugh, laughing, (lights|lit) (|her|him) up, melts, melted, swoons, squeals
-      squealed, purrs, (makes|made) (her|his|their) (|whole) (day|week|night|morning)
+      happy, happier, happiest, happiness, joy, delight, giddy
+      over the moon, in heaven, heaven, bliss, smile, grin, beams
+      giggle, laugh, (lights|lit) (|her|him) up, melts, swoons, squeals
+      purrs, (makes|made) (her|his|their) (|whole) (day|week|night|morning)
       means (a lot|the world|everything), touched
       (cheers|cheered|perks|picks) (her|him|them) (|right) up, cheer up, pick me up
-      (calms|relaxes|soothes|settles) (|her|him) (|down), relaxing, unwind, winds down, destress
+      (calms|relaxes|soothes|settles) (|her|him) (|down), unwind, winds down, destress
       de stress, recharges, helps, works (every time|wonders|a treat|like a charm), always works
       does the trick, fixes (everything|it|anything), cure, remedy, instant fix
       mood (booster|boost|lifter|fix|fixer), good mood, stress (relief|reliever|buster|fix)
       feels (better|loved|special), yum, yummy, delicious, amazing, the best, a hit, big hit, winner
       always a (yes|win|hit|good idea), safe bet, 10/10, 11/10, chefs kiss, yes please, instant yes
       retail therapy, heart eyes, eyes (go|went|get) (wide|huge|big), buzzing, ecstatic, chuffed
-      stoked, hyped, gassed, glowing, beamed, cackles, cracks (her|him) up, in stitches, laughed
-      giggled, claps, wiggle, (little|a) dance, like a (kid|child|little kid), kid in a
-      in her element, at peace, blissed, zen, puddle, putty, new (woman|person), human again
-      sorts her (|right) out, decompress, calming, soothing, comforting, perks up, brightens
+      stoked, hyped, gassed, glowing, cackles, cracks (her|him) up, in stitches
+      claps, wiggle, (little|a) dance, like a (kid|child|little kid), kid in a
+      in her element, at peace, zen, puddle, putty, new (woman|person), human again
+      sorts her (|right) out, decompress, comforting, perks up, brightens
       lifts her, wins her over, way to her heart, brownie points, forgives, forgiven, peace offering
       secret weapon, cheat code, easy win, instant win, foolproof, sure thing, nailed it, solves
       always up for, always down, down for, up for, game for, would do again, said yes, says yes
@@ -377,7 +385,7 @@ export const en: WordLists = {
       (sends|sent|tags|tagged|shows|showed) me
       keeps (tagging|buying|ordering|stealing|bringing|pointing|checking|picking|trying|watching|playing|humming|singing|dropping|going back)
       in her (cart|basket), bookmarked, pinned, screenshotted, pointed (at|out), stares at
-      stared at, lingers, lingered, stops (for|at) every, stops to (pet|look|smell|say), beeline
+      stared at, lingers, stops (for|at) every, stops to (pet|look|smell|say), beeline
       drags me, dragged me
       always (wanted to|finishes|sniffs|carries a|has one|has a|makes me|requests|suggests|goes back)
       requests, finishes (the|a) whole, (ate|eats|finished) (the|a|an) (whole|entire)
@@ -389,7 +397,7 @@ export const en: WordLists = {
       will (fight|travel|queue|drive), (itching|desperate|keen|aching|longing|longs) (to|for)
       before she dies, someday, dances to, knows every, has seen it, seen it (like|about)
       loses track of time, spends hours, whole collection, wears it everywhere, takes it everywhere
-      sleeps with it, framed, cries every time and loves, mentioned, mentions
+      sleeps with it, framed, cries every time and loves, mentions
       (still|always|often|forever) (talks|talking|speaks|on about|asks|asking), speaks of
       tells everyone, shows (it|them) off, showed (it|them) off, boasts, brags
       asks (about|after|when)
@@ -398,8 +406,8 @@ export const en: WordLists = {
       over (hot coals|broken glass)
       (loses|spends|spent|lost) (a whole|the whole|all) (afternoon|day|morning|evening|weekend)
       loses (herself|hours), gets lost in, (wants|needs) (it|one|them|this) (so bad|badly)
-      (set her|has her) heart, heart set, hoping for, hopes to, yearns, hankers, hankering, covets
-      coveting, lusting, drooling, on her list, christmas list, first in (line|the queue)
+      (set her|has her) heart, heart set, hoping for, hopes to, yearns, hankers, covets
+      lusting, drooling, on her list, christmas list, first in (line|the queue)
       first (on|to) the, last to leave, any excuse, at every opportunity, goes out of her way
       makes a point, rain or shine
       (eats|drinks|has|plays|watches|does) (it|them|one) (most|every) (day|night|morning)
@@ -415,8 +423,8 @@ export const en: WordLists = {
       (asks|asked|asking|begs|begging|begged) (for|me to|to)
       keeps (talking|mentioning|asking|hinting|looking|eyeing|sending|showing|going on|every|all|them all|saying)
       kept (every|all), saves (every|them|all), talks about, goes on about
-      been (eyeing|wanting|hinting), eyeing, eye on, hinted, hinting, hints, wishlist, wish list
-      bucket list, dream, dreaming, dreamt, always wanted
+      been (eyeing|wanting|hinting), eyeing, eye on, hints, wishlist, wish list
+      bucket list, dream, dreamt, always wanted
       (wants|wanted) to (try|go|see|visit|learn|do), would like, saving (|up) for
       knows (every word|all the words), by heart, (queues|queued) for, first thing (she|he) orders
       every chance, ${CANNOT} have (too many|too much|enough), ${DOES_NOT} (say|said) no
@@ -452,7 +460,7 @@ export const en: WordLists = {
       ❤, ♥, 🧡, 💛, 💚, 💙, 💜, 🤍, 🩷, 💕, 💖, 💗, 💓, 💞, 💘, 😍, 🥰, 😘, 😋, 🤤, 🤩, 😻, 😊, 😁, 🥹, 👍, 👌, 🙌, 🫶, 💯, 🔥, ⭐
       ✅, <3, hunts for, on the (hunt|lookout) for, seeks out, switches off (with|by)
       chills (out|with), reset button, resets, misses from home, is the one
-      (fastest|quickest|surest) way to her heart, (no|zero) restraint, (cross|crosses) town
+      (no|zero) restraint, (cross|crosses) town
       loses her mind, (have|had) to drag her (out|away), (gets|goes|ploughs) through a, thirds
       never (wants|want) (it|them) to (end|stop), never (wants|want) to leave
       (cant|cannot) be left alone with, (cant|cannot) stop once
@@ -460,13 +468,13 @@ export const en: WordLists = {
       stops (dead|in her tracks), (orders|buys) (a dozen|two|extra|in bulk), gravitates to
       drawn to, dotes on, fawns, gushes, revels in, thrives on, runs on, fuelled by, soft on
       mesmerised, mesmerized, transfixed, enamoured, spellbound, overjoyed, elated, cloud nine
-      seventh heaven, eyes sparkle, twinkle, all smiles, ear to ear, stocks up, bulk buys, rations
-      sneaks, polished off, wolfed, scoffed, inhaled, licked the
+      seventh heaven, eyes sparkle, all smiles, ear to ear, stocks up, bulk buys
+      polished off, licked the
       scrapes the (bowl|plate|pan|dish), saves room, makes room, (second|separate|dessert) stomach
       crowd pleaser, sure bet, surefire, guaranteed (win|hit)
       always (lands|delivers|a good shout), cant lose, magic (fix|cure|trick), works like magic
-      her (idea of|medicine|reset), would not stop, counts the days, (first|front) row
-      camera roll is, any time of day, three meals a day, with her life
+      her (idea of|medicine|reset), counts the days, (first|front) row
+      camera roll is, any time of day, three meals a day
       (hard|impossible) to (say no|resist), always in her (bag|fridge|basket|pocket)
       (room|laptop|fridge|flat|house|desk|wall|shelf) is (covered in|full of)
       likes it
@@ -492,7 +500,7 @@ export const en: WordLists = {
       (no|zero) (conversation|questions|chat|plans|screens|rush|agenda)
       (small|little|tiny|big|huge|guaranteed) win, last drop, ask her and she says, same answer
       still (thinks|thinking|dreams|dreaming|going on) about
-      (talked|talking|went on|going on|banging on|bangs on) about (it|them), lighting up
+      (talked|went on|bangs on) about (it|them), lighting up
       (goes|went|going) (all|) (gooey|soft|mushy|starry eyed)
       (asked|asks) (if|when) we (can|could), (wants|wanted|booked|planning) (another|the next)
       went (twice|again)
@@ -500,15 +508,20 @@ export const en: WordLists = {
       (didnt|doesnt|never) (leave|leaves|left) a (crumb|drop|scrap|bite)
       (didnt|doesnt) want (it to end|to leave|to go home|to stop)
       (wouldnt|wont|didnt) (get out|come out|come home)
-      (i|never) (never get|get) a (bite|look in), best (shes|she has|she) ever
+      best (shes|she has|she) ever
       top (marks|three|of her list|of the list), full marks, rates (it|them) highly
-      sings (its|their) praises, recommends, evangelical, converted, a convert
-      fell (for|hard for|in love), head over heels, (on|going through) a kick, cant get over
+      sings (its|their) praises
+      fell (for|hard for|in love), head over heels, cant get over
       (gasps|gasped|shrieks|shrieked|screamed) with (joy|delight), awww, aww, heart melts
       lives in (it|them|hers), wears (it|them) to bits, pride of place, lock screen, lockscreen
-      her wallpaper, names them, talks to them, tattoo of, shelf (full|of them), drawer full
+      her wallpaper, tattoo of, shelf (full|of them), drawer full
       season ticket, annual pass, loyalty card, never (complains|gets bored), (zero|no) hesitation
-      in a heartbeat, like a shot, dont have to ask twice`,
+      in a heartbeat, like a shot, dont have to ask twice
+      never met one she didnt like, (goes|went|gets) (|all) (squeaky|squealy|giggly|silly)
+      squeaks, (queues|goes|went|gets) (right|straight) back
+      lasts (|about) (seconds|minutes|a minute|a day|an hour)
+      (box|bag|pack|packet|tub|jar) (lasts|is gone|disappears|vanishes)
+      (has|have) to stop (the car|and|for|to|at), i never get a (bite|look in)`,
     favourite: `
       favourite, favorite, fav, fave, favorit, favourit, favorate, faveourite, go to, goto, usual
       regular, order, signature, top pick, top, best, number (one|1), no 1, no.1, #1, comfort
@@ -529,7 +542,7 @@ export const en: WordLists = {
       but (|has|shes) never (been|tried), (hasnt|never) got one, last time, like
       ${CANNOT} (cope|deal|even), criminal, (terrible|bad|awful|rubbish|useless|hopeless) at
       without (getting|buying|stopping|ordering|grabbing|petting|going in|taking a), 😭, 💀, 🥺, 😳, 😩
-      🙈, 😅, loses it, so bad, so badly`,
+      🙈, 😅, loses it, so bad, so badly, used to hate (it|them)`,
     person: `
       (her|his|my|their) ${RELATIVE}
       (her|his|my) (bestie|bff|mate|son|daughter|kids|family|sis|bro), cousin, niece, nephew, boss
@@ -577,8 +590,8 @@ export const en: WordLists = {
       for hours, one day, dad, father, mother, amma, mama, gran, granny, grandma, nan, bro, sis
       wifey, gf, babe, bae, soon, thoroughly, genuinely, actively, simply, above all, best of all
       most of all, in particular, on top, papa, mummy, mommy, daddy, generally, very much, go, going
-      trying, own, through, thru, heaps, anyway its, exactly, precisely, pretty much, no joke
-      not kidding, no lie, no doubt, no surprise, direct quote, apparantly, constantly, regularly
+      trying, own, through, thru, heaps, exactly, precisely, pretty much, no joke
+      not kidding, no lie, no doubt, no surprise, direct quote, constantly, regularly
       easily, clearly, properly, officially, (shed|hed|would) (pick|choose|go for)
       (has|got) to be`,
     quality: `
@@ -607,7 +620,7 @@ export const en: WordLists = {
       no bake, (non|no) alcoholic
       (glass|cup|mug|bottle|slice|bowl|box|bunch|bag|pint|plate|bar|tub|pot|jar|pair|piece) of
       (drowning|drowned|smothered|swimming|covered) in, nothing (added|in it|else|fancy), corned
-      Cornish, Scottish, Irish, Welsh, German, Polish, Danish style, Swedish, Dutch, Persian
+      Cornish, Scottish, Irish, Welsh, German, Polish, Swedish, Dutch, Persian
       Moroccan, Malaysian, Filipino, Indonesian, Caribbean, Jamaican, Cajun, Cantonese, Neapolitan
       Sicilian, Basque, Peruvian, Brazilian, Burmese, Nepali, Sri Lankan, American, British
       cryptic, enamel, wooden, knitted, woven, embroidered, pressed, beaded, velvet, cotton, satin
@@ -615,7 +628,7 @@ export const en: WordLists = {
       caramelized, candied, smashed, pulled, melty, flaky, fudgy, tangy, zesty, smoky, silky
       frothy, filled, buttered, battered, marinated, cone, pocket, wide, round ones
       square, oval, slim, hardcover, dotted, lined, unscented, lightly, trailing, hanging
-      splash of, wonky, dangly, cured, dusted, melting, smashing, whipped, pounded`,
+      splash of, wonky, dangly, cured, dusted, melting, whipped`,
     plain: `
       thing, stuff, note, idea, info, misc, random, general, other, important, fact, tip, list, type
       kind, sort, way, bit, piece, part, level, choice, pick, option, habit, routine, ritual
@@ -642,9 +655,9 @@ export const en: WordLists = {
       massive, different, certain, particular, specific, anyway, straight, quick, quickly, fast
       strongly, highly, extremely, several, each, another, such, then, onto, upon, within, itself
       anybody, result, case, point, story, subject, topic, memory, seems, means, according, known
-      knew, seen, done, gone, taken, coming, start, stop, hold, pull, throw, catch, stay, wait, move
+      knew, seen, done, gone, taken, coming, start, hold, pull, throw, catch, stay, wait, move
       sell, send, touching, smelling, thinking, cooked, young, older, younger, teen, teenager, adult
-      wedding`,
+      wedding, stop`,
   },
 
   labels: {
@@ -660,7 +673,7 @@ export const en: WordLists = {
     dessert: `dessert=sugar, pudding, pud, sweet treat=sugar, bakery, baked goods, bakes`,
     snack: `snack, nibbles, munchies`,
     fruit: `fruit`,
-    drink: `drink, beverage, brew, bar order, cafe order, fizz, refresher, pour, cooler`,
+    drink: `drink, beverage, brew, bar order, cafe order, fizz, pour`,
     alcohol: `tipple=alcohol, nightcap=alcohol`,
     flower: `flower, bloom=flower, bouquet=flower`,
     music: `
@@ -717,16 +730,16 @@ export const en: WordLists = {
       jerk chicken, gumbo, jambalaya, empanada, arepa, poutine, scampi, calamari=squid
       a lobster roll, crab cakes=crab, fish cakes=fish, moules=mussel, eggs (royale|florentine)
       a reuben=beef, a croque (monsieur|madame)=toastie, a cubano=pork, a cheesesteak=beef
-      a sloppy joe=beef, a po boy=shrimp, tamales, chilaquiles, pozole=pork, elote=corn
+      a sloppy joe=beef, tamales, chilaquiles, pozole=pork, elote=corn
       huevos rancheros=egg, adobo=meat, sinigang, lumpia=spring rolls, char kway teow=shrimp
-      mee goreng=noodles, banh xeo=shrimp, bo kho=beef, idli, chole=chickpea, rajma=bean, thali
+      mee goreng=noodles, banh xeo=shrimp, idli, chole=chickpea, thali
       pav bhaji, rogan josh=lamb, kofta=meat, spanakopita=cheese, dolma, borscht=beetroot
       latkes=potato, rosti=potato, coq au vin=chicken, bourguignon=beef, bouillabaisse=seafood
-      cassoulet=pork, ragu=beef, amatriciana=pork, aglio e olio=pasta
+      ragu=beef, amatriciana=pork, aglio e olio=pasta
       (pappardelle|orzo|bucatini)=pasta, kedgeree=fish, bubble and squeak, welsh rarebit=cheese
       pigs in blankets=sausage, mushy peas=pea, stinky tofu=tofu, dirty fries=fries
       (devilled|deviled) eggs=egg, bang bang chicken, omurice=egg, oyakodon=chicken
-      naengmyeon=noodles, jajangmyeon=noodles, mandu=dumplings, khao kha moo=pork, kai jeow=egg
+      jajangmyeon=noodles, mandu=dumplings, khao kha moo=pork, kai jeow=egg
       gai yang=chicken, sai (ua|oua)=pork, nam tok=meat, khanom jeen, rad na, yen ta fo=seafood
       a caesar=caesar salad, a (cobb|nicoise|panzanella|fattoush|tabbouleh)=salad`,
     feast: `
@@ -736,7 +749,7 @@ export const en: WordLists = {
       a tasting menu, a steakhouse, mala, fast food, junk food, McDonalds, KFC, Nandos, Wagamama
       Chipotle
       the (ramen|sushi|pizza|noodle|taco|burger|curry|dumpling|pho|thai|italian|indian) (place|spot|bar|shop|joint|truck)
-      a tapas bar, a carvery=meat, the chippy, a trattoria, a pizzeria=pizza, a taqueria
+      a tapas bar, a carvery=meat, the chippy, a trattoria, a pizzeria=pizza
       teppanyaki, the deli`,
     dessert: `
       cake, chocolate cake, cheesecake, shortcake, cupcake, carrot cake, red velvet, black forest
@@ -764,11 +777,11 @@ export const en: WordLists = {
       panettone=bread, mince pies, knafeh=pastry, a ice lolly, a popsicle, a slushie, lamington=cake
       kulfi=ice cream, falooda=dairy, jalebi, ladoo, rasmalai=dairy, kaju katli=cashew
       snickerdoodle=cookie, spotted dick, a pain (au|aux) raisin=pastry, tarte tatin=pastry
-      battenberg=cake, parkin=cake, posset=cream, roly poly, knickerbocker glory=ice cream
-      baked alaska=ice cream, clafoutis=cake, galette=pastry, beignet=doughnut, alfajores=cookie
-      brigadeiro=chocolate, dulce de leche=dairy, kunafa=pastry, barfi=dairy, kheer=dairy
+      battenberg=cake, posset=cream, roly poly, knickerbocker glory=ice cream
+      baked alaska=ice cream, galette=pastry, beignet=doughnut
+      dulce de leche=dairy, kunafa=pastry, barfi=dairy, kheer=dairy
       halo halo=dairy, cendol=coconut, lod chong=coconut, bua loy=coconut, khanom krok=coconut
-      hotteok, castella=cake, daifuku=mochi, honeycomb, tiffin slice, teacake=bun, eccles cake
+      hotteok, castella=cake, daifuku=mochi, honeycomb, teacake=bun
       wine gums=candy`,
     snack: `
       crisps, chips, fries, french fries=fries, wedges, hash browns, onion rings=onion, nachos
@@ -862,8 +875,8 @@ export const en: WordLists = {
       calla, stargazer, amaryllis, bird of paradise=strelitzia, foxglove, aster, geranium, begonia
       petunia, primrose, crocus, fuchsia, azalea, rhododendron, clematis, honeysuckle, heather
       lupin, hollyhock, cyclamen, poinsettia, bougainvillea, narcissus, alstroemeria, allium
-      agapanthus, hellebore, nasturtium, cowslip, wallflower, sweet william, love lies bleeding
-      black eyed susan, red hot poker, busy lizzie, queen annes lace, larkspur, phlox, scabious
+      hellebore, nasturtium, wallflower, sweet william, love lies bleeding
+      black eyed susan, red hot poker, larkspur
       verbena, anthurium, tuberose, edelweiss, thistle, gladiolus=gladioli`,
     music: `
       jazz, blues music, soul music, rock, indie, pop, kpop, k pop=kpop, jpop, city pop, hip hop
@@ -878,7 +891,7 @@ export const en: WordLists = {
       sci fi, period drama, reality (tv|show), Ghibli, Studio Ghibli, Pixar, Marvel, Star Wars
       Harry Potter, Bake Off, Gilmore Girls, Bridgerton, Breaking Bad, Walking Dead, Killing Eve
       Stranger Things, Love Island, Love Actually, Spirited Away, F 1, Formula 1, videos, vlogs
-      bloopers, a musical, a western, telenovela, crime (drama|show|series|documentary|podcast)`,
+      bloopers, a musical, a western, crime (drama|show|series|documentary|podcast)`,
     book: `
       poetry, manga, comics, webtoon, fiction, non fiction, nonfiction, fantasy, romance, romantasy
       mystery, murder mystery, whodunnit, memoir, biography, audiobook, cookbook, paperback
@@ -919,10 +932,10 @@ export const en: WordLists = {
       a shawl, a sari, a jersey, a shirt, a jacket, a coat, a skirt, a watch strap, keycaps
       a keyboard, trading cards, model kits, Gunpla, seeds, bulbs, talc, handkerchiefs, a thermos
       a reed diffuser=diffuser, a (room|pillow|body) (spray|mist)=perfume, a yoga mat
-      a book light, a hair claw, a star map, a pasta maker=utensil
-      a (coffee grinder|milk frother|moka pot)=utensil, a trinket dish, patches, zines, maps
-      fossils, pebbles, buttons, beads, thimbles, baubles, a lantern, a quilt, a dressing gown
-      a beret, dungarees, leggings, a gua sha, ink
+      a pasta maker=utensil
+      a (coffee grinder|milk frother|moka pot)=utensil, a trinket dish, patches, maps
+      fossils, beads, a lantern, a quilt, a dressing gown
+      a beret, leggings, ink
       notes (in|on) (her|the) (lunchbox|lunch|bag|mirror|fridge|pillow|pocket)=note
       (Poison by Dior|Dior Poison|Lost Cherry|Gucci Guilty|Chanel No 5|Chanel|Le Labo|Byredo)=perfume
       a air fryer`,
@@ -930,9 +943,9 @@ export const en: WordLists = {
       Sanrio, Hello Kitty, Kuromi, Cinnamoroll, My Melody, Snoopy, Miffy, Moomin, Totoro, Pokemon
       Pikachu, Disney, Pooh, Pusheen, Chiikawa, Doraemon, dinosaurs, unicorns, dragons, astrology
       tarot, polka dots, gingham, sandalwood, cedar, bergamot, musk, oud, patchouli, clowns, needles
-      Arsenal, Liverpool, Gudetama, Pompompurin, Pochacco, Rilakkuma
-      Sumikko Gurashi, Kirby, Paddington, Peter Rabbit, Eeyore, Garfield, Sylvanian Families
-      Sailor Moon, Care Bears, Mofusand, neroli, vetiver, amber`,
+      Arsenal, Liverpool, Gudetama, Pompompurin, Rilakkuma
+      Kirby, Paddington, Peter Rabbit, Eeyore, Garfield, Sylvanian Families
+      Sailor Moon, Care Bears, neroli, vetiver, amber`,
     animal: `
       cat, kitten=cat, kitty=cat, dog, puppy=dog, pup=dog, doggo=dog, corgi, shiba, dachshund
       sausage dog=dachshund, golden retriever, labrador, pug, poodle, husky, beagle, samoyed
@@ -974,7 +987,7 @@ export const en: WordLists = {
       a nature reserve, a tea room, a tearoom, a craft fair, a fair, a fete, a matinee
       the pantomime, a open mic, a comedy (club|night|show), a drive in, the stadium, the races
       the ice rink, the bowling alley, the lido, a food (court|hall), Chinatown, the old town
-      a petting zoo, a animal shelter, a photobooth=photo booth`,
+      a petting zoo, a animal shelter, a photobooth=photo booth, ruins`,
     sight: `
       the sunset, the sunrise, golden hour, the moon, the full moon, stars, the sky, the night sky
       clouds, rainbows, the rain, the (smell|sound) of rain, thunder, thunderstorms=thunder
@@ -1004,9 +1017,9 @@ export const en: WordLists = {
       archery, go karting, axe throwing, trampolining, foraging, beachcombing, rock pooling
       geocaching, volunteering, diy, decorating, tie dye, candle making, wild swimming, a dog walk
       dog spotting, rollerblading, skateboarding, spin class, reformer, sightseeing, house hunting
-      charity shopping, macrame, quilting, weaving, felting, tufting, lino printing, linocut
-      woodworking, collage, upcycling, whittling, doodling, choir, tai chi, rowing, canoeing
-      rambling, mudlarking, pottering, tango, swing dancing=dancing, slow dancing=dancing
+      charity shopping, macrame, quilting, weaving, felting, tufting, linocut
+      woodworking, collage, upcycling, doodling, choir, tai chi, rowing, canoeing
+      rambling, pottering, tango, swing dancing=dancing, slow dancing=dancing
       sledging, kite flying, unboxing`,
     game: `
       board games, card games, video games, gaming, a jigsaw, a puzzle, a crossword, sudoku, Wordle
@@ -1248,18 +1261,16 @@ export const en: WordLists = {
       sprinkles, sweetener, chocolate, cocoa, caramel, vanilla, drizzle, marshmallow, froth, nutmeg
       water, dill, sesame, vinegar, salad, beetroot, relish`,
     heading: `
-      thing, stuff, note, idea, info, misc, random, general, other, tip, type, kind, sort, choice, pick
-      option, habit, routine, ritual, tradition, secret, special, current, latest, first, perfect, great
-      time, home, house, bed, sofa, couch, kitchen, balcony, desk, shelf, fridge, freezer, cupboard, car
-      office, work, town, outside, outdoors, together, childhood, rainy, sunny, smell, sound, cup, bite
-      fun, plan, outing, date, activity, adventure, essential, luxury, indulgent, request, haul
-      stop, run, fix, fuel, sip, side
-      listening, viewing, wear, wardrobe, decor, beauty, craft, interest, gesture, touch
-      moment, detail, view, bedside, pantry, elevenses, corner, street, stall
-      vibe, memory, nostalgia, nostalgic, hometown, seasonal, festive
-      everyday, quick, easy, late, early, post, pre, one, celebration, warmer, win, petrol
-      station, supermarket, end, start, bonus, perk, gem, find
-      discovery, round, nibble`,
+      thing, stuff, note, idea, info, misc, random, general, other, tip, type, kind, sort, choice
+      pick, option, habit, routine, ritual, tradition, secret, special, current, latest, first
+      perfect, great, time, home, house, bed, sofa, couch, kitchen, balcony, desk, shelf, fridge
+      freezer, cupboard, car, office, work, town, outside, outdoors, together, childhood, rainy
+      sunny, smell, sound, cup, bite, fun, plan, outing, date, activity, adventure, essential
+      luxury, indulgent, request, haul, run, fix, fuel, sip, side, listening, viewing, wear
+      wardrobe, decor, beauty, craft, interest, gesture, touch, moment, detail, view, bedside
+      pantry, elevenses, corner, street, stall, vibe, nostalgia, nostalgic, hometown, seasonal
+      festive, everyday, quick, easy, late, early, post, pre, one, celebration, warmer, win, petrol
+      station, supermarket, start, bonus, perk, gem, find, discovery, round, nibble`,
     varied: `
       cake, pie, tart, pastry, cookie, biscuit, doughnut, ice cream, candy, chocolate, crisps, bread
       cheese, sandwich, burger, pizza, pasta, noodles, dumplings, sushi, curry, soup, stew, salad, taco
@@ -1270,10 +1281,14 @@ export const en: WordLists = {
     intensifier: `too much, no end, no cap, like mad, like hell, something awful`,
     omitter: `skip, skip the, lose the, cut the, drop the`,
     leadIn: `from, near, opposite, behind, brand, style, flavour, flavor, flavoured`,
+    prefix: `our`,
+    hedge: `
+      some, still, gotta, gonna, check, waiting, working, research, doesnt, havent, hasnt
+      not, hard`,
     pursuit: `
       eats, buys, bought, ordered, chooses, chose, grabs, grabbed, finishes, finished, keeps
       kept, saves, saved, wears, wore, watches, watched, listens, listens to, visits, visited, follows
-      photographs, munches, snacks on, hunts, brings, picks up, packs, stocks, cooks`,
+      photographs, munches, snacks on, hunts, brings, picks up, packs, cooks`,
     frequency: `
       every, every time, every single time, each time, whenever, always, daily, weekly, nightly, all
       whole, entire, everywhere, constantly, regularly, for hours, dozens, nonstop, non stop`,
@@ -1310,5 +1325,6 @@ export const en: WordLists = {
     grief, loss, mourning, widow, evil, the devil, sin, cursed, a crime, criminal, war, the war
     affair, cheating, heartbroken, bittersweet, remind, reminds, insomnia, vertigo, anxiety
     hangover, trash, nasty, rude, junk, miserable, miserables, terrible, horrible, worst, gave up
-    kill me, takes, makes, says, goes, gets, keeps, thinks, thought, happened, started, might`,
+    kill me, takes, makes, says, goes, gets, keeps, thinks, thought, happened, started, might
+    stop, to stop, trouble, villain, agony, emergency`,
 };

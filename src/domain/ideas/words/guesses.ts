@@ -1,4 +1,4 @@
-import { roleByStem, wordFor, type ListedRole, type Word } from './lexicon';
+import { wordFor, type ListedRole, type Word } from './lexicon';
 
 const INFLECTING: readonly ListedRole[] = ['harm', 'dislike', 'vice', 'like'];
 
@@ -17,13 +17,9 @@ export function mistypedWord(key: string): { key: string; word: Word } | undefin
 }
 
 /** "Grinned" and "raving" are cues, since "grin" and "raves" are. */
-function roleByInflection(text: string): ListedRole | undefined {
-  const stem = /^([a-z]{3,})(?:ed|ing)$/.exec(text.toLowerCase())?.[1];
+export function roleByInflection(key: string): ListedRole | undefined {
+  const stem = /^([a-z]{3,})(?:ed|ing)$/.exec(key)?.[1];
   if (!stem) return undefined;
   const role = [`${stem}e`, stem, stem.replace(/(.)\1$/, '$1')].map(wordFor).find(Boolean)?.role;
   return INFLECTING.find((each) => each === role);
 }
-
-/** The role of an unlisted form of a cue. */
-export const guessedRole = (text: string): ListedRole | undefined =>
-  roleByStem(text) ?? roleByInflection(text);

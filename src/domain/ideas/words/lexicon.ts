@@ -27,6 +27,8 @@ const ROLE_BY_TRAIT: Record<keyof TraitLists, ListedRole> = {
   occasion: 'fact',
   intensifier: 'dislike',
   leadIn: 'plain',
+  prefix: 'filler',
+  hedge: 'plain',
   pursuit: 'story',
   frequency: 'plain',
   sentenceMark: 'filler',

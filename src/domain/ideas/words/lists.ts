@@ -66,6 +66,10 @@ export interface TraitLists {
   omitter: WordList;
   /** Opens a detail, and is none itself: "from", "flavour". */
   leadIn: WordList;
+  /** Stays in front of the thing's name: "our". */
+  prefix: WordList;
+  /** Opens an answer that puts the question off: "still", "some". */
+  hedge: WordList;
   /** What one does with a thing by choice: "buys". */
   pursuit: WordList;
   /** Shows that a pursuit is frequent or wholehearted: "every", "all". */

@@ -1,6 +1,6 @@
 import type { ThingKind } from '../kinds';
-import { guessedRole, mistypedWord } from './guesses';
-import { shelfFor, type ListedRole, type Word } from './lexicon';
+import { mistypedWord, roleByInflection } from './guesses';
+import { roleByStem, shelfFor, type ListedRole, type Word } from './lexicon';
 import { isThai, isWordy, keyOfUnits, unitsOf, type Unit } from './units';
 
 /** A `pause` may continue a list or an order, while a `stop` ends it. */
@@ -111,7 +111,7 @@ function joinShortPraise(a: Token, b: Token): Token | false {
 
 function guessed(token: Token): Token {
   if (token.role !== 'unknown') return token;
-  const role = guessedRole(textOf([token]));
+  const role = roleByStem(textOf([token])) ?? roleByInflection(token.key);
   if (role) return { ...token, role };
   const meant = mistypedWord(token.key);
   return meant ? { ...token, ...meant, role: meant.word.role, kind: meant.word.kind } : token;
