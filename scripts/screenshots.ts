@@ -22,7 +22,7 @@ function scaleText(factor) {
     .filter(
       (text) =>
         !text.matches(
-          '[aria-hidden], [aria-hidden] > :only-child, div:has(> svg) + *, h2[aria-label]',
+          '[aria-hidden], [aria-hidden] > :only-child, [role=img] > [dir]:not(:first-child), h2[aria-label]',
         ),
     )
     .map((text) => ({ text, ...getComputedStyle(text) }));

@@ -30,7 +30,8 @@ export function DateRow({ occurrence, amongOthers, ...behaviour }: Props): React
   const { format } = words;
   const years = yearsReached(words, occurrence);
   const underItsMonth = amongOthers && !isPast(occurrence);
-  const year = !underItsMonth && format.year(yearOf(day));
+  // Under a yearly date's title, a year would read as the year of birth.
+  const year = !underItsMonth && yearOf(day) === date.year && format.year(date.year);
   const whose = amongOthers && notebook?.name;
   const sentence = countdownSentence(words, date.title, daysLeft);
 

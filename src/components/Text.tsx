@@ -10,5 +10,6 @@ interface Props extends TextProps<never> {
 export function Text({ variant = 'bodyMedium', color, muted, style, ...rest }: Props): ReactNode {
   const { colors } = useAppTheme();
   const ink = color ?? (muted ? colors.onSurfaceVariant : colors.onSurface);
-  return <PaperText variant={variant} style={[{ color: ink }, style]} {...rest} />;
+  // Without the minimum, a browser lets one long word push its neighbours off the screen.
+  return <PaperText variant={variant} style={[{ color: ink, minWidth: 0 }, style]} {...rest} />;
 }

@@ -4,6 +4,7 @@ import { TextInput, type TextInputProps } from 'react-native-paper';
 import type { FieldError } from '../domain/forms/fields';
 import { useWords } from '../hooks/runtime';
 import { useAppTheme } from '../hooks/theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { errorMessage } from '../i18n/phrases';
 import { radius, space } from '../theme/tokens';
 import { FieldLabel } from './FieldLabel';
@@ -12,10 +13,12 @@ import { Text } from './Text';
 export function ErrorText({ error }: { error: FieldError | string | undefined }): ReactNode {
   const words = useWords();
   const { colors } = useAppTheme();
-  if (!error) return null;
+  const message = typeof error === 'object' ? errorMessage(words, error) : error;
+  useAnnouncement(message);
+  if (!message) return null;
   return (
     <Text role="alert" aria-live="polite" color={colors.error} style={styles.error}>
-      {typeof error === 'string' ? error : errorMessage(words, error)}
+      {message}
     </Text>
   );
 }

@@ -42,6 +42,8 @@ export const QUESTION_CATEGORY: Record<QuestionKey, Category> = {
 };
 
 /** These two are answered by an important date of the same kind, not by a note. */
-export function isDateQuestion(key: QuestionKey): key is 'birthday' | 'first_meeting' {
-  return QUESTION_CATEGORY[key] === 'dates';
+export function isDateQuestion(key: string): key is 'birthday' | 'first_meeting' {
+  return key === 'birthday' || key === 'first_meeting';
 }
+
+export const NOTE_QUESTIONS = QUESTION_KEYS.filter((key) => !isDateQuestion(key));

@@ -6,7 +6,7 @@ export interface Answer {
   key: QuestionKey;
   /** Null while unanswered. */
   certainty: Certainty | null;
-  note?: Note;
+  notes: Note[];
   date?: ImportantDate;
 }
 
@@ -21,6 +21,12 @@ const IDEA_QUESTIONS: readonly QuestionKey[] = [
   'dream_trip',
 ];
 
+/** The surest first, which is the one that counts. */
+export function notesAnswering(key: QuestionKey, notes: readonly Note[]): Note[] {
+  const linked = notes.filter((note) => note.questionKey === key);
+  return sortedBy(linked, (note) => CERTAINTIES.indexOf(note.certainty));
+}
+
 export function answerTo(
   key: QuestionKey,
   notes: readonly Note[],
@@ -28,11 +34,10 @@ export function answerTo(
 ): Answer {
   if (isDateQuestion(key)) {
     const date = dates.find((each) => each.kind === key);
-    return { key, date, certainty: date ? 'certain' : null };
+    return { key, date, notes: [], certainty: date ? 'certain' : null };
   }
-  const linked = notes.filter((each) => each.questionKey === key);
-  const [note] = sortedBy(linked, (each) => CERTAINTIES.indexOf(each.certainty));
-  return { key, note, certainty: note?.certainty ?? null };
+  const linked = notesAnswering(key, notes);
+  return { key, notes: linked, certainty: linked[0]?.certainty ?? null };
 }
 
 export function answersOf(notes: readonly Note[], dates: readonly ImportantDate[]): Answer[] {

@@ -27,7 +27,7 @@ export function useGlide(target: number, start: number = target): Animated.Value
       toValue: target,
       duration: reduced ? 0 : MOTION_MS,
       easing: Easing.out(Easing.cubic),
-      // It also drives widths and SVG strokes, which the native driver cannot.
+      // It also drives widths, which the native driver cannot.
       useNativeDriver: false,
     }).start();
   }, [value, target, reduced]);

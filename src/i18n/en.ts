@@ -108,7 +108,7 @@ export const en = {
   },
   home: {
     score: 'How well you know %{name}',
-    scoreSentence: 'You know %{score}% of %{name}’s answers',
+    scoreSentence: 'Your score for knowing %{name} is %{score}%',
     openQuestions: { one: '1 question still open', other: '%{count} questions still open' },
     allAnswered: 'Every question answered',
     nextDates: 'Next dates',
@@ -126,7 +126,7 @@ export const en = {
     whichDate: 'For which date?',
     savedAsGift: 'Saved to %{title}',
     stopUsing: 'Don’t use this note',
-    stopped: 'That note will give no more ideas',
+    stopped: '“%{title}” will give no more ideas',
     skip: 'Skip this week',
     skipped: 'Skipped this week. A new idea comes on Monday.',
     showAgain: 'Show it again',
@@ -196,6 +196,10 @@ export const en = {
     noneBody: 'Birthdays and anniversaries from every notebook line up here.',
     whose: 'Whose date is it?',
     deleted: 'Date deleted',
+    savedBut: {
+      off: 'Date saved, but notifications are not allowed',
+      failed: 'Date saved, but its reminders could not be set',
+    },
   },
   dateEditor: {
     newTitle: 'New date',
@@ -204,7 +208,7 @@ export const en = {
     titles: {
       birthday: '%{name}’s birthday',
       anniversary: 'Anniversary with %{name}',
-      first_meeting: 'First meeting with %{name}',
+      first_meeting: 'The day I met %{name}',
     },
     day: 'Day',
     month: 'Month',
@@ -229,6 +233,7 @@ export const en = {
     field: 'Gift idea',
     deleted: 'Gift idea deleted',
     given: 'Given before',
+    countedAsGiven: 'Counted as given on the day',
     putBack: 'Put back on the list',
   },
   plan: {
@@ -264,6 +269,7 @@ export const en = {
     unanswered: 'Unanswered',
     tip: 'How to find out unnoticed',
     answer: 'Answer',
+    alsoNoted: 'You also noted: %{text}',
     saved: 'Answer saved',
     upNext: 'Next question',
     backToList: 'Done for now',
@@ -297,7 +303,7 @@ export const en = {
   notification: {
     noGifts: 'No gift ideas yet — add one',
     allBought: 'Nothing left on your gift list — add an idea',
-    discreet: { title: 'You have something', body: 'Open Saijai to see it' },
+    discreet: { title: 'A date to remember', body: 'Open Saijai to see it' },
     test: { title: 'Test reminder', body: 'This is how your reminders will arrive' },
     nudge: { title: 'A new week, a new idea', body: 'Open Saijai to see it' },
     openApp: {
@@ -355,7 +361,7 @@ export const en = {
   backup: {
     save: 'Save a backup',
     never: 'The file is not encrypted. No backup made yet.',
-    last: 'The file is not encrypted. Last made %{day}.',
+    last: 'The file is not encrypted. Last made %{day}; make sure that you kept it.',
     saveFailed: 'The backup could not be saved',
     restore: 'Restore a backup',
     restoreHint: 'Adds what is missing, deletes nothing',
@@ -404,6 +410,9 @@ export const en = {
       'Affected: %{collections}. Everything readable is here, and the damaged part is kept on this phone. A backup can bring back the rest.',
     dismiss: 'Dismiss',
     recovered: 'Recovered',
+    unnamed: 'Whose notebook is this?',
+    unnamedBody: 'Its notes and dates were rescued, but its name could not be read.',
+    giveName: 'Give it a name',
   },
   stopped: {
     unreadable: {

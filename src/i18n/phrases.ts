@@ -1,7 +1,7 @@
 import { dayOf, timeOf, yearOf, type Day } from '../domain/day';
 import type { FieldError } from '../domain/forms/fields';
 import type { Occurrence } from '../domain/occurrence';
-import type { DateKind } from '../domain/records';
+import type { DateKind, Note } from '../domain/records';
 import { comparable } from '../domain/text';
 import { en } from './en';
 import type { DayStyle } from './formats';
@@ -45,20 +45,25 @@ export function suggestedDateTitle({ t }: Words, kind: DateKind, name: string): 
   return kind === 'other' ? '' : t(`dateEditor.titles.${kind}`, { name });
 }
 
-/** Names the year only when it is not this one. */
+/** Names the year only when it is a later one. */
 export function nearDay(
   { format }: Words,
   day: Day,
   today: Day,
   style: DayStyle = 'short',
 ): string {
-  return yearOf(day) === yearOf(today) ? format.day(day, style) : format.dayWithYear(day, style);
+  return yearOf(day) <= yearOf(today) ? format.day(day, style) : format.dayWithYear(day, style);
 }
 
 /** "Mon 11 Jan, 09:00" */
 export function moment(words: Words, instant: Date, today: Day): string {
   const day = nearDay(words, dayOf(instant), today);
   return words.t('countdown.moment', { day, time: words.format.time(timeOf(instant)) });
+}
+
+/** A note's own title can be the answer, as in "แพ้กุ้ง". The question's title cannot. */
+export function answerText(notes: readonly Note[], questionTitle: string): string {
+  return dotted(...notes.map(({ title, value }) => value || (title !== questionTitle && title)));
 }
 
 export function errorMessage({ t, format }: Words, error: FieldError): string {

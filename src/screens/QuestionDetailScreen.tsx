@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Button } from '../components/Button';
 import { CertaintyPicker } from '../components/CertaintyPicker';
 import { IconLine } from '../components/IconLine';
 import { Panel } from '../components/Panel';
+import { QuestionTip } from '../components/QuestionTip';
 import { Row } from '../components/Row';
 import { ScoreSummary } from '../components/ScoreSummary';
 import { EditorScreen } from '../components/screen/EditorScreen';
@@ -15,13 +16,12 @@ import { Text } from '../components/Text';
 import { TextField } from '../components/TextField';
 import { QUESTION_CATEGORY } from '../domain/questions';
 import type { Notebook } from '../domain/records';
-import { nextUnanswered } from '../domain/score';
-import { useAnswers } from '../hooks/records';
+import { nextUnanswered, notesAnswering } from '../domain/score';
+import { useAnswers, useChildren } from '../hooks/records';
 import { useWords } from '../hooks/runtime';
-import { useAppTheme } from '../hooks/theme';
 import { useNoteEditor } from '../hooks/useNoteEditor';
 import { useOpenQuestion } from '../hooks/useOpenQuestion';
-import { space } from '../theme/tokens';
+import { answerText } from '../i18n/phrases';
 
 type Params = ParamsOf<'QuestionDetail'>;
 type Props = Params & { notebook: Notebook };
@@ -32,10 +32,9 @@ function AnswerForm({
   onSaved,
 }: Props & { onSaved: () => void }): ReactNode {
   const { t, question } = useWords();
-  const tone = useAppTheme().tones.accent;
-  const { title, prompt, tip } = question(questionKey, notebook.name);
+  const { title, prompt } = question(questionKey, notebook.name);
   const category = QUESTION_CATEGORY[questionKey];
-  const note = useAnswers(notebook.id).find((answer) => answer.key === questionKey)?.note;
+  const [note, ...otherNotes] = notesAnswering(questionKey, useChildren('notes', notebook.id));
   const editor = useNoteEditor(notebook, note ?? { category, title, questionKey }, onSaved);
   const { draft, change } = editor;
 
@@ -44,14 +43,7 @@ function AnswerForm({
       <Text variant="headlineSmall" role="heading" aria-level={2}>
         {prompt}
       </Text>
-      <Panel tone={tone} style={styles.tip}>
-        <IconLine icon="lightbulb-on-outline" color={tone.ink}>
-          {t('questions.tip')}
-        </IconLine>
-        <Text variant="bodyLarge" color={tone.ink}>
-          {tip}
-        </Text>
-      </Panel>
+      <QuestionTip questionKey={questionKey} name={notebook.name} />
       <TextField
         multiline
         label={t('questions.answer')}
@@ -62,6 +54,11 @@ function AnswerForm({
       />
       {draft.title !== title && (
         <IconLine icon="note-text-outline">{t('idea.source', { title: draft.title })}</IconLine>
+      )}
+      {otherNotes.length > 0 && (
+        <IconLine icon="note-multiple-outline">
+          {t('questions.alsoNoted', { text: answerText(otherNotes, title) })}
+        </IconLine>
       )}
       <CertaintyPicker value={draft.certainty} onChange={(certainty) => change({ certainty })} />
     </EditorScreen>
@@ -75,10 +72,7 @@ function AnswerSaved({ notebook, questionKey }: Props): ReactNode {
   const openQuestion = useOpenQuestion(notebook.id, 'replace');
 
   return (
-    <Screen
-      title={t('questions.saved')}
-      footer={<Button label={t('questions.backToList')} onPress={() => navigation.goBack()} />}
-    >
+    <Screen title={t('questions.saved')}>
       <ScrollView {...blocksBody}>
         <ScoreSummary notebook={notebook} />
         {next && (
@@ -94,6 +88,7 @@ function AnswerSaved({ notebook, questionKey }: Props): ReactNode {
             </Panel>
           </Section>
         )}
+        <Button label={t('questions.backToList')} onPress={() => navigation.goBack()} />
       </ScrollView>
     </Screen>
   );
@@ -109,5 +104,3 @@ function QuestionDetail(props: Props): ReactNode {
 }
 
 export const QuestionDetailScreen = notebookScreen<Params>(QuestionDetail);
-
-const styles = StyleSheet.create({ tip: { gap: space.sm, padding: space.screen } });

@@ -16,14 +16,17 @@ import type { Answer } from '../domain/score';
 import { useAnswers } from '../hooks/records';
 import { useWords } from '../hooks/runtime';
 import { useOpenQuestion } from '../hooks/useOpenQuestion';
+import { answerText } from '../i18n/phrases';
 
 function Questions({ notebook }: { notebook: Notebook }): ReactNode {
   const { t, question, format } = useWords();
   const openQuestion = useOpenQuestion(notebook.id);
   const groups = grouped(useAnswers(notebook.id), (answer) => QUESTION_CATEGORY[answer.key]);
 
-  const answerText = ({ note, date }: Answer): string | undefined =>
-    date ? format.day(dayInYear(date, LEAP_YEAR), 'dayAndMonth') : note?.value || note?.title;
+  const subtitleOf = ({ key, notes, date }: Answer): string =>
+    date
+      ? format.day(dayInYear(date, LEAP_YEAR), 'dayAndMonth')
+      : answerText(notes, question(key, notebook.name).title);
 
   return (
     <Screen title={t('questions.title')}>
@@ -36,7 +39,7 @@ function Questions({ notebook }: { notebook: Notebook }): ReactNode {
                 <Row
                   key={answer.key}
                   title={question(answer.key, notebook.name).prompt}
-                  subtitle={answerText(answer)}
+                  subtitle={subtitleOf(answer)}
                   subtitleLines={2}
                   onPress={() => openQuestion(answer.key)}
                   detail={

@@ -9,7 +9,7 @@ import { wordsFor } from '../i18n/words';
 import type { Services } from '../services';
 import { outgrowsLimit } from '../storage/format';
 import { withOverridesReleased } from './overrides';
-import type { AppState } from './state';
+import type { AppState, Message } from './state';
 
 const MESSAGE_MS = 5000;
 
@@ -24,7 +24,7 @@ export interface Core {
   /** For his changes. False, with a message, when a collection has no room for them. */
   commit: (changes: Partial<Data>) => boolean;
   deleteWithUndo: (from: ListName, id: string, message: TextKey) => void;
-  say: (message: TextKey, values?: TextValues) => void;
+  say: (message: TextKey, values?: TextValues, undo?: () => void) => void;
 }
 
 export function createCore(services: Services): Core {
@@ -33,7 +33,7 @@ export function createCore(services: Services): Core {
     data: EMPTY_DATA,
     today: dayOf(services.now()),
     words: wordsFor(EMPTY_DATA.settings, services.locale()),
-    message: null,
+    messages: [],
     saveFailed: false,
     keptKeys: [],
     pickedBackup: null,
@@ -44,12 +44,19 @@ export function createCore(services: Services): Core {
     tapped: null,
   }));
   const data = (): Data => store.getState().data;
-  let messageTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function say(key: TextKey, values?: TextValues, undo?: () => void): void {
-    store.setState(({ words }) => ({ message: { text: words.t(key, values), undo } }));
-    clearTimeout(messageTimer);
-    messageTimer = setTimeout(() => store.setState({ message: null }), MESSAGE_MS);
+  function say(key: TextKey, values?: TextValues, revert?: () => void): void {
+    const remove = (): void =>
+      store.setState(({ messages }) => ({ messages: messages.filter((each) => each !== message) }));
+    const undo = (): void => {
+      remove();
+      revert?.();
+    };
+    const message: Message = { text: store.getState().words.t(key, values), undo: revert && undo };
+    store.setState(({ messages }) => ({
+      messages: [...messages.filter((each) => each.undo), message],
+    }));
+    setTimeout(remove, MESSAGE_MS);
   }
 
   function write(changes: Partial<Data>): void {
@@ -75,10 +82,7 @@ export function createCore(services: Services): Core {
     const before = data();
     const after = withoutRecord(before, from, id);
     write(after);
-    say(message, {}, () => {
-      store.setState({ message: null });
-      commit(withDeletionUndone(data(), before, after));
-    });
+    say(message, {}, () => commit(withDeletionUndone(data(), before, after)));
   }
 
   return {

@@ -26,7 +26,8 @@ export function applyWeekRule(core: Core, notebookId: string, rule: WeekRule): v
   const before = childrenOf(data.ideas, notebookId);
   const after = rule({
     notebook,
-    notes: childrenOf(data.notes, notebookId),
+    // An idea needs a name, and a recovered notebook has none yet.
+    notes: notebook.recovered ? [] : childrenOf(data.notes, notebookId),
     ideas: before,
     weekStart: mondayOf(today),
     wording: ideaWording(words.language),

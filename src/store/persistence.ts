@@ -55,7 +55,7 @@ export function createPersistence({ store, services, data, write }: Core): Persi
     await eraseStorage(services.storage);
     saved = { ...EMPTY_DATA };
     const { permissionAsked } = data().settings;
-    store.setState({ status: 'ready', keptKeys: [], saveFailed: false });
+    store.setState({ status: 'ready', keptKeys: [], saveFailed: false, messages: [] });
     write({ ...EMPTY_DATA, settings: { ...EMPTY_DATA.settings, permissionAsked } });
   }
 

@@ -78,7 +78,7 @@ export function createReconciler({ store, services, data, write }: Core): Reconc
     record(scheduled);
   }
 
-  async function clearDeleted(): Promise<void> {
+  async function clearTray(): Promise<void> {
     const dateIds = [...toClear];
     if (dateIds.length > 0) await reminders.clearDelivered(dateIds);
     for (const id of dateIds) toClear.delete(id);
@@ -88,7 +88,7 @@ export function createReconciler({ store, services, data, write }: Core): Reconc
     if (store.getState().status !== 'ready') return;
     try {
       await applyPlan();
-      await clearDeleted();
+      await clearTray();
     } catch {
       store.setState({ schedulingFailed: true });
     }
@@ -98,7 +98,10 @@ export function createReconciler({ store, services, data, write }: Core): Reconc
   function onChange(state: AppState, previous: AppState): void {
     if (recording || previous.status === 'loading') return;
     if (sameItems(inputsOf(state), inputsOf(previous))) return;
-    turnedDiscreet ||= state.data.settings.discreet && !previous.data.settings.discreet;
+    if (state.data.settings.discreet && !previous.data.settings.discreet) {
+      turnedDiscreet = true;
+      for (const { id } of state.data.dates) toClear.add(id);
+    }
     for (const { id } of missingFrom(state.data.dates, previous.data.dates)) {
       deletedDates.add(id);
       toClear.add(id);

@@ -16,7 +16,8 @@ export interface AppState {
   data: Data;
   today: Day;
   words: Words;
-  message: Message | null;
+  /** The last one shows. An earlier Undo is offered again once it is out of the way. */
+  messages: readonly Message[];
 
   saveFailed: boolean;
   /** Storage keys that hold the raw text of damaged collections. */

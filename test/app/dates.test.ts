@@ -30,7 +30,7 @@ describe('the editor', () => {
   test('the kind fills in the title until he writes his own', async () => {
     await openNewDate();
     await tap('First meeting', 'radio');
-    expect(field('Title')).toHaveDisplayValue('First meeting with Nim');
+    expect(field('Title')).toHaveDisplayValue('The day I met Nim');
     await type('Title', 'The bookshop');
     await tap('Anniversary', 'radio');
     expect(field('Title')).toHaveDisplayValue('The bookshop');
@@ -142,6 +142,14 @@ describe('gifts', () => {
     await tapThrough(/^Add$/, 'Back', 'Keep editing');
     expect(shows('Keep this to 120 characters or fewer')).toBe(true);
     expect(field('Add a gift idea')).toHaveDisplayValue('🎁'.repeat(121));
+  });
+
+  test('stay in place when ticked after the day, and count as given', async () => {
+    const phone = await openDetail({ gifts: [aGift()] });
+    await phone.comeBackAt('2027-01-18 08:00');
+    await tap('Earrings', 'checkbox');
+    expect(control('Counted as given', 'checkbox')).toBeChecked();
+    expect(shows('Given before')).toBe(true);
   });
 
   test('move to Given before after the day, and can be put back', async () => {

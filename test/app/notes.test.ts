@@ -104,9 +104,7 @@ describe('the idea card', () => {
       dates: [aDate(), aDate({ id: 'day', title: 'Our day' })],
     });
     await tapThrough('Idea options', 'Save as gift idea', 'Our day');
-    expect(phone.stored('gifts')).toMatchObject([
-      { dateId: 'day', text: expect.stringMatching(/sunflowers/i) },
-    ]);
+    expect(phone.stored('gifts')).toMatchObject([{ dateId: 'day', text: 'Sunflowers' }]);
     await tapThrough('Idea options', 'Don’t use this note');
     expect(shows('Add a few notes to get ideas')).toBe(true);
   });
@@ -149,6 +147,41 @@ describe('questions', () => {
     await tapThrough('How well you know Nim', 'When is Nim’s birthday?');
     expect(field('Day')).toHaveDisplayValue('17');
     await tapThrough('Back', 'first meet');
-    expect(field('Title')).toHaveDisplayValue('First meeting with Nim');
+    expect(field('Title')).toHaveDisplayValue('The day I met Nim');
+    expect(shows(/oldest photo/)).toBe(true);
   });
+});
+
+test('a question’s title links it, and a new title lets it go', async () => {
+  await openNotebook();
+  await tapThrough('Sizes, ', 'Add note');
+  await type('Title', ' shoes');
+  expect(shows('What is Nim’s shoe size?')).toBe(true);
+  await type('Title', 'Bracelet');
+  expect(shows('What is Nim’s shoe size?')).toBe(false);
+});
+
+test('a second allergy does not hide the first', async () => {
+  await openNotebook({
+    notes: [aNote(ALLERGY), aNote({ ...ALLERGY, value: 'peanuts', certainty: 'certain' })],
+  });
+  await tap('How well you know Nim');
+  expect(shows('peanuts · shrimp')).toBe(true);
+  await tap('allergic');
+  expect(shows('You also noted: shrimp')).toBe(true);
+});
+
+test('two quick deletions can both be undone', async () => {
+  const phone = await openNotebook({ notes: [aNote(), aNote({ title: 'jazz' })] });
+  const before = phone.stored('notes');
+  await tapThrough(
+    'Small things',
+    'jazz',
+    'Delete note',
+    'sunflowers',
+    'Delete note',
+    'Undo',
+    'Undo',
+  );
+  expect(phone.stored('notes')).toEqual(before);
 });

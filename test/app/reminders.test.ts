@@ -24,6 +24,7 @@ test('denied: the date is saved and he is told; allowing it later sets the remin
   const openSystemSettings = jest.fn(async () => undefined);
   const phone = await saveFirstDate({ answerPrompt: async () => 'denied', openSystemSettings });
   expect(phone.stored('dates')).toMatchObject([{ scheduledIds: [] }]);
+  expect(shows('Date saved, but notifications are not allowed')).toBe(true);
   await tap('Nim’s birthday');
   expect(shows('Reminders are off')).toBe(true);
   await tapThrough('Back', 'Back');

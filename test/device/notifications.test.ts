@@ -11,6 +11,8 @@ jest.mock('expo-localization', () => ({
   getCalendars: jest.fn(() => [{ calendar: 'gregory' }]),
 }));
 jest.mock('expo-notifications/build/warnOfExpoGoPushUsage');
+jest.mock('expo-notifications/build/NotificationChannelManager', () => ({}));
+jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({}));
 jest.mock('expo-notifications/build/NotificationScheduler', () => ({
   scheduleNotificationAsync: jest.fn(async (id) => id),
 }));

@@ -155,3 +155,10 @@ test('deleting a date clears its delivered notifications, and no others', async 
   await app.act('deleteDate', 'birthday');
   expect(phone.reminders.delivered.map(({ dateId }) => dateId)).toEqual(['other']);
 });
+
+test('turning discreet clears the names that are already in the tray', async () => {
+  const { phone, app } = await open();
+  expect(await comeBackAt(phone, '2027-01-11 10:00')).toHaveLength(1);
+  await app.act('changeSettings', { discreet: true });
+  expect(phone.reminders.delivered).toEqual([]);
+});

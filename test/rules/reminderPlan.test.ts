@@ -49,7 +49,7 @@ describe('words', () => {
 
   test('a discreet reminder has no name, title or gift', () => {
     expect(texts({ gifts: [aGift()], settings: { discreet: true } })[0]).toEqual({
-      title: 'You have something in 7 days',
+      title: 'A date to remember in 7 days',
       body: 'Open Saijai to see it',
     });
   });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { CATEGORIES, QUESTION_KEYS } from '../../src/domain/questions';
 import { ADVANCE_DAYS, CERTAINTIES, DATE_KINDS, RELATIONS } from '../../src/domain/records';
 import { aDate, aGift, aNote, aNotebook, aStep, someData } from './records';

@@ -3,14 +3,16 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useAppState, useWords } from '../../hooks/runtime';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radius, space } from '../../theme/tokens';
 import { tapLightly } from '../haptics';
 
 /** The store times each message, so one that is said on leaving a screen shows on the next. */
 export function MessageBar(): ReactNode {
   const { t } = useWords();
-  const message = useAppState((state) => state.message);
+  const message = useAppState((state) => state.messages.at(-1));
   const isFocused = useIsFocused();
+  useAnnouncement(isFocused && message?.text);
   if (!message || !isFocused) return null;
 
   const undo = (): void => {

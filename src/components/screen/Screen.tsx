@@ -4,6 +4,7 @@ import { FAB } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppState, useWords } from '../../hooks/runtime';
 import { useAppTheme } from '../../hooks/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { contentColumn, space } from '../../theme/tokens';
 import type { Action } from '../Button';
 import { Icon } from '../Icon';
@@ -23,6 +24,7 @@ function SaveError(): ReactNode {
   const { t } = useWords();
   const { ink, tint } = useAppTheme().tones.error;
   const saveFailed = useAppState((state) => state.saveFailed);
+  useAnnouncement(saveFailed && t('storage.saveFailed'));
   if (!saveFailed) return null;
   return (
     <View role="alert" aria-live="assertive" style={{ backgroundColor: tint }}>

@@ -54,7 +54,8 @@ export function firingsOf(
     next = oneShot(year);
   }
 
-  const movesInLeapYears = leadDay(LEAP_YEAR).slice(5) !== leadDay(LEAP_YEAR + 1).slice(5);
+  const movesInLeapYears =
+    rule.month <= 3 && leadDay(LEAP_YEAR).slice(5) !== leadDay(LEAP_YEAR + 1).slice(5);
   const wouldStartEarly = year === rule.year && oneShot(year - 1).fireAt > after;
   // The phone would repeat the hour that a clock change pushed this firing into.
   const movedByClockChange = timeOf(next.fireAt) !== rule.remindTime;

@@ -1,20 +1,12 @@
 import type { Thing } from '../../domain/ideas/kinds';
 import type { IdeaWording } from '../../domain/ideas/sentences';
-
-/** Thai runs together, but takes a space after ๆ and around quotations and other scripts. */
-function join(pieces: readonly string[]): string {
-  return pieces.reduce((text, piece) => {
-    const seam = text.slice(-1) + piece.charAt(0);
-    const runsOn = seam.length < 2 || /\s|^“|”$|^(?!ๆ)[ก-๛]{2}/.test(seam);
-    return `${text}${runsOn ? '' : ' '}${piece}`;
-  }, '');
-}
+import { joinText } from '../fill';
 
 function list(things: readonly Thing[]): string {
   const words = things.map((thing) => thing.words);
   const last = words.pop() ?? '';
   if (words.length === 0) return last;
-  return join([words.join(' '), words.length > 1 ? ' หรือ' : 'หรือ', last]);
+  return joinText([words.join(' '), words.length > 1 ? ' หรือ' : 'หรือ', last]);
 }
 
 export const th: IdeaWording = {
@@ -188,5 +180,5 @@ export const th: IdeaWording = {
   plain: 'สัปดาห์นี้นึกถึง{name}กับ “{thing}”',
   withoutNote: 'เรื่องเล็ก ๆ เพื่อ{name}',
   list,
-  join,
+  join: joinText,
 };

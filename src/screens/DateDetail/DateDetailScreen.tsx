@@ -21,6 +21,7 @@ import { GivenBefore } from './GivenBefore';
 import { PlanCard } from './PlanCard';
 import { ScheduledReminders } from './ScheduledReminders';
 import { Sizes } from './Sizes';
+import { useFollowGrowth } from './useFollowGrowth';
 
 const KIND_ICONS: Record<DateKind, IconName> = {
   birthday: 'cake-variant-outline',
@@ -61,7 +62,8 @@ function DateDetail({ date }: { date: ImportantDate }): ReactNode {
   const navigation = useNavigation();
   const { t } = useWords();
   const name = useAppState((state) => nameToAdd(date, state.data.notebooks));
-  const { current, given } = giftListOf(useChildren('gifts', date.id), date, useToday());
+  const [scroller, followGrowth] = useFollowGrowth();
+  const { given } = giftListOf(useChildren('gifts', date.id), date, useToday());
   const edit = (): void =>
     navigation.navigate('DateEditor', { notebookId: date.notebookId, dateId: date.id });
 
@@ -70,10 +72,10 @@ function DateDetail({ date }: { date: ImportantDate }): ReactNode {
       title={withName(name, date.title)}
       edit={{ label: t('dateEditor.editTitle'), onPress: edit }}
     >
-      <ScrollView {...blocksBody}>
+      <ScrollView {...blocksBody} {...scroller}>
         <Countdown date={date} />
         <ReminderNotice />
-        <GiftIdeas dateId={date.id} gifts={current} />
+        <GiftIdeas date={date} onAdded={followGrowth} />
         <Sizes notebookId={date.notebookId} />
         <PlanCard date={date} />
         <ScheduledReminders date={date} />

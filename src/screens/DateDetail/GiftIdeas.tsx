@@ -3,19 +3,44 @@ import { CheckRow } from '../../components/CheckRow';
 import { DiscardDialog } from '../../components/DiscardDialog';
 import { RowGroup } from '../../components/Panel';
 import { Section } from '../../components/Section';
-import type { GiftIdea } from '../../domain/records';
+import { Text } from '../../components/Text';
+import type { Day } from '../../domain/day';
+import { giftListOf } from '../../domain/gifts';
+import type { GiftIdea, ImportantDate } from '../../domain/records';
 import { isBlank } from '../../domain/text';
-import { useActions, useWords } from '../../hooks/runtime';
+import { useChildren } from '../../hooks/records';
+import { useActions, useToday, useWords } from '../../hooks/runtime';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { GiftInput } from './GiftInput';
 
-export function GiftIdeas({ dateId, gifts }: { dateId: string; gifts: GiftIdea[] }): ReactNode {
+type ByGift<Value> = Partial<Record<string, Value>>;
+
+export function GiftIdeas({
+  date,
+  onAdded,
+}: {
+  date: ImportantDate;
+  onAdded: () => void;
+}): ReactNode {
   const { t } = useWords();
+  const today = useToday();
   const { addGift, renameGift, setGiftBought, deleteGift } = useActions();
+  const gifts = useChildren('gifts', date.id);
+  const { given } = giftListOf(gifts, date, today);
   const [newText, setNewText] = useState('');
-  const [edits, setEdits] = useState<Partial<Record<string, string>>>({});
+  const [edits, setEdits] = useState<ByGift<string>>({});
+  const [tickedOn, setTickedOn] = useState<ByGift<Day>>({});
   const hasEdits = gifts.some(({ id, text }) => (edits[id] ?? text) !== text);
   const guard = useLeaveGuard(hasEdits || !isBlank(newText));
+
+  // A late tick makes a gift given at once. Its row stays, or the next would slide under his finger.
+  const listed = gifts.filter((gift) => !given.includes(gift) || tickedOn[gift.id] === today);
+
+  const add = (text: string): void => {
+    if (!addGift(date.id, text)) return;
+    setNewText('');
+    onAdded();
+  };
 
   const rowOf = (gift: GiftIdea): ReactNode => {
     const edit = edits[gift.id];
@@ -25,10 +50,15 @@ export function GiftIdeas({ dateId, gifts }: { dateId: string; gifts: GiftIdea[]
         key={gift.id}
         text={gift.text}
         checked={gift.bought}
-        onChange={(bought) => setGiftBought(gift, bought)}
+        onChange={(bought) => {
+          setTickedOn({ ...tickedOn, [gift.id]: today });
+          setGiftBought(gift, bought);
+        }}
         onEdit={() => setEdit(gift.text)}
         onDelete={() => deleteGift(gift.id)}
-      />
+      >
+        {given.includes(gift) && <Text muted>{t('gifts.countedAsGiven')}</Text>}
+      </CheckRow>
     ) : (
       <GiftInput
         key={gift.id}
@@ -43,12 +73,8 @@ export function GiftIdeas({ dateId, gifts }: { dateId: string; gifts: GiftIdea[]
   return (
     <Section title={t('gifts.heading')}>
       <RowGroup>
-        {gifts.map(rowOf)}
-        <GiftInput
-          value={newText}
-          onChangeText={setNewText}
-          onSubmit={(text) => addGift(dateId, text) && setNewText('')}
-        />
+        {listed.map(rowOf)}
+        <GiftInput value={newText} onChangeText={setNewText} onSubmit={add} />
       </RowGroup>
       <DiscardDialog question={guard.question} />
     </Section>

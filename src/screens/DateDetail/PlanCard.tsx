@@ -8,13 +8,15 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { ImportantDate } from '../../domain/records';
 import { useSurprisePlan } from '../../hooks/records';
-import { useWords } from '../../hooks/runtime';
-import { dotted } from '../../i18n/phrases';
+import { useToday, useWords } from '../../hooks/runtime';
+import { dotted, nearDay } from '../../i18n/phrases';
 import { space } from '../../theme/tokens';
 
 export function PlanCard({ date }: { date: ImportantDate }): ReactNode {
   const navigation = useNavigation();
-  const { t, format } = useWords();
+  const words = useWords();
+  const today = useToday();
+  const { t } = words;
   const plan = useSurprisePlan(date);
   const { next } = plan;
   const open = (): void => navigation.navigate('PlanEditor', { dateId: date.id });
@@ -37,7 +39,7 @@ export function PlanCard({ date }: { date: ImportantDate }): ReactNode {
             {next
               ? dotted(
                   t('plan.next', { text: next.step.text }),
-                  next.dueDay && format.day(next.dueDay, 'short'),
+                  next.dueDay && nearDay(words, next.dueDay, today),
                   next.overdue && t('plan.overdue'),
                 )
               : t('plan.ready')}

@@ -2,10 +2,13 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { Choices } from '../../components/Choices';
 import { Panel } from '../../components/Panel';
+import { QuestionTip } from '../../components/QuestionTip';
+import { ReminderNotice } from '../../components/ReminderNotice';
 import { EditorScreen } from '../../components/screen/EditorScreen';
 import { notebookScreen, type ParamsOf } from '../../components/screen/recordScreens';
 import { SwitchRow } from '../../components/SwitchRow';
 import { TextField } from '../../components/TextField';
+import { isDateQuestion } from '../../domain/questions';
 import { DATE_KINDS, type Notebook } from '../../domain/records';
 import { useRecord } from '../../hooks/records';
 import { useActions, useWords } from '../../hooks/runtime';
@@ -40,6 +43,7 @@ function DateEditor({ notebook, dateId, kind }: Params & { notebook: Notebook })
         }
       }
     >
+      {kind && isDateQuestion(kind) && <QuestionTip questionKey={kind} name={notebook.name} />}
       <Choices
         look="chips"
         label={t('dateEditor.kind')}
@@ -64,6 +68,7 @@ function DateEditor({ notebook, dateId, kind }: Params & { notebook: Notebook })
         />
       </Panel>
       <ReminderFields draft={draft} change={change} />
+      <ReminderNotice />
     </EditorScreen>
   );
 }

@@ -34,7 +34,8 @@ function NoteEditor({ notebook, noteId, category }: Params & { notebook: Noteboo
     const params = { notebookId: notebook.id };
     if (chosen !== 'dates') change({ category: chosen });
     // What he has typed waits for him under the Date Editor.
-    else if (!isBlank(draft.title + draft.value)) navigation.navigate('DateEditor', params);
+    else if (!isBlank(draft.title + draft.value))
+      navigation.navigate('DateEditor', { ...params, kind: 'other' });
     else navigation.dispatch(StackActions.replace('DateEditor', params));
   };
 

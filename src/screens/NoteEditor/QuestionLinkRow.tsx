@@ -3,15 +3,8 @@ import { ValueSheet } from '../../components/OptionsSheet';
 import { Row } from '../../components/Row';
 import type { NoteValues } from '../../domain/forms/noteForm';
 import { sortedBy } from '../../domain/lists';
-import {
-  isDateQuestion,
-  QUESTION_CATEGORY,
-  QUESTION_KEYS,
-  type QuestionKey,
-} from '../../domain/questions';
+import { NOTE_QUESTIONS, QUESTION_CATEGORY, type QuestionKey } from '../../domain/questions';
 import { useWords } from '../../hooks/runtime';
-
-const NOTE_QUESTIONS = QUESTION_KEYS.filter((key) => !isDateQuestion(key));
 
 interface Props extends Pick<NoteValues, 'category' | 'questionKey'> {
   name: string;

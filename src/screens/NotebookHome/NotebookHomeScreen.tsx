@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { DateRow } from '../../components/DateRow';
+import { Notice } from '../../components/Notice';
 import { Panel, RowGroup } from '../../components/Panel';
 import { Row } from '../../components/Row';
 import { ScoreRing } from '../../components/ScoreRing';
@@ -77,7 +78,16 @@ function NotebookHome({ notebook }: { notebook: Notebook }): ReactNode {
   return (
     <Screen title={notebook.name} edit={{ label: t('notebookEditor.editTitle'), onPress: edit }}>
       <ScrollView {...blocksBody}>
-        <IdeaCard notebook={notebook} />
+        {notebook.recovered ? (
+          <Notice
+            icon="account-question-outline"
+            title={t('storage.unnamed')}
+            body={t('storage.unnamedBody')}
+            actions={[{ label: t('storage.giveName'), onPress: edit }]}
+          />
+        ) : (
+          <IdeaCard notebook={notebook} />
+        )}
         <CategoryTiles notebookId={notebook.id} />
         <ScoreCard notebook={notebook} />
         <NextDates notebook={notebook} />

@@ -5,9 +5,9 @@ import { tapLightly } from '../../components/haptics';
 import type { Option } from '../../components/OptionsSheet';
 import { Text } from '../../components/Text';
 import type { StepStatus } from '../../domain/surprisePlan';
-import { useActions, useWords } from '../../hooks/runtime';
+import { useActions, useToday, useWords } from '../../hooks/runtime';
 import { useAppTheme } from '../../hooks/theme';
-import { dotted } from '../../i18n/phrases';
+import { dotted, nearDay } from '../../i18n/phrases';
 
 interface Props extends StepStatus {
   index: number;
@@ -25,7 +25,9 @@ export function StepRow({
   dragHandle,
 }: Props): ReactNode {
   const navigation = useNavigation();
-  const { t, format } = useWords();
+  const words = useWords();
+  const today = useToday();
+  const { t } = words;
   const { colors } = useAppTheme();
   const { setStepDone, moveStep, deleteStep } = useActions();
   const { id, dateId, daysBefore } = step;
@@ -56,7 +58,7 @@ export function StepRow({
           {dotted(
             overdue && t('plan.overdue'),
             daysBefore ? t('plan.daysBefore', { count: daysBefore }) : t('reminders.onDay'),
-            format.day(dueDay, 'short'),
+            nearDay(words, dueDay, today),
           )}
         </Text>
       )}

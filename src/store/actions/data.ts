@@ -24,6 +24,7 @@ export function dataActions(
   persistence: Persistence,
   reminders: ReminderActions,
 ): DataActions {
+  let isSharing = false;
   const closeBackup = (): void => store.setState({ pickedBackup: null });
   const dismissDamage = (): void =>
     writeSettings({ acknowledgedDamage: [...store.getState().keptKeys] });
@@ -34,13 +35,17 @@ export function dataActions(
     dismissDamage,
 
     async saveBackup() {
+      if (isSharing) return;
+      isSharing = true;
       const now = services.now();
       try {
         await services.files.share(backupFileName(now), encodeBackup(data(), now));
+        // The share sheet does not tell whether he cancelled, so the row asks him to make sure.
         writeSettings({ lastBackupAt: now.toISOString() });
       } catch {
         say('backup.saveFailed');
       }
+      isSharing = false;
     },
 
     async pickBackup() {

@@ -2,6 +2,7 @@ import type { DateValues } from '../../domain/forms/dateForm';
 import { findById, upsert } from '../../domain/lists';
 import { carryTicks } from '../../domain/ticks';
 import type { Core } from '../core';
+import { reminderTrouble } from '../selectors';
 import type { ReminderActions } from './reminders';
 
 export interface DateActions {
@@ -9,7 +10,14 @@ export interface DateActions {
   deleteDate: (id: string) => void;
 }
 
-export function dateActions(core: Core, { askPermissionOnce }: ReminderActions): DateActions {
+export function dateActions(core: Core, reminders: ReminderActions): DateActions {
+  async function checkReminders(): Promise<void> {
+    await reminders.askPermissionOnce();
+    await reminders.whenRemindersSettle();
+    const trouble = reminderTrouble(core.store.getState());
+    if (trouble) core.say(`dates.savedBut.${trouble}`);
+  }
+
   return {
     saveDate(notebookId, id, values) {
       const { data, today } = core.store.getState();
@@ -22,7 +30,7 @@ export function dateActions(core: Core, { askPermissionOnce }: ReminderActions):
         dates: upsert(data.dates, date),
         ...(before && carryTicks(data, before, date, today)),
       });
-      if (saved) void askPermissionOnce();
+      if (saved) void checkReminders();
       return saved;
     },
 

@@ -1,7 +1,9 @@
+import { likingOf } from '../../domain/ideas/reader/liking';
 import { anotherIdea } from '../../domain/ideas/week';
-import { patch } from '../../domain/lists';
-import type { ImportantDate, WeeklyIdea } from '../../domain/records';
+import { findById, patch } from '../../domain/lists';
+import type { ImportantDate, Note, WeeklyIdea } from '../../domain/records';
 import { oneLine, shorten, TEXT_LIMITS } from '../../domain/text';
+import { capitalised } from '../../i18n/phrases';
 import type { Core } from '../core';
 import { applyWeekRule } from '../ideaKeeper';
 import { childrenOf } from '../selectors';
@@ -23,13 +25,20 @@ export function ideaActions(core: Core): IdeaActions {
     showAnotherIdea: (notebookId) => applyWeekRule(core, notebookId, anotherIdea),
 
     stopUsingNote(noteId) {
+      const note = findById(data().notes, noteId);
+      if (!note) return;
       const updatedAt = services.now().toISOString();
-      const notes = patch(data().notes, noteId, { ideaUse: 'never', updatedAt });
-      if (commit({ notes })) say('idea.stopped');
+      const put = (version: Note): boolean =>
+        commit({ notes: patch(data().notes, noteId, version) });
+      if (put({ ...note, ideaUse: 'never', updatedAt }))
+        say('idea.stopped', { title: note.title }, () => put(note));
     },
 
     saveIdeaAsGift(idea, date) {
-      const text = shorten(oneLine(idea.text), TEXT_LIMITS.gift);
+      // A gift list wants "Sunflowers", not the sentence about picking them up.
+      const note = findById(data().notes, idea.sourceNoteId);
+      const things = note && likingOf(note)?.things.map(({ words }) => words);
+      const text = shorten(capitalised(oneLine(things?.join(', ') ?? idea.text)), TEXT_LIMITS.gift);
       const gifts = childrenOf(data().gifts, date.id);
       const isListed = gifts.some((gift) => gift.text === text && !gift.bought);
       if (isListed || addGift(date.id, text)) say('idea.savedAsGift', { title: date.title });

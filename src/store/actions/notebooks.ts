@@ -36,7 +36,7 @@ export function notebookActions({ store, services, data, commit, write }: Core):
 
     deleteNotebook(id) {
       // An Undo that is still on offer could bring a record back without its notebook.
-      store.setState({ message: null });
+      store.setState({ messages: [] });
       write(withoutRecord(data(), 'notebooks', id));
     },
   };

@@ -13,6 +13,7 @@ export interface ReminderActions {
   /** At his request: the prompt while the system still shows it, else the system's settings. */
   turnOnReminders: () => Promise<void>;
   retryReminders: () => Promise<void>;
+  whenRemindersSettle: () => Promise<void>;
   sendTestReminder: () => Promise<void>;
   cancelAllReminders: () => Promise<void>;
   /** The date that the tapped reminder opens, or null for the start screen. */
@@ -60,6 +61,8 @@ export function reminderActions(core: Core, reconciler: Reconciler): ReminderAct
         : reminders.openSystemSettings(),
 
     retryReminders: reconciler.reconcile,
+
+    whenRemindersSettle: () => reconciler.betweenRounds(async () => undefined),
 
     async sendTestReminder() {
       await askPermission();

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { encodeBackup } from '../../../src/storage/backupFile';
 import { wholeData } from '../../support/arbitraries';
 import { launch, newPhone } from '../../support/phone';

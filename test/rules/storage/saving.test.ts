@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { loadData } from '../../../src/storage/load';
 import { anyText, dateValues, noteValues } from '../../support/arbitraries';
 import { formValues, launch, newPhone, settle } from '../../support/phone';
@@ -126,7 +126,7 @@ test('1,000 runs with failed writes, failed reads and stops lose nothing that wa
             : each.fault === 'failedWrite' && writes++ === each.atWrite;
         const action = actionFor(each, app.data());
         if (action) await app.act(...action);
-        if (each.kind === 'undo') app.state().message?.undo?.();
+        if (each.kind === 'undo') app.state().messages.at(-1)?.undo?.();
         if (each.kind === 'restore') await app.restore(phone.files.cached.text);
         await settle();
         history = [...(app.state().saveFailed ? history : []), recordsOf(app.data())];

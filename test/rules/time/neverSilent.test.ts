@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { dateValues } from '../../support/arbitraries';
 import { launch, newPhone, settle } from '../../support/phone';
 import { someData } from '../../support/records';
