@@ -2,7 +2,16 @@ import type { Note } from '../../records';
 import { conceptOf, conceptsBehind } from '../words/concepts';
 import { has, is, type Token } from '../words/tokens';
 import { isThai } from '../words/units';
-import { askedKind, BREAKS, DESCRIBING, fitsCategory, NAMING, PRAISE, type Fields } from './cues';
+import {
+  askedKind,
+  BREAKS,
+  DESCRIBING,
+  fitsCategory,
+  NAMING,
+  PRAISE,
+  wordAfter,
+  type Fields,
+} from './cues';
 import { saysWhich } from './names';
 import {
   coreOf,
@@ -48,7 +57,10 @@ function standsApart(phrase: Phrase, value: readonly Token[]): boolean {
     phrase.every((token) => is(token, DESCRIBING));
   // "Sends me 5 videos" and ขออีกเพลง only finish the praise.
   const isIdiom = is(phrase[0], ['number']) || phrase.every(({ role }) => role === 'label');
-  return isNoun && !isIdiom && (isObject || is(value[start + phrase.length], BREAKS));
+  const endIndex = start + phrase.length;
+  // "Mint has always been her favourite".
+  const isSubject = start === 0 && is(wordAfter(value, endIndex - 1), ['favourite']);
+  return isNoun && !isIdiom && (isObject || isSubject || is(value[endIndex], BREAKS));
 }
 
 /** What the value adds to a thing in the title: "dark" in "chocolate: loves dark". */
@@ -119,6 +131,8 @@ export function choosePhrase(fields: Fields, note: Note): [phrase?: Phrase, deta
   }
   if (label && has(label, ['quality']) && has(value, PRAISE)) return [label];
   if (valueName) return [valueName];
+  // In "lunch: loves when I bring sushi", the label alone would omit the thing in the value.
+  if (has(value, ['thing'])) return [];
   // "Sage green" does not need its "colour".
   if (detail && label?.[0]?.kind === 'motif' && !isThai(wordsOf(label))) return [detail];
   return label ? [label, detail] : [inValue.find((phrase) => has(phrase, ['label']))];

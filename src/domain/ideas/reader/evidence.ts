@@ -2,6 +2,7 @@ import type { Note } from '../../records';
 import { namesGroup } from '../words/concepts';
 import { hasTrait } from '../words/lexicon';
 import { has, is, type Role, type Token } from '../words/tokens';
+import { isThai } from '../words/units';
 import {
   askedKind,
   BREAKS,
@@ -55,11 +56,17 @@ function isSomethingElse(fields: Fields, subject: Subject | undefined, note: Not
   return has(words, ['vice']) || (has(words, ['fact']) && !isOccasion);
 }
 
+/** True for "digging through charity shops", where an unlisted verb precedes a listed place. */
+function endsWithEnglishPlace(phrase: Phrase): boolean {
+  const lastToken = phrase.at(-1);
+  return lastToken?.role === 'thing' && lastToken.kind === 'place' && !isThai(lastToken.key);
+}
+
 /** A habit can be any verb at all, and ชอบ may mean "tends to", so only a listed pleasure counts. */
 function isPlausible({ title, value }: Fields, { phrase, kind }: Subject, note: Note): boolean {
   if (note.category === 'habits') {
     const isBareVerb = headOf(phrase)?.kind === 'activity' && !has(phrase, ['thing']);
-    return kind !== undefined && !isBareVerb;
+    return (kind !== undefined && !isBareVerb) || endsWithEnglishPlace(phrase);
   }
   // A fact needs a value, so a lone unlisted name is taken for a liking.
   const isLoneName =

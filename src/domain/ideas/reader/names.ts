@@ -32,7 +32,7 @@ function namesVariety({ title, value }: Fields): boolean {
 const namesStyle = ({ title, value }: Fields): boolean =>
   title.length === 1 &&
   title[0]?.kind === 'gift' &&
-  has(coreOf(phrasesOf(value)[0] ?? []), ['quality']);
+  phrasesOf(value).some((phrase) => has(coreOf(phrase), ['quality']));
 
 /** Whether the title names a sort of thing, and the value's unlisted words only say which one. */
 export function saysWhich(fields: Fields): boolean {

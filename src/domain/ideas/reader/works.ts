@@ -30,12 +30,12 @@ const isSungTo = ({ key }: Token): boolean => key === 'you' || key === keyOf('เน
 
 /** A genre, or a cue that no title would hold, shows that he is telling and not naming. */
 function isTelling(token: Token, index: number, clause: readonly Token[]): boolean {
-  if (token.role === 'thing') return isGenre(token);
-  if (!is(token, ['harm', 'dislike', 'blank', 'story', ...PRAISE])) return false;
+  if (!is(token, ['thing', 'harm', 'dislike', 'blank', 'story', ...PRAISE])) return false;
   const text = textOf([token]);
   // The keyboard gives the first letter its capital, and he gives the others theirs.
   const isInTitleCase = /[A-Z][a-z]/.test(index === 0 ? text.slice(1) : text);
   if (isInTitleCase) return false;
+  if (token.role === 'thing') return isGenre(token);
   if (!isLyric(comparable(text))) return !is(token, PRAISE) || clause.length > 1;
   // "Nothing else matters" is a title, and "nothing" is no answer.
   if (token.role === 'blank') return !has(clause, ['unknown', 'thing']) && !clause.some(isSungTo);
@@ -65,7 +65,9 @@ export function withWorkNamed({ title, value }: Fields, note: Note): Fields {
   if (note.category === 'food') return { title, value };
   const inValue = announcedKind(title);
   if (inValue) return { title, value: opensWithWork(value, inValue) };
-  const inTitle = has(value, ['unknown']) ? undefined : announcedKind(value);
+  // In "Friday night: loves a film", the title is a time and not the name of the film.
+  const isTitleATime = title.every((token) => is(token, ['time', 'when']));
+  const inTitle = isTitleATime || has(value, ['unknown']) ? undefined : announcedKind(value);
   if (inTitle) return { title: opensWithWork(title, inTitle), value };
   if (askedKind(note) !== 'music') return { title, value };
 

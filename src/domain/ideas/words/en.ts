@@ -246,6 +246,8 @@ export const en: WordLists = {
       not applicable, same as, see (above|below|other), placeholder, hmm, um, umm, shrug, shrugged
       too many to, nowhere, nobody, no one, whichever, wherever, none yet, nada, zilch, not a clue
       no answer, (wouldnt|wont) tell, (wish|if only) i knew, your guess, no one knows, anyones guess
+      (id|i would|would|wed) (|also|really) (love|like) to know, (want|wanna|need|dying) to know
+      (hope|hoping|want|trying|yet) to (learn it|find it|discover|work it out)
       havent a clue, work in progress, wip, (still a|its a|total|complete|remains a) mystery
       get back to (this|you|it), come back to this, watch this space, top secret, classified
       no comment, jury is (out|still), something (by|or other|with a|beginning)
@@ -319,7 +321,7 @@ export const en: WordLists = {
       too much fun, her vibe, a vibe, so her, her speed
       (her|his) (achilles heel|downfall|catnip|fuel|oxygen|lifeline|sanctuary|escape|zen|sacred)
       catnip, food group, is life, all day (every day|long), any day
-      (could|would|can) do (it|this|that) all, (can|could|will) (finish|demolish|put away|smash)
+      (could|would|can) do (it|this|that) (all|for hours|forever), (can|could|will) (finish|demolish|put away|smash)
       destroys a, hoovers, gobbles, guzzles, chugs, scarfs down, kid (on|at) christmas
       like (its|) christmas morning, blushes (when|whenever|every), weak at the knees
       knees (go|went) weak, butterflies every, skips (with|a beat), jumps (for joy|up and down)
@@ -350,7 +352,7 @@ export const en: WordLists = {
       (cheers|cheered|perks|picks) (her|him|them) (|right) up, cheer up, pick me up
       (calms|relaxes|soothes|settles) (|her|him) (|down), unwind, winds down, destress
       de stress, recharges, helps, works (every time|wonders|a treat|like a charm), always works
-      does the trick, fixes (everything|it|anything), cure, remedy, instant fix
+      does the trick, fixes (everything|it|anything|any sulk|a sulk|any mood|a bad mood), cure, remedy, instant fix
       mood (booster|boost|lifter|fix|fixer), good mood, stress (relief|reliever|buster|fix)
       feels (better|loved|special), yum, yummy, delicious, amazing, the best, a hit, big hit, winner
       always a (yes|win|hit|good idea), safe bet, 10/10, 11/10, chefs kiss, yes please, instant yes
@@ -381,7 +383,8 @@ export const en: WordLists = {
       dies (for|over), died and gone, die hard, ride or die, to death, to bits
       (cries|cried|crying) (laughing|with laughter|with joy|of joy|happy tears)
       happy (tears|cry|dance), tears of joy, in a good way
-      (scary|dangerously|stupidly|disgustingly|sickeningly) (good|happy|into), not a bad
+      (scary|dangerously|stupidly|disgustingly|sickeningly|insanely|ridiculously) (good|happy|into)
+      not a bad
       (sends|sent|tags|tagged|shows|showed) me
       keeps (tagging|buying|ordering|stealing|bringing|pointing|checking|picking|trying|watching|playing|humming|singing|dropping|going back)
       in her (cart|basket), bookmarked, pinned, screenshotted, pointed (at|out), stares at
@@ -407,7 +410,7 @@ export const en: WordLists = {
       (loses|spends|spent|lost) (a whole|the whole|all) (afternoon|day|morning|evening|weekend)
       loses (herself|hours), gets lost in, (wants|needs) (it|one|them|this) (so bad|badly)
       (set her|has her) heart, heart set, hoping for, hopes to, yearns, hankers, covets
-      lusting, drooling, on her list, christmas list, first in (line|the queue)
+      lusting, drooling, on her list, (christmas|xmas|birthday|bday|gift) list, first in (line|the queue)
       first (on|to) the, last to leave, any excuse, at every opportunity, goes out of her way
       makes a point, rain or shine
       (eats|drinks|has|plays|watches|does) (it|them|one) (most|every) (day|night|morning)
@@ -423,7 +426,7 @@ export const en: WordLists = {
       (asks|asked|asking|begs|begging|begged) (for|me to|to)
       keeps (talking|mentioning|asking|hinting|looking|eyeing|sending|showing|going on|every|all|them all|saying)
       kept (every|all), saves (every|them|all), talks about, goes on about
-      been (eyeing|wanting|hinting), eyeing, eye on, hints, wishlist, wish list
+      been (eyeing|wanting|hinting|after), (shes|hes) after, (nearly|almost) (|run) out, eyeing, eye on, hints, wishlist, wish list
       bucket list, dream, dreamt, always wanted
       (wants|wanted) to (try|go|see|visit|learn|do), would like, saving (|up) for
       knows (every word|all the words), by heart, (queues|queued) for, first thing (she|he) orders
@@ -458,7 +461,7 @@ export const en: WordLists = {
       hands down, (theres|like theres) no tomorrow, over and over, not (just|only)
 
       ❤, ♥, 🧡, 💛, 💚, 💙, 💜, 🤍, 🩷, 💕, 💖, 💗, 💓, 💞, 💘, 😍, 🥰, 😘, 😋, 🤤, 🤩, 😻, 😊, 😁, 🥹, 👍, 👌, 🙌, 🫶, 💯, 🔥, ⭐
-      ✅, <3, hunts for, on the (hunt|lookout) for, seeks out, switches off (with|by)
+      ✅, <3, (hunts|hunting) for, saved (on|to) (etsy|pinterest|amazon|insta|instagram), on the (hunt|lookout) for, seeks out, switches off (with|by)
       chills (out|with), reset button, resets, misses from home, is the one
       (no|zero) restraint, (cross|crosses) town
       loses her mind, (have|had) to drag her (out|away), (gets|goes|ploughs) through a, thirds
@@ -484,6 +487,8 @@ export const en: WordLists = {
       (has|had) to be dragged (out|away|off), (wherever|everywhere) (we go|she goes|we are)
       (if|whenever|when) (its|theyre) on the menu
       (gets|picks|chooses|grabs) (it|them|one) (every|whenever), (grabs|hogs) the mic
+      (wont|never|doesnt) (give|gives|hand|hands) (|up|back|over) the (mic|controller)
+      (went|goes) back to (look|see|try), (never|doesnt) (leaves|leave) me (any|one|a single)
       (sits|sat|stays|stands|browses|watches|plays|talks) (|there) for hours
       (every|each) (flavour|flavor|colour|color|episode|one she sees)
       (photographs|sniffs|pets|greets|smells|reads|tries|saves) every
@@ -553,7 +558,8 @@ export const en: WordLists = {
       (bad|rough|long|hard|tough|stressful|sad|rainy|sick) (day|week), bad mood, low mood
       feeling (down|low|blue), (shes|hes|is) (down|low), when down
       after (a|her|his|a long|a night|night) shift, after (a|an|we) (fight|argument|argue)
-      (shit|crap|crappy|shitty|busy|bad work) (day|week), time of the month
+      (shit|crap|crappy|shitty|rubbish|awful|terrible|horrible|busy|bad work) (day|week|shift)
+      time of the month
       after (a|the) (meeting|exam|deadline), on payday, me to, mood is (off|low|bad|down)
       (rough|long|bad|hard|double|late) shift, off day, feeling off
       when (she|he|shes|hes) (cries|crying|sick|ill|hungover), hangover (cure|food)
@@ -564,7 +570,7 @@ export const en: WordLists = {
       monday, tuesday, wednesday, thursday, friday, saturday, sunday, mon, tue, wed, thu, thur, fri
       sat, weekend, weekday, morning, afternoon, evening, night, midnight, late night, noon, tonight
       today, day, week, month, year, yr, yrs, hour, minute, min, daily, weekly, monthly, nightly, am
-      pm, oclock, summer, winter, spring, autumn, season, january, february, march, april, june
+      pm, oclock, summer, winter, spring, autumn, in the fall, season, january, february, march, april, june
       july, august, september, october, november, december, birthday, bday, anniversary, Christmas
       xmas, valentines, nite, arvo, wknd, lunchtime, teatime, (day|week|month|year|hour) later`,
     article: `a, an, the, those, these, some, any`,
@@ -685,7 +691,7 @@ export const en: WordLists = {
       film, movie, show, tv, tv show, series, programme, drama, channel, youtuber, Netflix, telly
       soap opera, box set, comfort watch, boxset, flick`,
     book: `book, novel, author, writer, read, poem, poet, book series`,
-    gift: `gift, present, accessory, keepsake, souvenir, stocking filler, pressie`,
+    gift: `gift, present, accessory, keepsake, souvenir, stocking (filler|stuffer|idea), pressie`,
     motif: `
       colour, color, scent, character, pattern, team, club, aesthetic, actor, actress, celebrity
       idol`,
@@ -882,13 +888,14 @@ export const en: WordLists = {
       jazz, blues music, soul music, rock, indie, pop, kpop, k pop=kpop, jpop, city pop, hip hop
       rap, r&b, rnb, reggae, techno, edm, disco, metal, death metal=metal, punk, folk, country music
       classical, opera, lofi, lo fi, bossa nova, motown, ballads, showtunes, soundtrack, podcast
-      Taylor Swift, Beyonce, Adele, Coldplay, BTS, Blackpink, ABBA, Beatles, Ed Sheeran
+      Taylor Swift, Beyonce, Adele, Coldplay, BTS, GOT7, Blackpink, ABBA, Beatles, Ed Sheeran
       Harry Styles, Bruno Mars, Billie Eilish, Fleetwood Mac, Lana Del Rey, Arctic Monkeys, Hozier
       SZA, Laufey`,
     screen: `
       anime, kdrama, k drama=kdrama, cdrama, romcom, rom com=romcom, comedy, sitcom, cartoon
       documentary, horror, slasher=horror, gore=horror, zombie, ghost=horror, thriller, true crime
-      sci fi, period drama, reality (tv|show), Ghibli, Studio Ghibli, Pixar, Marvel, Star Wars
+      sci fi, period drama, reality (tv|show), (trash|rubbish) (tv|telly), Ghibli, Studio Ghibli, Pixar, Marvel, Star Wars
+      Les Miserables, Despicable Me, Horrible Histories
       Harry Potter, Bake Off, Gilmore Girls, Bridgerton, Breaking Bad, Walking Dead, Killing Eve
       Stranger Things, Love Island, Love Actually, Spirited Away, F 1, Formula 1, videos, vlogs
       bloopers, a musical, a western, crime (drama|show|series|documentary|podcast)`,
@@ -962,7 +969,7 @@ export const en: WordLists = {
       Tanzania, Africa, Europe, Italy, Rome, Venice, Florence, Tuscany, Sicily, Amalfi
       the Amalfi coast, France, Paris, Provence, Spain, Barcelona, Portugal, Lisbon, Greece
       Santorini, Croatia, Switzerland, the Alps, Austria, Vienna, Prague, Germany, Berlin, Amsterdam
-      Copenhagen, London, England, Scotland, Edinburgh, Ireland, Iceland, Norway, Finland, Sweden
+      Copenhagen, London, England, Cornwall, Scotland, Edinburgh, Ireland, Iceland, Norway, Finland, Sweden
       Lapland, Canada, Banff, Alaska, New York, NYC=New York, Hawaii, California, Mexico, Cuba
       Costa Rica, Peru, Machu Picchu, Patagonia, Brazil, Australia, New Zealand, Antarctica
       the northern lights, the aurora=northern lights, a safari, a cruise, a road trip, Disneyland
