@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { useAppTheme } from '../hooks/theme';
 import { radius, space, TOUCH_TARGET } from '../theme/tokens';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const MIN_CELL_WIDTH = 84;
+
 interface Props<Value> {
-  /** Chips wrap freely. Segments share one track. */
-  look: 'chips' | 'segments';
+  /** `chips` wrap freely, `grid` puts chips in up to three columns, and `segments` share a track. */
+  look: 'chips' | 'grid' | 'segments';
   /** Names the group for screen readers. */
   label: string;
   options: readonly Value[];
@@ -21,14 +23,15 @@ interface Props<Value> {
 export function Choices<Value extends string | number>(props: Props<Value>): ReactNode {
   const { look, label, options, value, labelOf, spokenLabelOf, onChange } = props;
   const { colors, tones } = useAppTheme();
+  const chipColors = {
+    ink: tones.accent.ink,
+    on: { backgroundColor: tones.accent.tint, borderColor: colors.primary },
+    off: { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
+  };
+  const gridCell = [styles.cell, { minWidth: MIN_CELL_WIDTH * PixelRatio.getFontScale() }];
   const { group, shape, ink, on, off } = {
-    chips: {
-      group: styles.chips,
-      shape: styles.chip,
-      ink: tones.accent.ink,
-      on: { backgroundColor: tones.accent.tint, borderColor: colors.primary },
-      off: { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
-    },
+    chips: { ...chipColors, group: styles.chips, shape: styles.chip },
+    grid: { ...chipColors, group: styles.chips, shape: gridCell },
     segments: {
       group: [styles.track, { backgroundColor: tones.quiet.tint }],
       shape: styles.segment,
@@ -72,5 +75,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.sm + 2,
   },
   chip: { paddingHorizontal: 10 },
+  cell: { flexGrow: 1, flexBasis: '30%' },
   segment: { flexGrow: 1, paddingHorizontal: space.sm },
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+import { TYPE_SCALE } from '../theme/fonts';
 import { space } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -13,9 +14,13 @@ interface Props {
 
 /** A line of small text after an icon. */
 export function IconLine({ icon, children, color, lines }: Props): ReactNode {
+  // The icon ignores the font scale, so it is centred on the text's first line.
+  const lineHeight = TYPE_SCALE.bodyMedium.lineHeight * PixelRatio.getFontScale();
   return (
     <View style={styles.line}>
-      <Icon name={icon} size={20} color={color} />
+      <View style={[styles.icon, { height: lineHeight }]}>
+        <Icon name={icon} size={20} color={color} />
+      </View>
       <Text muted color={color} numberOfLines={lines} style={styles.text}>
         {children}
       </Text>
@@ -25,5 +30,6 @@ export function IconLine({ icon, children, color, lines }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexShrink: 1, gap: space.sm },
+  icon: { justifyContent: 'center' },
   text: { flexShrink: 1 },
 });

@@ -3,9 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { useAppTheme } from '../hooks/theme';
 import { spoken } from '../i18n/phrases';
 import { radius, space } from '../theme/tokens';
+import { AppDialog } from './AppDialog';
+import { Choices } from './Choices';
 import { FieldLabel } from './FieldLabel';
 import { Icon } from './Icon';
-import { ValueSheet, type ValueSheetProps } from './OptionsSheet';
+import type { ValueSheetProps } from './OptionsSheet';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -13,15 +15,19 @@ interface Props<Value> extends ValueSheetProps<Value> {
   invalid?: boolean;
 }
 
-/** Looks like a text field, and opens a list. */
-export function SelectField<Value>({ invalid, ...sheet }: Props<Value>): ReactNode {
-  const { label, value, labelOf } = sheet;
+/** Looks like a text field, and opens `options` as a grid, so their labels must be short. */
+export function SelectField<Value extends string | number>(props: Props<Value>): ReactNode {
+  const { label, options, value, labelOf, onChange, invalid } = props;
   const { colors } = useAppTheme();
   const [open, setOpen] = useState(false);
   const chosen = value === null ? null : labelOf(value);
   const outline = {
     borderColor: invalid ? colors.error : colors.outline,
     borderWidth: invalid ? 2 : 1,
+  };
+  const selectOption = (option: Value): void => {
+    setOpen(false);
+    onChange(option);
   };
 
   return (
@@ -38,7 +44,20 @@ export function SelectField<Value>({ invalid, ...sheet }: Props<Value>): ReactNo
         </Text>
         <Icon name="menu-down" />
       </Touchable>
-      {open && <ValueSheet {...sheet} onClose={() => setOpen(false)} />}
+      {open && (
+        <AppDialog title={label} placement="bottom" onClose={() => setOpen(false)}>
+          <View style={styles.options}>
+            <Choices
+              look="grid"
+              label={label}
+              options={options}
+              value={value ?? undefined}
+              labelOf={labelOf}
+              onChange={selectOption}
+            />
+          </View>
+        </AppDialog>
+      )}
     </View>
   );
 }
@@ -52,5 +71,6 @@ const styles = StyleSheet.create({
     paddingRight: space.xs,
     borderRadius: radius.sm,
   },
+  options: { padding: space.screen, paddingTop: space.xs },
   value: { flexGrow: 1, flexShrink: 1 },
 });
