@@ -10,7 +10,7 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageCode: 'en', regionCode: 'GB' }],
   getCalendars: jest.fn(() => [{ calendar: 'gregory' }]),
 }));
-jest.mock('expo-notifications/build/warnOfExpoGoPushUsage');
+jest.mock('expo-notifications/build/DevicePushTokenAutoRegistration.fx', () => ({}));
 jest.mock('expo-notifications/build/NotificationChannelManager', () => ({}));
 jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({}));
 jest.mock('expo-notifications/build/NotificationScheduler', () => ({

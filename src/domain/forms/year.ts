@@ -5,8 +5,8 @@ import type { Field } from './fields';
 export const ERA_OFFSET: Record<Era, number> = { gregorian: 0, buddhist: 543 };
 
 // Narrower than the offset, so that a four-digit year fits one era at most.
-export const FIRST_YEAR = 1900;
-export const LAST_YEAR = 2200;
+const FIRST_YEAR = 1900;
+const LAST_YEAR = 2200;
 
 const ERA_MARKS: Record<Era, RegExp> = { buddhist: /พศ|be/, gregorian: /คศ|ad|ce/ };
 

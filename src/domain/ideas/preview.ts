@@ -2,8 +2,6 @@ import type { Note } from '../records';
 import { sentencesFor, type IdeaContext } from './sentences';
 import { verdictOn, type NoIdea } from './verdict';
 
-export type { NoIdeaReason } from './verdict';
-
 export interface PreviewInput extends IdeaContext {
   /** The unsaved draft. It takes the place of a stored note with the same id. */
   note: Note;

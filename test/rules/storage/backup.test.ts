@@ -106,6 +106,10 @@ const reversedKeys = (_key, value) =>
 test.each([
   ['a byte-order mark', `\uFEFF${FILE}`],
   ['Windows line ends', FILE.replaceAll('\n', '\r\n')],
+  [
+    'a capitalised, padded certainty',
+    FILE.replace(/"(certain|observed)"/, (_, value) => `" ${value.toUpperCase()} "`),
+  ],
   ['old Mac line ends', FILE.replaceAll('\n', '\r')],
   ['no indentation and another key order', JSON.stringify(JSON.parse(FILE), reversedKeys)],
 ])('a file saved again with %s restores the same', async (_name, text) => {
