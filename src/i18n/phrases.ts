@@ -45,14 +45,14 @@ export function suggestedDateTitle({ t }: Words, kind: DateKind, name: string): 
   return kind === 'other' ? '' : t(`dateEditor.titles.${kind}`, { name });
 }
 
-/** Names the year only when it is a later one. */
+/** Includes the year only when `day` and `today` are in different years. */
 export function nearDay(
   { format }: Words,
   day: Day,
   today: Day,
   style: DayStyle = 'short',
 ): string {
-  return yearOf(day) <= yearOf(today) ? format.day(day, style) : format.dayWithYear(day, style);
+  return yearOf(day) === yearOf(today) ? format.day(day, style) : format.dayWithYear(day, style);
 }
 
 /** "Mon 11 Jan, 09:00" */

@@ -1,6 +1,6 @@
 import { fitsIn, TEXT_LIMITS } from '../../src/domain/text';
 import { en } from '../../src/i18n/en';
-import { suggestedDateTitle } from '../../src/i18n/phrases';
+import { nearDay, suggestedDateTitle } from '../../src/i18n/phrases';
 import { th } from '../../src/i18n/th';
 import { wordsFor } from '../../src/i18n/words';
 import { BRITISH, THAI } from '../support/phone';
@@ -47,4 +47,12 @@ test('every Thai text has the same slots as the English', () => {
       ? [...((texts.other ?? texts).match(/%\{\w+\}/g) ?? [])].sort()
       : Object.fromEntries(Object.entries(texts).map(([key, text]) => [key, slots(text)]));
   expect(slots(th)).toEqual(slots(en));
+});
+
+test.each([
+  ['2026-01-17', '17 Jan 2026'],
+  ['2027-01-17', '17 Jan'],
+  ['2028-01-17', '17 Jan 2028'],
+])('in 2027, %s is formatted as "%s"', (day, expected) => {
+  expect(nearDay(words(BRITISH), day, '2027-01-07', 'dayAndMonth')).toBe(expected);
 });
