@@ -13,6 +13,8 @@ export const TEXT_LIMITS = {
 const INVISIBLE = /[\u200B-\u200F\u2060\uFE0F\uFEFF]/g;
 const THAI_LEADING_VOWEL = /^[เแโใไ](?=[ก-ฮ])/;
 const TONE_INSIDE_SARA_AM = /\u0E4D([\u0E48-\u0E4B])/g;
+const LINK =
+  /(?:https?:\/\/|www\.|\b[a-z\d.-]{1,60}\.(?:com|net|org|co|th|uk|to|ee|ly|be|gl)\/)[!-~]*/gi;
 const THAI_ZERO = 0x0e50;
 
 /** Stops early, so a huge paste costs no more than a short one. */
@@ -37,6 +39,11 @@ export function shorten(text: string, limit: number): string {
 
 export function tidyLines(text: string): string {
   return text.replace(/\r\n?|[\u2028\u2029]/g, '\n').trim();
+}
+
+/** Replaces each URL in `text` with a line break, so that the words around it stay apart. */
+export function removeLinks(text: string): string {
+  return text.replace(LINK, '\n');
 }
 
 export function oneLine(text: string): string {

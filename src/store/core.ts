@@ -74,7 +74,7 @@ export function createCore(services: Services): Core {
       say('storage.full', { collection: store.getState().words.t(`storage.collections.${full}`) });
       return false;
     }
-    write({ ...changes, notes: withOverridesReleased(before.notes, after.notes) });
+    write({ ...changes, notes: withOverridesReleased(before.notes, after) });
     return true;
   }
 

@@ -1,4 +1,5 @@
 import { mondayOf } from '../domain/day';
+import { attachPersonName } from '../domain/ideas/reader/person';
 import { settleWeek, type WeekInput } from '../domain/ideas/week';
 import { findById } from '../domain/lists';
 import type { WeeklyIdea } from '../domain/records';
@@ -24,10 +25,13 @@ export function applyWeekRule(core: Core, notebookId: string, rule: WeekRule): v
   const notebook = findById(data.notebooks, notebookId);
   if (!notebook) return;
   const before = childrenOf(data.ideas, notebookId);
+  const notes = childrenOf(data.notes, notebookId).map((note) =>
+    attachPersonName(note, notebook.name),
+  );
   const after = rule({
     notebook,
     // An idea needs a name, and a recovered notebook has none yet.
-    notes: notebook.recovered ? [] : childrenOf(data.notes, notebookId),
+    notes: notebook.recovered ? [] : notes,
     ideas: before,
     weekStart: mondayOf(today),
     wording: ideaWording(words.language),

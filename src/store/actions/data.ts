@@ -62,7 +62,7 @@ export function dataActions(
       const recoveredName = store.getState().words.t('storage.recovered');
       const merged = repaired(mergeBackup(data(), backup), recoveredName, services.now());
       // This phone's warnings are as new to the file's notes as the file's are to this phone's.
-      if (!commit({ ...merged, notes: withOverridesReleased(backup.notes, merged.notes) })) return;
+      if (!commit({ ...merged, notes: withOverridesReleased(backup.notes, merged) })) return;
       dismissDamage();
       say('backup.restored');
       if (merged.dates.length > 0) void reminders.askPermissionOnce();

@@ -1,4 +1,5 @@
 import { likingOf } from '../../domain/ideas/reader/liking';
+import { attachPersonName } from '../../domain/ideas/reader/person';
 import { anotherIdea } from '../../domain/ideas/week';
 import { findById, patch } from '../../domain/lists';
 import type { ImportantDate, Note, WeeklyIdea } from '../../domain/records';
@@ -37,7 +38,9 @@ export function ideaActions(core: Core): IdeaActions {
     saveIdeaAsGift(idea, date) {
       // A gift list wants "Sunflowers", not the sentence about picking them up.
       const note = findById(data().notes, idea.sourceNoteId);
-      const things = note && likingOf(note)?.things.map(({ words }) => words);
+      const notebook = findById(data().notebooks, idea.notebookId);
+      const liking = note && likingOf(attachPersonName(note, notebook?.name));
+      const things = liking?.things.map(({ words }) => words);
       const text = shorten(capitalised(oneLine(things?.join(', ') ?? idea.text)), TEXT_LIMITS.gift);
       const gifts = childrenOf(data().gifts, date.id);
       const isListed = gifts.some((gift) => gift.text === text && !gift.bought);

@@ -38,11 +38,23 @@ const hasCatch = (tokens: readonly Token[]): boolean =>
     return !has(rest, PRAISE) || has(rest, NAMING);
   });
 
+/** Alcohol as a response to stress or a low mood may be a problem rather than a liking. */
+function isStressDrinking(
+  { title, value }: Fields,
+  subject: Subject | undefined,
+  note: Note,
+): boolean {
+  if (subject?.kind !== 'alcohol') return false;
+  const mentionsMood = [...title, ...value].some(({ word }) => word?.role === 'mood');
+  return mentionsMood || note.questionKey === 'stress_wish';
+}
+
 /** Whether the note is something other than a liking, whatever praise it holds. */
 function isSomethingElse(fields: Fields, subject: Subject | undefined, note: Note): boolean {
   const { title, value } = fields;
   if (filingOf(note) === 'fact' || has([...title, ...value], ['blank'])) return true;
   if (hasCatch(title) || hasCatch(value) || isAboutSomeoneElse(fields)) return true;
+  if (isStressDrinking(fields, subject, note)) return true;
   // Above what cheers someone up, the title may name the trouble.
   if (askedKind(note) === 'habits' && value.length > 0) return has(value, ['fact', 'vice']);
 

@@ -1,10 +1,11 @@
 import type { Note } from '../../records';
-import { tidyLines } from '../../text';
+import { removeLinks, tidyLines } from '../../text';
 import { EDIBLE_KINDS, isAmong } from '../kinds';
 import { hasTrait } from '../words/lexicon';
 import { fused, has, is, tokensOf, type Token } from '../words/tokens';
 import { isThai } from '../words/units';
 import { askedKind, BREAKS, NAMING, PRAISE, restOfClause, wordAfter, type Fields } from './cues';
+import { markPersonReferences, type NoteWithPerson } from './person';
 import { withPraiseStrengthened, withPursuitsPraised } from './praise';
 import { withWorkNamed } from './works';
 
@@ -91,6 +92,14 @@ const withEateriesMarked = (tokens: Tokens, note: Note): Tokens =>
       : token,
   );
 
+/** In "drinks green tea", "drinks" is a verb and not part of the thing's name. */
+const markDrinkVerb = (tokens: Tokens): Tokens =>
+  tokens.map((token, index) =>
+    token.key === 'drink' && is(tokens[index + 1], ['thing', 'quality'])
+      ? { ...token, role: 'filler' }
+      : token,
+  );
+
 /** In her usual order, "skip the whip" and งดไซรัป say no more than "no". */
 function withOrderSoftened({ title, value }: Fields, note: Note): Tokens {
   if (askedKind(note) !== 'drink' && !has(title, ['favourite'])) return value;
@@ -104,9 +113,11 @@ function withOrderSoftened({ title, value }: Fields, note: Note): Tokens {
 }
 
 /** A note's words, each with the role that it has in its place. */
-export function fieldsOf(note: Note): Fields {
-  const wordsIn = (text: string): Tokens => withEateriesMarked(tokensOf(tidyLines(text)), note);
-  const named = withWorkNamed({ title: wordsIn(note.title), value: wordsIn(note.value) }, note);
+export function fieldsOf(note: NoteWithPerson): Fields {
+  const tokenizeField = (text: string): Tokens =>
+    markDrinkVerb(withEateriesMarked(tokensOf(tidyLines(removeLinks(text))), note));
+  const tokenized = { title: tokenizeField(note.title), value: tokenizeField(note.value) };
+  const named = withWorkNamed(markPersonReferences(tokenized, note.personName), note);
   const [title, value] = [withOccasionsMarked(named.title), withOrderSoftened(named, note)];
   const placed = (tokens: Tokens, earlier: Tokens, later: Tokens): Tokens => {
     const praised = withPursuitsPraised(withPraiseStrengthened(tokens), [...earlier, ...later]);

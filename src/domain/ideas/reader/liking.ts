@@ -1,5 +1,5 @@
 import type { Note } from '../../records';
-import { fitsIn, isBlank, oneLine, shorten } from '../../text';
+import { fitsIn, isBlank, oneLine, removeLinks, shorten } from '../../text';
 import type { Liking } from '../kinds';
 import { remembered } from '../remembered';
 import { has } from '../words/tokens';
@@ -13,6 +13,7 @@ const LONGEST_QUOTE = 140;
 
 function quoted({ title, value }: Note): Liking {
   const said = [title, value]
+    .map(removeLinks)
     .filter((text) => !isBlank(text))
     .map(oneLine)
     .join(': ');

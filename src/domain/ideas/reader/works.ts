@@ -46,13 +46,26 @@ function isTelling(token: Token, index: number, clause: readonly Token[]): boole
 const echoes = (token: Token, index: number, tokens: readonly Token[]): boolean =>
   tokens[index - 1]?.key === ' ' && tokens.slice(0, index).some(({ key }) => key === token.key);
 
+/** The index of the dash in "Adele - Someone Like You", or -1 if a remark follows the dash. */
+function findArtistDashIndex(tokens: readonly Token[]): number {
+  const dashIndex = tokens.findIndex((token) => is(token, BREAKS));
+  if (!/^[-–—]$/.test(tokens[dashIndex]?.key ?? '')) return -1;
+  // A space before Thai text is a token of its own.
+  const separatorIndex = tokens[dashIndex + 1]?.key === ' ' ? dashIndex + 1 : dashIndex;
+  const clause = restOfClause(tokens, separatorIndex);
+  if (clause.length === 0 || has(clause, ['harm', 'dislike', 'blank'])) return -1;
+  const isTitleCase = /^[A-Z]\S*(?: [A-Z]\S*)+$/.test(textOf(clause));
+  const hasCue = has(clause, [...PRAISE, 'negation', 'story', 'contrast', 'mood', 'when']);
+  return (isTitleCase || !hasCue) && !clause.some(isThirdPerson) ? separatorIndex : -1;
+}
+
 function opensWithWork(tokens: readonly Token[], kind: ThingKind): readonly Token[] {
   const start = tokens.findIndex((token) => !is(token, BREAKS));
   if (start < 0) return tokens;
   const throughClause = (index: number): Token[] =>
     tokens.slice(start, index + 1 + restOfClause(tokens, index).length);
   const [first, ...rest] =
-    [Math.max(start, tokens.findLastIndex(echoes)), start]
+    [Math.max(start, tokens.findLastIndex(echoes), findArtistDashIndex(tokens)), start]
       .map(throughClause)
       .find((words) => !isEvasive(words) && !words.some(isTelling)) ?? [];
   if (!first) return tokens;

@@ -888,7 +888,8 @@ export const en: WordLists = {
       jazz, blues music, soul music, rock, indie, pop, kpop, k pop=kpop, jpop, city pop, hip hop
       rap, r&b, rnb, reggae, techno, edm, disco, metal, death metal=metal, punk, folk, country music
       classical, opera, lofi, lo fi, bossa nova, motown, ballads, showtunes, soundtrack, podcast
-      Taylor Swift, Beyonce, Adele, Coldplay, BTS, GOT7, Blackpink, ABBA, Beatles, Ed Sheeran
+      Taylor Swift, Beyonce, Adele, Coldplay, BTS, GOT7, AC/DC, Panic! At The Disco
+      Blackpink, ABBA, Beatles, Ed Sheeran
       Harry Styles, Bruno Mars, Billie Eilish, Fleetwood Mac, Lana Del Rey, Arctic Monkeys, Hozier
       SZA, Laufey`,
     screen: `
@@ -905,6 +906,7 @@ export const en: WordLists = {
       hardback, magazine, Murakami, Jane Austen, Agatha Christie, Pride and Prejudice
       (cosy|cozy) crime, crime (novels|fiction)`,
     gift: `
+      Chanel (No|No.) 5=perfume
       a candle, incense, a diffuser, essential oils, perfume, fragrance=perfume, cologne=perfume
       soap, bath bombs, bath salts=bath bombs, (hand|face|body|eye) cream=lotion
       (shea|body|cocoa) butter=lotion, lotion, moisturiser, serum, sunscreen, skincare
@@ -1054,7 +1056,7 @@ export const en: WordLists = {
       a (clean|tidy) (house|kitchen|flat), surprise, surprised=surprise, to read (aloud|to her)`,
     space: `
       alone time, time alone, me time, quiet time, quiet, peace, peace and quiet, silence
-      some space, being (|left) alone, to be (|left) alone, to leave (her|him) alone
+      some space, being (|left) alone, to leave (her|him) alone
       to give (her|him) space, a nap, napping, a lie in, sleeping in, a early night`,
   },
 

@@ -23,6 +23,7 @@ interface Step {
 
 const PAUSES = [',', ' ', '/', '\n', '('];
 const LONE_CONSONANT = /^[ก-ฮ]$/;
+const INITIAL = /^[a-zก-ฮ]$/i;
 const SHORT_WORD_LETTERS = 3;
 
 export const is = (token: Token | undefined, roles: readonly Role[]): boolean =>
@@ -109,6 +110,23 @@ function joinShortPraise(a: Token, b: Token): Token | false {
   return oneWord ? fused(a, [b], 'unknown') : joinUnknown(a, b);
 }
 
+/** Merges an initial with its full stop, as in "P.F. Chang's" and จ.น่าน, which ends no sentence. */
+function mergeInitials(tokens: readonly Token[]): Token[] {
+  const mergedTokens: Token[] = [];
+  for (const token of tokens) {
+    const previousToken = mergedTokens.at(-1);
+    const followsInitial =
+      previousToken?.end === token.start && INITIAL.test(textOf([previousToken]));
+    if (token.key === '.' && followsInitial) {
+      mergedTokens.pop();
+      // Thai puts a space before an abbreviation, and that space ends no clause.
+      if (mergedTokens.at(-1)?.key === ' ') mergedTokens.pop();
+      mergedTokens.push(fused(previousToken, [token], 'unknown'));
+    } else mergedTokens.push(token);
+  }
+  return mergedTokens;
+}
+
 function guessed(token: Token): Token {
   if (token.role !== 'unknown') return token;
   const role = roleByStem(textOf([token])) ?? roleByInflection(token.key);
@@ -136,5 +154,7 @@ export function tokensOf(source: string, excludedKey?: string): Token[] {
     });
   }
   if (!has(tokens, ['unknown'])) return tokens;
-  return [joinUnknown, joinStray, joinShortPraise].reduce(joinThai, tokens).map(guessed);
+  return [joinUnknown, joinStray, joinShortPraise]
+    .reduce(joinThai, mergeInitials(tokens))
+    .map(guessed);
 }

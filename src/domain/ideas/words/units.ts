@@ -20,7 +20,7 @@ const UNIT = new RegExp(
     // This full stop ends no sentence.
     '(?:mrs?|ms|dr|st|mt|vol|feat|ft|pt)\\.',
     `${LETTER}+(?:['’]${LETTER}+)*`,
-    '[\\d๐-๙]+(?:[.:/]\\d+)?%?',
+    '[\\d๐-๙]+(?:,\\d{3})*(?:[.:/]\\d+)?%?',
     // Thai parts its clauses with a space.
     '(?<!\\d) (?=[ก-ไ])',
     '[\\uD800-\\uDBFF][\\uDC00-\\uDFFF]',
