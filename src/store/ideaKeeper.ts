@@ -9,9 +9,6 @@ import type { Core } from './core';
 import { childrenOf, notebooksWithChangedNotes } from './selectors';
 import type { AppState } from './state';
 
-/** Reading many notebooks is spread over frames, so that taps are answered in between. */
-const NOTEBOOKS_PER_TURN = 3;
-
 type WeekRule = (input: WeekInput) => readonly WeeklyIdea[];
 
 /** Keeps every notebook's weekly idea in step with its notes, its name and the language. */
@@ -43,14 +40,30 @@ export function applyWeekRule(core: Core, notebookId: string, rule: WeekRule): v
 }
 
 export function createIdeaKeeper(core: Core): IdeaKeeper {
-  let unsettled: string[] = [];
-  let nextTurn: ReturnType<typeof setTimeout> | undefined;
+  const queuedNotebookIds = new Set<string>();
+  let queueTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function settle(notebookIds: readonly string[]): void {
-    clearTimeout(nextTurn);
-    unsettled = [...new Set([...notebookIds, ...unsettled])];
-    for (const id of unsettled.splice(0, NOTEBOOKS_PER_TURN)) applyWeekRule(core, id, settleWeek);
-    if (unsettled.length > 0) nextTurn = setTimeout(() => settle([]), 0);
+  /** Handles one notebook per timer callback, so that frames render and taps register in between. */
+  function processQueue(): void {
+    const [notebookId] = queuedNotebookIds;
+    if (notebookId === undefined) return;
+    queuedNotebookIds.delete(notebookId);
+    applyWeekRule(core, notebookId, settleWeek);
+    if (queuedNotebookIds.size > 0) queueTimer = setTimeout(processQueue, 0);
+  }
+
+  function enqueueNotebooks(notebookIds: readonly string[]): void {
+    for (const notebookId of notebookIds) queuedNotebookIds.add(notebookId);
+    clearTimeout(queueTimer);
+    queueTimer = setTimeout(processQueue, 0);
+  }
+
+  /** A single notebook updates synchronously, so a new warning never leaves its idea on screen. */
+  function updateIdeas(notebookIds: readonly string[]): void {
+    const [firstId, ...otherIds] = new Set(notebookIds);
+    if (firstId === undefined) return;
+    if (otherIds.length === 0) applyWeekRule(core, firstId, settleWeek);
+    else enqueueNotebooks(notebookIds);
   }
 
   function onChange({ data, words }: AppState, previous: AppState): void {
@@ -60,11 +73,11 @@ export function createIdeaKeeper(core: Core): IdeaKeeper {
       ...notebooksWithChangedNotes(previous.data.notes, data.notes),
       ...data.notebooks.filter((notebook) => !unchanged.has(notebook)).map(({ id }) => id),
     ];
-    if (affected.length > 0) settle(affected);
+    updateIdeas(affected);
   }
 
   return {
-    settleAll: () => settle(core.data().notebooks.map(({ id }) => id)),
-    watch: () => stopAll([core.store.subscribe(onChange), () => clearTimeout(nextTurn)]),
+    settleAll: () => updateIdeas(core.data().notebooks.map(({ id }) => id)),
+    watch: () => stopAll([core.store.subscribe(onChange), () => clearTimeout(queueTimer)]),
   };
 }
