@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { daysInMonth } from './day';
 import { CATEGORIES, QUESTION_KEYS } from './questions';
-import { comparable } from './text';
 
 export const RELATIONS = ['partner', 'mother', 'sister', 'friend', 'other'] as const;
 export const CERTAINTIES = ['certain', 'observed', 'ask_again'] as const;
@@ -18,14 +17,6 @@ export type AdvanceDays = (typeof ADVANCE_DAYS)[number];
 export type Language = (typeof LANGUAGES)[number];
 export type Era = (typeof ERAS)[number];
 
-/** Also accepts `values` in another letter case or with spaces, as in a hand-edited backup. */
-function createEnumSchema<const Value extends string>(
-  values: readonly [Value, ...Value[]],
-): z.ZodType<Value, z.ZodTypeDef, string> {
-  const exactSchema = z.enum(values);
-  return exactSchema.or(z.string().transform(comparable).pipe(exactSchema));
-}
-
 // The forms enforce text limits. These schemas do not, so length never costs a stored record.
 const id = z.string().min(1);
 const requiredText = z.string().min(1);
@@ -36,7 +27,7 @@ const year = z.number().int().min(1000).max(9000);
 export const notebookSchema = z.object({
   id,
   name: requiredText,
-  relation: createEnumSchema(RELATIONS),
+  relation: z.enum(RELATIONS),
   color: z.string(),
   createdAt: instant,
   sortIndex: z.number().int(),
@@ -47,14 +38,14 @@ export const notebookSchema = z.object({
 export const noteSchema = z.object({
   id,
   notebookId: id,
-  category: createEnumSchema(CATEGORIES),
+  category: z.enum(CATEGORIES),
   title: requiredText,
   value: z.string(),
-  certainty: createEnumSchema(CERTAINTIES),
-  questionKey: createEnumSchema(QUESTION_KEYS).nullable(),
+  certainty: z.enum(CERTAINTIES),
+  questionKey: z.enum(QUESTION_KEYS).nullable(),
   updatedAt: instant,
   /** His last word on whether the note gives weekly ideas; `auto` leaves it to the reader. */
-  ideaUse: createEnumSchema(['auto', 'always', 'never']).default('auto'),
+  ideaUse: z.enum(['auto', 'always', 'never']).default('auto'),
 });
 
 export const importantDateSchema = z
@@ -62,7 +53,7 @@ export const importantDateSchema = z
     id,
     notebookId: id,
     title: requiredText,
-    kind: createEnumSchema(DATE_KINDS),
+    kind: z.enum(DATE_KINDS),
     month: z.number().int().min(1).max(12),
     day: z.number().int().min(1).max(31),
     year: year.nullable(),
@@ -117,9 +108,9 @@ export const preferencesSchema = z.object({
   defaultRemindTime: time.default('09:00'),
   discreet: z.boolean().default(false),
   weeklyNudge: z.boolean().default(false),
-  theme: createEnumSchema(THEMES).default('system'),
-  language: createEnumSchema(['device', ...LANGUAGES]).default('device'),
-  era: createEnumSchema(['device', ...ERAS]).default('device'),
+  theme: z.enum(THEMES).default('system'),
+  language: z.enum(['device', ...LANGUAGES]).default('device'),
+  era: z.enum(['device', ...ERAS]).default('device'),
 });
 
 export const settingsSchema = preferencesSchema.extend({

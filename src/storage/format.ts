@@ -11,12 +11,15 @@ import {
   weeklyIdeaSchema,
   type Settings,
 } from '../domain/records';
+import { comparable } from '../domain/text';
 
 export const FORMAT_VERSION = 1;
 
 /** Android writes a value of over 2 MB but can never read it back. */
 const COLLECTION_LIMIT_BYTES = 1_500_000;
 const MOST_BYTES_PER_CODE_UNIT = 3;
+
+const ENUM_FIELD_NAMES = ['relation', 'category', 'certainty', 'questionKey', 'ideaUse', 'kind'];
 
 const RECORD_SCHEMAS: {
   [Name in ListName]: z.ZodType<Lists[Name][number], z.ZodTypeDef, unknown>;
@@ -74,15 +77,26 @@ function withUniqueIds<Item extends Identified>(records: Item[]): Item[] {
   });
 }
 
+/** Trims and lower-cases the enum values of `input`, which a hand-edited backup may need. */
+function normalizeEnumFields(input: unknown): Record<string, unknown> {
+  const fields = z.record(z.unknown()).catch({}).parse(input);
+  for (const fieldName of ENUM_FIELD_NAMES) {
+    const value = fields[fieldName];
+    if (typeof value === 'string') fields[fieldName] = comparable(value);
+  }
+  return fields;
+}
+
 export function salvageList<Name extends ListName>(
   name: Name,
   input: unknown,
 ): Salvaged<Lists[Name][number][]> {
   if (!Array.isArray(input)) return { value: [], lost: 1 };
+  const schema = RECORD_SCHEMAS[name];
   const records: Lists[Name][number][] = [];
   for (const item of input) {
-    const parsed = RECORD_SCHEMAS[name].safeParse(item);
-    if (parsed.success) records.push(parsed.data);
+    const record = schema.safeParse(item).data ?? schema.safeParse(normalizeEnumFields(item)).data;
+    if (record) records.push(record);
   }
   return { value: withUniqueIds(records), lost: input.length - records.length };
 }
