@@ -46,7 +46,7 @@ export function suggestedDateTitle({ t }: Words, kind: DateKind, name: string): 
 }
 
 /** Includes the year only when `day` and `today` are in different years. */
-export function nearDay(
+export function formatDayWithOptionalYear(
   { format }: Words,
   day: Day,
   today: Day,
@@ -57,7 +57,7 @@ export function nearDay(
 
 /** "Mon 11 Jan, 09:00" */
 export function moment(words: Words, instant: Date, today: Day): string {
-  const day = nearDay(words, dayOf(instant), today);
+  const day = formatDayWithOptionalYear(words, dayOf(instant), today);
   return words.t('countdown.moment', { day, time: words.format.time(timeOf(instant)) });
 }
 

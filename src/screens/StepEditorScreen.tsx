@@ -10,7 +10,7 @@ import type { ImportantDate } from '../domain/records';
 import { useRecord } from '../hooks/records';
 import { useActions, useToday, useWords } from '../hooks/runtime';
 import { useEditor } from '../hooks/useEditor';
-import { nearDay } from '../i18n/phrases';
+import { formatDayWithOptionalYear } from '../i18n/phrases';
 
 type Params = ParamsOf<'StepEditor'>;
 
@@ -27,7 +27,12 @@ function StepEditor({ date, stepId }: Params & { date: ImportantDate }): ReactNo
   });
   const { draft, change } = editor;
   const offset = parseDaysBefore(draft.daysBefore).value ?? null;
-  const day = nearDay(words, shiftDay(comingDay(date, today), -(offset ?? 0)), today, 'long');
+  const day = formatDayWithOptionalYear(
+    words,
+    shiftDay(comingDay(date, today), -(offset ?? 0)),
+    today,
+    'long',
+  );
 
   return (
     <EditorScreen

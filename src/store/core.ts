@@ -8,7 +8,7 @@ import type { TextValues } from '../i18n/fill';
 import { wordsFor } from '../i18n/words';
 import type { Services } from '../services';
 import { outgrowsLimit } from '../storage/format';
-import { withOverridesReleased } from './overrides';
+import { resetBlockedOverrides } from './overrides';
 import type { AppState, Message } from './state';
 
 const MESSAGE_MS = 5000;
@@ -74,7 +74,7 @@ export function createCore(services: Services): Core {
       say('storage.full', { collection: store.getState().words.t(`storage.collections.${full}`) });
       return false;
     }
-    write({ ...changes, notes: withOverridesReleased(before.notes, after) });
+    write({ ...changes, notes: resetBlockedOverrides(before.notes, after) });
     return true;
   }
 

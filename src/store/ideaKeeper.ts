@@ -13,7 +13,7 @@ type WeekRule = (input: WeekInput) => readonly WeeklyIdea[];
 
 /** Keeps every notebook's weekly idea in step with its notes, its name and the language. */
 export interface IdeaKeeper {
-  settleAll: () => void;
+  updateAllIdeas: () => void;
   watch: () => Unsubscribe;
 }
 
@@ -77,7 +77,7 @@ export function createIdeaKeeper(core: Core): IdeaKeeper {
   }
 
   return {
-    settleAll: () => updateIdeas(core.data().notebooks.map(({ id }) => id)),
+    updateAllIdeas: () => updateIdeas(core.data().notebooks.map(({ id }) => id)),
     watch: () => stopAll([core.store.subscribe(onChange), () => clearTimeout(queueTimer)]),
   };
 }

@@ -5,8 +5,8 @@ import { findById, mapChanged } from '../domain/lists';
 import type { Note } from '../domain/records';
 import { childrenOf, notebooksWithChangedNotes } from './selectors';
 
-/** Hands a note that he forced on back to the reader when this change brings a warning about it. */
-export function withOverridesReleased(
+/** Resets `ideaUse` from `always` to `auto` in notes that a warning added since `before` blocks. */
+export function resetBlockedOverrides(
   before: readonly Note[],
   { notes: after, notebooks }: Lists,
 ): readonly Note[] {

@@ -45,7 +45,7 @@ export function createRuntime(services: Services): Runtime {
     const now = services.now();
     const today = dayOf(now);
     store.setState({ today, words: wordsFor(core.data().settings, services.locale()) });
-    ideas.settleAll();
+    ideas.updateAllIdeas();
     void reconciler.reconcile();
 
     const midnight = instantOf(shiftDay(today, 1), '00:00');

@@ -1,6 +1,6 @@
 import { fitsIn, TEXT_LIMITS } from '../../src/domain/text';
 import { en } from '../../src/i18n/en';
-import { nearDay, suggestedDateTitle } from '../../src/i18n/phrases';
+import { formatDayWithOptionalYear, suggestedDateTitle } from '../../src/i18n/phrases';
 import { th } from '../../src/i18n/th';
 import { wordsFor } from '../../src/i18n/words';
 import { BRITISH, THAI } from '../support/phone';
@@ -54,5 +54,7 @@ test.each([
   ['2027-01-17', '17 Jan'],
   ['2028-01-17', '17 Jan 2028'],
 ])('in 2027, %s is formatted as "%s"', (day, expected) => {
-  expect(nearDay(words(BRITISH), day, '2027-01-07', 'dayAndMonth')).toBe(expected);
+  expect(formatDayWithOptionalYear(words(BRITISH), day, '2027-01-07', 'dayAndMonth')).toBe(
+    expected,
+  );
 });

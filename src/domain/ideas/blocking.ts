@@ -1,13 +1,13 @@
 import type { Note } from '../records';
 import { EDIBLE_KINDS, isAmong } from './kinds';
 
-import { fieldsOf } from './reader/fields';
+import { tokenizeNote } from './reader/fields';
 import { likingOf } from './reader/liking';
 import { stanceOf } from './reader/stance';
 import { warningOf, type Warning } from './reader/warning';
 import { remembered } from './remembered';
 import { conceptsBehind } from './words/concepts';
-import { is, textOf, tokensOf, type Token } from './words/tokens';
+import { is, textOf, tokenizeText, type Token } from './words/tokens';
 import { isThai, keyOfUnits, undoubled } from './words/units';
 
 interface Mentions {
@@ -49,10 +49,10 @@ const conceptsIn = (keys: readonly string[]): Set<string> =>
 
 /** Nobody eats "Watermelon Sugar". */
 const wordsInWork = (work: Token): Token[] =>
-  tokensOf(textOf([work])).filter(({ kind }) => !isAmong(EDIBLE_KINDS, kind));
+  tokenizeText(textOf([work])).filter(({ kind }) => !isAmong(EDIBLE_KINDS, kind));
 
 function mentionsOf(note: Note): Mentions {
-  const { title, value } = note.ideaUse === 'always' ? fieldsOf(note) : stanceOf(note).open;
+  const { title, value } = note.ideaUse === 'always' ? tokenizeNote(note) : stanceOf(note).open;
   const work = [...title, ...value].find(({ role }) => role === 'work');
   const words = [...title, ...value].flatMap((token) =>
     token === work ? wordsInWork(token) : token,
@@ -77,7 +77,7 @@ export function blockerOf(note: Note, notes: readonly Note[]): Note | undefined 
 }
 
 const mentionsInTemplate = remembered(new Map(), (template: string): Mentions => {
-  const named = tokensOf(template).filter((token) => is(token, ['thing', 'label']));
+  const named = tokenizeText(template).filter((token) => is(token, ['thing', 'label']));
   return { concepts: conceptsIn(named.map(({ key }) => key)), key: '' };
 });
 

@@ -9,7 +9,7 @@ import { Touchable } from '../../components/Touchable';
 import type { ImportantDate } from '../../domain/records';
 import { useSurprisePlan } from '../../hooks/records';
 import { useToday, useWords } from '../../hooks/runtime';
-import { dotted, nearDay } from '../../i18n/phrases';
+import { dotted, formatDayWithOptionalYear } from '../../i18n/phrases';
 import { space } from '../../theme/tokens';
 
 export function PlanCard({ date }: { date: ImportantDate }): ReactNode {
@@ -39,7 +39,7 @@ export function PlanCard({ date }: { date: ImportantDate }): ReactNode {
             {next
               ? dotted(
                   t('plan.next', { text: next.step.text }),
-                  next.dueDay && nearDay(words, next.dueDay, today),
+                  next.dueDay && formatDayWithOptionalYear(words, next.dueDay, today),
                   next.overdue && t('plan.overdue'),
                 )
               : t('plan.ready')}

@@ -12,7 +12,7 @@ import { parseRecurrence, type DateDraft } from '../../domain/forms/dateForm';
 import { ADVANCE_DAYS } from '../../domain/records';
 import { nextFirings, whySilent } from '../../domain/reminders/firings';
 import { useRuntime, useToday, useWords } from '../../hooks/runtime';
-import { nearDay } from '../../i18n/phrases';
+import { formatDayWithOptionalYear } from '../../i18n/phrases';
 import type { DateEditorState } from './useDateEditor';
 
 function FirstReminder({ draft }: { draft: DateDraft }): ReactNode {
@@ -34,7 +34,7 @@ function FirstReminder({ draft }: { draft: DateDraft }): ReactNode {
   return (
     <IconLine icon="bell-check-outline">
       {t('dateEditor.firstReminder', {
-        day: nearDay(words, dayOf(fireAt), today),
+        day: formatDayWithOptionalYear(words, dayOf(fireAt), today),
         time: format.time(timeOf(fireAt)),
         lead: t(lead === 0 ? 'dateEditor.leadOnDay' : 'reminders.daysAhead', { count: lead }),
       })}

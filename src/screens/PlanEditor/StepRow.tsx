@@ -7,7 +7,7 @@ import { Text } from '../../components/Text';
 import type { StepStatus } from '../../domain/surprisePlan';
 import { useActions, useToday, useWords } from '../../hooks/runtime';
 import { useAppTheme } from '../../hooks/theme';
-import { dotted, nearDay } from '../../i18n/phrases';
+import { dotted, formatDayWithOptionalYear } from '../../i18n/phrases';
 
 interface Props extends StepStatus {
   index: number;
@@ -58,7 +58,7 @@ export function StepRow({
           {dotted(
             overdue && t('plan.overdue'),
             daysBefore ? t('plan.daysBefore', { count: daysBefore }) : t('reminders.onDay'),
-            nearDay(words, dueDay, today),
+            formatDayWithOptionalYear(words, dueDay, today),
           )}
         </Text>
       )}

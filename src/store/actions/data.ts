@@ -3,7 +3,7 @@ import type { Settings } from '../../domain/records';
 import { repaired } from '../../domain/repair';
 import { backupFileName, encodeBackup, readBackup } from '../../storage/backupFile';
 import type { Core } from '../core';
-import { withOverridesReleased } from '../overrides';
+import { resetBlockedOverrides } from '../overrides';
 import type { Persistence } from '../persistence';
 import type { ReminderActions } from './reminders';
 
@@ -62,7 +62,7 @@ export function dataActions(
       const recoveredName = store.getState().words.t('storage.recovered');
       const merged = repaired(mergeBackup(data(), backup), recoveredName, services.now());
       // This phone's warnings are as new to the file's notes as the file's are to this phone's.
-      if (!commit({ ...merged, notes: withOverridesReleased(backup.notes, merged) })) return;
+      if (!commit({ ...merged, notes: resetBlockedOverrides(backup.notes, merged) })) return;
       dismissDamage();
       say('backup.restored');
       if (merged.dates.length > 0) void reminders.askPermissionOnce();

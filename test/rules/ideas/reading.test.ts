@@ -3,7 +3,7 @@ import { en } from '../../../src/domain/ideas/words/en';
 import { wordFor } from '../../../src/domain/ideas/words/lexicon';
 import { phrasesIn } from '../../../src/domain/ideas/words/lists';
 import { th } from '../../../src/domain/ideas/words/th';
-import { textOf, tokensOf } from '../../../src/domain/ideas/words/tokens';
+import { textOf, tokenizeText } from '../../../src/domain/ideas/words/tokens';
 import { keyOf } from '../../../src/domain/ideas/words/units';
 import { QUESTION_KEYS } from '../../../src/domain/questions';
 import { LANGUAGES } from '../../../src/domain/records';
@@ -142,7 +142,7 @@ test.each([
   ['ฟังดนตรี', 'ฟัง ดนตรี'],
 ])('%s is read as "%s"', (text, words) => {
   expect(
-    tokensOf(text)
+    tokenizeText(text)
       .map((token) => textOf([token]))
       .join(' '),
   ).toBe(words);

@@ -47,8 +47,8 @@ function isListed(phrase: Phrase, note: Note): boolean {
   return fitsCategory(headOf(phrase), note) && phrase.some(isThing);
 }
 
-/** Amid praise, a detail follows a verb or has a clause to itself, unlike "gone in one bite". */
-function standsApart(phrase: Phrase, value: readonly Token[]): boolean {
+/** Whether `phrase` is an object, a subject or a whole clause of `value`, unlike "gone in one bite". */
+function isStandaloneDetail(phrase: Phrase, value: readonly Token[]): boolean {
   const start = value.findIndex((token) => token === phrase[0]);
   const isObject = is(value[start - 1], [...PRAISE, 'story']);
   const isNoun =
@@ -58,7 +58,7 @@ function standsApart(phrase: Phrase, value: readonly Token[]): boolean {
   // "Sends me 5 videos" and ขออีกเพลง only finish the praise.
   const isIdiom = is(phrase[0], ['number']) || phrase.every(({ role }) => role === 'label');
   const endIndex = start + phrase.length;
-  // "Mint has always been her favourite".
+  // True for "mint" in "mint has always been her favourite".
   const isSubject = start === 0 && is(wordAfter(value, endIndex - 1), ['favourite']);
   return isNoun && !isIdiom && (isObject || isSubject || is(value[endIndex], BREAKS));
 }
@@ -71,7 +71,7 @@ function detailIn(fields: Fields): Phrase | undefined {
   // In "anything with little my on it", the adjective belongs to another word.
   if (opening.every(isAdjective) && has(value, ['person'])) return undefined;
   const isAnswer = (has(title, PRAISE) && opening[0] === value[0]) || saysWhich(fields);
-  const isClean = !has(value, PRAISE) || standsApart(opening, value);
+  const isClean = !has(value, PRAISE) || isStandaloneDetail(opening, value);
   if (!isAnswer && !(describes(opening) && isClean)) return undefined;
   // An unlisted word beside a further thing may be a verdict on it.
   const core = coreOf(opening);

@@ -50,7 +50,7 @@ function isStressDrinking(
 }
 
 /** Whether the note is something other than a liking, whatever praise it holds. */
-function isSomethingElse(fields: Fields, subject: Subject | undefined, note: Note): boolean {
+function isNonLiking(fields: Fields, subject: Subject | undefined, note: Note): boolean {
   const { title, value } = fields;
   if (filingOf(note) === 'fact' || has([...title, ...value], ['blank'])) return true;
   if (hasCatch(title) || hasCatch(value) || isAboutSomeoneElse(fields)) return true;
@@ -75,7 +75,11 @@ function endsWithEnglishPlace(phrase: Phrase): boolean {
 }
 
 /** A habit can be any verb at all, and ชอบ may mean "tends to", so only a listed pleasure counts. */
-function isPlausible({ title, value }: Fields, { phrase, kind }: Subject, note: Note): boolean {
+function isPlausibleLiking(
+  { title, value }: Fields,
+  { phrase, kind }: Subject,
+  note: Note,
+): boolean {
   if (note.category === 'habits') {
     const isBareVerb = headOf(phrase)?.kind === 'activity' && !has(phrase, ['thing']);
     return (kind !== undefined && !isBareVerb) || endsWithEnglishPlace(phrase);
@@ -141,7 +145,7 @@ function isAnswered({ title, value }: Fields, note: Note): boolean {
 
 /** Weighs the evidence, from plain praise down to a bare mention. When unsure, the answer is no. */
 export function showsLiking(fields: Fields, subject: Subject | undefined, note: Note): boolean {
-  if (isSomethingElse(fields, subject, note)) return false;
+  if (isNonLiking(fields, subject, note)) return false;
   const { title, value } = fields;
   const words = [...title, ...value];
   const isHeaded = askedKind(note) !== undefined || has(words, ['favourite']);
@@ -156,6 +160,6 @@ export function showsLiking(fields: Fields, subject: Subject | undefined, note: 
   if (isHeaded || has(title, ['like'])) return isAnswered(fields, note);
   const asksFavour = words.some(({ key }) => key === 'me to');
   if (has(words, ['tendency']) && (note.category !== 'habits' || asksFavour)) return true;
-  if (!subject || !isPlausible(fields, subject, note)) return false;
+  if (!subject || !isPlausibleLiking(fields, subject, note)) return false;
   return has(words, ['tendency']) || isBareMention(fields, subject, note);
 }

@@ -2,12 +2,12 @@ import type { Note } from '../../records';
 import { removeLinks, tidyLines } from '../../text';
 import { EDIBLE_KINDS, isAmong } from '../kinds';
 import { hasTrait } from '../words/lexicon';
-import { fused, has, is, tokensOf, type Token } from '../words/tokens';
+import { fused, has, is, tokenizeText, type Token } from '../words/tokens';
 import { isThai } from '../words/units';
 import { askedKind, BREAKS, NAMING, PRAISE, restOfClause, wordAfter, type Fields } from './cues';
 import { markPersonReferences, type NoteWithPerson } from './person';
 import { withPraiseStrengthened, withPursuitsPraised } from './praise';
-import { withWorkNamed } from './works';
+import { mergeWorkTitle } from './works';
 
 type Tokens = readonly Token[];
 
@@ -112,12 +112,12 @@ function withOrderSoftened({ title, value }: Fields, note: Note): Tokens {
   });
 }
 
-/** A note's words, each with the role that it has in its place. */
-export function fieldsOf(note: NoteWithPerson): Fields {
+/** Tokenizes the title and value of `note`, and adjusts each token's role to its context. */
+export function tokenizeNote(note: NoteWithPerson): Fields {
   const tokenizeField = (text: string): Tokens =>
-    markDrinkVerb(withEateriesMarked(tokensOf(tidyLines(removeLinks(text))), note));
+    markDrinkVerb(withEateriesMarked(tokenizeText(tidyLines(removeLinks(text))), note));
   const tokenized = { title: tokenizeField(note.title), value: tokenizeField(note.value) };
-  const named = withWorkNamed(markPersonReferences(tokenized, note.personName), note);
+  const named = mergeWorkTitle(markPersonReferences(tokenized, note.personName), note);
   const [title, value] = [withOccasionsMarked(named.title), withOrderSoftened(named, note)];
   const placed = (tokens: Tokens, earlier: Tokens, later: Tokens): Tokens => {
     const praised = withPursuitsPraised(withPraiseStrengthened(tokens), [...earlier, ...later]);

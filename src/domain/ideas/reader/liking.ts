@@ -11,13 +11,16 @@ import { subjectOf, type Subject } from './subject';
 const LONGEST_THING = 90;
 const LONGEST_QUOTE = 140;
 
-function quoted({ title, value }: Note): Liking {
-  const said = [title, value]
+function quoteNote({ title, value }: Note): Liking {
+  const noteText = [title, value]
     .map(removeLinks)
     .filter((text) => !isBlank(text))
     .map(oneLine)
     .join(': ');
-  return { kind: 'quote', things: [{ words: shorten(said.replace(/\.$/, ''), LONGEST_QUOTE) }] };
+  return {
+    kind: 'quote',
+    things: [{ words: shorten(noteText.replace(/\.$/, ''), LONGEST_QUOTE) }],
+  };
 }
 
 /** An unlisted thing with small words in it may be a sentence, which no action could hold. */
@@ -36,10 +39,10 @@ export const likingOf = remembered(
     const subject = subjectOf(open, note);
     const isForced = note.ideaUse === 'always';
 
-    if (!showsLiking(open, subject, note)) return isForced ? quoted(note) : null;
+    if (!showsLiking(open, subject, note)) return isForced ? quoteNote(note) : null;
     if (subject && readsAsThing(subject))
       return { kind: subject.kind ?? note.category, things: subject.things };
     // A quotation would repeat the dislike that the note also holds.
-    return isForced || against.length === 0 ? quoted(note) : null;
+    return isForced || against.length === 0 ? quoteNote(note) : null;
   },
 );

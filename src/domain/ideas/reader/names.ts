@@ -29,7 +29,7 @@ function namesVariety({ title, value }: Fields): boolean {
 }
 
 /** "Mugs: wonky handmade ones". Beside a food, the same shape could be a symptom. */
-const namesStyle = ({ title, value }: Fields): boolean =>
+const describesGiftStyle = ({ title, value }: Fields): boolean =>
   title.length === 1 &&
   title[0]?.kind === 'gift' &&
   phrasesOf(value).some((phrase) => has(coreOf(phrase), ['quality']));
@@ -39,7 +39,7 @@ export function saysWhich(fields: Fields): boolean {
   const { value } = fields;
   if (value.some(tellsSomething) || has(value, ['time', 'person', 'number', ...PRAISE]))
     return false;
-  return namesVariety(fields) || namesStyle(fields);
+  return namesVariety(fields) || describesGiftStyle(fields);
 }
 
 /** No remark stands beside a slash, before a gloss in brackets, or after ", from". */

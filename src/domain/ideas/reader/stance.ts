@@ -3,7 +3,7 @@ import { conceptOf, conceptsBehind } from '../words/concepts';
 import { has, is, type Token } from '../words/tokens';
 import { BREAKS, filingOf, PRAISE, WARNING, wordAfter, type Fields } from './cues';
 import { doubtedField } from './doubt';
-import { fieldsOf } from './fields';
+import { tokenizeNote } from './fields';
 
 export type Clause = readonly Token[];
 
@@ -50,7 +50,7 @@ function topicsOf({ title, value }: Fields): Token[] {
 
 /** Parts a note into what it warns against and what is left. Any doubt goes to the warning. */
 export function stanceOf(note: Note): Stance {
-  const fields = fieldsOf(note);
+  const fields = tokenizeNote(note);
   const { title, value } = fields;
   const filing = filingOf(note);
   const warnsThroughout = filing === 'harm' || filing === 'dislike' || has(title, WARNING);

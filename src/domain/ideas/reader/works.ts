@@ -28,8 +28,8 @@ const isThirdPerson = (token: Token): boolean => /^(?:she|her|นาง|เค�
 
 const isSungTo = ({ key }: Token): boolean => key === 'you' || key === keyOf('เธอ');
 
-/** A genre, or a cue that no title would hold, shows that he is telling and not naming. */
-function isTelling(token: Token, index: number, clause: readonly Token[]): boolean {
+/** Whether `token` is a genre or a cue that makes `clause` a remark instead of a work's title. */
+function isRemarkToken(token: Token, index: number, clause: readonly Token[]): boolean {
   if (!is(token, ['thing', 'harm', 'dislike', 'blank', 'story', ...PRAISE])) return false;
   const text = textOf([token]);
   // The keyboard gives the first letter its capital, and he gives the others theirs.
@@ -59,7 +59,7 @@ function findArtistDashIndex(tokens: readonly Token[]): number {
   return (isTitleCase || !hasCue) && !clause.some(isThirdPerson) ? separatorIndex : -1;
 }
 
-function opensWithWork(tokens: readonly Token[], kind: ThingKind): readonly Token[] {
+function mergeLeadingWorkTitle(tokens: readonly Token[], kind: ThingKind): readonly Token[] {
   const start = tokens.findIndex((token) => !is(token, BREAKS));
   if (start < 0) return tokens;
   const throughClause = (index: number): Token[] =>
@@ -67,26 +67,26 @@ function opensWithWork(tokens: readonly Token[], kind: ThingKind): readonly Toke
   const [first, ...rest] =
     [Math.max(start, tokens.findLastIndex(echoes), findArtistDashIndex(tokens)), start]
       .map(throughClause)
-      .find((words) => !isEvasive(words) && !words.some(isTelling)) ?? [];
+      .find((words) => !isEvasive(words) && !words.some(isRemarkToken)) ?? [];
   if (!first) return tokens;
   return [{ ...fused(first, rest, 'work'), kind }, ...tokens.slice(start + 1 + rest.length)];
 }
 
 /** Makes one token of a song, film or book title, so that "Don't Stop Me Now" forbids nothing. */
-export function withWorkNamed({ title, value }: Fields, note: Note): Fields {
+export function mergeWorkTitle({ title, value }: Fields, note: Note): Fields {
   // In a food note, หนัง is skin and "movie" is an occasion.
   if (note.category === 'food') return { title, value };
   const inValue = announcedKind(title);
-  if (inValue) return { title, value: opensWithWork(value, inValue) };
+  if (inValue) return { title, value: mergeLeadingWorkTitle(value, inValue) };
   // In "Friday night: loves a film", the title is a time and not the name of the film.
   const isTitleATime = title.every((token) => is(token, ['time', 'when']));
   const inTitle = isTitleATime || has(value, ['unknown']) ? undefined : announcedKind(value);
-  if (inTitle) return { title: opensWithWork(title, inTitle), value };
+  if (inTitle) return { title: mergeLeadingWorkTitle(title, inTitle), value };
   if (askedKind(note) !== 'music') return { title, value };
 
-  const isPraised = value.some((token, at) => is(token, PRAISE) && isTelling(token, at, value));
-  const isHeaded = value.length > 0 && (!isPraised || title.some(isTelling));
+  const isPraised = value.some((token, at) => is(token, PRAISE) && isRemarkToken(token, at, value));
+  const isHeaded = value.length > 0 && (!isPraised || title.some(isRemarkToken));
   return isHeaded
-    ? { title, value: opensWithWork(value, 'music') }
-    : { title: opensWithWork(title, 'music'), value };
+    ? { title, value: mergeLeadingWorkTitle(value, 'music') }
+    : { title: mergeLeadingWorkTitle(title, 'music'), value };
 }

@@ -1,6 +1,6 @@
 import { remembered } from '../remembered';
 import { hasTrait, wordFor } from './lexicon';
-import { is, tokensOf, type Token } from './tokens';
+import { is, tokenizeText, type Token } from './tokens';
 
 /** One key for all the names of a thing: shrimp, prawns and กุ้ง. */
 export const conceptOf = (token: Token): string => token.word?.synonym ?? token.key;
@@ -11,7 +11,7 @@ export const namesGroup = (token: Token): boolean => hasTrait(wordFor(conceptOf(
 export function partsOf(key: string): Token[] {
   const word = wordFor(key);
   if (word?.role !== 'thing' || word.synonym || hasTrait(word, 'group')) return [];
-  return tokensOf(word.written, key).filter((part) =>
+  return tokenizeText(word.written, key).filter((part) =>
     is(part, ['thing', 'label', 'quality', 'unknown']),
   );
 }

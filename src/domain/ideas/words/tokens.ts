@@ -136,7 +136,7 @@ function guessed(token: Token): Token {
 }
 
 /** Splits text into words, with or without spaces. Excluding a compound gives its parts. */
-export function tokensOf(source: string, excludedKey?: string): Token[] {
+export function tokenizeText(source: string, excludedKey?: string): Token[] {
   const units = unitsOf(source);
   const steps = cheapestSteps(units, excludedKey);
   const tokens: Token[] = [];
