@@ -77,9 +77,14 @@ function withUniqueIds<Item extends Identified>(records: Item[]): Item[] {
   });
 }
 
+/** A shallow copy of `input`, or an empty object if `input` is not an object. */
+function copyFields(input: unknown): Record<string, unknown> {
+  return z.record(z.unknown()).catch({}).parse(input);
+}
+
 /** Trims and lower-cases the enum values of `input`, which a hand-edited backup may need. */
 function normalizeEnumFields(input: unknown): Record<string, unknown> {
-  const fields = z.record(z.unknown()).catch({}).parse(input);
+  const fields = copyFields(input);
   for (const fieldName of ENUM_FIELD_NAMES) {
     const value = fields[fieldName];
     if (typeof value === 'string') fields[fieldName] = comparable(value);
@@ -106,7 +111,7 @@ export function salvageSettings(input: unknown): Salvaged<Settings> {
   const parsed = settingsSchema.safeParse(input);
   if (parsed.success) return { value: parsed.data, lost: 0 };
   const invalid = new Set(parsed.error.issues.map((issue) => issue.path[0]));
-  const fields = Object.entries(z.record(z.unknown()).catch({}).parse(input));
+  const fields = Object.entries(copyFields(input));
   const valid = Object.fromEntries(fields.filter(([name]) => !invalid.has(name)));
   return { value: settingsSchema.parse(valid), lost: invalid.size };
 }

@@ -21,7 +21,10 @@ test.each([
   ['small | Someone Like You | played at the funeral', 'favourite_song | song | Someone Like You'],
 ])('"%s" blocks "%s"', (warning, liking) => {
   const blockedBy = written(warning);
-  expect(preview(written(liking), [blockedBy])).toMatchObject({ reason: 'blocked', blockedBy });
+  expect(preview(written(liking), [blockedBy])).toEqual({
+    reason: 'blocked',
+    blockedBy: { ...blockedBy, personName: 'Nim' },
+  });
 });
 
 test.each([

@@ -45,7 +45,8 @@ function isPersonReference(tokens: readonly Token[], start: number, end: number)
 }
 
 function findPersonTokens(tokens: readonly Token[], nameKeys: readonly string[]): Token[] {
-  return tokens.flatMap((_, start) => {
+  return tokens.flatMap((token, start) => {
+    if (!nameKeys.some((nameKey) => nameKey.startsWith(token.key))) return [];
     const nameTokens = NAME_TOKEN_COUNTS.map((count) => tokens.slice(start, start + count)).find(
       (candidate) => nameKeys.includes(keyOfUnits(candidate)),
     );
