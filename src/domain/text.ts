@@ -14,7 +14,7 @@ const INVISIBLE = /[\u200B-\u200F\u2060\uFE0F\uFEFF]/g;
 const THAI_LEADING_VOWEL = /^[เแโใไ](?=[ก-ฮ])/;
 const TONE_INSIDE_SARA_AM = /\u0E4D([\u0E48-\u0E4B])/g;
 const LINK =
-  /(?:https?:\/\/|www\.|\b[a-z\d.-]{1,60}\.(?:com|net|org|co|th|uk|to|ee|ly|be|gl)\/)[!-~]*/gi;
+  /(?:https?:\/\/|\bwww\.|\b[a-z\d.-]{1,60}\.(?:com|net|org|co|th|uk|to|ee|ly|be|gl)\/)[!-~]*/gi;
 const THAI_ZERO = 0x0e50;
 
 /** Stops early, so a huge paste costs no more than a short one. */

@@ -25,6 +25,8 @@ function quoteNote({ title, value }: Note): Liking {
 
 /** An unlisted thing with small words in it may be a sentence, which no action could hold. */
 function readsAsThing({ phrase, things, kind }: Subject): boolean {
+  // The subject of "be left alone" is the person, so it cannot be an instruction to the user.
+  if (phrase[0]?.key.startsWith('be ')) return false;
   const isNoun =
     kind !== undefined || phrase[0]?.role === 'article' || !has(phrase, ['filler', 'person']);
   return isNoun && fitsIn(things.map(({ words }) => words).join(), LONGEST_THING);

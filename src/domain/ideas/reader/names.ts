@@ -32,7 +32,10 @@ function namesVariety({ title, value }: Fields): boolean {
 const describesGiftStyle = ({ title, value }: Fields): boolean =>
   title.length === 1 &&
   title[0]?.kind === 'gift' &&
-  phrasesOf(value).some((phrase) => has(coreOf(phrase), ['quality']));
+  phrasesOf(value)
+    // A later phrase must start with "the": "essie, the dark red", not "splotches, red cheeks".
+    .filter((phrase, index) => index === 0 || /^the /i.test(textOf(phrase)))
+    .some((phrase) => has(coreOf(phrase), ['quality']));
 
 /** Whether the title names a sort of thing, and the value's unlisted words only say which one. */
 export function saysWhich(fields: Fields): boolean {

@@ -1056,7 +1056,7 @@ export const en: WordLists = {
       a (clean|tidy) (house|kitchen|flat), surprise, surprised=surprise, to read (aloud|to her)`,
     space: `
       alone time, time alone, me time, quiet time, quiet, peace, peace and quiet, silence
-      some space, being (|left) alone, to leave (her|him) alone
+      some space, being (|left) alone, to be (|left) alone, to leave (her|him) alone
       to give (her|him) space, a nap, napping, a lie in, sleeping in, a early night`,
   },
 
