@@ -1,8 +1,8 @@
 export type TextValues = Record<string, string | number>;
 
-const NEEDS_SPACE = /^([ก-๎][a-z\d“(]|[a-z\d”)ๆ][ก-๎])$/i;
+const NEEDS_SPACE = /^([ก-๎][a-z\d“(]|[a-z\d%”)ๆ][ก-๎])$/i;
 
-/** Thai runs its words together, but takes a space after ๆ and around quotations and Latin words. */
+/** Thai has no space between words, except after ๆ and around quotes, numbers and Latin words. */
 export function joinText(pieces: readonly string[]): string {
   return pieces.reduce((text, piece) => {
     const seam = text.slice(-1) + piece.charAt(0);

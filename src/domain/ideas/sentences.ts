@@ -1,63 +1,86 @@
-import type { Note, Notebook } from '../records';
+import { isTextRuledOut } from '../reader/blocking';
+import type { SubjectKind, Topic } from '../reader/kinds';
+import { getSubject, type Subject } from '../reader/subject';
+import type { ReadableNote } from '../reader/types';
+import type { Relation } from '../records';
 import { oneLine } from '../text';
-import { isTemplateBlocked } from './blocking';
-import type { IdeaKind, Liking, Thing } from './kinds';
 
-/** One language's sentences. `{name}` stands for the person and `{thing}` for what they like. */
+/** A template with one `{subject}` slot and any number of `{name}` slots. */
+export type Action = string | { partnerOnly: string };
+
+/** One language's sentences. */
 export interface IdeaWording {
-  actions: Record<IdeaKind, readonly string[]>;
-  /** Further actions, offered only for a partner. */
-  romantic: Partial<Record<IdeaKind, readonly string[]>>;
-  /** Adds nothing to his words, for when warnings rule out every action. */
-  plain: string;
-  /** For a week that is done or skipped, once its note no longer gives an idea. */
+  actions: Record<Topic, readonly Action[]>;
+  /** Adds nothing to the user's words, for when warnings rule out every action. */
+  fallback: string;
+  /** For a week that is done or skipped, once its note no longer gives an idea. Has `{name}`. */
   withoutNote: string;
-  /** Offers the things as alternatives. */
-  list: (things: readonly Thing[]) => string;
-  /** Puts the pieces of a sentence together. */
+  kindLabels: Record<SubjectKind, string>;
+  /** Fits a subject, which can be in either language, to this language's grammar. */
+  adaptSubject: (subject: Subject) => Subject;
+  /** Joins the pieces of a sentence with this language's spacing. */
   join: (pieces: readonly string[]) => string;
 }
 
 export interface IdeaContext {
-  notebook: Notebook;
-  /** This notebook's notes, of every category. */
-  notes: readonly Note[];
+  notebook: { name: string; relation: Relation };
+  /** The notebook's notes, of every category. */
+  notes: readonly ReadableNote[];
   wording: IdeaWording;
 }
 
 export interface Sentence {
-  kind: IdeaKind;
+  kind: SubjectKind;
+  /** The action's index among those of the subject's topic, the same in every language. */
   action: number;
   text: string;
+  subject: string;
+  /** The index of `subject` in `text`. */
+  subjectIndex: number;
 }
 
-/** Fills the slots in one pass, so his own text is never taken for a slot. */
-export function fill(
+/** Splits the template before filling it, so the user's text is never taken for a slot. */
+function fillTemplate(
   template: string,
-  things: readonly Thing[],
+  action: number,
+  subject: Subject,
   { notebook, wording }: IdeaContext,
-): string {
-  const pieces = template.split(/(\{name\}|\{thing\})/).map((piece) => {
-    if (piece === '{name}') return oneLine(notebook.name);
-    return piece === '{thing}' ? wording.list(things) : piece;
-  });
-  return wording.join(pieces);
+): Sentence {
+  const [before = [], after = []] = template
+    .split('{subject}')
+    .map((half) =>
+      half
+        .split(/(\{name\})/)
+        .map((piece) => (piece === '{name}' ? oneLine(notebook.name) : piece)),
+    );
+  const [opening, closing] = subject.isQuoted ? ['“', '”'] : [subject.prefix ?? '', ''];
+  const start = wording.join([...before, opening, subject.text]);
+  return {
+    kind: subject.kind,
+    action,
+    text: wording.join([start, closing, ...after]),
+    subject: subject.text,
+    subjectIndex: start.length - subject.text.length,
+  };
 }
 
-/** Every way to offer a liking that suits the relation and whose own words obey the warnings. */
-export function sentencesFor(
-  { kind, things }: Liking,
+/** Every action that suits the subject and the relation, and whose own words break no warning. */
+export function buildSentences(
+  note: ReadableNote,
   context: IdeaContext,
 ): [Sentence, ...Sentence[]] {
   const { notebook, notes, wording } = context;
-  const romantic = notebook.relation === 'partner' ? (wording.romantic[kind] ?? []) : [];
-  const word = (template: string, action: number): Sentence => ({
-    kind,
-    action,
-    text: fill(template, things, context),
+  const subject = wording.adaptSubject(getSubject(note, notebook.name));
+  const [first, ...rest] = wording.actions[subject.topic].flatMap((action, index) => {
+    if (typeof action !== 'string' && notebook.relation !== 'partner') return [];
+    const template = typeof action === 'string' ? action : action.partnerOnly;
+    const ownWords = template.replace(/\{\w+\}/g, ',');
+    return isTextRuledOut(ownWords, notes, notebook.name)
+      ? []
+      : fillTemplate(template, index, subject, context);
   });
-  const [first = word(wording.plain, 0), ...rest] = [...wording.actions[kind], ...romantic].flatMap(
-    (template, action) => (isTemplateBlocked(template, notes) ? [] : [word(template, action)]),
-  );
-  return [first, ...rest];
+  return [
+    first ?? fillTemplate(wording.fallback, 0, { ...subject, isQuoted: true }, context),
+    ...rest,
+  ];
 }

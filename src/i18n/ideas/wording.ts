@@ -5,4 +5,4 @@ import { th } from './th';
 
 const WORDINGS: Record<Language, IdeaWording> = { en, th };
 
-export const ideaWording = (language: Language): IdeaWording => WORDINGS[language];
+export const getIdeaWording = (language: Language): IdeaWording => WORDINGS[language];

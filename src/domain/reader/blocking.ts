@@ -1,0 +1,129 @@
+import { sortedBy } from '../lists';
+import { removeLinks } from '../text';
+import { canGiveIdeas, isEdible } from './kinds';
+import { memoizeByRecord } from './memoize';
+import { getMentions, getTextMentions, type Mentions } from './mentions';
+import { parseNote } from './parse';
+import { resolveMeaning } from './readNote';
+import { getSubject } from './subject';
+import type { ReadableNote } from './types';
+import { getWarning, isHealthNote, type Warning } from './warnings';
+import { getConcept } from './words/concepts';
+
+export interface RankedNote<N> {
+  note: N;
+  isRuledOut: boolean;
+}
+
+const containsKey = (textKey: string, key: string): boolean => ` ${textKey} `.includes(` ${key} `);
+
+function matchTerms(warning: Warning, { concepts, textKey, name }: Mentions): string[] {
+  return [
+    ...warning.terms
+      .filter((term) => term.every((concept) => concepts.has(concept)))
+      .map((term) => term.join(' + ')),
+    ...warning.names.filter((each) => containsKey(textKey, each)),
+    ...(name && containsKey(warning.textKey, name) ? [name] : []),
+  ];
+}
+
+/** Why `warning` is suggested to rule out `liking`, as keys for comparison. Ignores rulings. */
+export function findConflictTerms(
+  warning: ReadableNote,
+  liking: ReadableNote,
+  personName: string,
+): string[] {
+  const parsedWarning = warning.id === liking.id ? null : getWarning(warning, personName);
+  if (!parsedWarning || (parsedWarning.isTentative && liking.meaning)) return [];
+  return [...new Set(matchTerms(parsedWarning, getMentions(liking, personName)))];
+}
+
+/** A ruling counts only while its note is a warning, so a re-sorted note leaves no hidden block. */
+function isRuledOutBy(warning: ReadableNote, liking: ReadableNote, personName: string): boolean {
+  if (warning.id === liking.id || !getWarning(warning, personName)) return false;
+  const ruling = warning.rulings[liking.id];
+  return typeof ruling === 'boolean'
+    ? ruling
+    : findConflictTerms(warning, liking, personName).length > 0;
+}
+
+/** The notes of the notebook that rule out `liking`. */
+export function findBlockers<N extends ReadableNote>(
+  liking: ReadableNote,
+  notes: readonly N[],
+  personName: string,
+): N[] {
+  return notes.filter((note) => isRuledOutBy(note, liking, personName));
+}
+
+/** 0 for a conflict, then a shared word, a shared topic, both food, and the same category. */
+function getDistance(warning: ReadableNote, liking: ReadableNote, personName: string): number {
+  if (findConflictTerms(warning, liking, personName).length > 0) return 0;
+  const things = parseNote(warning, personName).tokens.filter(({ role }) => role === 'thing');
+  const { concepts } = getMentions(liking, personName);
+  if (things.some((token) => concepts.has(getConcept(token)))) return 1;
+  const { topic } = getSubject(liking, personName);
+  if (things.some((token) => token.topic === topic)) return 2;
+  if (isEdible(topic) && things.some((token) => isEdible(token.topic))) return 3;
+  return warning.category === liking.category ? 4 : 5;
+}
+
+/** Every liking that can give ideas, likeliest to be ruled out first. Rulings do not move a row. */
+export function rankLikings<N extends ReadableNote>(
+  warning: ReadableNote,
+  notes: readonly N[],
+  personName: string,
+): RankedNote<N>[] {
+  const rows = notes
+    .filter(
+      (note) =>
+        note.id !== warning.id &&
+        canGiveIdeas(note.category) &&
+        resolveMeaning(note, personName) === 'like',
+    )
+    .map((note) => ({ note, distance: getDistance(warning, note, personName) }));
+  return sortedBy(rows, ({ distance }) => distance).map(({ note }) => ({
+    note,
+    isRuledOut: isRuledOutBy(warning, note, personName),
+  }));
+}
+
+/** The notes that block `liking` or would but for an untick, then the health notes that could. */
+export function rankWarnings<N extends ReadableNote>(
+  liking: ReadableNote,
+  notes: readonly N[],
+  personName: string,
+): RankedNote<N>[] {
+  const warnings = notes.filter((note) => note.id !== liking.id && getWarning(note, personName));
+  const suggested = new Set(
+    warnings.filter((note) => findConflictTerms(note, liking, personName).length > 0),
+  );
+  const others = warnings.filter(
+    (note) =>
+      !suggested.has(note) &&
+      (typeof note.rulings[liking.id] === 'boolean' || isHealthNote(note, personName)),
+  );
+  return [...suggested, ...others].map((note) => ({
+    note,
+    isRuledOut: isRuledOutBy(note, liking, personName),
+  }));
+}
+
+const getDefiniteWarnings = memoizeByRecord(
+  (notes: readonly ReadableNote[], personName): Warning[] =>
+    notes
+      .flatMap((note) => getWarning(note, personName) ?? [])
+      .filter(({ isTentative }) => !isTentative),
+);
+
+/** Whether a warning rules out free text, such as a gift idea or the app's own sentence. */
+export function isTextRuledOut(
+  text: string,
+  notes: readonly ReadableNote[],
+  personName: string,
+): boolean {
+  const warnings = getDefiniteWarnings(notes, personName);
+  if (warnings.length === 0) return false;
+  const mentions = getTextMentions(removeLinks(text));
+  return warnings.some((warning) => matchTerms(warning, mentions).length > 0);
+}

@@ -1,0 +1,177 @@
+import { QUESTION_CATEGORY, type Category, type QuestionKey } from '../questions';
+import { isHeading, isNonAnswer, statesSize } from './headings';
+import { isEdible, isWork, type Topic } from './kinds';
+import {
+  getAffirmedTokens,
+  LIKING_ROLES,
+  NEGATIVE_ROLES,
+  WARNING_ROLES,
+  type ParsedNote,
+} from './parse';
+import type { Phrase } from './phrases';
+import type { MeaningChoice } from './types';
+import { getImpliedConcepts } from './words/concepts';
+import { hasRole, includesRole, type Role, type Token } from './words/tokens';
+
+export interface RuleInput extends ParsedNote {
+  category: Category;
+  /** The linked question, or the one that the title restates. */
+  question: QuestionKey | null;
+  /** The suggested subject. */
+  phrase: Phrase | undefined;
+}
+
+interface Rule {
+  name: string;
+  meaning: MeaningChoice | null;
+  matches: (input: RuleInput) => boolean;
+}
+
+const OBJECTION_ROLES: readonly Role[] = [
+  ...NEGATIVE_ROLES,
+  'doubt',
+  'nonAnswer',
+  'contrast',
+  'person',
+  'allowance',
+  'size',
+];
+const OBJECT_TOPICS: readonly (Topic | undefined)[] = ['gift', 'goods', 'plant', 'book'];
+/** Listed without a cue, these are as likely to be a fear, a dislike or a wish as a liking. */
+const AMBIGUOUS_TOPICS: readonly (Topic | undefined)[] = [
+  'phobia',
+  'ingredient',
+  'goods',
+  undefined,
+];
+const MAX_UNKNOWN_WORD_COUNT = 2;
+
+export const isWarningQuestion = (question: QuestionKey | null): boolean =>
+  question === 'allergies' || question === 'disliked_food' || question === 'biggest_fear';
+
+const isFactQuestion = (question: QuestionKey | null): boolean =>
+  question !== null &&
+  (question === 'sleep_time' || ['sizes', 'dates'].includes(QUESTION_CATEGORY[question]));
+
+const belongsTo = (token: Token | undefined, group: string): boolean =>
+  token !== undefined && getImpliedConcepts(token.key).includes(group);
+
+const countUnknownWords = (tokens: readonly Token[]): number =>
+  tokens.filter(({ role }) => role === 'unknown').length;
+
+/** Whether any word speaks against a liking. The "no" of "iced latte, no sugar" does not. */
+function hasObjection(
+  { tokens, phrase, question }: RuleInput,
+  ignored: readonly Token[] = [],
+): boolean {
+  const headIndex = phrase?.head && isEdible(phrase.topic) ? tokens.indexOf(phrase.head) : Infinity;
+  return tokens.some((token, index) => {
+    const isOrder = question === 'coffee_sweetness' || index > headIndex;
+    const isOmission =
+      token.role === 'negation' && isOrder && tokens[index + 1]?.word?.groups.includes('omissible');
+    return hasRole(token, OBJECTION_ROLES) && !isOmission && !ignored.includes(token);
+  });
+}
+
+const isAnsweredFavourite = ({ question, title, phrase }: RuleInput): boolean =>
+  phrase !== undefined &&
+  !(isHeading(title) && title.some((token) => phrase.tokens.includes(token))) &&
+  (question !== null ||
+    (isHeading(title) && includesRole(title, ['favourite']) && includesRole(title, ['label'])));
+
+export const isClothingSize = (parsed: ParsedNote): boolean =>
+  statesSize(parsed) &&
+  (includesRole(parsed.title, ['size']) || parsed.title.some((token) => belongsTo(token, 'sized')));
+
+/** The first rule that matches decides. A null meaning leaves the choice to the user. */
+export const RULES = [
+  {
+    name: 'nothing-to-avoid',
+    meaning: 'fact',
+    matches: (input) =>
+      isWarningQuestion(input.question) && isHeading(input.title) && isNonAnswer(input),
+  },
+  {
+    name: 'warning-question',
+    meaning: 'avoid',
+    matches: ({ question }) => isWarningQuestion(question),
+  },
+  { name: 'fears-category', meaning: 'avoid', matches: ({ category }) => category === 'fears' },
+  { name: 'fact-question', meaning: 'fact', matches: ({ question }) => isFactQuestion(question) },
+  { name: 'sizes-category', meaning: 'fact', matches: ({ category }) => category === 'sizes' },
+  {
+    name: 'warning-title',
+    meaning: 'avoid',
+    matches: ({ title }) =>
+      (includesRole(title, WARNING_ROLES) ||
+        (title[0]?.role === 'negation' && includesRole(title, ['thing']))) &&
+      !includesRole(title, [...LIKING_ROLES, 'when']),
+  },
+  { name: 'non-answer', meaning: null, matches: isNonAnswer },
+  {
+    name: 'wish-title',
+    meaning: 'gift',
+    matches: ({ title }) => isHeading(title) && includesRole(title, ['wish']),
+  },
+  {
+    name: 'favourite-work',
+    meaning: 'like',
+    matches: (input) =>
+      isAnsweredFavourite(input) &&
+      isWork(input.phrase?.topic) &&
+      !hasObjection(input, input.phrase?.tokens),
+  },
+  {
+    name: 'alcohol-for-mood',
+    meaning: null,
+    matches: ({ phrase, question, tokens }) =>
+      phrase?.topic === 'alcohol' && (question === 'stress_wish' || includesRole(tokens, ['mood'])),
+  },
+  {
+    name: 'favourite-answer',
+    meaning: 'like',
+    matches: (input) => isAnsweredFavourite(input) && !hasObjection(input),
+  },
+  {
+    name: 'warning-cue',
+    meaning: 'avoid',
+    matches: ({ tokens }) =>
+      includesRole(tokens, WARNING_ROLES) &&
+      !includesRole(tokens, [...LIKING_ROLES, 'wish', 'want']),
+  },
+  {
+    name: 'wish-cue',
+    meaning: 'gift',
+    matches: ({ titleClauses, valueClauses, tokens, phrase }) => {
+      const affirmed = [...titleClauses, ...valueClauses].flatMap(getAffirmedTokens);
+      const wantsObject = includesRole(affirmed, ['want']) && OBJECT_TOPICS.includes(phrase?.topic);
+      return (
+        (wantsObject || includesRole(affirmed, ['wish'])) &&
+        !includesRole(tokens, [...WARNING_ROLES, 'self', 'mood'])
+      );
+    },
+  },
+  { name: 'clothing-size', meaning: 'fact', matches: isClothingSize },
+  {
+    name: 'liking-cue',
+    meaning: 'like',
+    matches: (input) =>
+      includesRole(input.tokens, LIKING_ROLES) &&
+      input.phrase?.topic !== undefined &&
+      countUnknownWords(input.tokens) <= MAX_UNKNOWN_WORD_COUNT &&
+      !hasObjection(input),
+  },
+  {
+    name: 'listed-thing',
+    meaning: 'like',
+    matches: (input) =>
+      input.phrase?.head?.role === 'thing' &&
+      !AMBIGUOUS_TOPICS.includes(input.phrase.topic) &&
+      !includesRole(input.tokens, ['unknown', 'self', 'bodyPart']) &&
+      !includesRole(input.value, ['mood']) &&
+      !hasObjection(input),
+  },
+] as const satisfies readonly Rule[];
+
+/** `unclear` is the result when no rule matches. */
+export type RuleName = (typeof RULES)[number]['name'] | 'unclear';

@@ -1,0 +1,120 @@
+import { comparable, isBlank, oneLine, removeLinks, shorten, TEXT_LIMITS } from '../text';
+import { getQuestion, rankPhrases } from './candidates';
+import { isHeading, isNonAnswer } from './headings';
+import { isWork, SUBJECT_KINDS, TOPIC_KINDS, type SubjectKind, type Topic } from './kinds';
+import { memoizeByRecord } from './memoize';
+import { parseNote } from './parse';
+import { toPhrase, trimPhrase, type Phrase } from './phrases';
+import type { ReadableNote } from './types';
+import { getText, hasRole, includesRole, tokenize } from './words/tokens';
+
+export interface Subject {
+  text: string;
+  kind: SubjectKind;
+  /** Selects the actions. */
+  topic: Topic;
+  /** The English article or Thai verb that the text needs in a sentence. */
+  prefix?: string;
+  /** Whether the grammar of the text is unknown, so that a sentence must quote it. */
+  isQuoted: boolean;
+}
+
+const MAX_SUBJECT_LENGTH = 60;
+const MAX_SUGGESTION_COUNT = 5;
+const WRAPPABLE_TOPICS: readonly Topic[] = ['flower', 'plant', 'sweets', 'gift', 'goods', 'book'];
+
+/** Drops the capital that only starts the field, and keeps that of a name. */
+function formatPhrase({ tokens, topic, head }: Phrase): string {
+  const text = shorten(oneLine(getText(tokens)), MAX_SUBJECT_LENGTH);
+  const spelling = tokens[0]?.word?.spelling ?? (topic === 'activity' ? 'a' : '');
+  const isCommonWord = /^[a-z]/.test(spelling) && topic && (head || !isWork(topic));
+  return isCommonWord && /^[A-Z](?![A-Z]|\S* [A-Z])/.test(text)
+    ? text.charAt(0).toLowerCase() + text.slice(1)
+    : text;
+}
+
+function findPrefix({ tokens, head }: Phrase): string | undefined {
+  const prefix = head?.word?.prefix;
+  if (!head || !prefix) return undefined;
+  const modifiers = tokens.slice(0, tokens.indexOf(head));
+  if (includesRole(modifiers, ['article', 'number']) || /['’]s\b/.test(getText(modifiers)))
+    return undefined;
+  const isPlural = /s$/i.test(getText([head])) && !head.word?.spelling.endsWith('s');
+  return prefix === 'a' && isPlural ? undefined : prefix;
+}
+
+function toSubject(text: string, phrase: Phrase, topic: Topic): Subject {
+  const kind = TOPIC_KINDS[topic];
+  const isQuoted =
+    kind === 'other' ||
+    ['favour', 'coffeeOrder', 'style'].includes(topic) ||
+    (isWork(topic) && !phrase.head);
+  return { text, kind, topic, isQuoted, prefix: isQuoted ? undefined : findPrefix(phrase) };
+}
+
+/** Replaces a topic whose actions would be unkind in the context of this note. */
+function getSafeTopic(note: ReadableNote, personName: string, topic: Topic = 'other'): Topic {
+  const parsed = parseNote(note, personName);
+  const isAboutMood =
+    getQuestion(note, parsed) === 'stress_wish' || includesRole(parsed.tokens, ['mood']);
+  if (topic === 'alcohol' && isAboutMood) return 'checkIn';
+  const canBeMourned = topic === 'animal' || topic === 'message' || topic === 'other';
+  return canBeMourned && includesRole(parsed.tokens, ['grief']) ? 'memory' : topic;
+}
+
+function suggestPhrase(note: ReadableNote, personName: string): Phrase {
+  const parsed = parseNote(note, personName);
+  if (isHeading(parsed.title) && isNonAnswer(parsed))
+    return { tokens: parsed.title, topic: 'unanswered' };
+  return (
+    rankPhrases(note, personName)[0] ?? {
+      tokens: parsed.title.length > 0 ? parsed.title : parsed.value,
+    }
+  );
+}
+
+/** The user's correction, or else the suggestion. */
+export const getSubject = memoizeByRecord((note: ReadableNote, personName): Subject => {
+  const correction = isBlank(note.subject ?? '') ? '' : oneLine(note.subject ?? '');
+  const phrase = correction
+    ? (rankPhrases(note, personName).find((each) => formatPhrase(each) === correction) ??
+      toPhrase(tokenize(correction)))
+    : suggestPhrase(note, personName);
+  const text =
+    correction ||
+    formatPhrase(phrase) ||
+    shorten(oneLine(`${note.title}\n${note.value}`), MAX_SUBJECT_LENGTH);
+  const topic = getSafeTopic(note, personName, phrase.topic);
+  const kind = SUBJECT_KINDS.find((each) => each === note.subjectKind);
+  return toSubject(text, phrase, kind && kind !== TOPIC_KINDS[topic] ? kind : topic);
+});
+
+/** Phrases from the note for the editor's Change, best first. */
+export function suggestSubjects(note: ReadableNote, personName: string): string[] {
+  const phrases = rankPhrases(note, personName).filter(({ tokens }) => !isHeading(tokens));
+  const texts = [suggestPhrase(note, personName), ...phrases].map(formatPhrase).filter(Boolean);
+  const keys = texts.map(comparable);
+  return texts
+    .filter((text, index) => keys.indexOf(comparable(text)) === index)
+    .slice(0, MAX_SUGGESTION_COUNT);
+}
+
+export const isWrappable = (subject: Subject): boolean => WRAPPABLE_TOPICS.includes(subject.topic);
+
+/** The line for the gift list: the first words that name something, without "wants a". */
+export function getGiftText(note: ReadableNote, personName: string): string {
+  const { title, titleClauses, valueClauses } = parseNote(note, personName);
+  const names = [...(isHeading(title) ? [] : titleClauses), ...valueClauses].flatMap(
+    ({ tokens }) => {
+      const cueIndex = tokens.findLastIndex((token) => hasRole(token, ['want', 'wish', 'like']));
+      return [tokens.slice(cueIndex + 1), tokens.slice(0, Math.max(cueIndex, 0))].map(trimPhrase);
+    },
+  );
+  const name =
+    names.find((tokens) => includesRole(tokens, ['thing', 'label', 'unknown', 'plain'])) ?? [];
+  const text = getText(/^(?:an?|some)$/.test(name[0]?.key ?? '') ? name.slice(1) : name);
+  return shorten(
+    oneLine(text || removeLinks(note.title).trim() || note.title || note.value),
+    TEXT_LIMITS.gift,
+  );
+}

@@ -1,0 +1,12 @@
+import { foodGroups } from './foodGroups';
+import { meals } from './meals';
+import { objects } from './objects';
+import { otherGroups } from './otherGroups';
+import { pastimes } from './pastimes';
+import { treats } from './treats';
+
+export { cues } from './cues';
+export { grammar } from './grammar';
+export { labels } from './labels';
+export const things = [meals, treats, objects, pastimes];
+export const groups = [foodGroups, otherGroups];

@@ -1,0 +1,94 @@
+import type { Topic } from '../kinds';
+
+/**
+ * Phrases separated by commas or line breaks. Case, apostrophes, hyphens and plurals are ignored.
+ *
+ * - `(cant|wont) (eat|touch)` expands to four phrases.
+ * - `prawn=shrimp` is a synonym or a variety of the word after the sign.
+ * - `a latte`, `the beach` and `เล่น โยคะ` give a thing the prefix that it needs in a sentence.
+ * - A capital marks a proper name.
+ */
+export type WordList = string;
+
+/** Words that tell what a note means. */
+export interface CueLists {
+  allergy: WordList;
+  /** A diagnosis, diet or observance. Its synonym is a key of `CONDITION_GROUPS`. */
+  condition: WordList;
+  /** A symptom, an injury or medical advice. */
+  health: WordList;
+  /** Counts as a condition only in a warning about it: "knee". */
+  bodyPart: WordList;
+  /** Forbids what it stands beside: "avoid", "gave up". */
+  limit: WordList;
+  dislike: WordList;
+  fear: WordList;
+  /** A death or a former partner. */
+  grief: WordList;
+  negation: WordList;
+  /** Exempts a thing from a warning: "is fine". */
+  allowance: WordList;
+  /** Too weak to preselect Avoid, but enough to stop the preselection of Loves. */
+  doubt: WordList;
+  nonAnswer: WordList;
+  mood: WordList;
+  size: WordList;
+  like: WordList;
+  /** Makes a heading of a label: "Favourite flower". */
+  favourite: WordList;
+  /** Asks for an object or for a gesture, depending on what follows. */
+  want: WordList;
+  /** Asks for an object. */
+  wish: WordList;
+}
+
+/** Words that give a note its structure. */
+export interface GrammarLists {
+  /** Starts a clause that can reverse the one before it. */
+  contrast: WordList;
+  /** Someone other than the person and the user. */
+  person: WordList;
+  /** Introduces something that the user does: "when I". */
+  self: WordList;
+  /** Introduces an occasion: "when", "after". */
+  when: WordList;
+  time: WordList;
+  article: WordList;
+  preposition: WordList;
+  conjunction: WordList;
+  /** Starts an activity and stays in the subject: ดู. */
+  verb: WordList;
+  /** Starts something that the user does for the person: "fetch". */
+  favourVerb: WordList;
+  /** Left out of the subject when a listed thing follows: กิน. */
+  lightVerb: WordList;
+  /** Never starts or ends a subject. */
+  filler: WordList;
+  /** Describes a thing and narrows a warning about it: "white" chocolate. */
+  variety: WordList;
+  /** Describes a thing without narrowing a warning. */
+  quality: WordList;
+  /** Names no subject when it makes up a title: "ritual". */
+  heading: WordList;
+  /** A common word with no bearing on the meaning. */
+  plain: WordList;
+}
+
+export type TopicLists = Partial<Record<Topic, WordList>>;
+
+/** What a warning about the key also rules out. Keys are English in every language. */
+export type GroupLists = Record<string, WordList>;
+
+export const splitEntries = (list: WordList): string[] => list.trim().split(/\s*[,\n]\s*/);
+
+/** Expands the alternatives in brackets. */
+export function expandEntry(entry: string): string[] {
+  const openIndex = entry.indexOf('(');
+  if (openIndex < 0) return [entry.trim()];
+  const closeIndex = entry.indexOf(')');
+  const [before, after] = [entry.slice(0, openIndex), entry.slice(closeIndex + 1)];
+  const choices = entry.slice(openIndex + 1, closeIndex).split('|');
+  return choices.flatMap((choice) => expandEntry(before + choice + after));
+}
+
+export const expandList = (list: WordList): string[] => splitEntries(list).flatMap(expandEntry);

@@ -1,0 +1,71 @@
+import { comparable } from '../../text';
+import { memoize } from '../memoize';
+
+/** The smallest piece of text that a word never starts or ends inside. */
+export interface Unit {
+  key: string;
+  start: number;
+  end: number;
+}
+
+const THAI_MARK = '[\\u0E30-\\u0E3A\\u0E45\\u0E47-\\u0E4E]';
+const LETTER = '[a-zÀ-ÖØ-öø-ɏ\\u0300-\\u0DFF\\u0E80-\\u1FFF\\u3040-\\uD7FF]';
+
+const UNIT_PATTERNS = [
+  // A stretched last letter, as in มากกกก.
+  `([ก-ฮ])\\1{2,}(?!${THAI_MARK})ๆ*`,
+  // A Thai consonant with the vowels, marks and silent letters that belong to it.
+  `[เ-ไ]*[ก-ฮ](?:\\u0E31[\\u0E48-\\u0E4B]?[ก-ฮ])?${THAI_MARK}*(?:[ก-ฮ][\\u0E34\\u0E38]?\\u0E4C)?(?: ?ๆ)*`,
+  // The full stop of an abbreviation or an initial ends no sentence.
+  '(?:mrs?|ms|dr|st|mt|vol|feat|ft|pt|[a-z])\\.',
+  `${LETTER}+(?:['’]${LETTER}+)*`,
+  '[\\d๐-๙]+(?:,\\d{3})*(?:[.:/]\\d+)?%?',
+  // Thai separates clauses with a space.
+  '(?<!\\d) (?=[ก-ไ])',
+  '[\\uD800-\\uDBFF][\\uDC00-\\uDFFF]',
+  `(?<!${LETTER})-|-(?!${LETTER})`,
+  '\\n|[^\\s\\-\\u200B-\\u200F\\u2060\\uFE0F]',
+];
+
+const getUnitPattern = memoize((flags) => new RegExp(UNIT_PATTERNS.join('|'), flags));
+const getLetterPattern = memoize((flags) => new RegExp(`^(?:[ก-ฮเ-ไ]|${LETTER})`, flags));
+
+export const isThai = (text: string): boolean => /^[ก-๛]/.test(text);
+
+export const startsWithLetter = (text: string): boolean => getLetterPattern('i').test(text);
+
+/** These have another role without their s: "likes" is a cue and "like" a comparison. */
+const UNSTEMMED_WORDS = ['gives', 'likes', 'keeps', 'sweets', 'blues', 'greens', 'dates', 'hers'];
+
+/** The stem need not be a word, as long as it is the same for "cookie" and "cookies". */
+function stemPlural(word: string): string {
+  if (!/...[se]$/.test(word) || UNSTEMMED_WORDS.includes(word)) return word;
+  return word
+    .replace(/([^su])s$/, '$1')
+    .replace(/(..)ie$/, '$1y')
+    .replace(/(ch|sh|ss|x|..o)e$/, '$1');
+}
+
+const normalizeUnit = memoize((text): string => {
+  const unstretched = text.replace(/(\D)\1{2,}/g, '$1');
+  if (isThai(text)) {
+    return comparable(unstretched.replace('เเ', 'แ').replace(/[ ๆ]/g, '').replace('าา', 'า'));
+  }
+  if (!startsWithLetter(text)) return text;
+  const decomposed = unstretched.toLowerCase().normalize('NFD');
+  return stemPlural(decomposed.replace(/[\u0300-\u036F'’.]/g, ''));
+});
+
+export function splitUnits(text: string): Unit[] {
+  const pattern = getUnitPattern('gi');
+  const units: Unit[] = [];
+  for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
+    units.push({ key: normalizeUnit(match[0]), start: match.index, end: pattern.lastIndex });
+  }
+  return units;
+}
+
+export const joinKeys = (units: readonly Unit[]): string => units.map(({ key }) => key).join(' ');
+
+/** The same for every way of writing a phrase. */
+export const getKey = (phrase: string): string => joinKeys(splitUnits(phrase));
