@@ -1,10 +1,12 @@
-/** `ink` is for text and marks, `tint` for the ground behind them. Every pair passes WCAG AA. */
+import { grouped, sortedBy } from './lists';
+
+/** `ink` is for text and marks, and `tint` for their background. */
 export interface Tone {
   ink: string;
   tint: string;
 }
 
-const tones = (
+const createTones = (
   lightInk: string,
   lightTint: string,
   darkInk: string,
@@ -15,27 +17,40 @@ const tones = (
 });
 
 export const NOTEBOOK_COLORS = [
-  { name: 'rose', ...tones('#BE123C', '#FFE4E6', '#FDA4AF', '#4C0519') },
-  { name: 'indigo', ...tones('#4338CA', '#E0E7FF', '#A5B4FC', '#312E81') },
-  { name: 'orange', ...tones('#9A3412', '#FFEDD5', '#FDBA74', '#431407') },
-  { name: 'green', ...tones('#166534', '#DCFCE7', '#86EFAC', '#052E16') },
-  { name: 'fuchsia', ...tones('#A21CAF', '#FAE8FF', '#F0ABFC', '#4A044E') },
-  { name: 'sky', ...tones('#0369A1', '#E0F2FE', '#7DD3FC', '#0C4A6E') },
-  { name: 'olive', ...tones('#5F6211', '#F4F6C9', '#DDE27A', '#33350A') },
-  { name: 'slate', ...tones('#334155', '#E2E8F0', '#E2E8F0', '#475569') },
+  { name: 'rose', ...createTones('#9C2F4F', '#F6DFE1', '#F2AFBF', '#4B2A48') },
+  { name: 'indigo', ...createTones('#4A4591', '#E3E1F3', '#BDB9F0', '#3A3670') },
+  { name: 'orange', ...createTones('#8F4520', '#F5E2D2', '#F0B994', '#4C3540') },
+  { name: 'green', ...createTones('#2F6136', '#E0ECD8', '#A9D6A2', '#2F4440') },
+  { name: 'fuchsia', ...createTones('#87348A', '#F1DFEF', '#E5B0E6', '#4B2D62') },
+  { name: 'sky', ...createTones('#245E86', '#DCE8F0', '#A3CDEB', '#2B3F62') },
+  { name: 'olive', ...createTones('#5F5E1E', '#ECEACB', '#D6D68F', '#43413F') },
+  { name: 'slate', ...createTones('#434B5C', '#E1E2E6', '#CBD0DC', '#3D3E58') },
 ] as const;
 
 export type NotebookColor = (typeof NOTEBOOK_COLORS)[number];
 
-/** A notebook stores its light-theme ink. A value outside the palette shows as the first colour. */
-export function paletteColor(stored: string): NotebookColor {
-  const hex = stored.toUpperCase();
-  return NOTEBOOK_COLORS.find((color) => color.light.ink === hex) ?? NOTEBOOK_COLORS[0];
+/** The squared RGB distance between two `#RRGGBB` values. NaN if either is invalid. */
+function measureDistance(first: string, second: string): number {
+  const readChannel = (hex: string, offset: number): number =>
+    parseInt(hex.slice(offset, offset + 2), 16);
+  return [1, 3, 5].reduce(
+    (sum, offset) => sum + (readChannel(first, offset) - readChannel(second, offset)) ** 2,
+    0,
+  );
 }
 
-export function leastUsedColor(notebooks: readonly { color: string }[]): string {
-  const used = notebooks.map((notebook) => paletteColor(notebook.color));
-  const uses = (color: NotebookColor): number => used.filter((each) => each === color).length;
-  return NOTEBOOK_COLORS.reduce((least, color) => (uses(color) < uses(least) ? color : least)).light
-    .ink;
+/** A notebook stores a light-theme ink, and shows as the palette colour nearest to it. */
+export function findPaletteColor(storedInk: string): NotebookColor {
+  const getDistance = (color: NotebookColor): number => measureDistance(color.light.ink, storedInk);
+  return NOTEBOOK_COLORS.reduce((nearest, color) =>
+    getDistance(color) < getDistance(nearest) ? color : nearest,
+  );
+}
+
+/** The palette's light-theme inks, least used first. */
+export function rankColorsByUse(notebooks: readonly { color: string }[]): string[] {
+  const users = grouped(notebooks, (notebook) => findPaletteColor(notebook.color));
+  return sortedBy(NOTEBOOK_COLORS, (color) => users.get(color)?.length ?? 0).map(
+    (color) => color.light.ink,
+  );
 }

@@ -10,43 +10,45 @@ export type Time = string;
 
 export const LEAP_YEAR = 2028;
 
-const pad = (value: number, width = 2): string => String(value).padStart(width, '0');
+const padNumber = (value: number, width = 2): string => String(value).padStart(width, '0');
 
 export function makeDay(year: number, month: number, dayOfMonth: number): Day {
-  return `${pad(year, 4)}-${pad(month)}-${pad(dayOfMonth)}`;
+  return `${padNumber(year, 4)}-${padNumber(month)}-${padNumber(dayOfMonth)}`;
 }
 
-export const yearOf = (day: Day): number => Number(day.slice(0, 4));
-export const monthOf = (day: Day): number => Number(day.slice(5, 7));
-export const dayOfMonthOf = (day: Day): number => Number(day.slice(8, 10));
+export const getYear = (day: Day): number => Number(day.slice(0, 4));
+export const getMonth = (day: Day): number => Number(day.slice(5, 7));
+export const getDayOfMonth = (day: Day): number => Number(day.slice(8, 10));
 
 /** The local day of an instant. */
-export function dayOf(instant: Date): Day {
+export function getLocalDay(instant: Date): Day {
   return makeDay(instant.getFullYear(), instant.getMonth() + 1, instant.getDate());
 }
 
-export function timeOf(instant: Date): Time {
-  return `${pad(instant.getHours())}:${pad(instant.getMinutes())}`;
+export function getLocalTime(instant: Date): Time {
+  return `${padNumber(instant.getHours())}:${padNumber(instant.getMinutes())}`;
 }
 
 /** The local instant of a day. Noon by default, since a clock change can skip midnight. */
-export function instantOf(day: Day, time: Time = '12:00'): Date {
+export function getInstant(day: Day, time: Time = '12:00'): Date {
   const [hour, minute] = [Number(time.slice(0, 2)), Number(time.slice(3))];
-  return new Date(yearOf(day), monthOf(day) - 1, dayOfMonthOf(day), hour, minute);
+  return new Date(getYear(day), getMonth(day) - 1, getDayOfMonth(day), hour, minute);
 }
 
 export function shiftDay(day: Day, days: number): Day {
-  return dayOf(addDays(instantOf(day), days));
+  return getLocalDay(addDays(getInstant(day), days));
 }
 
-export function daysBetween(from: Day, to: Day): number {
-  return differenceInCalendarDays(instantOf(to), instantOf(from));
+export function countDaysBetween(from: Day, to: Day): number {
+  return differenceInCalendarDays(getInstant(to), getInstant(from));
 }
 
-export function mondayOf(day: Day): Day {
-  return dayOf(startOfWeek(instantOf(day), { weekStartsOn: 1 }));
+export function getWeekStart(day: Day): Day {
+  return getLocalDay(startOfWeek(getInstant(day), { weekStartsOn: 1 }));
 }
 
-export function daysInMonth(month: number, year: number = LEAP_YEAR): number {
+export const getMonthStart = (day: Day): Day => makeDay(getYear(day), getMonth(day), 1);
+
+export function countDaysInMonth(month: number, year: number = LEAP_YEAR): number {
   return getDaysInMonth(new Date(year, month - 1, 15));
 }

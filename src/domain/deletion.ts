@@ -1,40 +1,20 @@
-import { buildLists, type ListName, type Lists } from './data';
-import { idsOf, type Identified } from './lists';
+import { buildLists, COLLECTIONS, type ListName, type Lists, type Records } from './collections';
+import { idsOf, missingFrom } from './lists';
 
-/** Removes a record and all that belongs to it. Untouched lists keep their identity. */
-export function withoutRecord(lists: Lists, from: ListName, id: string): Lists {
-  const isDeleted = (name: ListName, record: Lists[ListName][number]): boolean =>
-    (name === from && record.id === id) ||
-    (from === 'notebooks' && 'notebookId' in record && record.notebookId === id);
-  const deletedDates = idsOf(lists.dates.filter((date) => isDeleted('dates', date)));
+/** Removes a record and every record that refers to it. Unchanged lists keep their identity. */
+export function deleteRecord(lists: Lists, listName: ListName, id: string): Lists {
+  const deletedIds = new Map<ListName, ReadonlySet<unknown>>();
 
   return buildLists((name) => {
-    const records: readonly Lists[typeof name][number][] = lists[name];
-    const kept = records.filter(
-      (record: Lists[ListName][number]) =>
-        !isDeleted(name, record) && !('dateId' in record && deletedDates.has(record.dateId)),
+    const records: readonly Records[typeof name][] = lists[name];
+    const deleted = records.filter(
+      (record) =>
+        (name === listName && record.id === id) ||
+        COLLECTIONS[name].foreignKeys.some(({ field, parent }) =>
+          deletedIds.get(parent)?.has(record[field]),
+        ),
     );
-    return kept.length === records.length ? records : kept;
+    deletedIds.set(name, idsOf(deleted));
+    return deleted.length === 0 ? records : missingFrom(deleted, records);
   });
-}
-
-function reinserted<Item extends Identified>(
-  current: readonly Item[],
-  before: readonly Item[],
-  after: readonly Item[],
-): readonly Item[] {
-  if (before === after) return current;
-  const notMissing = idsOf([...after, ...current]);
-  const records = [...current];
-  before.forEach((record, index) => {
-    if (!notMissing.has(record.id)) records.splice(index, 0, record);
-  });
-  return records;
-}
-
-/** Puts back, in their old places, the records that a deletion took. Later changes stay. */
-export function withDeletionUndone(current: Lists, before: Lists, after: Lists): Lists {
-  return buildLists((name) =>
-    reinserted<Lists[typeof name][number]>(current[name], before[name], after[name]),
-  );
 }

@@ -1,29 +1,78 @@
-import { dayOf, shiftDay, yearOf, type Day } from './day';
-import { sortedBy } from './lists';
-import { comingDay, comingYear, dayInYear, type Recurrence } from './occurrence';
-import type { GiftIdea } from './records';
+import type { Lists } from './collections';
+import type { Day } from './day';
+import { selectByDate, selectByNotebook } from './indexes';
+import { idsOf, mapChanged, sortedBy } from './lists';
+import { getComingDay } from './occurrence';
+import type { GiftIdea, ImportantDate } from './records';
+import { setBoughtFor } from './ticks';
 
-const DAYS_TO_TICK_LATE = 7;
-
-export interface GiftList {
-  /** Unbought ideas, and those bought for the coming day. */
-  current: GiftIdea[];
-  /** Latest first. */
-  given: GiftIdea[];
+export interface GiftSummary {
+  /** The date's own unbought ideas, then those for any occasion. */
+  toBuy: GiftIdea[];
+  /** Bought for the coming day. */
+  bought: GiftIdea[];
 }
 
-export function giftListOf(gifts: readonly GiftIdea[], date: Recurrence, today: Day): GiftList {
-  const wasGiven = ({ bought, tickedFor }: GiftIdea): boolean =>
-    bought && tickedFor !== null && dayInYear(date, tickedFor) < today;
+export const isBought = (gift: GiftIdea): boolean => gift.boughtFor !== null;
+
+export const isGiven = ({ boughtFor }: GiftIdea, today: Day): boolean =>
+  boughtFor !== null && boughtFor < today;
+
+/** Latest first. */
+export function listGivenGifts(gifts: readonly GiftIdea[], today: Day): GiftIdea[] {
+  const given = gifts.filter((gift) => isGiven(gift, today));
+  return sortedBy(given, (gift) => gift.boughtFor ?? '').reverse();
+}
+
+/** Includes gifts whose date is unreadable. They keep their `dateId`, which a restore can resolve. */
+export function listAnyOccasionGifts(
+  gifts: readonly GiftIdea[],
+  dates: readonly ImportantDate[],
+): GiftIdea[] {
+  const dateIds = idsOf(dates);
+  return gifts.filter(({ dateId }) => dateId === null || !dateIds.has(dateId));
+}
+
+/** The gifts of `date`, then the person's unbought ideas for any occasion. */
+export function listGiftsForDate(
+  date: ImportantDate,
+  lists: Pick<Lists, 'gifts' | 'dates'>,
+): GiftIdea[] {
+  const anyOccasion = listAnyOccasionGifts(
+    selectByNotebook(lists.gifts, date.notebookId),
+    selectByNotebook(lists.dates, date.notebookId),
+  );
+  return [...selectByDate(lists.gifts, date.id), ...anyOccasion.filter((gift) => !isBought(gift))];
+}
+
+/** Null if `date` is not a day for gifts. */
+export function summarizeGifts(
+  date: ImportantDate,
+  lists: Pick<Lists, 'gifts' | 'dates'>,
+  today: Day,
+): GiftSummary | null {
+  if (!date.isGiftDay) return null;
+  const gifts = listGiftsForDate(date, lists);
   return {
-    current: gifts.filter((gift) => !wasGiven(gift)),
-    given: sortedBy(gifts.filter(wasGiven), (gift) => -(gift.tickedFor ?? 0)),
+    toBuy: gifts.filter((gift) => !isBought(gift)),
+    bought: gifts.filter((gift) => isBought(gift) && !isGiven(gift, today)),
   };
 }
 
-/** People tick a gift after giving it, so one listed by the day still counts for a week. */
-export function yearBoughtFor(gift: GiftIdea, date: Recurrence, today: Day): number {
-  const recentDay = comingDay(date, shiftDay(today, -DAYS_TO_TICK_LATE));
-  const wasListed = dayOf(new Date(gift.createdAt)) <= recentDay;
-  return wasListed ? yearOf(recentDay) : comingYear(date, today);
+/** A bought gift stays bought: for the coming day of `date`, or as of today if `date` is null. */
+export function assignGift(gift: GiftIdea, date: ImportantDate | null, today: Day): GiftIdea {
+  const day = date ? getComingDay(date, today) : today;
+  return setBoughtFor({ ...gift, dateId: date?.id ?? null }, isBought(gift) ? day : null);
+}
+
+/** Moves the ungiven ideas of a date that is not a day for gifts to any occasion. */
+export function releaseGifts(
+  gifts: readonly GiftIdea[],
+  date: ImportantDate,
+  today: Day,
+): readonly GiftIdea[] {
+  if (date.isGiftDay) return gifts;
+  return mapChanged(gifts, (gift) =>
+    gift.dateId === date.id && !isGiven(gift, today) ? { ...gift, dateId: null } : gift,
+  );
 }

@@ -7,24 +7,31 @@ export const idsOf = (records: readonly Identified[]): Set<string> =>
 
 export function findById<Item extends Identified>(
   records: readonly Item[],
-  id: string | undefined,
+  id: string | null | undefined,
 ): Item | undefined {
   return records.find((record) => record.id === id);
 }
 
-/** Replaces the record that has the same id, or adds it at the end. */
-export function upsert<Item extends Identified>(records: readonly Item[], record: Item): Item[] {
-  return findById(records, record.id)
-    ? records.map((each) => (each.id === record.id ? record : each))
-    : [...records, record];
+export function indexById<Item extends Identified>(records: readonly Item[]): Map<string, Item> {
+  return new Map(records.map((record) => [record.id, record]));
 }
 
-export function patch<Item extends Identified>(
+/** Shallow equality. */
+export function hasSameFields<Fields extends object>(first: Fields, second: Fields): boolean {
+  const keys = Object.keys({ ...first, ...second }) as (keyof Fields)[];
+  return keys.every((key) => first[key] === second[key]);
+}
+
+/** Replaces the record that has the same id, or appends it. Returns `records` if nothing differs. */
+export function upsert<Item extends Identified>(
   records: readonly Item[],
-  id: string,
-  changes: Partial<Item>,
-): Item[] {
-  return records.map((record) => (record.id === id ? { ...record, ...changes } : record));
+  record: Item,
+): readonly Item[] {
+  const existing = findById(records, record.id);
+  if (!existing) return [...records, record];
+  return hasSameFields(existing, record)
+    ? records
+    : records.map((each) => (each === existing ? record : each));
 }
 
 export function missingFrom<Item extends Identified>(
@@ -43,17 +50,17 @@ export function sortedBy<Item>(
   items: readonly Item[],
   keyOf: (item: Item) => string | number,
 ): Item[] {
-  return [...items].sort((a, b) => {
-    const [first, second] = [keyOf(a), keyOf(b)];
-    return Number(first > second) - Number(first < second);
-  });
+  return items
+    .map((item) => ({ item, key: keyOf(item) }))
+    .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
+    .map(({ item }) => item);
 }
 
 export function grouped<Item, Key>(
   items: readonly Item[],
   keyOf: (item: Item) => Key,
-): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
+): Map<Key, [Item, ...Item[]]> {
+  const groups = new Map<Key, [Item, ...Item[]]>();
   for (const item of items) {
     const key = keyOf(item);
     const group = groups.get(key);

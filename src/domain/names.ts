@@ -2,34 +2,46 @@ import { findById } from './lists';
 import type { ImportantDate, Notebook } from './records';
 import { comparable, shorten, TEXT_LIMITS } from './text';
 
-type Named = readonly { name: string }[];
+const WORD_BOUNDARY = /^$|[\s!-/:-@[-`{-~“”·–—…]/;
+/** Thai has no spaces between words, so a name is recognised only after one of these. */
+const THAI_WORD_BEFORE_NAME = /(?:วันเกิด|ครบรอบ|ของ|กับ|เจอ)$/;
 
-export function isNameTaken(name: string, notebooks: Named): boolean {
-  const wanted = comparable(name);
-  return notebooks.some((notebook) => comparable(notebook.name) === wanted);
+export function isNameTaken(name: string, notebooks: readonly Notebook[]): boolean {
+  const key = comparable(name);
+  return notebooks.some((notebook) => comparable(notebook.name) === key);
 }
 
-/** "Nim", or "Nim (2)" when that is taken. */
-export function freeName(name: string, notebooks: Named): string {
-  const taken = new Set(notebooks.map((notebook) => comparable(notebook.name)));
-  let candidate = name;
-  for (let copy = 2; taken.has(comparable(candidate)); copy += 1) {
-    const suffix = ` (${copy})`;
-    candidate = shorten(name, TEXT_LIMITS.name - suffix.length) + suffix;
-  }
-  return candidate;
+/** Returns a function that reserves "Nim", or "Nim (2)" if that is taken, in constant time. */
+export function createNameAllocator(): (name: string) => string {
+  const takenKeys = new Set<string>();
+  const lastSuffixes = new Map<string, number>();
+
+  return (name) => {
+    let suffixNumber = lastSuffixes.get(comparable(name)) ?? 1;
+    let candidate = name;
+    while (takenKeys.has(comparable(candidate))) {
+      suffixNumber += 1;
+      const suffix = ` (${suffixNumber})`;
+      candidate = shorten(name, TEXT_LIMITS.name - suffix.length) + suffix;
+    }
+    lastSuffixes.set(comparable(name), suffixNumber);
+    takenKeys.add(comparable(candidate));
+    return candidate;
+  };
 }
 
-/** "Ann’s birthday" names Ann; "Anniversary" does not. */
+/** "Ann’s birthday" mentions Ann, but "Anniversary" does not, and "ปีใหม่" does not mention ใหม่. */
 function mentionsName(text: string, name: string): boolean {
   const parts = comparable(text).split(comparable(name));
-  return parts
-    .slice(1)
-    .some((after, index) => !/^[a-z]/.test(after) && !/[a-z]$/.test(parts[index] ?? ''));
+  return parts.slice(1).some((after, index) => {
+    const before = parts[index] ?? '';
+    const startsWord = WORD_BOUNDARY.test(before.slice(-1)) || THAI_WORD_BEFORE_NAME.test(before);
+    return startsWord && WORD_BOUNDARY.test(after.charAt(0));
+  });
 }
 
 /** The person's name, when there are several people and the title does not say whose date it is. */
-export function nameToAdd(date: ImportantDate, notebooks: readonly Notebook[]): string | null {
+export function getNamePrefix(date: ImportantDate, notebooks: readonly Notebook[]): string | null {
   const owner = notebooks.length > 1 ? findById(notebooks, date.notebookId) : undefined;
   return !owner || owner.recovered || mentionsName(date.title, owner.name) ? null : owner.name;
 }

@@ -1,52 +1,72 @@
-import { daysBetween, daysInMonth, makeDay, yearOf, type Day } from './day';
+import { countDaysBetween, countDaysInMonth, getYear, makeDay, type Day } from './day';
+import { resolveDayRule } from './dayRules';
 import { sortedBy } from './lists';
 import type { ImportantDate } from './records';
 
-export type Recurrence = Pick<ImportantDate, 'day' | 'month' | 'year' | 'repeatsYearly'>;
+export type Recurrence = Pick<ImportantDate, 'day' | 'month' | 'year' | 'repeatsYearly' | 'rule'>;
 
 export interface Occurrence {
   date: ImportantDate;
   day: Day;
-  /** Negative for a one-off date that has passed. */
+  /** Negative once the day has passed. */
   daysLeft: number;
   /** The age, or the years together, on that day. Null when the first year is unknown or now. */
   years: number | null;
 }
 
 /** 29 February falls on the 28th outside leap years. */
-export function dayInYear(date: Recurrence, year: number): Day {
-  return makeDay(year, date.month, Math.min(date.day, daysInMonth(date.month, year)));
+export function getDayInYear(date: Recurrence, year: number): Day {
+  if (date.rule) return resolveDayRule(date.rule, year);
+  return makeDay(year, date.month, Math.min(date.day, countDaysInMonth(date.month, year)));
 }
 
 /** Today or later, except for a one-off date that has passed. */
-export function comingDay(date: Recurrence, today: Day): Day {
-  if (!date.repeatsYearly && date.year !== null) return dayInYear(date, date.year);
-  const year = Math.max(yearOf(today), date.year ?? 0);
-  const day = dayInYear(date, year);
-  return day < today ? dayInYear(date, year + 1) : day;
+export function getComingDay(date: Recurrence, today: Day): Day {
+  if (!date.repeatsYearly && date.year !== null) return getDayInYear(date, date.year);
+  const year = Math.max(getYear(today), date.year ?? 0);
+  const day = getDayInYear(date, year);
+  return day < today ? getDayInYear(date, year + 1) : day;
 }
 
-export function comingYear(date: Recurrence, today: Day): number {
-  return yearOf(comingDay(date, today));
+export function getComingYear(date: Recurrence, today: Day): number {
+  return getYear(getComingDay(date, today));
 }
 
-export function occurrenceOf(date: ImportantDate, today: Day): Occurrence {
-  const day = comingDay(date, today);
-  const years = date.year === null ? 0 : yearOf(day) - date.year;
-  return { date, day, daysLeft: daysBetween(today, day), years: years > 0 ? years : null };
+/** The latest occurrence before `today`, or null if there has been none. */
+export function getPreviousDay(date: Recurrence, today: Day): Day | null {
+  const comingDay = getComingDay(date, today);
+  if (comingDay < today) return comingDay;
+  const year = getYear(comingDay) - 1;
+  return date.repeatsYearly && year >= (date.year ?? 0) ? getDayInYear(date, year) : null;
+}
+
+export function getOccurrence(
+  date: ImportantDate,
+  today: Day,
+  day: Day = getComingDay(date, today),
+): Occurrence {
+  const years = date.year !== null && date.countsYears ? getYear(day) - date.year : 0;
+  return { date, day, daysLeft: countDaysBetween(today, day), years: years > 0 ? years : null };
+}
+
+/** Null unless `date` is an anniversary whose first day has passed. */
+export function countDaysTogether(date: ImportantDate, today: Day): number | null {
+  if (date.kind !== 'anniversary' || date.year === null || !date.countsYears) return null;
+  const dayCount = countDaysBetween(getDayInYear(date, date.year), today);
+  return dayCount > 0 ? dayCount : null;
 }
 
 export const isPast = (occurrence: Occurrence): boolean => occurrence.daysLeft < 0;
 
 /** Soonest first, then past dates from the most recent. */
-export function occurrencesOf(dates: readonly ImportantDate[], today: Day): Occurrence[] {
+export function listOccurrences(dates: readonly ImportantDate[], today: Day): Occurrence[] {
   const nearestFirst = sortedBy(
-    dates.map((date) => occurrenceOf(date, today)),
+    dates.map((date) => getOccurrence(date, today)),
     (occurrence) => Math.abs(occurrence.daysLeft),
   );
   return sortedBy(nearestFirst, (occurrence) => Number(isPast(occurrence)));
 }
 
-export function upcomingOf(dates: readonly ImportantDate[], today: Day): Occurrence[] {
-  return occurrencesOf(dates, today).filter((occurrence) => !isPast(occurrence));
+export function listUpcoming(dates: readonly ImportantDate[], today: Day): Occurrence[] {
+  return listOccurrences(dates, today).filter((occurrence) => !isPast(occurrence));
 }

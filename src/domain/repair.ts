@@ -1,40 +1,83 @@
-import { leastUsedColor } from './colors';
-import type { Data, Lists } from './data';
-import { dayOf } from './day';
-import { idsOf, nextPosition } from './lists';
-import { freeName } from './names';
+import type { Data, Lists } from './collections';
+import { rankColorsByUse } from './colors';
+import { getLocalDay, type Day } from './day';
+import { idsOf, indexById, mapChanged, nextPosition } from './lists';
+import { createNameAllocator } from './names';
+import { getComingDay } from './occurrence';
 import type { Notebook } from './records';
-import { pinUndatedTicks } from './ticks';
+import { isBlank, removeDirectionControls } from './text';
+import { setBoughtFor, setDoneFor } from './ticks';
 
-/**
- * Each lost notebook comes back under its old id, so that people stay apart and a backup can give
- * them their names again.
- */
-function withLostNotebooks(lists: Lists, name: string, now: Date): readonly Notebook[] {
-  const known = idsOf(lists.notebooks);
-  const wanted = new Set([...lists.dates, ...lists.notes].map((record) => record.notebookId));
-  let { notebooks } = lists;
-  for (const id of wanted) {
-    if (known.has(id)) continue;
-    const recovered: Notebook = {
-      id,
-      name: freeName(name, notebooks),
-      relation: 'other',
-      color: leastUsedColor(notebooks),
-      createdAt: now.toISOString(),
-      sortIndex: nextPosition(notebooks.map((notebook) => notebook.sortIndex)),
-      recovered: true,
-    };
-    notebooks = [...notebooks, recovered];
-  }
-  return notebooks;
+export interface RepairContext {
+  /** The name of a notebook whose own name is lost. */
+  recoveredName: string;
+  now: Date;
 }
 
-/** Makes loaded or restored data whole. Sound lists keep their identity. */
-export function repaired(data: Data, recoveredName: string, now: Date): Data {
+/** Recreates each lost notebook under its old id, so that a backup can supply its name. */
+function addLostNotebooks(
+  { notebooks, dates, notes, gifts }: Lists,
+  context: RepairContext,
+): readonly Notebook[] {
+  const knownIds = idsOf(notebooks);
+  const orphans = [...dates, ...notes, ...gifts].filter(
+    ({ notebookId }) => !knownIds.has(notebookId),
+  );
+  if (orphans.length === 0) return notebooks;
+
+  const colors = rankColorsByUse(notebooks);
+  const firstSortIndex = nextPosition(notebooks.map((notebook) => notebook.sortIndex));
+  const lostIds = new Set(orphans.map(({ notebookId }) => notebookId));
+  const recovered = [...lostIds].map((id, index): Notebook => ({
+    id,
+    name: context.recoveredName,
+    relation: 'other',
+    color: colors[index % colors.length] ?? '',
+    createdAt: context.now.toISOString(),
+    sortIndex: firstSortIndex + index,
+    recovered: true,
+  }));
+  return [...notebooks, ...recovered];
+}
+
+/** Makes every name visible, unique and free of direction controls. */
+function repairNames(notebooks: readonly Notebook[], recoveredName: string): readonly Notebook[] {
+  const allocateName = createNameAllocator();
+  return mapChanged(notebooks, (notebook) => {
+    if (isBlank(notebook.name))
+      return { ...notebook, name: allocateName(recoveredName), recovered: true };
+    const name = allocateName(removeDirectionControls(notebook.name));
+    return name === notebook.name ? notebook : { ...notebook, name };
+  });
+}
+
+/** Assigns a tick without a day to the coming occurrence, and a gift to its date's notebook. */
+export function repairTicks(lists: Lists, today: Day): Pick<Lists, 'gifts' | 'steps'> {
+  const datesById = indexById(lists.dates);
+  const getDefaultDay = (dateId: string | null): Day => {
+    const date = datesById.get(dateId ?? '');
+    return date ? getComingDay(date, today) : today;
+  };
   return {
-    ...data,
-    ...pinUndatedTicks(data, dayOf(now)),
-    notebooks: withLostNotebooks(data, recoveredName, now),
+    gifts: mapChanged(lists.gifts, (gift) => {
+      const { notebookId } = datesById.get(gift.dateId ?? '') ?? gift;
+      const boughtFor = gift.boughtFor ?? (gift.bought ? getDefaultDay(gift.dateId) : null);
+      return setBoughtFor(
+        notebookId === gift.notebookId ? gift : { ...gift, notebookId },
+        boughtFor,
+      );
+    }),
+    steps: mapChanged(lists.steps, (step) =>
+      setDoneFor(step, step.doneFor ?? (step.done ? getDefaultDay(step.dateId) : null)),
+    ),
+  };
+}
+
+/** Restores the invariants between loaded or restored records. Valid lists keep their identity. */
+export function repairData(data: Data, context: RepairContext): Data {
+  const repaired = { ...data, ...repairTicks(data, getLocalDay(context.now)) };
+  return {
+    ...repaired,
+    notebooks: repairNames(addLostNotebooks(repaired, context), context.recoveredName),
   };
 }

@@ -22,12 +22,12 @@ const IDEA_QUESTIONS: readonly QuestionKey[] = [
 ];
 
 /** The surest first, which is the one that counts. */
-export function notesAnswering(key: QuestionKey, notes: readonly Note[]): Note[] {
+export function findLinkedNotes(key: QuestionKey, notes: readonly Note[]): Note[] {
   const linked = notes.filter((note) => note.questionKey === key);
   return sortedBy(linked, (note) => CERTAINTIES.indexOf(note.certainty));
 }
 
-export function answerTo(
+export function getAnswer(
   key: QuestionKey,
   notes: readonly Note[],
   dates: readonly ImportantDate[],
@@ -36,30 +36,31 @@ export function answerTo(
     const date = dates.find((each) => each.kind === key);
     return { key, date, notes: [], certainty: date ? 'certain' : null };
   }
-  const linked = notesAnswering(key, notes);
+  const linked = findLinkedNotes(key, notes);
   return { key, notes: linked, certainty: linked[0]?.certainty ?? null };
 }
 
-export function answersOf(notes: readonly Note[], dates: readonly ImportantDate[]): Answer[] {
-  return QUESTION_KEYS.map((key) => answerTo(key, notes, dates));
+export function listAnswers(notes: readonly Note[], dates: readonly ImportantDate[]): Answer[] {
+  return QUESTION_KEYS.map((key) => getAnswer(key, notes, dates));
 }
 
-const weightOf = ({ certainty }: Answer): number => (certainty ? WEIGHTS[certainty] : 0);
-const percent = (weight: number): number => Math.round((100 * weight) / QUESTION_KEYS.length);
+const getWeight = ({ certainty }: Answer): number => (certainty ? WEIGHTS[certainty] : 0);
+const computePercent = (weight: number): number =>
+  Math.round((100 * weight) / QUESTION_KEYS.length);
 
 /** Unanswered, or marked to ask again. */
-export const isOpen = (answer: Answer): boolean => weightOf(answer) === 0;
+export const isOpen = (answer: Answer): boolean => getWeight(answer) === 0;
 
-export function knowScore(answers: readonly Answer[]): number {
-  return percent(answers.reduce((sum, answer) => sum + weightOf(answer), 0));
+export function computeScore(answers: readonly Answer[]): number {
+  return computePercent(answers.reduce((sum, answer) => sum + getWeight(answer), 0));
 }
 
-export function scoreIfConfirmed(answers: readonly Answer[]): number {
-  return percent(answers.filter((answer) => !isOpen(answer)).length);
+export function computeConfirmedScore(answers: readonly Answer[]): number {
+  return computePercent(answers.filter((answer) => !isOpen(answer)).length);
 }
 
 /** The first unanswered question after `current`, going round to the top. */
-export function nextUnanswered(
+export function findNextUnanswered(
   answers: readonly Answer[],
   current: QuestionKey,
 ): QuestionKey | undefined {
@@ -68,7 +69,7 @@ export function nextUnanswered(
   return others.find((answer) => answer.certainty === null)?.key;
 }
 
-export function unansweredIdeaQuestion(answers: readonly Answer[]): QuestionKey | undefined {
+export function findUnansweredIdeaQuestion(answers: readonly Answer[]): QuestionKey | undefined {
   return IDEA_QUESTIONS.find((key) =>
     answers.some((answer) => answer.key === key && answer.certainty === null),
   );

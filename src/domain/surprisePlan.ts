@@ -1,11 +1,11 @@
-import { shiftDay, yearOf, type Day } from './day';
+import { shiftDay, type Day } from './day';
 import { sortedBy } from './lists';
-import { comingDay, type Recurrence } from './occurrence';
+import { getComingDay, type Recurrence } from './occurrence';
 import type { PlanStep } from './records';
 
 export interface StepStatus {
   step: PlanStep;
-  /** Ticked for the coming day. Last year's tick does not count. */
+  /** Ticked for the coming day. A tick for an earlier occurrence does not count. */
   done: boolean;
   dueDay: Day | null;
   overdue: boolean;
@@ -18,14 +18,14 @@ export interface SurprisePlan {
   next: StepStatus | undefined;
 }
 
-export function surprisePlanOf(
+export function buildSurprisePlan(
   planSteps: readonly PlanStep[],
   date: Recurrence,
   today: Day,
 ): SurprisePlan {
-  const day = comingDay(date, today);
+  const day = getComingDay(date, today);
   const steps = sortedBy(planSteps, (step) => step.order).map((step): StepStatus => {
-    const done = step.done && step.tickedFor === yearOf(day);
+    const done = step.doneFor === day;
     const dueDay = step.daysBefore === null ? null : shiftDay(day, -step.daysBefore);
     const overdue = !done && dueDay !== null && dueDay < today && today <= day;
     return { step, done, dueDay, overdue };

@@ -6,11 +6,17 @@ export const TEXT_LIMITS = {
   noteTitle: 60,
   noteValue: 500,
   dateTitle: 80,
+  subject: 120,
   gift: 120,
+  giftDetails: 500,
   step: 120,
 } as const;
 
-const INVISIBLE = /[\u200B-\u200F\u2060\uFE0F\uFEFF]/g;
+const DIRECTION_CONTROLS = /[\u061C\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
+/** Control characters other than white space, default-ignorable code points, and blank Braille. */
+const INVISIBLE =
+  /[\0-\x08\x0E-\x1F\x7F-\x9F\xAD\u034F\u061C\u115F\u1160\u17B4\u17B5\u180B-\u180F\u200B-\u200F\u202A-\u202E\u2060-\u206F\u2800\u3164\uFE00-\uFE0F\uFEFF\uFFA0]|[\uDB40-\uDB43][\uDC00-\uDFFF]/g;
+const LATIN_LETTER = /[a-z]/;
 const THAI_LEADING_VOWEL = /^[เแโใไ](?=[ก-ฮ])/;
 const TONE_INSIDE_SARA_AM = /\u0E4D([\u0E48-\u0E4B])/g;
 const LINK =
@@ -38,8 +44,19 @@ export function shorten(text: string, limit: number): string {
 }
 
 export function tidyLines(text: string): string {
-  return text.replace(/\r\n?|[\u2028\u2029]/g, '\n').trim();
+  return removeDirectionControls(text)
+    .replace(/\r\n?|[\u2028\u2029]/g, '\n')
+    .trim();
 }
+
+/** Unbalanced direction controls would reorder the text around `text`. */
+export function removeDirectionControls(text: string): string {
+  return text.replace(DIRECTION_CONTROLS, '');
+}
+
+export const capitalize = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+
+export const findLinks = (text: string): string[] => text.match(LINK) ?? [];
 
 /** Replaces each URL in `text` with a line break, so that the words around it stay apart. */
 export function removeLinks(text: string): string {
@@ -65,6 +82,23 @@ export function comparable(text: string): string {
     .replace(/\s+/g, ' ')
     .trim()
     .toLowerCase();
+}
+
+/** Whether `phrase` occurs in `text`, other than inside a Latin word. A plural "s" is ignored. */
+export function containsPhrase(text: string, phrase: string): boolean {
+  const parts = comparable(text).split(comparable(phrase).replace(/s$/, ''));
+  return parts.slice(1).some((after, index) => {
+    const neighbors = (parts[index] ?? '').slice(-1) + after.replace(/^s/, '').charAt(0);
+    return !LATIN_LETTER.test(neighbors);
+  });
+}
+
+/** A 32-bit polynomial hash. It is not cryptographic. */
+export function hashText(text: string): number {
+  return [...text].reduce(
+    (hash, character) => (Math.imul(hash, 31) + character.charCodeAt(0)) >>> 0,
+    0,
+  );
 }
 
 export function isBlank(text: string): boolean {

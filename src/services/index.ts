@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { Preferences } from '../domain/settings';
 import type { ReminderScheduler } from './reminderScheduler';
 import type { Unsubscribe } from './subscription';
 
@@ -52,4 +53,8 @@ export interface Services {
   onForeground: (handler: () => void) => Unsubscribe;
   random: () => number;
   newId: () => string;
+  /** Applies the app's theme choice to the keyboard, the pickers and the share sheet. */
+  setSystemTheme: (theme: Preferences['theme']) => void;
+  /** Writes to the phone's own log. `line` never holds user text. */
+  log: (line: string) => void;
 }

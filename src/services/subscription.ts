@@ -1,6 +1,6 @@
 export type Unsubscribe = () => void;
 
-export const stopAll =
+export const combineSubscriptions =
   (subscriptions: readonly Unsubscribe[]): Unsubscribe =>
   () =>
     subscriptions.forEach((unsubscribe) => unsubscribe());

@@ -1,35 +1,49 @@
 import { z } from 'zod';
-import { buildLists, type Data } from '../domain/data';
-import { dayOf } from '../domain/day';
-import type { BackupContents } from '../domain/merge';
-import { preferencesSchema } from '../domain/records';
+import { COLLECTION_NAMES, EMPTY_DATA, LIST_NAMES, type Data } from '../domain/collections';
+import { getLocalDay } from '../domain/day';
+import { instantSchema } from '../domain/records';
+import type { BackupContents } from '../domain/restore/planRestore';
+import { preferencesSchema } from '../domain/settings';
 import type { PickedFile } from '../services';
-import { FORMAT_VERSION, parseJson, salvageList, salvageSettings } from './format';
+import { FORMAT_VERSION, toStoredRecord } from './format';
+import { parseJson } from './json';
+import { parseData } from './parseData';
 
 const APP_MARK = 'saijai';
-const BACKUP_LIMIT_BYTES = 10_000_000;
+const MAX_FILE_BYTES = 10_000_000;
+/** More than the size limit lets a phone store. */
+const MAX_RECORD_COUNT = 50_000;
 
-export type BackupProblem = 'tooLarge' | 'empty' | 'cutOff' | 'foreign' | 'newer' | 'unreadable';
+export type BackupProblem =
+  'tooLarge' | 'tooManyRecords' | 'empty' | 'cutOff' | 'foreign' | 'newer' | 'unreadable';
 
 export interface Backup {
   contents: BackupContents;
-  /** How many of the file's records could not be read. */
-  lost: number;
+  savedAt: string | null;
+  /** How many of the file's records and settings could not be read. */
+  invalidCount: number;
 }
 
 const headerSchema = z
-  .object({ app: z.literal(APP_MARK), version: z.number().min(1) })
+  .object({
+    app: z.literal(APP_MARK),
+    version: z.number().min(1),
+    savedAt: instantSchema.nullable().catch(null),
+  })
   .passthrough();
 
-export const backupFileName = (now: Date): string => `saijai-backup-${dayOf(now)}.json`;
+export const getBackupFileName = (now: Date): string => `saijai-backup-${getLocalDay(now)}.json`;
 
 export function encodeBackup(data: Data, now: Date): string {
+  const lists = {
+    ...data,
+    dates: data.dates.map((date) => ({ ...date, scheduledIds: undefined })),
+  };
   const file = {
     app: APP_MARK,
     version: FORMAT_VERSION,
     savedAt: now.toISOString(),
-    ...buildLists((name) => data[name]),
-    dates: data.dates.map((date) => ({ ...date, scheduledIds: undefined })),
+    ...Object.fromEntries(LIST_NAMES.map((name) => [name, lists[name].map(toStoredRecord)])),
     settings: preferencesSchema.parse(data.settings),
   };
   // Tabs keep the backup of a full store under the limit that a restore accepts.
@@ -39,28 +53,36 @@ export function encodeBackup(data: Data, now: Date): string {
 export function decodeBackup(text: string): Backup | BackupProblem {
   const json = parseJson(text);
   if (json === undefined) {
-    const opening = text.trimStart().charAt(0);
-    if (opening === '') return 'empty';
-    return opening === '{' ? 'cutOff' : 'foreign';
+    const firstCharacter = text.trimStart().charAt(0);
+    if (firstCharacter === '') return 'empty';
+    return firstCharacter === '{' ? 'cutOff' : 'foreign';
   }
   const file = headerSchema.safeParse(json).data;
   if (!file) return 'foreign';
-  if (file.version > FORMAT_VERSION) return 'newer';
+  const { version, savedAt } = file;
+  if (version > FORMAT_VERSION) return 'newer';
+  const listLengths = LIST_NAMES.map((name) => (Array.isArray(file[name]) ? file[name].length : 0));
+  if (listLengths.reduce((sum, length) => sum + length) > MAX_RECORD_COUNT) return 'tooManyRecords';
 
-  const settings = salvageSettings(file.settings ?? {});
-  let { lost } = settings;
-  const lists = buildLists((name) => {
-    const list = salvageList(name, file[name] ?? []);
-    lost += list.lost;
-    return list.value;
-  });
-  const dates = lists.dates.map((date) => ({ ...date, scheduledIds: [] }));
-  return { contents: { ...lists, dates, settings: preferencesSchema.parse(settings.value) }, lost };
+  const { data, invalidCounts } = parseData(
+    Object.fromEntries(
+      COLLECTION_NAMES.map((name) => [name, { version, data: file[name] ?? EMPTY_DATA[name] }]),
+    ),
+  );
+  return {
+    savedAt,
+    invalidCount: [...invalidCounts.values()].reduce((sum, count) => sum + count, 0),
+    contents: {
+      ...data,
+      dates: data.dates.map((date) => ({ ...date, scheduledIds: [] })),
+      settings: preferencesSchema.parse(data.settings),
+    },
+  };
 }
 
 export async function readBackup(file: PickedFile): Promise<Backup | BackupProblem> {
   try {
-    return file.bytes > BACKUP_LIMIT_BYTES ? 'tooLarge' : decodeBackup(await file.text());
+    return file.bytes > MAX_FILE_BYTES ? 'tooLarge' : decodeBackup(await file.text());
   } finally {
     file.release();
   }

@@ -1,81 +1,69 @@
-import { z } from 'zod';
-import {
-  buildLists,
-  COLLECTION_NAMES,
-  EMPTY_DATA,
-  type CollectionName,
-  type Data,
-} from '../domain/data';
-import type { KeyValueStore } from '../services';
-import { FORMAT_VERSION, parseJson, salvageList, salvageSettings, type Salvaged } from './format';
-import { collectionKey, keptCollection, keptKey } from './keys';
+import { COLLECTION_NAMES, type CollectionName, type Data } from '../domain/collections';
+import type { Services } from '../services';
+import { decodeEnvelope } from './envelope';
+import { FORMAT_VERSION } from './format';
+import { getCollectionKey, getKeptCollection, getKeptKey } from './keys';
+import { parseData } from './parseData';
 
 /** After any of these, nothing may be written. */
 export type LoadFailure = 'unreadable' | 'newer' | 'cannotKeep';
 
-export interface Loaded {
+export interface LoadResult {
+  failure: LoadFailure | null;
+  /** Everything that could be read, also after a failure. */
   data: Data;
-  /** Collections whose stored text is still the damaged one. */
-  damaged: CollectionName[];
+  /** Collections whose stored text is damaged or in an older version. */
+  outdatedNames: CollectionName[];
   /** Every key that holds the raw text of a damaged collection, from this launch or an earlier. */
   keptKeys: string[];
 }
 
-const envelopeSchema = z.object({ version: z.number().min(1), data: z.unknown() });
-
-interface StoredValue {
-  text: string;
-  envelope: z.infer<typeof envelopeSchema> | undefined;
-}
-type StoredValues = Map<CollectionName, StoredValue>;
-
-/** Key by key, since one bad value fails a whole `multiGet`. */
-async function readValues(storage: KeyValueStore): Promise<StoredValues> {
-  const values: StoredValues = new Map();
-  await Promise.all(
-    COLLECTION_NAMES.map(async (name) => {
-      const text = await storage.getItem(collectionKey(name));
-      if (text === null) return;
-      values.set(name, { text, envelope: envelopeSchema.safeParse(parseJson(text)).data });
-    }),
-  );
-  return values;
-}
-
-function salvage(values: StoredValues): { data: Data; damagedText: Map<CollectionName, string> } {
-  const damagedText = new Map<CollectionName, string>();
-  const read = <Value>(name: CollectionName, parse: (input: unknown) => Salvaged<Value>): Value => {
-    const stored = values.get(name);
-    const { value, lost } = parse(stored ? stored.envelope?.data : EMPTY_DATA[name]);
-    if (stored && lost > 0) damagedText.set(name, stored.text);
-    return value;
-  };
-  const lists = buildLists((name) => read(name, (input) => salvageList(name, input)));
-  return { data: { ...lists, settings: read('settings', salvageSettings) }, damagedText };
-}
+type ErrorHandler = (operation: string, error: unknown) => void;
 
 /** Call it once per launch: after a failed read, iOS answers the next one with "no data". */
 export async function loadData(
-  storage: KeyValueStore,
-  newId: () => string,
-): Promise<Loaded | LoadFailure> {
-  const read = await Promise.all([readValues(storage), storage.getAllKeys()]).catch(() => null);
-  if (!read) return 'unreadable';
-  const [values, keys] = read;
-  for (const { envelope } of values.values()) {
-    if (envelope && envelope.version > FORMAT_VERSION) return 'newer';
+  { storage, newId }: Pick<Services, 'storage' | 'newId'>,
+  onError: ErrorHandler,
+): Promise<LoadResult> {
+  let failure: LoadFailure | null = null;
+  const recordFailure =
+    (cause: LoadFailure, operation: string) =>
+    (error: unknown): null => {
+      onError(operation, error);
+      failure ??= cause;
+      return null;
+    };
+
+  // Key by key, since one bad value fails a whole `multiGet`.
+  const [allKeys, ...texts] = await Promise.all([
+    storage.getAllKeys().catch(recordFailure('unreadable', 'list storage keys')),
+    ...COLLECTION_NAMES.map((name) =>
+      storage.getItem(getCollectionKey(name)).catch(recordFailure('unreadable', `read ${name}`)),
+    ),
+  ]);
+  const stored = COLLECTION_NAMES.flatMap((name, index) => {
+    const text = texts[index];
+    return typeof text === 'string' ? { name, text, envelope: decodeEnvelope(name, text) } : [];
+  });
+  if (stored.some(({ envelope }) => envelope.version > FORMAT_VERSION)) failure = 'newer';
+
+  const { data, invalidCounts } = parseData(
+    Object.fromEntries(stored.map(({ name, envelope }) => [name, envelope])),
+  );
+  const damaged = stored.filter(
+    ({ name, envelope }) => envelope.isRepaired || invalidCounts.has(name),
+  );
+  const keptKeys = allKeys?.filter(getKeptCollection) ?? [];
+  for (const { name, text, envelope } of failure ? [] : damaged) {
+    const cause = envelope.isRepaired
+      ? 'invalid JSON envelope'
+      : `invalidCount=${invalidCounts.get(name)}`;
+    onError(`parse ${name}`, new Error(cause));
+    const key = getKeptKey(name, newId());
+    await storage.setItem(key, text).catch(recordFailure('cannotKeep', `keep damaged ${name}`));
+    keptKeys.push(key);
   }
 
-  const { data, damagedText } = salvage(values);
-  const keptKeys = keys.filter(keptCollection);
-  try {
-    for (const [name, text] of damagedText) {
-      const key = keptKey(name, newId());
-      await storage.setItem(key, text);
-      keptKeys.push(key);
-    }
-  } catch {
-    return 'cannotKeep';
-  }
-  return { data, damaged: [...damagedText.keys()], keptKeys };
+  const older = stored.filter(({ envelope }) => envelope.version < FORMAT_VERSION);
+  return { failure, data, keptKeys, outdatedNames: [...damaged, ...older].map(({ name }) => name) };
 }

@@ -1,7 +1,8 @@
 import { comparable, fitsIn, isBlank, oneLine, tidyLines } from '../text';
 
 export type FieldError =
-  | { code: 'tooLong' | 'daysBeforeRange'; limit: number }
+  | { code: 'tooLong' | 'daysBeforeRange' | 'yearTooFar'; limit: number }
+  | { code: 'dateExists'; title: string }
   | { code: 'dayNotInMonth'; month: number; limit: number }
   | {
       code:
@@ -14,6 +15,7 @@ export type FieldError =
         | 'dayInvalid'
         | 'monthMissing'
         | 'notLeapYear'
+        | 'birthYearInFuture'
         | 'yearAmbiguous'
         | 'yearInvalid';
     };
@@ -29,20 +31,24 @@ export interface ParsedForm<Values> {
   errors: FormErrors<Values>;
 }
 
-function withinLimit(text: string, limit: number): Field<string> {
+function checkLength(text: string, limit: number): Field<string> {
   return fitsIn(text, limit) ? { value: text } : { error: { code: 'tooLong', limit } };
 }
 
-export function requiredLine(typed: string, limit: number, missing: FieldError): Field<string> {
-  return isBlank(typed) ? { error: missing } : withinLimit(oneLine(typed), limit);
+export function parseRequiredLine(
+  typed: string,
+  limit: number,
+  missing: FieldError,
+): Field<string> {
+  return isBlank(typed) ? { error: missing } : checkLength(oneLine(typed), limit);
 }
 
-export function optionalLines(typed: string, limit: number): Field<string> {
-  return withinLimit(tidyLines(typed), limit);
+export function parseOptionalLines(typed: string, limit: number): Field<string> {
+  return checkLength(tidyLines(typed), limit);
 }
 
 /** Reads Arabic or Thai digits. Anything else is NaN, which fails every range check. */
-export function wholeNumber(typed: string): number {
+export function parseWholeNumber(typed: string): number {
   const digits = comparable(typed);
   return /^\d+$/.test(digits) ? Number(digits) : NaN;
 }

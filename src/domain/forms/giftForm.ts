@@ -1,6 +1,27 @@
-import { TEXT_LIMITS } from '../text';
-import { requiredLine, type Field } from './fields';
+import type { GiftIdea } from '../records';
+import { findLinks, isBlank, removeLinks, TEXT_LIMITS } from '../text';
+import { parseOptionalLines, parseRequiredLine, type Field, type ParsedForm } from './fields';
 
-export function parseGiftText(typed: string): Field<string> {
-  return requiredLine(typed, TEXT_LIMITS.gift, { code: 'giftMissing' });
+export type GiftValues = Pick<GiftIdea, 'text' | 'details'>;
+
+function parseGiftText(typed: string): Field<string> {
+  return parseRequiredLine(typed, TEXT_LIMITS.gift, { code: 'giftMissing' });
+}
+
+export function parseGiftForm(draft: GiftValues): ParsedForm<GiftValues> {
+  const text = parseGiftText(draft.text);
+  const details = parseOptionalLines(draft.details, TEXT_LIMITS.giftDetails);
+  if (text.error || details.error) return { errors: { text: text.error, details: details.error } };
+  return { values: { text: text.value, details: details.value }, errors: {} };
+}
+
+/** Parses the one-line gift field. Links go into the details, and a lone link is named by its host. */
+export function parseGiftLine(typed: string): Field<GiftValues> {
+  const links = findLinks(typed);
+  const label = removeLinks(typed);
+  const host = links[0]?.replace(/^(?:https?:\/\/)?(?:www\.)?|[/?#].*/gi, '') ?? '';
+  const text = parseGiftText(isBlank(label) ? host : label);
+  if (text.error) return text;
+  const details = parseOptionalLines(links.join('\n'), TEXT_LIMITS.giftDetails);
+  return details.error ? details : { value: { text: text.value, details: details.value } };
 }

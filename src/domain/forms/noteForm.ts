@@ -1,34 +1,128 @@
+import { quoteNote } from '../notes';
+import { QUESTION_CATEGORY, type Category } from '../questions';
+import { hasNewWarning, readNote, resolveMeaning } from '../reader/readNote';
+import { getSubject } from '../reader/subject';
+import { suggestCategory } from '../reader/suggestions';
+import type { Meaning, MeaningChoice, ReadableNote } from '../reader/types';
 import type { Note } from '../records';
-import { comparable, isBlank, TEXT_LIMITS } from '../text';
-import { optionalLines, requiredLine, type ParsedForm } from './fields';
+import type { RulingChanges } from '../rulings';
+import { containsPhrase, isBlank, oneLine, TEXT_LIMITS } from '../text';
+import { parseOptionalLines, parseRequiredLine, type ParsedForm } from './fields';
 
-export type NoteValues = Omit<Note, 'id' | 'notebookId' | 'updatedAt'>;
-
-export function noteDraft(from: Pick<Note, 'category'> & Partial<Note>): NoteValues {
-  const { category, title = '', value = '', certainty = 'observed' } = from;
-  const { questionKey = null, ideaUse = 'auto' } = from;
-  return { category, title, value, certainty, questionKey, ideaUse };
+export interface NoteValues extends Omit<Note, 'meaning' | 'updatedAt'>, RulingChanges {
+  meaning: MeaningChoice | null;
 }
 
-/** He forced ideas on for the words that he saw, so other words are read afresh. */
-export function editNoteDraft(draft: NoteValues, changes: Partial<NoteValues>): NoteValues {
+export interface NoteDraft extends Omit<NoteValues, 'meaning'> {
+  /** The chosen or saved meaning, with the note as it was then. Null leaves it to the reader. */
+  choice: { meaning: MeaningChoice; note: ReadableNote } | null;
+  /** True until the user picks a category. */
+  isCategorySuggested: boolean;
+}
+
+const DEFAULT_CATEGORY: Category = 'small';
+
+/** `initial` is a stored note, or the fields that a new one starts with. */
+export function createNoteDraft(
+  initial: Pick<Note, 'id' | 'notebookId'> & Partial<Note>,
+  personName: string,
+): NoteDraft {
+  const { meaning = null, category = DEFAULT_CATEGORY, updatedAt, ...initialFields } = initial;
+  const fields: Omit<Note, 'meaning' | 'updatedAt'> = {
+    category,
+    title: '',
+    value: '',
+    certainty: 'observed',
+    questionKey: null,
+    subject: null,
+    subjectKind: null,
+    rulings: {},
+    givesIdeas: true,
+    ...initialFields,
+  };
+  // A stored note keeps the meaning that it has been used with, so an edit cannot make it a liking.
+  const note = { ...fields, meaning };
+  const savedMeaning = updatedAt === undefined ? null : resolveMeaning(note, personName);
+  return {
+    ...fields,
+    choice: savedMeaning && { meaning: savedMeaning, note },
+    isCategorySuggested: initial.category === undefined,
+  };
+}
+
+export function toReadableNote(draft: NoteDraft, meaning: Meaning | null = null): ReadableNote {
+  const { id, category, title, value, questionKey, subjectKind, rulings } = draft;
+  const subject = draft.subject === null || isBlank(draft.subject) ? null : oneLine(draft.subject);
+  return { id, category, title, value, questionKey, meaning, subject, subjectKind, rulings };
+}
+
+/** The selected meaning. A warning that was added after choosing Loves clears the choice. */
+export function getDraftMeaning(draft: NoteDraft, personName: string): MeaningChoice | null {
+  const { choice } = draft;
+  const note = toReadableNote(draft);
+  if (!choice) return isBlank(note.title + note.value) ? null : readNote(note, personName).meaning;
+  return choice.meaning === 'like' && hasNewWarning(choice.note, note, personName)
+    ? null
+    : choice.meaning;
+}
+
+export function editNoteDraft(
+  draft: NoteDraft,
+  changes: Partial<NoteDraft>,
+  personName: string,
+): NoteDraft {
   const edited = { ...draft, ...changes };
-  const isReworded = (field: 'title' | 'value'): boolean =>
-    comparable(edited[field]) !== comparable(draft[field]);
-  const resets = edited.ideaUse === 'always' && (isReworded('title') || isReworded('value'));
-  return resets ? { ...edited, ideaUse: 'auto' } : edited;
+  if (changes.category) edited.isCategorySuggested = false;
+  if (edited.notebookId !== draft.notebookId)
+    Object.assign(edited, { likingRulings: {}, warningRulings: {} });
+
+  if (edited.isCategorySuggested) {
+    edited.category = edited.questionKey
+      ? QUESTION_CATEGORY[edited.questionKey]
+      : (suggestCategory(toReadableNote(edited), personName) ?? DEFAULT_CATEGORY);
+  }
+
+  // A correction belongs to the subject that it was made for, so it is reset with that subject.
+  if (
+    quoteNote(edited) !== quoteNote(draft) &&
+    (draft.subject !== null || draft.subjectKind !== null)
+  ) {
+    const identifySubject = (version: NoteDraft): string =>
+      draft.subject !== null && containsPhrase(quoteNote(version), draft.subject)
+        ? draft.subject
+        : getSubject({ ...toReadableNote(version), subject: null, subjectKind: null }, personName)
+            .text;
+    if (identifySubject(edited) !== identifySubject(draft))
+      Object.assign(edited, { subject: null, subjectKind: null });
+  }
+  return edited;
 }
 
 /** `questionTitle` is the app's title for the linked question, which by itself answers nothing. */
 export function parseNoteForm(
-  draft: NoteValues,
+  draft: NoteDraft,
+  personName: string,
   questionTitle: string | null,
 ): ParsedForm<NoteValues> {
-  const title = requiredLine(draft.title, TEXT_LIMITS.noteTitle, { code: 'titleMissing' });
-  const value = optionalLines(draft.value, TEXT_LIMITS.noteValue);
-  if (title.error || value.error) return { errors: { title: title.error, value: value.error } };
+  const { choice, isCategorySuggested, ...fields } = draft;
+  const title = parseRequiredLine(draft.title, TEXT_LIMITS.noteTitle, { code: 'titleMissing' });
+  const value = parseOptionalLines(draft.value, TEXT_LIMITS.noteValue);
+  const subject = parseOptionalLines(oneLine(draft.subject ?? ''), TEXT_LIMITS.subject);
+  if (title.error || value.error || subject.error) {
+    return { errors: { title: title.error, value: value.error, subject: subject.error } };
+  }
   if (title.value === questionTitle && isBlank(value.value) && draft.certainty !== 'ask_again') {
     return { errors: { value: { code: 'answerMissing' } } };
   }
-  return { values: { ...draft, title: title.value, value: value.value }, errors: {} };
+  const meaning = getDraftMeaning(draft, personName);
+  return {
+    values: {
+      ...fields,
+      title: title.value,
+      value: value.value,
+      subject: subject.value || null,
+      meaning,
+    },
+    errors: {},
+  };
 }

@@ -1,7 +1,7 @@
 import { isNameTaken } from '../names';
 import type { Notebook } from '../records';
 import { TEXT_LIMITS } from '../text';
-import { requiredLine, type ParsedForm } from './fields';
+import { parseRequiredLine, type ParsedForm } from './fields';
 
 export type NotebookValues = Pick<Notebook, 'name' | 'relation' | 'color'>;
 
@@ -9,7 +9,7 @@ export function parseNotebookForm(
   draft: NotebookValues,
   otherNotebooks: readonly Notebook[],
 ): ParsedForm<NotebookValues> {
-  const name = requiredLine(draft.name, TEXT_LIMITS.name, { code: 'nameMissing' });
+  const name = parseRequiredLine(draft.name, TEXT_LIMITS.name, { code: 'nameMissing' });
   if (name.error) return { errors: { name: name.error } };
   if (isNameTaken(name.value, otherNotebooks)) return { errors: { name: { code: 'nameTaken' } } };
   return { values: { ...draft, name: name.value }, errors: {} };

@@ -1,6 +1,6 @@
 import type { PlanStep } from '../records';
 import { isBlank, TEXT_LIMITS } from '../text';
-import { requiredLine, wholeNumber, type Field, type ParsedForm } from './fields';
+import { parseRequiredLine, parseWholeNumber, type Field, type ParsedForm } from './fields';
 
 const MOST_DAYS_BEFORE = 365;
 
@@ -9,14 +9,18 @@ export type StepDraft = Record<keyof StepValues, string>;
 
 export function parseDaysBefore(typed: string): Field<number | null> {
   if (isBlank(typed)) return { value: null };
-  const days = wholeNumber(typed);
+  const days = parseWholeNumber(typed);
   return days <= MOST_DAYS_BEFORE
     ? { value: days }
     : { error: { code: 'daysBeforeRange', limit: MOST_DAYS_BEFORE } };
 }
 
+export function parseStepText(typed: string): Field<string> {
+  return parseRequiredLine(typed, TEXT_LIMITS.step, { code: 'stepMissing' });
+}
+
 export function parseStepForm(draft: StepDraft): ParsedForm<StepValues> {
-  const text = requiredLine(draft.text, TEXT_LIMITS.step, { code: 'stepMissing' });
+  const text = parseStepText(draft.text);
   const days = parseDaysBefore(draft.daysBefore);
   if (text.error || days.error) return { errors: { text: text.error, daysBefore: days.error } };
   return { values: { text: text.value, daysBefore: days.value }, errors: {} };

@@ -1,4 +1,4 @@
-import type { Era } from '../records';
+import type { Era } from '../settings';
 import { comparable } from '../text';
 import type { Field } from './fields';
 

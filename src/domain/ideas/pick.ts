@@ -1,93 +1,75 @@
-import { findById, sortedBy } from '../lists';
+import { indexById, sortedBy } from '../lists';
+import { isLiking } from '../notes';
+import { findBlockers } from '../reader/blocking';
+import { getSubject } from '../reader/subject';
 import type { Note, WeeklyIdea } from '../records';
-import type { Liking } from './kinds';
-import { likingOf } from './reader/liking';
 import type { Sentence } from './sentences';
-import { verdictOn } from './verdict';
 
-export interface PastIdea extends WeeklyIdea {
-  weeksAgo: number;
-}
-
-export interface Draw {
+export interface PickInput {
+  /** The notebook's notes, of every category. */
+  notes: readonly Note[];
+  personName: string;
   /** The other weeks' ideas, nearest first. */
-  history: readonly PastIdea[];
+  history: readonly WeeklyIdea[];
+  /** Notes already shown this week, oldest first. */
+  passedNoteIds: readonly string[];
   random: () => number;
 }
 
-interface Choice {
-  note: Note;
-  liking: Liking;
-}
-
-const RESTING_WEEKS = 4;
 const CERTAIN_WEIGHT = 2;
+/** How many usable notes are read in search of a kind other than the previous idea's. */
+const MAX_CANDIDATE_COUNT = 5;
 
-/** A weighted shuffle, in which certain notes tend to come early. */
-function shuffled(notes: readonly Note[], random: () => number): Note[] {
-  const drawn = notes.map((note) => ({
+/** A weighted shuffle: certain notes tend to come early, and ask-again notes come last. */
+function shuffleNotes(notes: readonly Note[], random: () => number): Note[] {
+  const ranked = notes.map((note) => ({
     note,
-    place: -Math.log(1 - random()) / (note.certainty === 'certain' ? CERTAIN_WEIGHT : 1),
+    rank: -Math.log(1 - random()) / (note.certainty === 'certain' ? CERTAIN_WEIGHT : 1),
   }));
-  return sortedBy(drawn, ({ place }) => place).map(({ note }) => note);
+  const shuffled = sortedBy(ranked, ({ rank }) => rank).map(({ note }) => note);
+  return sortedBy(shuffled, (note) => Number(note.certainty === 'ask_again'));
 }
 
-/** A tier is drawn from only when those before it have nothing to offer. */
-function tiersOf(
-  notes: readonly Note[],
-  passedNoteIds: readonly string[],
-  { history, random }: Draw,
-): Note[][] {
-  const weeksSinceUse = (note: Note): number =>
-    history.find((idea) => idea.sourceNoteId === note.id)?.weeksAgo ?? Infinity;
-  const unseen = notes.filter(({ id }) => !passedNoteIds.includes(id));
-  const rested = shuffled(
-    unseen.filter((note) => weeksSinceUse(note) > RESTING_WEEKS),
-    random,
-  );
-  const recent = unseen.filter((note) => weeksSinceUse(note) <= RESTING_WEEKS);
-  const passed = passedNoteIds.flatMap((id) => findById(notes, id) ?? []);
-  return [
-    rested.filter((note) => note.certainty !== 'ask_again'),
-    rested.filter((note) => note.certainty === 'ask_again'),
-    ...[...sortedBy(recent, (note) => -weeksSinceUse(note)), ...passed].map((note) => [note]),
-  ];
+export function isUsable(note: Note, notes: readonly Note[], personName: string): boolean {
+  return isLiking(note, personName) && findBlockers(note, notes, personName).length === 0;
 }
 
-/** Reads notes only until one will do. Those that he passed over come last, oldest first. */
-export function pickNote(
-  notes: readonly Note[],
-  passedNoteIds: readonly string[],
-  draw: Draw,
-): Choice | undefined {
-  const lastKind = draw.history.find((idea) => idea.weeksAgo === 1)?.kind;
-  for (const tier of tiersOf(notes, passedNoteIds, draw)) {
-    let sameKind: Choice | undefined;
-    for (const note of tier) {
-      if (sameKind && likingOf(note)?.kind === lastKind) continue;
-      const liking = verdictOn(note, notes);
-      if ('reason' in liking) continue;
-      if (liking.kind !== lastKind) return { note, liking };
-      sameKind ??= { note, liking };
-    }
-    if (sameKind) return sameKind;
+function pickUnusedNote(
+  unused: readonly Note[],
+  { notes, personName, history, random }: PickInput,
+): Note | undefined {
+  const candidates: Note[] = [];
+  for (const note of shuffleNotes(unused, random)) {
+    if (note.certainty === 'ask_again' && candidates.length > 0) break;
+    if (!isUsable(note, notes, personName)) continue;
+    if (getSubject(note, personName).kind !== history[0]?.kind) return note;
+    if (candidates.push(note) === MAX_CANDIDATE_COUNT) break;
   }
-  return undefined;
+  return candidates[0];
 }
 
-/** The action that has rested longest: first for this note, then for any note of its kind. */
+/** An unused note, else the least recently used, else the first that was passed over this week. */
+export function pickNote(input: PickInput): Note | undefined {
+  const { notes, personName, history, passedNoteIds } = input;
+  const recentFirstIds = new Set([
+    ...[...passedNoteIds].reverse(),
+    ...history.map((idea) => idea.sourceNoteId),
+  ]);
+  const notesById = indexById(notes);
+  const unused = notes.filter(({ id }) => !recentFirstIds.has(id));
+  const used = [...recentFirstIds].reverse().flatMap((id) => notesById.get(id) ?? []);
+  return pickUnusedNote(unused, input) ?? used.find((note) => isUsable(note, notes, personName));
+}
+
+/** The action after the last one used for this note, or else for any note of its kind. */
 export function pickSentence(
   sentences: readonly [Sentence, ...Sentence[]],
-  note: Note,
-  { history, random }: Draw,
+  noteId: string,
+  history: readonly WeeklyIdea[],
 ): Sentence {
-  const longestRested = (choices: readonly Sentence[], ideas: readonly PastIdea[]): Sentence[] => {
-    const rest = ({ kind, action }: Sentence): number =>
-      ideas.find((idea) => idea.kind === kind && idea.action === action)?.weeksAgo ?? Infinity;
-    const longest = Math.max(...choices.map(rest));
-    return choices.filter((sentence) => rest(sentence) === longest);
-  };
-  const ownHistory = history.filter((idea) => idea.sourceNoteId === note.id);
-  const choices = longestRested(longestRested(sentences, ownHistory), history);
-  return choices[Math.floor(random() * choices.length)] ?? sentences[0];
+  const [first] = sentences;
+  const previous =
+    history.find((idea) => idea.sourceNoteId === noteId) ??
+    history.find((idea) => idea.kind === first.kind);
+  return (previous && sentences.find(({ action }) => action > previous.action)) ?? first;
 }

@@ -1,112 +1,100 @@
-import { daysBetween, type Day } from '../day';
-import { findById, grouped, idsOf, sameItems, sortedBy } from '../lists';
-import type { WeeklyIdea } from '../records';
-import { pickNote, pickSentence } from './pick';
-import { fill, sentencesFor, type IdeaContext } from './sentences';
-import { verdictOn } from './verdict';
+import { countDaysBetween, type Day } from '../day';
+import { findById, grouped, sameItems, sortedBy, upsert } from '../lists';
+import type { Note, Notebook, WeeklyIdea } from '../records';
+import { isUsable, pickNote, pickSentence } from './pick';
+import { buildSentences, type IdeaWording } from './sentences';
 
-export interface WeekInput extends IdeaContext {
-  /** This notebook's history. */
+export interface WeekInput {
+  notebook: Notebook;
+  /** The notebook's notes and ideas. */
+  notes: readonly Note[];
   ideas: readonly WeeklyIdea[];
   weekStart: Day;
+  wording: IdeaWording;
   random: () => number;
   newId: () => string;
 }
 
-interface Weeks {
-  current: WeeklyIdea | undefined;
-  others: readonly WeeklyIdea[];
+/** A restore can bring a second idea for a week. A done one takes precedence. */
+export function findWeekIdea(ideas: readonly WeeklyIdea[], weekStart: Day): WeeklyIdea | undefined {
+  const candidates = ideas.filter((idea) => idea.weekStart === weekStart);
+  return candidates.find((idea) => idea.done) ?? candidates[0];
 }
 
-/** No sentence should return within this many weeks, and no rule looks back further. */
-const REMEMBERED_WEEKS = 12;
-
-const isClosed = (idea: WeeklyIdea): boolean => idea.done || idea.dismissed;
-
-/** A later week counts like an earlier one, since the clock can move backwards. */
-const weeksApart = (a: Day, b: Day): number => Math.abs(daysBetween(a, b)) / 7;
-
-/** One idea for each week, without the history that no rule needs or whose note is gone. */
-function weeksOf({ ideas, notes, weekStart }: WeekInput): Weeks {
-  const noteIds = idsOf(notes);
-  const weekly = [...grouped(ideas, (idea) => idea.weekStart).values()].flatMap(
-    (rivals) => rivals.find(isClosed) ?? rivals.slice(0, 1),
-  );
-  return {
-    current: weekly.find((idea) => idea.weekStart === weekStart),
-    others: weekly.filter(
-      (idea) =>
-        idea.weekStart !== weekStart &&
-        noteIds.has(idea.sourceNoteId) &&
-        weeksApart(idea.weekStart, weekStart) <= REMEMBERED_WEEKS,
-    ),
-  };
+/** The other weeks' ideas, nearest first. The distance is absolute, as the clock can move back. */
+function listHistory({ ideas, weekStart }: WeekInput): WeeklyIdea[] {
+  const others = ideas.filter((idea) => idea.weekStart !== weekStart);
+  return sortedBy(others, (idea) => Math.abs(countDaysBetween(idea.weekStart, weekStart)));
 }
 
-/** The same idea in today's words, if its note still gives one. */
-function reworded(idea: WeeklyIdea, input: WeekInput): WeeklyIdea | undefined {
+/** The same idea with its text brought up to date, or undefined if its note is no longer usable. */
+function rewordIdea(idea: WeeklyIdea, input: WeekInput): WeeklyIdea | undefined {
+  if (idea.done) return idea;
   const note = findById(input.notes, idea.sourceNoteId);
-  const verdict = note && verdictOn(note, input.notes);
-  if (verdict && !('reason' in verdict)) {
-    const sentences = sentencesFor(verdict, input);
-    const sentence = sentences.find(({ action }) => action === idea.action) ?? sentences[0];
-    return sentence.text === idea.text ? idea : { ...idea, ...sentence };
-  }
-  if (!isClosed(idea)) return undefined;
-  // A new pick would reopen the week, or tick off something that he never did.
-  const text = fill(input.wording.withoutNote, [], input);
-  return text === idea.text ? idea : { ...idea, text };
+  if (!note || !isUsable(note, input.notes, input.notebook.name)) return undefined;
+  const sentences = buildSentences(note, input);
+  const { text, subject, kind, action } =
+    sentences.find((each) => each.action === idea.action) ?? sentences[0];
+  return text === idea.text && subject === idea.subject
+    ? idea
+    : { ...idea, text, subject, kind, action };
 }
 
-function picked(
-  { current, others }: Weeks,
+function pickIdea(
+  replaced: WeeklyIdea | undefined,
   passedNoteIds: string[],
   input: WeekInput,
 ): WeeklyIdea | undefined {
   const { notebook, notes, weekStart, random, newId } = input;
-  const past = others.map((idea) => ({ ...idea, weeksAgo: weeksApart(idea.weekStart, weekStart) }));
-  const draw = { history: sortedBy(past, (idea) => idea.weeksAgo), random };
-  const choice = pickNote(notes, passedNoteIds, draw);
-  if (!choice) return undefined;
+  const history = listHistory(input);
+  const note = pickNote({ notes, personName: notebook.name, history, passedNoteIds, random });
+  if (!note) return undefined;
 
-  const sentences = sentencesFor(choice.liking, input);
-  const sentence =
-    choice.note.id === current?.sourceNoteId
-      ? (sentences.find(({ action }) => action > current.action) ?? sentences[0])
-      : pickSentence(sentences, choice.note, draw);
+  const shownIdeas = replaced ? [replaced, ...history] : history;
+  const { text, subject, kind, action } = pickSentence(
+    buildSentences(note, input),
+    note.id,
+    shownIdeas,
+  );
   return {
-    id: current?.id ?? newId(),
+    id: replaced?.id ?? newId(),
     notebookId: notebook.id,
     weekStart,
-    sourceNoteId: choice.note.id,
-    ...sentence,
-    passedNoteIds,
-    dismissed: false,
+    sourceNoteId: note.id,
+    text,
+    subject,
+    dismissed: replaced?.dismissed ?? false,
     done: false,
+    doneOn: null,
+    kind,
+    action,
+    passedNoteIds,
   };
 }
 
-function listed({ current, others }: Weeks, before: readonly WeeklyIdea[]): readonly WeeklyIdea[] {
-  const byWeek = (ideas: readonly WeeklyIdea[]): WeeklyIdea[] =>
-    sortedBy(ideas, (idea) => idea.weekStart);
-  const after = byWeek(current ? [...others, current] : others);
-  return sameItems(after, byWeek(before)) ? before : after;
+/** Keeps `current`, every done idea, and the last use of each note, which the rotation needs. */
+function replaceWeekIdea(current: WeeklyIdea | undefined, input: WeekInput): readonly WeeklyIdea[] {
+  const usesByNoteId = grouped(listHistory(input), (idea) => idea.sourceNoteId);
+  const lastUses = new Set(input.notes.map(({ id }) => usesByNoteId.get(id)?.[0]));
+  const kept = input.ideas.filter(
+    (idea) => idea.done || lastUses.has(idea) || idea.id === current?.id,
+  );
+  const ideas = current ? upsert(kept, current) : kept;
+  return sameItems(ideas, input.ideas) ? input.ideas : ideas;
 }
 
-/** Brings a notebook's ideas in step with its notes. Returns the same array if they already are. */
+/** Makes this week's idea consistent with the notes. Returns `input.ideas` if it already is. */
 export function settleWeek(input: WeekInput): readonly WeeklyIdea[] {
-  const weeks = weeksOf(input);
-  const kept = weeks.current && reworded(weeks.current, input);
-  const current = kept ?? picked(weeks, weeks.current?.passedNoteIds ?? [], input);
-  return listed({ ...weeks, current }, input.ideas);
+  const current = findWeekIdea(input.ideas, input.weekStart);
+  const reworded = current && rewordIdea(current, input);
+  return replaceWeekIdea(reworded ?? pickIdea(current, current?.passedNoteIds ?? [], input), input);
 }
 
-/** Replaces this week's idea, going round every usable note before any comes back. */
-export function anotherIdea(input: WeekInput): readonly WeeklyIdea[] {
-  const weeks = weeksOf(input);
-  const shown = weeks.current;
-  const passed = shown
-    ? [...shown.passedNoteIds.filter((id) => id !== shown.sourceNoteId), shown.sourceNoteId]
-    : [];
-  return listed({ ...weeks, current: picked(weeks, passed, input) }, input.ideas);
+/** Replaces this week's idea, and shows every usable note before it repeats one. */
+export function pickAnotherIdea(input: WeekInput): readonly WeeklyIdea[] {
+  const current = findWeekIdea(input.ideas, input.weekStart);
+  if (!current || current.done) return input.ideas;
+  const { sourceNoteId, passedNoteIds } = current;
+  const passed = [...passedNoteIds.filter((id) => id !== sourceNoteId), sourceNoteId];
+  return replaceWeekIdea(pickIdea(current, passed, input), input);
 }

@@ -1,28 +1,34 @@
 import type { ImportantDate } from '../records';
-import { byTime, leadsOf, type Firing } from './firings';
+import { getLeads, ONE_SHOT_YEAR_COUNT, sortByTime, type Firing } from './firings';
 
-const ALWAYS_KEPT_SOONEST = 15;
+const ALWAYS_KEPT_COUNT = 15;
 
 export interface DateFiring extends Firing {
   date: ImportantDate;
 }
 
-export interface Fitted {
+export interface SlotAssignment {
   kept: DateFiring[];
   /** When there is one, a slot is left free for the notice that precedes it. */
-  firstLeftOut?: DateFiring;
+  firstOmitted: DateFiring | undefined;
 }
 
-export function fitIntoSlots(firings: readonly DateFiring[], slots: number): Fitted {
-  const inOrder = byTime(firings);
-  if (inOrder.length <= slots) return { kept: inOrder };
+export function assignSlots(firings: readonly DateFiring[], slotCount: number): SlotAssignment {
+  const all = sortByTime(firings);
+  const schedulable = all.filter(({ yearOffset }) => yearOffset < ONE_SHOT_YEAR_COUNT);
+  if (schedulable.length === all.length && all.length <= slotCount)
+    return { kept: all, firstOmitted: undefined };
 
-  const next = inOrder.filter((firing) => !firing.spare);
-  const soonest = next.slice(0, ALWAYS_KEPT_SOONEST);
-  const closestToTheDay = next.filter(({ date, lead }) => lead === leadsOf(date).at(-1));
-  const byPriority = [...new Set([...soonest, ...closestToTheDay, ...next, ...inOrder])];
-  return {
-    kept: byPriority.slice(0, slots - 1),
-    firstLeftOut: byTime(byPriority.slice(slots - 1))[0],
-  };
+  const isClosestLead = ({ date, lead }: DateFiring): boolean => lead === getLeads(date).at(-1);
+  const firstYear = all.filter(({ yearOffset }) => yearOffset === 0);
+  const secondYear = all.filter(({ yearOffset }) => yearOffset === 1);
+  const byPriority = new Set([
+    ...firstYear.slice(0, ALWAYS_KEPT_COUNT),
+    ...firstYear.filter(isClosestLead),
+    ...secondYear.filter(isClosestLead),
+    ...firstYear,
+    ...schedulable,
+  ]);
+  const kept = new Set([...byPriority].slice(0, slotCount - 1));
+  return { kept: [...kept], firstOmitted: all.find((firing) => !kept.has(firing)) };
 }

@@ -1,0 +1,53 @@
+import type { Collection } from '../collections';
+import type { Day } from '../day';
+import { grouped, idsOf, indexById, missingFrom, sortedBy, type Identified } from '../lists';
+
+/**
+ * Pairs each of `fileRecords` with at most one of `phoneRecords`: by id, and otherwise by a natural
+ * key. The result is keyed by the id in the file.
+ */
+export function matchRecords<Item extends Identified>(
+  phoneRecords: readonly Item[],
+  fileRecords: readonly Item[],
+  { foreignKeys, getNaturalKeys }: Collection<Item>,
+  today: Day,
+): Map<string, Item> {
+  const fileIds = idsOf(fileRecords);
+  const matches = indexById(phoneRecords.filter(({ id }) => fileIds.has(id)));
+  const candidates = new Set(missingFrom(fileRecords, phoneRecords));
+  if (candidates.size === 0) return matches;
+
+  const listKeys = (record: Item): { record: Item; key: string; rank: number }[] => {
+    const parentIds = foreignKeys.map(({ field }) => record[field]).join();
+    return getNaturalKeys(record, today).map((key, rank) => ({
+      record,
+      key: `${parentIds} ${key}`,
+      rank,
+    }));
+  };
+  const stacksByKey = grouped([...candidates].reverse().flatMap(listKeys), ({ key }) => key);
+  const fileKeys = missingFrom(phoneRecords, fileRecords).flatMap(listKeys);
+
+  for (const { record, key } of sortedBy(fileKeys, ({ rank }) => rank)) {
+    const stack = stacksByKey.get(key) ?? [];
+    while (!matches.has(record.id) && stack.length > 0) {
+      const candidate = stack.pop()?.record;
+      if (candidate && candidates.delete(candidate)) matches.set(record.id, candidate);
+    }
+  }
+  return matches;
+}
+
+/** The fields in which two versions of a record differ, apart from ids and bookkeeping. */
+export function listDifferingFields<Item extends Identified>(
+  phoneRecord: Item,
+  fileRecord: Item,
+  { bookkeepingFields }: Collection<Item>,
+): (keyof Item)[] {
+  return (Object.keys(phoneRecord) as (keyof Item)[]).filter(
+    (field) =>
+      field !== 'id' &&
+      !bookkeepingFields.includes(field) &&
+      phoneRecord[field] !== fileRecord[field],
+  );
+}

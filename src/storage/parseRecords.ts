@@ -1,0 +1,95 @@
+import { COLLECTIONS, type ListName, type Records } from '../domain/collections';
+import { idsOf, type Identified } from '../domain/lists';
+import { settingsSchema, type Settings } from '../domain/settings';
+import { comparable, hashText } from '../domain/text';
+import { isFields, type Fields } from './json';
+
+const ENUM_FIELD_NAMES = [
+  'relation',
+  'category',
+  'certainty',
+  'questionKey',
+  'meaning',
+  'kind',
+  'occasion',
+  'rule',
+  'theme',
+  'language',
+  'era',
+];
+
+export interface Parsed<Value> {
+  value: Value;
+  /** How many records or settings were invalid. */
+  invalidCount: number;
+}
+
+/** Undoes what editing a backup by hand does to a value: spaces, capitals and a full stop. */
+export const normalizeEnumValue = (value: string): string => comparable(value).replace(/\.$/, '');
+
+function normalizeEnumFields(input: Fields): Fields {
+  const fields = { ...input };
+  for (const fieldName of ENUM_FIELD_NAMES) {
+    const value = fields[fieldName];
+    if (typeof value === 'string') fields[fieldName] = normalizeEnumValue(value);
+  }
+  return fields;
+}
+
+/** Drops an exact copy. A different record under a used id gets an id of its own. */
+function makeIdsUnique<Item extends Identified>(records: Item[]): Item[] {
+  const usedIds = idsOf(records);
+  if (usedIds.size === records.length) return records;
+  const distinct = new Map(records.map((record) => [JSON.stringify(record), record]));
+  const seenIds = new Set<string>();
+  return [...distinct.values()].map((record, index) => {
+    let { id } = record;
+    if (seenIds.has(id)) while (usedIds.has(id)) id += `~${index}`;
+    seenIds.add(id);
+    usedIds.add(id);
+    return { ...record, id };
+  });
+}
+
+export function parseList<Name extends ListName>(
+  name: Name,
+  input: unknown,
+): Parsed<Records[Name][]> {
+  if (!Array.isArray(input)) return { value: [], invalidCount: 1 };
+  const { schema, labelField } = COLLECTIONS[name];
+  const records: Records[Name][] = [];
+  for (const item of input) {
+    // Zod is slow to fail, so an item without its label is rejected first.
+    if (!isFields(item) || typeof item[labelField] !== 'string') continue;
+    const record = schema.safeParse(item).data ?? schema.safeParse(normalizeRecord(item)).data;
+    if (record) records.push(record);
+  }
+  return { value: makeIdsUnique(records), invalidCount: input.length - records.length };
+}
+
+/** A missing id is derived from the content, so that the same file always gives the same id. */
+function normalizeRecord(item: Fields): Fields {
+  const id =
+    typeof item.id === 'string' && item.id !== ''
+      ? item.id
+      : `derived-${hashText(JSON.stringify(item))}`;
+  return { ...normalizeEnumFields(item), id };
+}
+
+/** An invalid setting takes its default, except `discreet`, which is then assumed to be on. */
+export function parseSettings(input: unknown, isRepaired = false): Parsed<Settings> {
+  const fields = isFields(input) ? normalizeEnumFields(input) : {};
+  const issues = settingsSchema.safeParse(fields).error?.issues ?? [];
+  const invalidNames = new Set(issues.map((issue) => issue.path[0]));
+  const settings = settingsSchema.parse(
+    Object.fromEntries(Object.entries(fields).filter(([name]) => !invalidNames.has(name))),
+  );
+
+  const isIncomplete = isRepaired || !isFields(input);
+  const isDiscreetUnknown =
+    invalidNames.has('discreet') || (isIncomplete && fields.discreet === undefined);
+  return {
+    value: isDiscreetUnknown ? { ...settings, discreet: true, isDiscreetAssumed: true } : settings,
+    invalidCount: invalidNames.size + Number(!isFields(input)),
+  };
+}
