@@ -1,14 +1,16 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { AppDialog } from '../components/AppDialog';
-import { useWords } from '../hooks/runtime';
+import { AppDialog } from '../components/controls/AppDialog';
+import { useDialogRegistration } from '../components/controls/DialogHost';
 import { useAppTheme } from '../hooks/theme';
+import { useTranslator } from '../hooks/translator';
 import type { PickerProps } from '../services';
 
 /** The imperative call opens once. The component would reopen on every render. */
 function AndroidPicker({ mode, value, onPick, onDismiss }: PickerProps): ReactNode {
-  const { uses24HourClock } = useWords();
+  const { uses24HourClock } = useTranslator();
+  useDialogRegistration(onDismiss);
   const open = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       mode,
@@ -26,9 +28,9 @@ function AndroidPicker({ mode, value, onPick, onDismiss }: PickerProps): ReactNo
   return null;
 }
 
-/** The wheels report every turn, so the value counts only once he confirms it. */
+/** The wheels report every turn, so the value counts only once it is confirmed. */
 function IosPicker({ mode, title, value, onPick, onDismiss }: PickerProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslator();
   const { scheme } = useAppTheme();
   const [shown, setShown] = useState(value);
   return (

@@ -9,7 +9,7 @@ export function hasGregorianMonths(): boolean {
   return GREGORIAN_MONTHS.includes(getCalendars()[0].calendar ?? 'gregory');
 }
 
-export function deviceLocale(): DeviceLocale {
+export function readDeviceLocale(): DeviceLocale {
   const locales = getLocales();
   const [{ languageCode, regionCode }] = locales;
   const [{ calendar, uses24hourClock }] = getCalendars();

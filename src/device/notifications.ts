@@ -1,23 +1,26 @@
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
-import { EMPTY_DATA } from '../domain/data';
-import { wordsFor } from '../i18n/words';
+import { EMPTY_DATA } from '../domain/collections';
+import { getTranslator } from '../i18n/translator';
 import type {
+  HeldReminder,
   PermissionState,
   ReminderEvent,
   ReminderRequest,
   ReminderScheduler,
 } from '../services/reminderScheduler';
-import { deviceLocale, hasGregorianMonths } from './locale';
+import { hasGregorianMonths, readDeviceLocale } from './locale';
 
 const CHANNEL_ID = 'reminders';
 /** iOS silently keeps the last 64 added. Android throws at 500. */
 const CAPACITY = { ios: 64, android: 400 };
 
+const INEXACT_ALARM_DELAY_MINUTES = 60;
+
 const isAndroid = Platform.OS === 'android';
 
 /** CALENDAR triggers are avoided: Android rejects them, and Buddhist-era iPhones misread them. */
-function triggerFor({
+function createTrigger({
   fireAt,
   repeat,
 }: ReminderRequest): Notifications.SchedulableNotificationTriggerInput {
@@ -32,28 +35,38 @@ function triggerFor({
       return { ...at, type: WEEKLY, weekday: fireAt.getDay() + 1 };
     case null:
       // Android would answer with an id and schedule nothing.
-      if (fireAt.getTime() <= Date.now()) throw new RangeError('The reminder time has passed.');
+      if (fireAt.getTime() <= Date.now()) {
+        throw new RangeError(`fireAt must be in the future, got ${fireAt.toISOString()}`);
+      }
       return { channelId: CHANNEL_ID, type: DATE, date: fireAt };
   }
 }
 
-function eventOf({ request }: Notifications.Notification): ReminderEvent {
-  const dateId = request.content.data?.dateId;
-  return { id: request.identifier, dateId: typeof dateId === 'string' ? dateId : null };
+function toReminderEvent({
+  identifier,
+  content,
+}: Notifications.NotificationRequest): ReminderEvent {
+  const dateId = content.data?.dateId;
+  return { id: identifier, dateId: typeof dateId === 'string' ? dateId : null };
+}
+
+function toHeldReminder(request: Notifications.NotificationRequest): HeldReminder {
+  const { title, body } = request.content;
+  return { ...toReminderEvent(request), title: title ?? '', body: body ?? '' };
 }
 
 /** Android shows no prompt until a channel exists. Creating it again keeps his own changes. */
 async function isChannelOpen(): Promise<boolean> {
   if (!isAndroid) return true;
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: wordsFor(EMPTY_DATA.settings, deviceLocale()).t('reminders.heading'),
+    name: getTranslator(EMPTY_DATA.settings, readDeviceLocale()).t('reminders.heading'),
     importance: Notifications.AndroidImportance.HIGH,
   });
   const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
   return channel?.importance !== Notifications.AndroidImportance.NONE;
 }
 
-async function permissionState(): Promise<PermissionState> {
+async function getPermissionState(): Promise<PermissionState> {
   const channelOpen = await isChannelOpen();
   const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
   if (granted) return channelOpen ? 'granted' : 'denied';
@@ -75,12 +88,12 @@ export function createNotificationScheduler(): ReminderScheduler {
   });
 
   return {
-    permissionState,
+    permissionState: getPermissionState,
 
     async requestPermission() {
       await isChannelOpen();
       await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
-      return permissionState();
+      return getPermissionState();
     },
 
     async schedule(request) {
@@ -90,7 +103,7 @@ export function createNotificationScheduler(): ReminderScheduler {
       return Notifications.scheduleNotificationAsync({
         identifier: id,
         content: { title, body, sound: true, data: dateId === null ? {} : { dateId } },
-        trigger: triggerFor(request),
+        trigger: createTrigger(request),
       });
     },
 
@@ -101,17 +114,19 @@ export function createNotificationScheduler(): ReminderScheduler {
       await Notifications.dismissAllNotificationsAsync();
     },
 
-    async clearDelivered(dateIds) {
-      const delivered = (await Notifications.getPresentedNotificationsAsync()).map(eventOf);
-      for (const { id, dateId } of delivered) {
-        if (dateId && dateIds.includes(dateId)) await Notifications.dismissNotificationAsync(id);
-      }
+    dismiss: (id) => Notifications.dismissNotificationAsync(id),
+
+    async getDelivered() {
+      const notifications = await Notifications.getPresentedNotificationsAsync();
+      // Android reports `date` in milliseconds, and iOS in seconds.
+      return notifications.map(({ request, date }) => ({
+        ...toHeldReminder(request),
+        deliveredAt: new Date(isAndroid ? date : date * 1000),
+      }));
     },
 
-    async getPending() {
-      const requests = await Notifications.getAllScheduledNotificationsAsync();
-      return requests.map((request) => request.identifier);
-    },
+    getPending: async () =>
+      (await Notifications.getAllScheduledNotificationsAsync()).map(toHeldReminder),
 
     onTap(handler) {
       // The tap that launches the app is both stored and emitted.
@@ -120,7 +135,7 @@ export function createNotificationScheduler(): ReminderScheduler {
         Notifications.clearLastNotificationResponse();
         const { notification } = response;
         const tap = `${notification.request.identifier} ${notification.date}`;
-        if (tap !== lastTap) handler(eventOf(notification));
+        if (tap !== lastTap) handler(toReminderEvent(notification.request));
         lastTap = tap;
       };
       const subscription = Notifications.addNotificationResponseReceivedListener(report);
@@ -130,16 +145,20 @@ export function createNotificationScheduler(): ReminderScheduler {
 
     onFire(handler) {
       const subscription = Notifications.addNotificationReceivedListener((notification) =>
-        handler(eventOf(notification)),
+        handler(toReminderEvent(notification.request)),
       );
       return () => subscription.remove();
     },
 
-    limits: () =>
+    getLimits: () =>
       isAndroid
-        ? { capacity: CAPACITY.android, repeatsYearly: true }
+        ? {
+            capacity: CAPACITY.android,
+            repeatsYearly: true,
+            maxDelayMinutes: INEXACT_ALARM_DELAY_MINUTES,
+          }
         : // An iPhone on a lunar calendar may read a yearly month and day in that calendar.
-          { capacity: CAPACITY.ios, repeatsYearly: hasGregorianMonths() },
+          { capacity: CAPACITY.ios, repeatsYearly: hasGregorianMonths(), maxDelayMinutes: 0 },
 
     needsDeliveryGuide: () => isAndroid,
     openSystemSettings: () => Linking.openSettings(),

@@ -1,6 +1,7 @@
-import { LEAP_YEAR, makeDay, yearOf, type Day, type Time } from '../domain/day';
+import { getYear, LEAP_YEAR, makeDay, type Day, type Time } from '../domain/day';
 import { ERA_OFFSET } from '../domain/forms/year';
-import type { Era, Language } from '../domain/records';
+import type { Language } from '../domain/records';
+import type { Era } from '../domain/settings';
 
 export interface Conventions {
   language: Language;
@@ -13,6 +14,7 @@ const STYLES = {
   long: { weekday: 'long', day: 'numeric', month: 'long' },
   short: { weekday: 'short', day: 'numeric', month: 'short' },
   dayAndMonth: { day: 'numeric', month: 'short' },
+  dayAndLongMonth: { day: 'numeric', month: 'long' },
   month: { month: 'long' },
   shortMonth: { month: 'short' },
   shortWeekday: { weekday: 'short' },
@@ -25,6 +27,8 @@ export type DayStyle = Exclude<Style, 'twelveHour'>;
 export interface Formats {
   day(day: Day, style: DayStyle): string;
   dayWithYear(day: Day, style: DayStyle): string;
+  /** "12 Jan 2027" */
+  fullDay(day: Day): string;
   monthName(month: number): string;
   time(time: Time): string;
   /** With its era, where that is the Buddhist one. */
@@ -33,10 +37,13 @@ export interface Formats {
   yearDigits(year: number): string;
 }
 
+/** With the default matcher, Android resolves an unlisted tag such as en-TH to the phone's locale. */
+const MATCHER = { localeMatcher: 'lookup' } as const;
+
 /** Intl falls back to American order for a region without an English of its own, like Thailand. */
-function localeTag({ language, region }: Conventions): string {
+function getLocaleTag({ language, region }: Conventions): string {
   if (language === 'th' || region === null) return language;
-  const { locale } = new Intl.DateTimeFormat(`en-${region}`).resolvedOptions();
+  const { locale } = new Intl.DateTimeFormat(`en-${region}`, MATCHER).resolvedOptions();
   return locale.includes(region) ? `en-${region}` : 'en-GB';
 }
 
@@ -49,9 +56,10 @@ export function createFormats(
 
   // A formatter keeps the zone that it was made in, so all of them work in UTC.
   const format = (style: Style, day: Day, time: Time = '12:00'): string => {
-    tag ??= `${localeTag(conventions)}-u-ca-gregory`;
+    tag ??= `${getLocaleTag(conventions)}-u-ca-gregory`;
     const formatter =
-      formatters.get(style) ?? new Intl.DateTimeFormat(tag, { ...STYLES[style], timeZone: 'UTC' });
+      formatters.get(style) ??
+      new Intl.DateTimeFormat(tag, { ...MATCHER, ...STYLES[style], timeZone: 'UTC' });
     formatters.set(style, formatter);
     return formatter.format(new Date(`${day}T${time}:00Z`));
   };
@@ -61,14 +69,17 @@ export function createFormats(
   const year = (value: number): string =>
     conventions.era === 'buddhist' ? buddhistYear(yearDigits(value)) : yearDigits(value);
 
+  const formatDayWithYear = (day: Day, style: DayStyle): string => {
+    const text = format(style, day);
+    return `${text}${/\d$/.test(text) ? ',' : ''} ${year(getYear(day))}`;
+  };
+
   return {
     year,
     yearDigits,
     day: (day, style) => format(style, day),
-    dayWithYear(day, style) {
-      const text = format(style, day);
-      return `${text}${/\d$/.test(text) ? ',' : ''} ${year(yearOf(day))}`;
-    },
+    dayWithYear: formatDayWithYear,
+    fullDay: (day) => formatDayWithYear(day, 'dayAndMonth'),
     monthName: (month) => format('month', makeDay(LEAP_YEAR, month, 1)),
     time: (time) =>
       conventions.uses24HourClock ? time : format('twelveHour', makeDay(LEAP_YEAR, 1, 1), time),

@@ -1,34 +1,46 @@
-import { dayOf, timeOf, yearOf, type Day } from '../domain/day';
+import { getLocalDay, getLocalTime, getYear, type Day } from '../domain/day';
 import type { FieldError } from '../domain/forms/fields';
+import type { GiftSummary } from '../domain/gifts';
+import { quoteNote } from '../domain/notes';
 import type { Occurrence } from '../domain/occurrence';
-import type { DateKind, Note } from '../domain/records';
+import { NOTE_QUESTIONS } from '../domain/questions';
+import { LANGUAGES, type Note } from '../domain/records';
 import { comparable } from '../domain/text';
-import { en } from './en';
 import type { DayStyle } from './formats';
-import { th } from './th';
-import type { Words } from './words';
+import { isolateText } from './isolate';
+import { QUESTION_TEXTS } from './questions';
+import { TRANSLATIONS, type Translator } from './translator';
 
 type Part = string | false | null | undefined;
 
-export const dotted = (...parts: Part[]): string => parts.filter(Boolean).join(' · ');
+const joinParts = (parts: readonly Part[], separator: string): string =>
+  parts.flatMap((part) => (part ? isolateText(part) : [])).join(separator);
+
+export const joinWithDots = (...parts: Part[]): string => joinParts(parts, ' · ');
 
 /** Joins what a screen reader says of one control. */
-export const spoken = (...parts: Part[]): string => parts.filter(Boolean).join(', ');
+export const joinForSpeech = (...parts: Part[]): string => joinParts(parts, ', ');
 
-export const withName = (name: string | null, text: string): string =>
-  name === null ? text : `${name}: ${text}`;
+/** Thai separates the items of a list with spaces. */
+export const joinList = ({ language }: Translator, parts: readonly Part[]): string =>
+  joinParts(parts, language === 'th' ? ' ' : ', ');
 
-export const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+export const prefixName = (name: string | null, text: string): string =>
+  name === null ? text : joinParts([name, text], ': ');
 
 /** "5 days" */
-export function countdown({ t }: Words, daysLeft: number): string {
+export function formatCountdown({ t }: Translator, daysLeft: number): string {
   if (daysLeft < 0) return t('countdown.past');
   if (daysLeft === 0) return t('countdown.today');
   return daysLeft === 1 ? t('countdown.tomorrow') : t('countdown.days', { count: daysLeft });
 }
 
 /** "Nim’s birthday in 5 days" */
-export function countdownSentence({ t }: Words, title: string, daysLeft: number): string {
+export function formatCountdownSentence(
+  { t }: Translator,
+  title: string,
+  daysLeft: number,
+): string {
   if (daysLeft < 0) return t('countdown.titlePast', { title });
   if (daysLeft === 0) return t('countdown.titleToday', { title });
   if (daysLeft === 1) return t('countdown.titleTomorrow', { title });
@@ -36,43 +48,61 @@ export function countdownSentence({ t }: Words, title: string, daysLeft: number)
 }
 
 /** "turns 31" or "4 years" */
-export function yearsReached({ t }: Words, { date, years }: Occurrence): string | null {
+export function formatYearCount({ t }: Translator, { date, years }: Occurrence): string | null {
   if (years === null) return null;
   return t(date.kind === 'birthday' ? 'countdown.turns' : 'countdown.years', { count: years });
 }
 
-export function suggestedDateTitle({ t }: Words, kind: DateKind, name: string): string {
-  return kind === 'other' ? '' : t(`dateEditor.titles.${kind}`, { name });
+/** "1 gift bought", or else "3 gift ideas to buy" */
+export function formatGiftSummary({ t }: Translator, { toBuy, bought }: GiftSummary): string {
+  if (bought.length > 0) return t('notebooks.giftsReady', { count: bought.length });
+  return toBuy.length > 0
+    ? t('notebooks.giftsToBuy', { count: toBuy.length })
+    : t('notebooks.noGifts');
 }
 
 /** Includes the year only when `day` and `today` are in different years. */
 export function formatDayWithOptionalYear(
-  { format }: Words,
+  { format }: Translator,
   day: Day,
   today: Day,
   style: DayStyle = 'short',
 ): string {
-  return yearOf(day) === yearOf(today) ? format.day(day, style) : format.dayWithYear(day, style);
+  return getYear(day) === getYear(today) ? format.day(day, style) : format.dayWithYear(day, style);
 }
 
 /** "Mon 11 Jan, 09:00" */
-export function moment(words: Words, instant: Date, today: Day): string {
-  const day = formatDayWithOptionalYear(words, dayOf(instant), today);
-  return words.t('countdown.moment', { day, time: words.format.time(timeOf(instant)) });
+export function formatInstant(translator: Translator, instant: Date, today: Day): string {
+  const day = formatDayWithOptionalYear(translator, getLocalDay(instant), today);
+  return translator.t('countdown.moment', {
+    day,
+    time: translator.format.time(getLocalTime(instant)),
+  });
 }
 
-/** A note's own title can be the answer, as in "แพ้กุ้ง". The question's title cannot. */
-export function answerText(notes: readonly Note[], questionTitle: string): string {
-  return dotted(...notes.map(({ title, value }) => value || (title !== questionTitle && title)));
+/** Whether the title of `note` is a heading that the app offered, in either language. */
+export function hasOfferedTitle({ title }: Pick<Note, 'title'>): boolean {
+  return LANGUAGES.some(
+    (language) =>
+      NOTE_QUESTIONS.some((key) => QUESTION_TEXTS[key][language].title === title) ||
+      Object.values(TRANSLATIONS[language].noteEditor.titles).includes(title),
+  );
 }
 
-export function errorMessage({ t, format }: Words, error: FieldError): string {
+/** "Prawns: mild rash". A title that the app offered is left out. */
+export function formatAnswer(notes: readonly Note[]): string {
+  return joinWithDots(
+    ...notes.map((note) => (hasOfferedTitle(note) ? note.value : quoteNote(note))),
+  );
+}
+
+export function formatFieldError({ t, format }: Translator, error: FieldError): string {
   const month = 'month' in error ? format.monthName(error.month) : '';
   return t(`errors.${error.code}`, { ...error, month });
 }
 
-/** Either language's word will do, since his keyboard may not match the app. */
+/** Accepts either language's word, since the keyboard may not match the app. */
 export function isEraseWord(typed: string): boolean {
   const word = comparable(typed.replace(/["“”]/g, ''));
-  return [en, th].some(({ erase }) => comparable(erase.word) === word);
+  return LANGUAGES.some((language) => comparable(TRANSLATIONS[language].erase.word) === word);
 }

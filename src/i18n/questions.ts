@@ -202,3 +202,17 @@ export const QUESTION_TEXTS: Record<QuestionKey, Record<Language, QuestionText>>
     },
   },
 };
+
+/** The `first_meeting` question for a mother or sister. */
+export const SPECIAL_DAY_TEXTS: Record<Language, QuestionText> = {
+  en: {
+    title: 'Our special day',
+    prompt: 'Which day matters to both you and %{name}?',
+    tip: 'Go through old family photos together and ask %{name} which day would be worth living again. The photo will give you the date.',
+  },
+  th: {
+    title: 'วันพิเศษของเรา',
+    prompt: 'วันไหนมีความหมายกับทั้งคุณและ%{name}',
+    tip: 'ชวน%{name}เปิดรูปเก่า ๆ ของที่บ้านดูด้วยกัน แล้วถามว่าถ้าย้อนได้อยากกลับไปวันไหน วันที่ก็ดูจากรูปได้เลย',
+  },
+};

@@ -1,24 +1,54 @@
 import type { ReminderContent } from '../domain/reminders/plan';
-import { countdownSentence, dotted, withName } from './phrases';
-import type { Words } from './words';
+import type { HeldReminder } from '../services/reminderScheduler';
+import { formatCountdownSentence, joinWithDots, prefixName } from './phrases';
+import { TRANSLATIONS, type Translator } from './translator';
 
-/** A yearly reminder repeats these words, so they hold no age, weekday or year. */
-export function reminderText(
-  words: Words,
+type DateContent = Extract<ReminderContent, { kind: 'date' }>;
+
+function formatDateBody({ t }: Translator, { gifts }: DateContent): string {
+  if (!gifts) return t('notification.plainDay');
+  return (
+    joinWithDots(...gifts.toBuy) ||
+    t(gifts.hasBought ? 'notification.allBought' : 'notification.noGifts')
+  );
+}
+
+/** A yearly reminder repeats this text, so it holds no age, weekday or year. */
+export function formatReminder(
+  translator: Translator,
   content: ReminderContent,
 ): { title: string; body: string } {
-  const { t } = words;
-  if (content.kind === 'date') {
-    const { name, giftsToBuy, hasGifts } = content;
+  const { t } = translator;
+  if (content.kind === 'date' || content.kind === 'step') {
     return {
-      title: withName(name, countdownSentence(words, content.title, content.lead)),
+      title: prefixName(
+        content.name,
+        formatCountdownSentence(translator, content.title, content.lead),
+      ),
       body:
-        dotted(...giftsToBuy) || t(hasGifts ? 'notification.allBought' : 'notification.noGifts'),
+        content.kind === 'date'
+          ? formatDateBody(translator, content)
+          : t('notification.step', { text: content.stepText }),
     };
   }
   const title = t(`notification.${content.kind}.title`);
   return {
-    title: content.kind === 'discreet' ? countdownSentence(words, title, content.lead) : title,
+    title:
+      content.kind === 'discreet'
+        ? formatCountdownSentence(translator, title, content.lead)
+        : title,
     body: t(`notification.${content.kind}.body`),
   };
+}
+
+/** Whether a notification that the phone holds has none of the user's text, in either language. */
+export function isDiscreetText({ dateId, title, body }: HeldReminder): boolean {
+  const discreetTexts = Object.values(TRANSLATIONS).flatMap(({ notification }) => [
+    notification.discreet,
+    notification.discreetStep,
+  ]);
+  return (
+    dateId === null ||
+    discreetTexts.some((text) => title.startsWith(text.title) && body === text.body)
+  );
 }

@@ -1,98 +1,95 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { EMPTY_DATA, LIST_NAMES, type Data, type ListName } from '../domain/data';
-import { dayOf } from '../domain/day';
-import { withDeletionUndone, withoutRecord } from '../domain/deletion';
-import type { Settings } from '../domain/records';
+import { LIST_NAMES, type Lists } from '../domain/collections';
+import { revertChange } from '../domain/undo';
 import type { TextKey } from '../i18n/en';
 import type { TextValues } from '../i18n/fill';
-import { wordsFor } from '../i18n/words';
 import type { Services } from '../services';
-import { outgrowsLimit } from '../storage/format';
-import { resetBlockedOverrides } from './overrides';
-import type { AppState, Message } from './state';
+import { exceedsSizeLimit } from '../storage/format';
+import { describeError } from './describeError';
+import { createInitialState, type AppState, type Message, type MessageAction } from './state';
+import { applyChange, type Change } from './update/change';
+import { UPDATE_STEPS } from './update/steps';
 
 const MESSAGE_MS = 5000;
 
-/** The state, and the few ways to change it that every action and background job shares. */
 export interface Core {
   services: Services;
-  store: StoreApi<AppState>;
-  data: () => Data;
-  /** For the app's own bookkeeping, which is never refused. */
-  write: (changes: Partial<Data>) => void;
-  writeSettings: (changes: Partial<Settings>) => void;
-  /** For his changes. False, with a message, when a collection has no room for them. */
-  commit: (changes: Partial<Data>) => boolean;
-  deleteWithUndo: (from: ListName, id: string, message: TextKey) => void;
-  say: (message: TextKey, values?: TextValues, undo?: () => void) => void;
+  /** Read-only: the state changes only through `update`. */
+  store: Omit<StoreApi<AppState>, 'setState'>;
+  getState: () => AppState;
+  /** False, with a message, when a list would exceed its size limit. */
+  update: (change: Change) => boolean;
+  /** Updates `lists`, and offers to revert that and everything that followed from it. */
+  updateWithUndo: (lists: Partial<Lists>, messageKey: TextKey, values?: TextValues) => boolean;
+  showMessage: (key: TextKey, values?: TextValues, action?: MessageAction) => void;
+  logError: (operation: string, error: unknown) => void;
 }
 
-export function createCore(services: Services): Core {
-  const store = createStore<AppState>(() => ({
-    status: 'loading',
-    data: EMPTY_DATA,
-    today: dayOf(services.now()),
-    words: wordsFor(EMPTY_DATA.settings, services.locale()),
-    messages: [],
-    saveFailed: false,
-    keptKeys: [],
-    pickedBackup: null,
-    permission: null,
-    askingPermission: false,
-    scheduled: [],
-    schedulingFailed: false,
-    tapped: null,
-  }));
-  const data = (): Data => store.getState().data;
+/** Starts the asynchronous work that a published change needs. */
+type EffectRunner = (next: AppState, previous: AppState, change: Change) => void;
 
-  function say(key: TextKey, values?: TextValues, revert?: () => void): void {
-    const remove = (): void =>
-      store.setState(({ messages }) => ({ messages: messages.filter((each) => each !== message) }));
-    const undo = (): void => {
-      remove();
-      revert?.();
-    };
-    const message: Message = { text: store.getState().words.t(key, values), undo: revert && undo };
-    store.setState(({ messages }) => ({
-      messages: [...messages.filter((each) => each.undo), message],
-    }));
-    setTimeout(remove, MESSAGE_MS);
-  }
+export function createCore(services: Services, runEffects: EffectRunner): Core {
+  const store = createStore(() => createInitialState(services));
+  const { getState } = store;
 
-  function write(changes: Partial<Data>): void {
-    store.setState((state) => ({
-      data: { ...state.data, ...changes },
-      words: changes.settings ? wordsFor(changes.settings, services.locale()) : state.words,
-    }));
-  }
+  function update(change: Change): boolean {
+    const previous = getState();
+    let next = applyChange(previous, change);
 
-  function commit(changes: Partial<Data>): boolean {
-    const before = data();
-    const after = { ...before, ...changes };
-    const full = LIST_NAMES.find((name) => outgrowsLimit(before[name], after[name]));
-    if (full) {
-      say('storage.full', { collection: store.getState().words.t(`storage.collections.${full}`) });
-      return false;
+    if (!change.isBookkeeping && next.status === 'ready') {
+      for (const step of UPDATE_STEPS) {
+        const derived = step(next, previous, services);
+        if (derived) next = applyChange(next, derived);
+      }
+      const { data, translator } = next;
+      const fullList = LIST_NAMES.find((name) => exceedsSizeLimit(data[name], previous.data[name]));
+      if (fullList) {
+        showMessage('storage.full', {
+          collection: translator.t(`storage.collections.${fullList}`),
+        });
+        return false;
+      }
     }
-    write({ ...changes, notes: resetBlockedOverrides(before.notes, after) });
+
+    store.setState(next, true);
+    runEffects(next, previous, change);
     return true;
   }
 
-  function deleteWithUndo(from: ListName, id: string, message: TextKey): void {
-    const before = data();
-    const after = withoutRecord(before, from, id);
-    write(after);
-    say(message, {}, () => commit(withDeletionUndone(data(), before, after)));
+  function showMessage(key: TextKey, values?: TextValues, action?: MessageAction): void {
+    const removeMessage = (): void => {
+      update({ session: { messages: getState().messages.filter((each) => each !== message) } });
+    };
+    const runAction = (): void => {
+      removeMessage();
+      action?.run();
+    };
+    const { messages, translator } = getState();
+    const message: Message = {
+      text: translator.t(key, values),
+      action: action && { ...action, run: runAction },
+    };
+    update({ session: { messages: [...messages.filter((each) => each.action), message] } });
+    setTimeout(removeMessage, MESSAGE_MS);
   }
 
-  return {
-    services,
-    store,
-    data,
-    write,
-    writeSettings: (changes) => write({ settings: { ...data().settings, ...changes } }),
-    commit,
-    deleteWithUndo,
-    say,
-  };
+  function updateWithUndo(
+    lists: Partial<Lists>,
+    messageKey: TextKey,
+    values?: TextValues,
+  ): boolean {
+    const before = getState().data;
+    if (!update({ lists })) return false;
+    const after = getState().data;
+    showMessage(messageKey, values, {
+      labelKey: 'common.undo',
+      run: () => update({ lists: revertChange(getState().data, before, after) }),
+    });
+    return true;
+  }
+
+  const logError = (operation: string, error: unknown): void =>
+    services.log(`${operation}: ${describeError(error, getState().data)}`);
+
+  return { services, store, getState, update, updateWithUndo, showMessage, logError };
 }

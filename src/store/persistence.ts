@@ -1,7 +1,6 @@
-import { EMPTY_DATA } from '../domain/data';
-import { repaired } from '../domain/repair';
-import { wordsFor } from '../i18n/words';
-import type { Unsubscribe } from '../services/subscription';
+import { EMPTY_DATA } from '../domain/collections';
+import { repairData } from '../domain/repair';
+import { getTranslator } from '../i18n/translator';
 import { loadData } from '../storage/load';
 import { eraseStorage, saveChanges, type SavedData } from '../storage/save';
 import type { Core } from './core';
@@ -11,65 +10,78 @@ const RETRY_MS = 3000;
 
 export interface Persistence {
   load: () => Promise<void>;
-  /** Saves after every change, until stopped. */
-  watch: () => Unsubscribe;
+  /** Writes what has changed, and retries until that succeeds. It resolves only then. */
+  save: () => Promise<void>;
   erase: () => Promise<void>;
+  stop: () => void;
 }
 
-export function createPersistence({ store, services, data, write }: Core): Persistence {
+export function createPersistence({ services, getState, update, logError }: Core): Persistence {
   const enqueue = createQueue();
+  const saveCallbacks: (() => void)[] = [];
   let saved: SavedData = {};
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  async function load(): Promise<void> {
-    if (store.getState().status !== 'loading') return;
-    const loaded = await loadData(services.storage, services.newId);
-    if (typeof loaded === 'string') return store.setState({ status: loaded });
+  async function loadCollections(): Promise<void> {
+    if (getState().status !== 'loading') return;
+    const { failure, data, outdatedNames, keptKeys } = await loadData(services, logError);
+    saved = { ...data };
+    for (const name of outdatedNames) delete saved[name];
 
-    saved = { ...loaded.data };
-    for (const name of loaded.damaged) delete saved[name];
-    const words = wordsFor(loaded.data.settings, services.locale());
-    store.setState({
-      status: 'ready',
-      words,
-      keptKeys: loaded.keptKeys,
-      data: repaired(loaded.data, words.t('storage.recovered'), services.now()),
+    const recoveredName = getTranslator(data.settings, getState().deviceLocale).t(
+      'storage.recovered',
+    );
+    const { settings, ...lists } = repairData(data, { recoveredName, now: services.now() });
+    update({
+      lists,
+      settings,
+      session: { status: failure ?? 'ready', keptKeys },
+      isBookkeeping: true,
     });
   }
 
-  async function save(): Promise<void> {
-    if (store.getState().status !== 'ready') return;
+  async function saveCollections(): Promise<void> {
+    const { status, data, saveFailed } = getState();
+    if (status !== 'ready') return;
     clearTimeout(retryTimer);
+    const callbackCount = saveCallbacks.length;
     try {
-      await saveChanges(services.storage, saved, data());
-      if (store.getState().saveFailed) store.setState({ saveFailed: false });
-    } catch {
-      store.setState({ saveFailed: true });
-      retryTimer = setTimeout(() => void enqueue(save), RETRY_MS);
+      await saveChanges(services.storage, saved, data);
+      if (saveFailed) update({ session: { saveFailed: false } });
+      for (const callback of saveCallbacks.splice(0, callbackCount)) callback();
+    } catch (error) {
+      logError('save collections', error);
+      update({ session: { saveFailed: true } });
+      retryTimer = setTimeout(() => void enqueue(saveCollections), RETRY_MS);
     }
   }
 
-  async function erase(): Promise<void> {
-    // If erasing fails halfway, the next save puts back what is still on the screen.
-    saved = {};
-    await eraseStorage(services.storage);
-    saved = { ...EMPTY_DATA };
-    const { permissionAsked } = data().settings;
-    store.setState({ status: 'ready', keptKeys: [], saveFailed: false, messages: [] });
-    write({ ...EMPTY_DATA, settings: { ...EMPTY_DATA.settings, permissionAsked } });
+  async function eraseCollections(): Promise<void> {
+    // The state follows each removal, so that it matches storage if a later one fails.
+    await eraseStorage(services.storage, (name) => {
+      saved[name] = EMPTY_DATA[name];
+      update({
+        lists: { [name]: EMPTY_DATA[name] },
+        session: { messages: [] },
+        isBookkeeping: true,
+      });
+    });
+    delete saved.settings;
+    const { permissionAsked } = getState().data.settings;
+    update({
+      settings: { ...EMPTY_DATA.settings, permissionAsked },
+      session: { status: 'ready', keptKeys: [], saveFailed: false },
+    });
   }
 
   return {
-    load: () => enqueue(load),
-    erase: () => enqueue(erase),
-    watch() {
-      const unsubscribe = store.subscribe((state, previous) => {
-        if (state.data !== previous.data) void enqueue(save);
-      });
-      return () => {
-        unsubscribe();
-        clearTimeout(retryTimer);
-      };
-    },
+    load: () => enqueue(loadCollections),
+    erase: () => enqueue(eraseCollections),
+    stop: () => clearTimeout(retryTimer),
+    save: () =>
+      new Promise((resolve) => {
+        saveCallbacks.push(resolve);
+        void enqueue(saveCollections);
+      }),
   };
 }

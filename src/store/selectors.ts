@@ -1,60 +1,51 @@
-import type { CollectionName, Lists } from '../domain/data';
-import { mondayOf } from '../domain/day';
-import { grouped, sameItems } from '../domain/lists';
-import type { Note, WeeklyIdea } from '../domain/records';
-import { keptCollection } from '../storage/keys';
+import type { CollectionName } from '../domain/collections';
+import { getWeekStart } from '../domain/day';
+import { findWeekIdea } from '../domain/ideas/week';
+import { selectByNotebook } from '../domain/indexes';
+import { findById } from '../domain/lists';
+import type { ImportantDate, Notebook, WeeklyIdea } from '../domain/records';
+import type { HeldReminder } from '../services/reminderScheduler';
+import { getKeptCollection } from '../storage/keys';
 import type { AppState } from './state';
 
-type Child = Lists[Exclude<keyof Lists, 'notebooks'>][number];
-
-const NONE: readonly never[] = [];
-const indexes = new WeakMap<readonly Child[], Map<string, readonly Child[]>>();
-
-function byParent<Item extends Child>(list: readonly Item[]): Map<string, readonly Item[]> {
-  const index =
-    indexes.get(list) ??
-    grouped<Child, string>(list, (record) =>
-      'dateId' in record ? record.dateId : record.notebookId,
-    );
-  indexes.set(list, index);
-  return index as Map<string, readonly Item[]>;
-}
-
-/** The records that belong to a notebook or a date. A list is indexed once, however many ask. */
-export function childrenOf<Item extends Child>(
-  list: readonly Item[],
-  parentId: string,
-): readonly Item[] {
-  return byParent(list).get(parentId) ?? NONE;
-}
-
-export function notebooksWithChangedNotes(
-  before: readonly Note[],
-  after: readonly Note[],
-): string[] {
-  if (before === after) return [];
-  const notebookIds = new Set([...byParent(before).keys(), ...byParent(after).keys()]);
-  return [...notebookIds].filter((id) => !sameItems(childrenOf(before, id), childrenOf(after, id)));
-}
-
-export function thisWeeksIdea(
+export function selectWeekIdea(
   { data, today }: AppState,
   notebookId: string,
 ): WeeklyIdea | undefined {
-  const monday = mondayOf(today);
-  return childrenOf(data.ideas, notebookId).find((idea) => idea.weekStart === monday);
+  return findWeekIdea(selectByNotebook(data.ideas, notebookId), getWeekStart(today));
 }
 
-/** Damage that he has neither dismissed nor answered with a backup. */
-export function damagedCollections({ keptKeys, data }: AppState): CollectionName[] {
-  const unseen = keptKeys.filter((key) => !data.settings.acknowledgedDamage.includes(key));
-  return [...new Set(unseen.flatMap((key) => keptCollection(key) ?? []))];
+/** The collections whose damage notice has not been dismissed. */
+export function selectDamagedCollections({ keptKeys, data }: AppState): CollectionName[] {
+  const openKeys = keptKeys.filter((key) => !data.settings.acknowledgedDamage.includes(key));
+  return [...new Set(openKeys.flatMap((key) => getKeptCollection(key) ?? []))];
 }
 
-export function reminderTrouble(state: AppState): 'off' | 'failed' | null {
+/** Whether `dateId` is missing because of damage whose notice has not been dismissed. */
+export function isDateUnreadable(state: AppState, dateId: string): boolean {
+  return (
+    selectDamagedCollections(state).includes('dates') &&
+    !state.deletedDateIds.includes(dateId) &&
+    !findById(state.data.dates, dateId)
+  );
+}
+
+export function hasMissingDates(
+  reminders: readonly HeldReminder[],
+  dates: readonly ImportantDate[],
+): boolean {
+  return reminders.some(({ dateId }) => !findById(dates, dateId));
+}
+
+export function getReminderProblem(state: AppState): 'off' | 'failed' | null {
   const { permission, askingPermission, schedulingFailed, data } = state;
   if (askingPermission) return null;
-  const promptIsBehindHim = data.settings.permissionAsked || data.dates.length > 0;
-  if (permission === 'denied' || (permission === 'undetermined' && promptIsBehindHim)) return 'off';
+  const isPromptOverdue = data.settings.permissionAsked || data.dates.length > 0;
+  if (permission === 'denied' || (permission === 'undetermined' && isPromptOverdue)) return 'off';
   return schedulingFailed ? 'failed' : null;
+}
+
+/** The notebook that a new note or date starts in. */
+export function selectLastNotebook({ data }: AppState): Notebook | undefined {
+  return findById(data.notebooks, data.settings.lastNotebookId) ?? data.notebooks[0];
 }

@@ -1,39 +1,57 @@
+import { getOccurrenceKey } from '../../domain/agenda';
+import { deleteRecord } from '../../domain/deletion';
 import type { DateValues } from '../../domain/forms/dateForm';
+import { releaseGifts } from '../../domain/gifts';
 import { findById, upsert } from '../../domain/lists';
-import { carryTicks } from '../../domain/ticks';
+import type { Occurrence } from '../../domain/occurrence';
+import { moveComingTicks } from '../../domain/ticks';
 import type { Core } from '../core';
-import { reminderTrouble } from '../selectors';
+import { getReminderProblem } from '../selectors';
 import type { ReminderActions } from './reminders';
 
+/** More than can have passed within the three days for which a card shows. */
+const MAX_DISMISSED_OCCURRENCES = 100;
+
 export interface DateActions {
-  saveDate: (notebookId: string, id: string | undefined, values: DateValues) => boolean;
+  saveDate: (id: string | undefined, values: DateValues) => boolean;
   deleteDate: (id: string) => void;
+  dismissOccurrences: (occurrences: readonly Occurrence[]) => void;
 }
 
-export function dateActions(core: Core, reminders: ReminderActions): DateActions {
+export function createDateActions(core: Core, reminders: ReminderActions): DateActions {
+  const { services, getState, update, updateWithUndo, showMessage } = core;
+
   async function checkReminders(): Promise<void> {
     await reminders.askPermissionOnce();
-    await reminders.whenRemindersSettle();
-    const trouble = reminderTrouble(core.store.getState());
-    if (trouble) core.say(`dates.savedBut.${trouble}`);
+    await reminders.waitForReminders();
+    const problem = getReminderProblem(getState());
+    if (problem) showMessage(`dates.savedBut.${problem}`);
   }
 
   return {
-    saveDate(notebookId, id, values) {
-      const { data, today } = core.store.getState();
+    saveDate(id, values) {
+      const { data, today } = getState();
       const before = findById(data.dates, id);
-      const date = {
-        ...(before ?? { id: core.services.newId(), notebookId, scheduledIds: [] }),
-        ...values,
-      };
-      const saved = core.commit({
-        dates: upsert(data.dates, date),
-        ...(before && carryTicks(data, before, date, today)),
+      const date = { ...(before ?? { id: services.newId(), scheduledIds: [] }), ...values };
+      const { gifts, steps } = moveComingTicks(data, before ?? date, date, today);
+      const isSaved = update({
+        lists: { dates: upsert(data.dates, date), gifts: releaseGifts(gifts, date, today), steps },
+        settings: { lastNotebookId: date.notebookId },
       });
-      if (saved) void checkReminders();
-      return saved;
+      if (isSaved) void checkReminders();
+      return isSaved;
     },
 
-    deleteDate: (id) => core.deleteWithUndo('dates', id, 'dates.deleted'),
+    deleteDate(id) {
+      updateWithUndo(deleteRecord(getState().data, 'dates', id), 'dates.deleted');
+    },
+
+    dismissOccurrences(occurrences) {
+      const keys = [
+        ...getState().data.settings.dismissedOccurrences,
+        ...occurrences.map(getOccurrenceKey),
+      ];
+      update({ settings: { dismissedOccurrences: keys.slice(-MAX_DISMISSED_OCCURRENCES) } });
+    },
   };
 }

@@ -1,8 +1,6 @@
-import { withoutRecord } from '../../domain/deletion';
+import { deleteRecord } from '../../domain/deletion';
 import type { NotebookValues } from '../../domain/forms/notebookForm';
-import { findById, mapChanged, nextPosition, upsert } from '../../domain/lists';
-import type { ImportantDate } from '../../domain/records';
-import { suggestedDateTitle } from '../../i18n/phrases';
+import { findById, nextPosition, upsert } from '../../domain/lists';
 import type { Core } from '../core';
 
 export interface NotebookActions {
@@ -10,34 +8,26 @@ export interface NotebookActions {
   deleteNotebook: (id: string) => void;
 }
 
-export function notebookActions({ store, services, data, commit, write }: Core): NotebookActions {
+export function createNotebookActions({ services, getState, update }: Core): NotebookActions {
   return {
-    saveNotebook(id, values) {
-      const { notebooks, dates } = data();
-      const { words } = store.getState();
-      const before = findById(notebooks, id);
-      const notebook = before ?? {
+    saveNotebook(id, { name, relation, color }) {
+      const { notebooks } = getState().data;
+      const notebook = findById(notebooks, id) ?? {
         id: services.newId(),
         createdAt: services.now().toISOString(),
         sortIndex: nextPosition(notebooks.map((each) => each.sortIndex)),
       };
-      // A title that the app suggested follows a new name. His own titles stay as they are.
-      const retitle = (date: ImportantDate): ImportantDate =>
-        date.notebookId === before?.id &&
-        values.name !== before.name &&
-        date.title === suggestedDateTitle(words, date.kind, before.name)
-          ? { ...date, title: suggestedDateTitle(words, date.kind, values.name) }
-          : date;
-      return commit({
-        notebooks: upsert(notebooks, { ...notebook, ...values, recovered: false }),
-        dates: mapChanged(dates, retitle),
+      return update({
+        lists: {
+          notebooks: upsert(notebooks, { ...notebook, name, relation, color, recovered: false }),
+        },
+        settings: { lastNotebookId: notebook.id },
       });
     },
 
     deleteNotebook(id) {
       // An Undo that is still on offer could bring a record back without its notebook.
-      store.setState({ messages: [] });
-      write(withoutRecord(data(), 'notebooks', id));
+      update({ lists: deleteRecord(getState().data, 'notebooks', id), session: { messages: [] } });
     },
   };
 }

@@ -1,81 +1,95 @@
 import { addSeconds } from 'date-fns/addSeconds';
 import { findById } from '../../domain/lists';
 import { TEST_REMINDER_ID } from '../../domain/reminders/ids';
-import { reminderText } from '../../i18n/reminderText';
+import { formatReminder } from '../../i18n/reminderText';
 import type { Core } from '../core';
-import type { Reconciler } from '../reconciler';
+import type { Reconciler } from '../reminders/reconciler';
+import { isDateUnreadable } from '../selectors';
 
 const TEST_DELAY_SECONDS = 5;
 
 export interface ReminderActions {
+  /** Shows the system prompt, if the system still offers it. */
+  askPermission: () => Promise<void>;
   /** The only prompt that the app starts by itself. */
   askPermissionOnce: () => Promise<void>;
-  /** At his request: the prompt while the system still shows it, else the system's settings. */
+  /** Shows the prompt while the system still offers it, and otherwise the system's settings. */
   turnOnReminders: () => Promise<void>;
-  retryReminders: () => Promise<void>;
-  whenRemindersSettle: () => Promise<void>;
+  reconcileReminders: () => Promise<void>;
+  waitForReminders: () => Promise<void>;
   sendTestReminder: () => Promise<void>;
   cancelAllReminders: () => Promise<void>;
   /** The date that the tapped reminder opens, or null for the start screen. */
   takeTappedDate: () => string | null;
 }
 
-export function reminderActions(core: Core, reconciler: Reconciler): ReminderActions {
-  const { store, services, data, say } = core;
-  const { reminders } = services;
+export function createReminderActions(core: Core, reconciler: Reconciler): ReminderActions {
+  const { services, getState, update, showMessage, logError } = core;
+  const { scheduler } = reconciler;
 
   async function askPermission(): Promise<void> {
-    if (store.getState().askingPermission) return;
-    store.setState({ askingPermission: true });
+    if (getState().askingPermission) return;
+    update({ session: { askingPermission: true } });
     try {
-      if ((await reminders.permissionState()) === 'undetermined') {
-        core.writeSettings({ permissionAsked: true });
-        await reminders.requestPermission();
+      if ((await scheduler.permissionState()) === 'undetermined') {
+        update({ settings: { permissionAsked: true } });
+        await scheduler.requestPermission();
         await reconciler.reconcile();
       }
-    } catch {
-      store.setState({ schedulingFailed: true });
+    } catch (error) {
+      logError('request permission', error);
+      update({ session: { schedulingFailed: true } });
     }
-    store.setState({ askingPermission: false });
+    update({ session: { askingPermission: false } });
   }
 
-  async function scheduleTest(): Promise<void> {
-    const id = await reminders.schedule({
-      id: TEST_REMINDER_ID,
-      dateId: null,
-      fireAt: addSeconds(services.now(), TEST_DELAY_SECONDS),
-      repeat: null,
-      ...reminderText(store.getState().words, { kind: 'test' }),
-    });
-    say(id === null ? 'reminders.off' : 'reminders.testSent');
+  async function scheduleTestReminder(): Promise<void> {
+    try {
+      const id = await scheduler.schedule({
+        id: TEST_REMINDER_ID,
+        dateId: null,
+        fireAt: addSeconds(services.now(), TEST_DELAY_SECONDS),
+        repeat: null,
+        ...formatReminder(getState().translator, { kind: 'test' }),
+      });
+      showMessage(id === null ? 'reminders.off' : 'reminders.testSent');
+    } catch (error) {
+      logError('schedule test reminder', error);
+      showMessage('reminders.testFailed');
+    }
   }
 
   return {
+    askPermission,
+
     async askPermissionOnce() {
-      if (!data().settings.permissionAsked) await askPermission();
+      if (!getState().data.settings.permissionAsked) await askPermission();
     },
 
     turnOnReminders: () =>
-      store.getState().permission === 'undetermined'
+      getState().permission === 'undetermined'
         ? askPermission()
-        : reminders.openSystemSettings(),
+        : services.reminders.openSystemSettings(),
 
-    retryReminders: reconciler.reconcile,
+    reconcileReminders: reconciler.reconcile,
 
-    whenRemindersSettle: () => reconciler.betweenRounds(async () => undefined),
+    waitForReminders: () => reconciler.runBetweenRounds(async () => undefined),
 
     async sendTestReminder() {
       await askPermission();
-      await reconciler.betweenRounds(scheduleTest).catch(() => say('reminders.testFailed'));
+      await reconciler.runBetweenRounds(scheduleTestReminder);
     },
 
-    cancelAllReminders: () => reconciler.betweenRounds(() => reminders.cancelAll()),
+    cancelAllReminders: () => reconciler.runBetweenRounds(scheduler.cancelAll),
 
     takeTappedDate() {
-      const dateId = store.getState().tapped?.dateId ?? null;
-      store.setState({ tapped: null });
-      if (dateId === null || findById(data().dates, dateId)) return dateId;
-      say('reminders.tappedDeleted');
+      const state = getState();
+      const dateId = state.tapped?.dateId ?? null;
+      update({ session: { tapped: null } });
+      if (dateId === null || findById(state.data.dates, dateId)) return dateId;
+      showMessage(
+        isDateUnreadable(state, dateId) ? 'reminders.tappedUnreadable' : 'reminders.tappedMissing',
+      );
       return null;
     },
   };

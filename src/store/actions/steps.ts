@@ -1,47 +1,82 @@
+import type { Day } from '../../domain/day';
+import { deleteRecord } from '../../domain/deletion';
 import type { StepValues } from '../../domain/forms/stepForm';
-import { findById, mapChanged, nextPosition, patch, sortedBy, upsert } from '../../domain/lists';
-import { comingYear } from '../../domain/occurrence';
-import type { PlanStep } from '../../domain/records';
+import { selectByDate } from '../../domain/indexes';
+import { findById, mapChanged, nextPosition, sortedBy, upsert } from '../../domain/lists';
+import { getComingDay } from '../../domain/occurrence';
+import type { ImportantDate } from '../../domain/records';
+import { getTickDay, GRACE_DAYS, setDoneFor } from '../../domain/ticks';
 import type { Core } from '../core';
-import { childrenOf } from '../selectors';
+import type { MessageAction } from '../state';
 
 export interface StepActions {
   saveStep: (dateId: string, id: string | undefined, values: StepValues) => boolean;
-  setStepDone: (step: PlanStep, done: boolean) => void;
-  moveStep: (dateId: string, from: number, to: number) => void;
+  setStepDone: (id: string, done: boolean, date: ImportantDate) => void;
+  moveStep: (dateId: string, fromIndex: number, toIndex: number) => void;
   deleteStep: (id: string) => void;
 }
 
-export function stepActions({ store, services, data, commit, deleteWithUndo }: Core): StepActions {
+export function createStepActions({
+  services,
+  getState,
+  update,
+  updateWithUndo,
+  showMessage,
+}: Core): StepActions {
+  function setStepDay(id: string, day: Day | null): void {
+    update({
+      lists: {
+        steps: mapChanged(getState().data.steps, (step) =>
+          step.id === id ? setDoneFor(step, day) : step,
+        ),
+      },
+    });
+  }
+
   return {
     saveStep(dateId, id, values) {
-      const { steps } = data();
+      const { steps } = getState().data;
       const step = findById(steps, id) ?? {
         id: services.newId(),
         dateId,
-        order: nextPosition(childrenOf(steps, dateId).map((each) => each.order)),
+        order: nextPosition(selectByDate(steps, dateId).map((each) => each.order)),
         done: false,
-        tickedFor: null,
+        doneFor: null,
       };
-      return commit({ steps: upsert(steps, { ...step, ...values }) });
+      return update({ lists: { steps: upsert(steps, { ...step, ...values }) } });
     },
 
-    setStepDone(step, done) {
-      const date = findById(data().dates, step.dateId);
-      const tickedFor = done && date ? comingYear(date, store.getState().today) : null;
-      commit({ steps: patch(data().steps, step.id, { done, tickedFor }) });
+    setStepDone(id, done, date) {
+      const { today, translator } = getState();
+      const day = getTickDay(date, today, GRACE_DAYS.step);
+      setStepDay(id, done ? day : null);
+      if (!done || day >= today) return;
+
+      const comingDay = getComingDay(date, today);
+      const moveToNext: MessageAction = {
+        labelKey: 'gifts.forNextTime',
+        run: () => setStepDay(id, comingDay),
+      };
+      showMessage(
+        'gifts.countedFor',
+        { day: translator.format.fullDay(day) },
+        comingDay === day ? undefined : moveToNext,
+      );
     },
 
-    moveStep(dateId, from, to) {
-      const plan = sortedBy(childrenOf(data().steps, dateId), (step) => step.order);
-      plan.splice(to, 0, ...plan.splice(from, 1));
-      const steps = mapChanged(data().steps, (step) => {
+    moveStep(dateId, fromIndex, toIndex) {
+      const { data } = getState();
+      const plan = sortedBy(selectByDate(data.steps, dateId), (step) => step.order);
+      plan.splice(toIndex, 0, ...plan.splice(fromIndex, 1));
+      const steps = mapChanged(data.steps, (step) => {
         const order = step.dateId === dateId ? plan.indexOf(step) : step.order;
         return order === step.order ? step : { ...step, order };
       });
-      commit({ steps });
+      update({ lists: { steps } });
     },
 
-    deleteStep: (id) => deleteWithUndo('steps', id, 'plan.deleted'),
+    deleteStep(id) {
+      updateWithUndo(deleteRecord(getState().data, 'steps', id), 'plan.deleted');
+    },
   };
 }
