@@ -46,8 +46,8 @@ function Setting<Value extends string>({
 function Controls(): ReactNode {
   // It reads the phone directly, and renders whenever the phone publishes a change.
   'use no memo';
-  const { reminders, localeTag } = useStore(phoneView);
-  const pending = phone.reminders.soonestFirst();
+  const { reminders, localeTag, fontScale } = useStore(phoneView);
+  const pending = phone.reminders.listSoonestFirst();
   return (
     <aside className="panel" aria-label="Preview controls">
       <h2>Stand-in phone</h2>
@@ -72,6 +72,13 @@ function Controls(): ReactNode {
         value={reminders.platform}
         options={['ios', 'android']}
         onChange={preview.setPlatform}
+      />
+
+      <Setting
+        label="Text size"
+        value={String(fontScale)}
+        options={['1', '1.3', '2']}
+        onChange={(scale) => preview.setFontScale(Number(scale))}
       />
 
       <h3>Clock: {print(phone.now())}</h3>

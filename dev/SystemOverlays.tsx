@@ -15,7 +15,9 @@ export function SystemOverlays(): ReactNode {
           </button>
           <button
             aria-label="Clear notifications"
-            onClick={() => phone.reminders.dismiss(() => true)}
+            onClick={() =>
+              phone.reminders.delivered.forEach(({ id }) => phone.reminders.swipeAway(id))
+            }
           >
             ✕
           </button>

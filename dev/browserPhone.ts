@@ -3,9 +3,9 @@ import { createStore } from 'zustand/vanilla';
 import type { DeviceLocale } from '../src/services';
 import type { PermissionState, ReminderRequest } from '../src/services/reminderScheduler';
 import { FakePhone } from '../test/fakes/FakePhone';
-import type { FakeReminders, PhonePlatform } from '../test/fakes/FakeReminders';
-import { storedEntries } from '../test/fakes/storedEntries';
-import { sampleData } from './sampleData';
+import { FakeReminders, type PhonePlatform } from '../test/fakes/FakeReminders';
+import { encodeEntries } from '../test/fakes/storedEntries';
+import { createSampleData } from './sampleData';
 
 const STORAGE_KEY = 'preview.phone';
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -15,9 +15,10 @@ interface PhoneState {
   clockOffset: number;
   /** Empty while it follows the browser. */
   localeTag: string;
+  fontScale: number;
 }
 
-function localeOf(tag: string): DeviceLocale {
+function createLocale(tag: string): DeviceLocale {
   const locale = new Intl.Locale(tag || navigator.language.replace(/@.*/, ''));
   const { hour12, calendar } = new Intl.DateTimeFormat(locale, {
     hour: 'numeric',
@@ -35,23 +36,29 @@ const saved: Partial<PhoneState> = JSON.parse(
   (key, value: string) => (key === 'fireAt' ? new Date(value) : value),
 );
 let localeTag = saved.localeTag ?? '';
+let fontScale = saved.fontScale ?? 1;
 
-export const phone = new FakePhone('ios', localeOf(localeTag), () => Date.now());
+// A browser reports no system text size.
+const getDimensions = Dimensions.get.bind(Dimensions);
+Dimensions.get = (name) => Object.assign(getDimensions(name), { fontScale });
+
+export const phone = new FakePhone('ios', createLocale(localeTag), () => Date.now());
 const { reminders } = phone;
 phone.clockOffset = saved.clockOffset ?? 0;
 Object.assign(reminders, saved.reminders);
 
-function snapshot(): PhoneState {
+function takeSnapshot(): PhoneState {
   const { platform, permission, pending, delivered } = reminders;
   return {
     reminders: { platform, permission, pending, delivered },
     clockOffset: phone.clockOffset,
     localeTag,
+    fontScale,
   };
 }
 
 /** What the preview draws around the app. */
-export const phoneView = createStore(snapshot);
+export const phoneView = createStore(takeSnapshot);
 export const systemPrompt = createStore<{ answer?: (state: PermissionState) => void }>(() => ({}));
 
 let alarm: ReturnType<typeof setTimeout> | undefined;
@@ -59,9 +66,10 @@ let publishing: ReturnType<typeof setTimeout> | undefined;
 
 function publish(): void {
   publishing = undefined;
-  phoneView.setState(snapshot());
-  localStorage.setItem(STORAGE_KEY, JSON.stringify(snapshot()));
-  const wait = (reminders.soonestFirst()[0]?.fireAt.getTime() ?? Infinity) - phone.now().getTime();
+  phoneView.setState(takeSnapshot());
+  localStorage.setItem(STORAGE_KEY, JSON.stringify(takeSnapshot()));
+  const wait =
+    (reminders.listSoonestFirst()[0]?.fireAt.getTime() ?? Infinity) - phone.now().getTime();
   clearTimeout(alarm);
   if (wait < DAY_MS) alarm = setTimeout(() => reminders.deliverDue(), wait);
 }
@@ -85,7 +93,7 @@ function restartWith(entries: [string, string][]): void {
 /** The control panel's commands. Browser checks reach them as `window.preview`. */
 export const preview = {
   pending: (): (Omit<ReminderRequest, 'fireAt'> & { fireAt: string })[] =>
-    reminders.soonestFirst().map((each) => ({ ...each, fireAt: each.fireAt.toISOString() })),
+    reminders.listSoonestFirst().map((each) => ({ ...each, fireAt: each.fireAt.toISOString() })),
 
   setPermission(state: PermissionState): void {
     reminders.permission = state;
@@ -94,7 +102,7 @@ export const preview = {
 
   setLocale(tag: string): void {
     localeTag = tag;
-    phone.locale = localeOf(tag);
+    phone.locale = createLocale(tag);
     returnToApp();
   },
 
@@ -103,13 +111,15 @@ export const preview = {
     returnToApp();
   },
 
-  /** What layouts read as the system font size. The text itself keeps its size in a browser. */
+  /** Restarts the app, as Android does when the system text size changes. */
   setFontScale(scale: number): void {
-    Dimensions.get('window').fontScale = scale;
+    fontScale = scale;
+    publish();
+    location.reload();
   },
 
   refuseReminders(refuse: boolean): void {
-    reminders.refuses = () => refuse;
+    reminders.refuses = (callName) => refuse && ['schedule', 'cancel'].includes(callName);
   },
 
   setClock(instant: string | number | Date): void {
@@ -120,12 +130,12 @@ export const preview = {
   moveClock: (days: number): void => preview.setClock(phone.now().getTime() + days * DAY_MS),
 
   jumpToNextReminder: (): void =>
-    preview.setClock(reminders.soonestFirst()[0]?.fireAt ?? phone.now()),
+    preview.setClock(reminders.listSoonestFirst()[0]?.fireAt ?? phone.now()),
 
   loadSampleData(): void {
     Object.assign(reminders, { permission: 'granted', pending: [], delivered: [] });
-    const data = sampleData(phone.locale.languages.includes('th') ? 'th' : 'en', phone.now());
-    restartWith([...storedEntries(data), [STORAGE_KEY, JSON.stringify(snapshot())]]);
+    const data = createSampleData(phone.locale.languages.includes('th') ? 'th' : 'en', phone.now());
+    restartWith([...encodeEntries(data), [STORAGE_KEY, JSON.stringify(takeSnapshot())]]);
   },
 
   reset: (): void => restartWith([]),

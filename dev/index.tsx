@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { App } from '../src/App';
 import type { Services } from '../src/services';
 import { FakePicker } from '../test/fakes/FakePicker';
+import { emulatePhoneBehavior } from './browserBehavior';
 import { browserFiles } from './browserFiles';
 import { phone, preview } from './browserPhone';
 import { ControlPanel } from './ControlPanel';
@@ -16,6 +17,7 @@ declare global {
   }
 }
 window.preview = preview;
+emulatePhoneBehavior();
 
 const services: Services = {
   ...phone.services(),
@@ -24,6 +26,9 @@ const services: Services = {
   Picker: FakePicker,
   random: Math.random,
   newId: () => crypto.randomUUID(),
+  // A browser has no keyboard, picker or share sheet to theme.
+  setSystemTheme: () => undefined,
+  log: (line) => console.warn(line),
 };
 
 function Preview(): ReactNode {

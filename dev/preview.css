@@ -125,3 +125,17 @@
     border-radius: 28px;
   }
 }
+
+/* Where a browser lays out or handles input differently from a phone. */
+.phone :is([dir='auto'], input, textarea) {
+  min-width: 0;
+}
+.phone :is(input, textarea) {
+  outline: none;
+}
+.phone textarea {
+  field-sizing: content;
+}
+.phone [data-testid='drag-handle'] {
+  touch-action: none;
+}

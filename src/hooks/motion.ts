@@ -14,8 +14,8 @@ export function useSystemReducedMotion(): boolean {
   return reduced;
 }
 
-/** A value that glides to each new target, or jumps there under reduced motion. */
-export function useGlide(target: number, start: number = target): Animated.Value {
+/** A value that animates to each new target, or jumps there under reduced motion. */
+export function useAnimatedNumber(target: number, start: number = target): Animated.Value {
   const reduced = use(ReducedMotionContext);
   const [value] = useState(() => new Animated.Value(start));
   const lastTarget = useRef(start);

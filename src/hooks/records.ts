@@ -1,29 +1,43 @@
 import { useShallow } from 'zustand/react/shallow';
-import type { ListName, Lists } from '../domain/data';
-import { findById } from '../domain/lists';
-import type { ImportantDate, Settings } from '../domain/records';
-import { answersOf, type Answer } from '../domain/score';
-import { surprisePlanOf, type SurprisePlan } from '../domain/surprisePlan';
-import { childrenOf } from '../store/selectors';
+import type { ListName, Lists, Records } from '../domain/collections';
+import { summarizeGifts, type GiftSummary } from '../domain/gifts';
+import { selectByDate, selectByNotebook } from '../domain/indexes';
+import { findById, sortedBy } from '../domain/lists';
+import type { ImportantDate, Notebook } from '../domain/records';
+import { listAnswers, type Answer } from '../domain/score';
+import type { Settings } from '../domain/settings';
+import { buildSurprisePlan, type SurprisePlan } from '../domain/surprisePlan';
 import type { AppState } from '../store/state';
 import { useAppState, useToday } from './runtime';
 
-/** Undefined once the record is deleted, which can happen while its screen is in the stack. */
+/** Undefined if `id` is absent or its record is deleted. */
 export function useRecord<Name extends ListName>(
-  list: Name,
-  id: string | undefined,
-): Lists[Name][number] | undefined {
-  return useAppState((state) => findById<Lists[Name][number]>(state.data[list], id));
+  listName: Name,
+  id: string | null | undefined,
+): Records[Name] | undefined {
+  return useAppState((state) =>
+    id ? findById<Records[Name]>(selectList(state.data, listName), id) : undefined,
+  );
 }
 
-/** A notebook's or a date's records. Changes to anyone else's cause no render. */
-export function useChildren<Name extends Exclude<ListName, 'notebooks'>>(
-  list: Name,
-  parentId: string,
-): readonly Lists[Name][number][] {
+const selectList = <Name extends ListName>(
+  lists: Lists,
+  listName: Name,
+): readonly Records[Name][] => lists[listName];
+
+/** One notebook's records. A change to another notebook causes no render. */
+export function useNotebookRecords<Name extends 'dates' | 'notes' | 'gifts' | 'ideas'>(
+  listName: Name,
+  notebookId: string,
+): readonly Records[Name][] {
   return useAppState(
-    useShallow((state: AppState) => childrenOf<Lists[Name][number]>(state.data[list], parentId)),
+    useShallow((state: AppState) => selectByNotebook(selectList(state.data, listName), notebookId)),
   );
+}
+
+export function useNotebooks(): Notebook[] {
+  const notebooks = useAppState((state) => state.data.notebooks);
+  return sortedBy(notebooks, (notebook) => notebook.sortIndex);
 }
 
 export function useSetting<Name extends keyof Settings>(name: Name): Settings[Name] {
@@ -31,9 +45,21 @@ export function useSetting<Name extends keyof Settings>(name: Name): Settings[Na
 }
 
 export function useAnswers(notebookId: string): Answer[] {
-  return answersOf(useChildren('notes', notebookId), useChildren('dates', notebookId));
+  return listAnswers(
+    useNotebookRecords('notes', notebookId),
+    useNotebookRecords('dates', notebookId),
+  );
 }
 
 export function useSurprisePlan(date: ImportantDate): SurprisePlan {
-  return surprisePlanOf(useChildren('steps', date.id), date, useToday());
+  const steps = useAppState(
+    useShallow((state: AppState) => selectByDate(state.data.steps, date.id)),
+  );
+  return buildSurprisePlan(steps, date, useToday());
+}
+
+export function useGiftSummary(date: ImportantDate): GiftSummary | null {
+  const gifts = useNotebookRecords('gifts', date.notebookId);
+  const dates = useNotebookRecords('dates', date.notebookId);
+  return summarizeGifts(date, { gifts, dates }, useToday());
 }

@@ -1,7 +1,6 @@
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 import type { Day } from '../domain/day';
-import type { Words } from '../i18n/words';
 import type { Actions, Runtime } from '../store/runtime';
 import type { AppState } from '../store/state';
 
@@ -9,7 +8,7 @@ export const RuntimeContext = createContext<Runtime | null>(null);
 
 export function useRuntime(): Runtime {
   const runtime = use(RuntimeContext);
-  if (!runtime) throw new Error('This component must be inside <App>.');
+  if (!runtime) throw new Error('useRuntime was called outside RuntimeContext');
   return runtime;
 }
 
@@ -18,5 +17,4 @@ export function useAppState<Slice>(select: (state: AppState) => Slice): Slice {
 }
 
 export const useActions = (): Actions => useRuntime().actions;
-export const useWords = (): Words => useAppState((state) => state.words);
 export const useToday = (): Day => useAppState((state) => state.today);

@@ -1,10 +1,10 @@
 import { useTheme } from 'react-native-paper';
-import { paletteColor, type Tone } from '../domain/colors';
+import { findPaletteColor, type Tone } from '../domain/colors';
 import type { AppTheme } from '../theme/themes';
 
 export const useAppTheme = (): AppTheme => useTheme<AppTheme>();
 
 export function useNotebookTone(color: string): Tone {
   const { scheme } = useAppTheme();
-  return paletteColor(color)[scheme];
+  return findPaletteColor(color)[scheme];
 }

@@ -1,15 +1,15 @@
 import { useState } from 'react';
-import { shallow } from 'zustand/shallow';
 import type { FieldError, ParsedForm } from '../domain/forms/fields';
+import { hasSameFields } from '../domain/lists';
 import { useLeaveGuard, type LeaveGuard } from './useLeaveGuard';
 
-/** Shown as he types. The rest wait for Save, since an unfinished field is not a mistake yet. */
+/** Shown during typing. The rest wait for Save, since an unfinished field is not a mistake yet. */
 const IMMEDIATE_ERRORS: readonly FieldError['code'][] = ['tooLong', 'dayNotInMonth', 'notLeapYear'];
 
 export interface Editor<Draft, Values> extends LeaveGuard {
   draft: Draft;
   change: (changes: Partial<Draft>) => void;
-  errorOf: (field: keyof Values) => FieldError | undefined;
+  getError: (field: keyof Values) => FieldError | undefined;
   /** False when a field has an error. */
   submit: () => boolean;
 }
@@ -34,7 +34,7 @@ export function useEditor<Draft extends object, Values>({
   const [opened] = useState(initial);
   const [draft, setDraft] = useState(initial);
   const [submitted, setSubmitted] = useState(false);
-  const guard = useLeaveGuard(!shallow(draft, opened));
+  const guard = useLeaveGuard(!hasSameFields(draft, opened));
   const { values, errors } = parse(draft);
 
   return {
@@ -42,13 +42,13 @@ export function useEditor<Draft extends object, Values>({
     draft,
     change: (changes) =>
       setDraft((current) => edit?.(current, changes) ?? { ...current, ...changes }),
-    errorOf(field) {
+    getError(field) {
       const error = errors[field];
       return error && (submitted || IMMEDIATE_ERRORS.includes(error.code)) ? error : undefined;
     },
     submit() {
+      setSubmitted(!values);
       if (values) guard.finish(() => save(values), onSaved);
-      else setSubmitted(true);
       return values !== undefined;
     },
   };

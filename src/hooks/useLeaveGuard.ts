@@ -2,25 +2,25 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useRef, useState } from 'react';
 
 export interface LeaveGuard {
-  /** Set while he is being asked whether to discard his changes. */
-  question: { discard: () => void; stay: () => void } | null;
+  /** Set while the user is being asked whether to discard the changes. */
+  discardPrompt: { discard: () => void; cancel: () => void } | null;
   /** Runs `work` and, if it succeeds, `leave` without a question. A second tap does nothing. */
   finish: (work: () => boolean | void, leave?: () => void) => void;
 }
 
 export function useLeaveGuard(hasChanges: boolean): LeaveGuard {
   const navigation = useNavigation();
-  const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const finished = useRef(false);
 
   usePreventRemove(hasChanges, ({ data }) =>
-    finished.current ? navigation.dispatch(data.action) : setHeldAction(data.action),
+    finished.current ? navigation.dispatch(data.action) : setBlockedAction(data.action),
   );
 
   return {
-    question: heldAction && {
-      discard: () => navigation.dispatch(heldAction),
-      stay: () => setHeldAction(null),
+    discardPrompt: blockedAction && {
+      discard: () => navigation.dispatch(blockedAction),
+      cancel: () => setBlockedAction(null),
     },
     finish(work, leave) {
       if (finished.current || work() === false) return;

@@ -1,40 +1,66 @@
-import { editNoteDraft, noteDraft, parseNoteForm, type NoteValues } from '../domain/forms/noteForm';
-import { NOTE_QUESTIONS, QUESTION_CATEGORY, type QuestionKey } from '../domain/questions';
+import { useState } from 'react';
+import {
+  createNoteDraft,
+  editNoteDraft,
+  getDraftMeaning,
+  parseNoteForm,
+  toReadableNote,
+  type NoteDraft,
+  type NoteValues,
+} from '../domain/forms/noteForm';
+import { findById } from '../domain/lists';
+import type { MeaningChoice } from '../domain/reader/types';
 import type { Note, Notebook } from '../domain/records';
-import { comparable } from '../domain/text';
-import { useActions, useWords } from './runtime';
+import { useAppState, useRuntime } from './runtime';
+import { useTranslator } from './translator';
 import { useEditor, type Editor } from './useEditor';
 
-/** `note` is a stored note, or the fields that a new one starts with. */
+export interface NoteEditor extends Editor<NoteDraft, NoteValues> {
+  /** The notebook that the draft is in. */
+  notebook: Notebook;
+  meaning: MeaningChoice | null;
+  chooseMeaning: (meaning: MeaningChoice) => void;
+}
+
+/** `initial` is a stored note, or the fields that a new one starts with. */
 export function useNoteEditor(
-  notebook: Notebook,
-  note: Pick<Note, 'category'> & Partial<Note>,
+  initialNotebook: Notebook,
+  initial: Partial<Note>,
   onSaved?: () => void,
-): Editor<NoteValues, NoteValues> {
-  const { question } = useWords();
-  const { saveNote } = useActions();
-  const titleOf = (key: QuestionKey): string => question(key, notebook.name).title;
+): NoteEditor {
+  const { getQuestion } = useTranslator();
+  const { services, actions } = useRuntime();
+  const notebooks = useAppState((state) => state.data.notebooks);
+  const [initialDraft] = useState(() =>
+    createNoteDraft(
+      { id: services.newId(), notebookId: initialNotebook.id, ...initial },
+      initialNotebook.name,
+    ),
+  );
+  const getNotebook = (draft: NoteDraft): Notebook =>
+    findById(notebooks, draft.notebookId) ?? initialNotebook;
 
-  /** A question's title, picked or typed, links that question, and the link goes when it does. */
-  const linkFor = (draft: NoteValues, title: string): QuestionKey | null => {
-    const named = NOTE_QUESTIONS.find(
-      (key) =>
-        QUESTION_CATEGORY[key] === draft.category && comparable(titleOf(key)) === comparable(title),
-    );
-    const linked = draft.questionKey;
-    const holdsTitle = (text: string): boolean =>
-      linked !== null && comparable(text).includes(comparable(titleOf(linked)));
-    return named ?? (holdsTitle(draft.title) && !holdsTitle(title) ? null : linked);
-  };
-
-  return useEditor({
-    initial: noteDraft(note),
-    edit(draft, changes) {
-      const link = changes.title !== undefined && { questionKey: linkFor(draft, changes.title) };
-      return editNoteDraft(draft, { ...link, ...changes });
+  const editor = useEditor({
+    initial: initialDraft,
+    edit: (draft, changes) => editNoteDraft(draft, changes, getNotebook(draft).name),
+    parse(draft) {
+      const notebook = getNotebook(draft);
+      return parseNoteForm(
+        draft,
+        notebook.name,
+        draft.questionKey && getQuestion(draft.questionKey, notebook).title,
+      );
     },
-    parse: (draft) => parseNoteForm(draft, draft.questionKey && titleOf(draft.questionKey)),
-    save: (values) => saveNote(notebook.id, note.id, values),
+    save: actions.saveNote,
     onSaved,
   });
+
+  const { draft, change } = editor;
+  const notebook = getNotebook(draft);
+  return {
+    ...editor,
+    notebook,
+    meaning: getDraftMeaning(draft, notebook.name),
+    chooseMeaning: (meaning) => change({ choice: { meaning, note: toReadableNote(draft) } }),
+  };
 }

@@ -1,7 +1,7 @@
 import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
 import { isDateQuestion, type QuestionKey } from '../domain/questions';
-import { answerTo } from '../domain/score';
-import { useChildren } from './records';
+import { getAnswer } from '../domain/score';
+import { useNotebookRecords } from './records';
 
 /** Opens the screen that answers a question: a date question is answered in the Date Editor. */
 export function useOpenQuestion(
@@ -9,7 +9,7 @@ export function useOpenQuestion(
   how: 'push' | 'replace' = 'push',
 ): (key: QuestionKey) => void {
   const navigation = useNavigation();
-  const dates = useChildren('dates', notebookId);
+  const dates = useNotebookRecords('dates', notebookId);
 
   const open = <Name extends keyof ReactNavigation.RootParamList>(
     name: Name,
@@ -21,6 +21,6 @@ export function useOpenQuestion(
 
   return (key) =>
     isDateQuestion(key)
-      ? open('DateEditor', { notebookId, kind: key, dateId: answerTo(key, [], dates).date?.id })
+      ? open('DateEditor', { notebookId, kind: key, dateId: getAnswer(key, [], dates).date?.id })
       : open('QuestionDetail', { notebookId, questionKey: key });
 }

@@ -10,11 +10,17 @@ export type StackRoutes = {
   NotebookSettings: { notebookId?: string };
   NotebookHome: { notebookId: string };
   CategoryList: { notebookId: string; category: Category };
-  NoteEditor: { notebookId: string; category: Category; noteId?: string };
+  /** Without `category`, a new note's category is suggested from its text. */
+  NoteEditor: { notebookId: string; category?: Category; noteId?: string };
+  /** Without `notebookId`, it searches every notebook. */
+  Search: { notebookId?: string };
+  Gifts: { notebookId: string };
+  GiftEditor: { giftId: string };
+  DoneIdeas: { notebookId: string };
   Questions: { notebookId: string };
   QuestionDetail: { notebookId: string; questionKey: QuestionKey };
   DateEditor: { notebookId: string; dateId?: string; kind?: DateKind };
   DateDetail: { dateId: string };
   PlanEditor: { dateId: string };
-  StepEditor: { dateId: string; stepId?: string };
+  StepEditor: { dateId: string; stepId: string };
 };

@@ -1,36 +1,36 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { Badge, CertaintyBadge } from '../components/Badge';
-import { RowGroup } from '../components/Panel';
-import { Row } from '../components/Row';
-import { ScoreSummary } from '../components/ScoreSummary';
-import { notebookScreen, type ParamsOf } from '../components/screen/recordScreens';
-import { blocksBody, Screen } from '../components/screen/Screen';
-import { Section } from '../components/Section';
+import { Badge } from '../components/controls/Badge';
+import { RowGroup } from '../components/controls/Panel';
+import { Row } from '../components/controls/Row';
+import { Section } from '../components/controls/Section';
+import { CertaintyLabel } from '../components/notes/CertaintyLabel';
+import { ScoreSummary } from '../components/questions/ScoreSummary';
+import { withNotebook, type ParamsOf } from '../components/screen/recordScreens';
+import { Screen } from '../components/screen/Screen';
+import { SCROLL_PROPS } from '../components/screen/scrolling';
 import { LEAP_YEAR } from '../domain/day';
 import { grouped } from '../domain/lists';
-import { dayInYear } from '../domain/occurrence';
+import { getDayInYear } from '../domain/occurrence';
 import { QUESTION_CATEGORY } from '../domain/questions';
 import type { Notebook } from '../domain/records';
 import type { Answer } from '../domain/score';
 import { useAnswers } from '../hooks/records';
-import { useWords } from '../hooks/runtime';
+import { useTranslator } from '../hooks/translator';
 import { useOpenQuestion } from '../hooks/useOpenQuestion';
-import { answerText } from '../i18n/phrases';
+import { formatAnswer, joinWithDots } from '../i18n/phrases';
 
 function Questions({ notebook }: { notebook: Notebook }): ReactNode {
-  const { t, question, format } = useWords();
+  const { t, getQuestion, format } = useTranslator();
   const openQuestion = useOpenQuestion(notebook.id);
   const groups = grouped(useAnswers(notebook.id), (answer) => QUESTION_CATEGORY[answer.key]);
 
-  const subtitleOf = ({ key, notes, date }: Answer): string =>
-    date
-      ? format.day(dayInYear(date, LEAP_YEAR), 'dayAndMonth')
-      : answerText(notes, question(key, notebook.name).title);
+  const formatSubtitle = ({ notes, date }: Answer): string =>
+    date ? format.day(getDayInYear(date, LEAP_YEAR), 'dayAndMonth') : formatAnswer(notes);
 
   return (
-    <Screen title={t('questions.title')}>
-      <ScrollView {...blocksBody}>
+    <Screen title={joinWithDots(notebook.name, t('questions.title'))}>
+      <ScrollView {...SCROLL_PROPS}>
         <ScoreSummary notebook={notebook} />
         {[...groups].map(([category, answers]) => (
           <Section key={category} title={t(`categories.${category}`)}>
@@ -38,15 +38,15 @@ function Questions({ notebook }: { notebook: Notebook }): ReactNode {
               {answers.map((answer) => (
                 <Row
                   key={answer.key}
-                  title={question(answer.key, notebook.name).prompt}
-                  subtitle={subtitleOf(answer)}
+                  title={getQuestion(answer.key, notebook).prompt}
+                  subtitle={formatSubtitle(answer)}
                   subtitleLines={2}
                   onPress={() => openQuestion(answer.key)}
                   detail={
                     answer.certainty ? (
-                      <CertaintyBadge certainty={answer.certainty} />
+                      <CertaintyLabel certainty={answer.certainty} />
                     ) : (
-                      <Badge tone="quiet" label={t('questions.unanswered')} />
+                      <Badge tone="neutral" label={t('questions.unanswered')} />
                     )
                   }
                 />
@@ -59,4 +59,4 @@ function Questions({ notebook }: { notebook: Notebook }): ReactNode {
   );
 }
 
-export const QuestionsScreen = notebookScreen<ParamsOf<'Questions'>>(Questions);
+export const QuestionsScreen = withNotebook<ParamsOf<'Questions'>>(Questions);

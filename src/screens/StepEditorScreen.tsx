@@ -1,23 +1,23 @@
 import type { ReactNode } from 'react';
-import { IconLine } from '../components/IconLine';
+import { IconLine } from '../components/controls/IconLine';
+import { TextField } from '../components/controls/TextField';
 import { EditorScreen } from '../components/screen/EditorScreen';
-import { dateScreen, type ParamsOf } from '../components/screen/recordScreens';
-import { TextField } from '../components/TextField';
+import { withDate, type DateProps, type ParamsOf } from '../components/screen/recordScreens';
 import { shiftDay } from '../domain/day';
 import { parseDaysBefore, parseStepForm } from '../domain/forms/stepForm';
-import { comingDay } from '../domain/occurrence';
-import type { ImportantDate } from '../domain/records';
+import { getComingDay } from '../domain/occurrence';
 import { useRecord } from '../hooks/records';
-import { useActions, useToday, useWords } from '../hooks/runtime';
+import { useActions, useToday } from '../hooks/runtime';
+import { useTranslator } from '../hooks/translator';
 import { useEditor } from '../hooks/useEditor';
 import { formatDayWithOptionalYear } from '../i18n/phrases';
 
 type Params = ParamsOf<'StepEditor'>;
 
-function StepEditor({ date, stepId }: Params & { date: ImportantDate }): ReactNode {
-  const words = useWords();
+function StepEditor({ date, stepId }: Params & DateProps): ReactNode {
+  const translator = useTranslator();
   const today = useToday();
-  const { t } = words;
+  const { t } = translator;
   const { saveStep, deleteStep } = useActions();
   const step = useRecord('steps', stepId);
   const editor = useEditor({
@@ -26,42 +26,39 @@ function StepEditor({ date, stepId }: Params & { date: ImportantDate }): ReactNo
     save: (values) => saveStep(date.id, stepId, values),
   });
   const { draft, change } = editor;
-  const offset = parseDaysBefore(draft.daysBefore).value ?? null;
+  const daysBefore = parseDaysBefore(draft.daysBefore).value ?? null;
   const day = formatDayWithOptionalYear(
-    words,
-    shiftDay(comingDay(date, today), -(offset ?? 0)),
+    translator,
+    shiftDay(getComingDay(date, today), -(daysBefore ?? 0)),
     today,
     'long',
   );
 
   return (
     <EditorScreen
-      title={t(step ? 'plan.editStep' : 'plan.newStep')}
+      title={t('plan.editStep')}
       editor={editor}
-      remove={
-        step && { label: t('plan.delete'), onPress: () => editor.finish(() => deleteStep(step.id)) }
-      }
+      remove={{ label: t('plan.delete'), onPress: () => deleteStep(stepId) }}
     >
       <TextField
         label={t('plan.step')}
         value={draft.text}
         onChangeText={(text) => change({ text })}
-        error={editor.errorOf('text')}
-        autoFocus={!step}
+        error={editor.getError('text')}
         onSubmitEditing={editor.submit}
       />
       <TextField
         label={t('plan.daysBeforeField')}
         value={draft.daysBefore}
-        onChangeText={(daysBefore) => change({ daysBefore })}
-        error={editor.errorOf('daysBefore')}
+        onChangeText={(typed) => change({ daysBefore: typed })}
+        error={editor.getError('daysBefore')}
         inputMode="numeric"
       />
       <IconLine icon="calendar-clock-outline">
-        {t(offset === null ? 'plan.dueHint' : 'plan.due', { day })}
+        {t(daysBefore === null ? 'plan.dueHint' : 'plan.due', { day })}
       </IconLine>
     </EditorScreen>
   );
 }
 
-export const StepEditorScreen = dateScreen<Params>(StepEditor);
+export const StepEditorScreen = withDate<Params>(StepEditor);

@@ -1,12 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { Button } from '../components/Button';
-import { EmptyState } from '../components/EmptyState';
-import { EraseDialog } from '../components/EraseDialog';
-import { blocksBody } from '../components/screen/Screen';
-import { useWords } from '../hooks/runtime';
+import { Button } from '../components/controls/Button';
+import { EmptyState } from '../components/controls/EmptyState';
+import { EraseDialog } from '../components/data/EraseDialog';
+import { MessageBar } from '../components/screen/MessageBar';
+import { SCROLL_PROPS } from '../components/screen/scrolling';
+import { LIST_NAMES } from '../domain/collections';
+import { useActions, useAppState } from '../hooks/runtime';
 import { useAppTheme } from '../hooks/theme';
+import { useTranslator } from '../hooks/translator';
 import type { LoadFailure } from '../storage/load';
 
 interface Props {
@@ -16,20 +19,31 @@ interface Props {
 }
 
 export function StoppedScreen({ cause, onRetry }: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslator();
   const { colors } = useAppTheme();
-  const [erasing, setErasing] = useState(false);
+  const { saveBackup } = useActions();
+  const hasRecords = useAppState(({ data }) => LIST_NAMES.some((name) => data[name].length > 0));
+  const [isErasing, setErasing] = useState(false);
+
   return (
     <SafeAreaView style={styles.screen}>
-      <ScrollView {...blocksBody}>
+      <ScrollView {...SCROLL_PROPS}>
         <EmptyState
           icon={cause === 'newer' ? 'update' : 'shield-alert-outline'}
           title={t(`stopped.${cause}.title`)}
           body={t(`stopped.${cause}.body`)}
         >
-          {onRetry ? (
-            <Button filled label={t('reminders.retry')} onPress={onRetry} />
-          ) : (
+          {onRetry && <Button filled label={t('reminders.retry')} onPress={onRetry} />}
+          {/* Data in a newer format would lose its unknown fields in a backup. */}
+          {hasRecords && cause !== 'newer' && (
+            <Button
+              filled={!onRetry}
+              icon="tray-arrow-up"
+              label={t('stopped.saveReadable')}
+              onPress={() => void saveBackup()}
+            />
+          )}
+          {!onRetry && (
             <Button
               color={colors.error}
               label={t('erase.action')}
@@ -37,8 +51,9 @@ export function StoppedScreen({ cause, onRetry }: Props): ReactNode {
             />
           )}
         </EmptyState>
+        <MessageBar />
       </ScrollView>
-      {erasing && <EraseDialog onClose={() => setErasing(false)} />}
+      {isErasing && <EraseDialog onClose={() => setErasing(false)} />}
     </SafeAreaView>
   );
 }

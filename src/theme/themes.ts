@@ -1,70 +1,35 @@
 import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
 import type { MD3Theme } from 'react-native-paper';
 import type { Tone } from '../domain/colors';
-import { TYPE_SCALE } from './fonts';
+import { PAPER_FONTS } from './fonts';
+import { PALETTES, type Palette } from './palettes';
 
-export type Scheme = 'light' | 'dark';
+export type Scheme = keyof typeof PALETTES;
+export type ToneName = keyof Palette['tones'];
 
 export interface AppTheme extends MD3Theme {
   scheme: Scheme;
-  tones: Record<'accent' | 'soon' | 'quiet' | 'error', Tone>;
+  /** The system's text size factor. */
+  fontScale: number;
+  tones: Record<ToneName, Tone>;
   navigation: NavigationTheme;
 }
 
-const LIGHT = {
-  background: '#F8FAFC',
-  surface: '#FFFFFF',
-  text: '#0F172A',
-  primary: '#0F766E',
-  onPrimary: '#FFFFFF',
-  border: '#E2E8F0',
-  outline: '#64748B',
-  inverseSurface: '#1E293B',
-  inverseText: '#F1F5F9',
-  inversePrimary: '#5EEAD4',
-  backdrop: 'rgba(15, 23, 42, 0.5)',
-  tones: {
-    accent: { tint: '#CCFBF1', ink: '#115E59' },
-    soon: { tint: '#FEF3C7', ink: '#78350F' },
-    quiet: { tint: '#F1F5F9', ink: '#475569' },
-    error: { tint: '#FEE2E2', ink: '#B00020' },
-  },
-};
-
-const DARK: typeof LIGHT = {
-  background: '#0F172A',
-  surface: '#1E293B',
-  text: '#F1F5F9',
-  primary: '#2DD4BF',
-  onPrimary: '#042F2E',
-  border: '#334155',
-  outline: '#94A3B8',
-  inverseSurface: '#F1F5F9',
-  inverseText: '#0F172A',
-  inversePrimary: '#0F766E',
-  backdrop: 'rgba(2, 6, 23, 0.7)',
-  tones: {
-    accent: { tint: '#134E4A', ink: '#99F6E4' },
-    soon: { tint: '#422006', ink: '#FDE68A' },
-    quiet: { tint: '#334155', ink: '#CBD5E1' },
-    error: { tint: '#450A0A', ink: '#FCA5A5' },
-  },
-};
-
 /** Spelled out in full, since importing Paper's own theme would bundle every Paper component. */
-function createTheme(scheme: Scheme, palette: typeof LIGHT): AppTheme {
-  const { background, surface, text, primary, onPrimary, border, tones } = palette;
+export function createTheme(scheme: Scheme, fontScale: number): AppTheme {
+  const palette = PALETTES[scheme];
+  const { background, surface, text, primary, onPrimary, divider, tones } = palette;
   const dark = scheme === 'dark';
   return {
     version: 3,
     isV3: true,
-    // Paper multiplies it: by 4 for the floating button.
     roundness: 4,
+    fontScale,
     animation: { scale: 1 },
     scheme,
     dark,
     tones,
-    fonts: TYPE_SCALE,
+    fonts: PAPER_FONTS,
     colors: {
       primary,
       onPrimary,
@@ -86,12 +51,12 @@ function createTheme(scheme: Scheme, palette: typeof LIGHT): AppTheme {
       onBackground: text,
       surface,
       onSurface: text,
-      surfaceVariant: tones.quiet.tint,
-      onSurfaceVariant: tones.quiet.ink,
-      surfaceDisabled: tones.quiet.tint,
+      surfaceVariant: tones.neutral.tint,
+      onSurfaceVariant: tones.neutral.ink,
+      surfaceDisabled: tones.neutral.tint,
       onSurfaceDisabled: palette.outline,
       outline: palette.outline,
-      outlineVariant: border,
+      outlineVariant: divider,
       inverseSurface: palette.inverseSurface,
       inverseOnSurface: palette.inverseText,
       inversePrimary: palette.inversePrimary,
@@ -110,12 +75,14 @@ function createTheme(scheme: Scheme, palette: typeof LIGHT): AppTheme {
     navigation: {
       dark,
       fonts: DefaultTheme.fonts,
-      colors: { primary, background, text, border, card: surface, notification: tones.error.ink },
+      colors: {
+        primary,
+        background,
+        text,
+        border: divider,
+        card: background,
+        notification: tones.error.ink,
+      },
     },
   };
 }
-
-export const APP_THEMES: Record<Scheme, AppTheme> = {
-  light: createTheme('light', LIGHT),
-  dark: createTheme('dark', DARK),
-};

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
-import { openApp, tap } from '../support/app';
+import { openApp, tapControl } from '../support/app';
 
 async function openLanguageSheet(windowSize) {
   Dimensions.set({ window: { ...Dimensions.get('window'), ...windowSize } });
   await openApp();
-  await tap('Settings', 'tab');
-  await tap('Language');
+  await tapControl('Settings', 'tab');
+  await tapControl('Language');
 }
 
 test('a dialog is at most 90% as high as a small window', async () => {

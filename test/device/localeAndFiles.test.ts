@@ -3,7 +3,7 @@ import { getCalendars, getLocales } from 'expo-localization';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { deviceFiles } from '../../src/device/files';
-import { deviceLocale } from '../../src/device/locale';
+import { readDeviceLocale } from '../../src/device/locale';
 
 jest.mock('expo-localization');
 jest.mock('expo-sharing');
@@ -15,7 +15,7 @@ test.each([
 ])('a phone in %s on the %s calendar', (languageCode, calendar, usesBuddhistEra) => {
   getLocales.mockReturnValue([{ languageCode, regionCode: 'TH' }]);
   getCalendars.mockReturnValue([{ calendar, uses24hourClock: false }]);
-  expect(deviceLocale()).toEqual({
+  expect(readDeviceLocale()).toEqual({
     languages: [languageCode],
     region: 'TH',
     uses24HourClock: false,

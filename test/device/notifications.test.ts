@@ -4,7 +4,7 @@ import * as Notifications from 'expo-notifications';
 import nativeScheduler from 'expo-notifications/build/NotificationScheduler';
 import { Platform } from 'react-native';
 import { createNotificationScheduler } from '../../src/device/notifications';
-import { at } from '../support/phone';
+import { parseLocalTime } from '../support/phone';
 
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageCode: 'en', regionCode: 'GB' }],
@@ -27,7 +27,7 @@ const request = (fields) => ({
   dateId: 'birthday',
   title: 'Title',
   body: 'Body',
-  fireAt: at('2027-02-14 09:30'),
+  fireAt: parseLocalTime('2027-02-14 09:30'),
   repeat: null,
   ...fields,
 });
@@ -39,7 +39,7 @@ let scheduler;
 
 beforeEach(() => {
   jest.clearAllMocks();
-  jest.useFakeTimers({ now: at('2027-01-07 10:00') });
+  jest.useFakeTimers({ now: parseLocalTime('2027-01-07 10:00') });
   Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
   Notifications.getNotificationChannelAsync.mockResolvedValue({
     importance: Notifications.AndroidImportance.HIGH,
@@ -50,7 +50,7 @@ beforeEach(() => {
 test.each([
   ['yearly', { type: 'yearly', month: 1, day: 14, hour: 9, minute: 30 }],
   ['weekly', { type: 'weekly', weekday: 1, hour: 9, minute: 30 }],
-  [null, { type: 'date', timestamp: at('2027-02-14 09:30').getTime() }],
+  [null, { type: 'date', timestamp: parseLocalTime('2027-02-14 09:30').getTime() }],
 ])('Sunday 14 February, repeating %s, reaches the phone as %j', async (repeat, trigger) => {
   expect(await scheduler.schedule(request({ repeat }))).toBe('slot');
   expect(nativeScheduler.scheduleNotificationAsync).toHaveBeenCalledWith(
@@ -61,9 +61,9 @@ test.each([
 });
 
 test('nothing is sent in the past or without permission', async () => {
-  await expect(scheduler.schedule(request({ fireAt: at('2027-01-07 09:00') }))).rejects.toThrow(
-    'passed',
-  );
+  await expect(
+    scheduler.schedule(request({ fireAt: parseLocalTime('2027-01-07 09:00') })),
+  ).rejects.toThrow('passed');
   Notifications.getPermissionsAsync.mockResolvedValue({ granted: false });
   expect(await scheduler.schedule(request())).toBeNull();
   expect(nativeScheduler.scheduleNotificationAsync).not.toHaveBeenCalled();

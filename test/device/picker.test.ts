@@ -2,9 +2,9 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { SystemPicker } from '../../src/device/SystemPicker';
-import { openApp, tap, tapThrough } from '../support/app';
-import { at } from '../support/phone';
-import { someData } from '../support/records';
+import { openApp, tapControl, tapControls } from '../support/app';
+import { parseLocalTime } from '../support/phone';
+import { buildData } from '../support/records';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
@@ -13,16 +13,16 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 
 test('the phone’s picker gives the local day of the instant that it returns', async () => {
-  const phone = await openApp({ data: someData(), Picker: SystemPicker });
-  await tapThrough('Nim', 'Add date', 'Pick from a calendar');
+  const phone = await openApp({ data: buildData(), Picker: SystemPicker });
+  await tapControls('Nim', 'Add date', 'Pick from a calendar');
   const isAndroid = Platform.OS === 'android';
   const picker = isAndroid
     ? DateTimePickerAndroid.open.mock.calls[0][0]
     : screen.UNSAFE_getByType(DateTimePicker).props;
 
-  await phone.meanwhile(() => picker.onValueChange({}, at('1962-05-04 00:10')));
-  if (!isAndroid) await tap('OK');
-  await tap('Save');
-  expect(phone.stored('dates')).toMatchObject([{ day: 4, month: 5, year: 1962 }]);
+  await phone.runPhoneEvent(() => picker.onValueChange({}, parseLocalTime('1962-05-04 00:10')));
+  if (!isAndroid) await tapControl('OK');
+  await tapControl('Save');
+  expect(phone.readStored('dates')).toMatchObject([{ day: 4, month: 5, year: 1962 }]);
   expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(isAndroid ? 1 : 0);
 });

@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { openPreview } from './previewApp';
 
-async function pointerOf(page, hasTouch) {
+async function createPointer(page, hasTouch) {
   const devtools = await page.context().newCDPSession(page);
   const touch = (type, ...touchPoints) =>
     devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
@@ -30,7 +30,7 @@ for (const hasTouch of [false, true]) {
 
     async function drag(target, right, down) {
       const { page } = app;
-      const pointer = await pointerOf(page, hasTouch);
+      const pointer = await createPointer(page, hasTouch);
       // Rows measure themselves before they can move, and a finger rests at both ends of a drag.
       await page.waitForTimeout(500);
       const box = await target.boundingBox();
@@ -48,20 +48,20 @@ for (const hasTouch of [false, true]) {
     test('a swipe deletes a note, and Undo puts it back', async () => {
       await app.openNotebook('Nim');
       await app.tap('Food, ');
-      await drag(app.control('Late snack'), -160, 0);
-      await expect(app.text('Late snack')).toBeHidden();
+      await drag(app.getControl('Late snack'), -160, 0);
+      await expect(app.getText('Late snack')).toBeHidden();
       await app.tap('Undo');
       await app.tap('Late snack');
-      await expect(app.control('Details', 'textbox')).toHaveValue('Mango sticky rice');
+      await expect(app.getControl('Details', 'textbox')).toHaveValue('Mango sticky rice');
     });
 
     test('a swipe deletes a date and its reminders', async () => {
       await app.openNotebook('Nim');
       await app.tap('Dates, ');
-      await drag(app.control('Anniversary'), -160, 0);
-      await expect(app.text('Date deleted')).toBeVisible();
-      await expect(app.control('Important dates', 'heading')).toBeVisible();
-      await expect.poll(() => app.preview('pending')).toHaveLength(15);
+      await drag(app.getControl('Anniversary'), -160, 0);
+      await expect(app.getText('Date deleted')).toBeVisible();
+      await expect(app.getControl('Important dates', 'heading')).toBeVisible();
+      await expect.poll(() => app.runCommand('pending')).toHaveLength(15);
     });
 
     test('a drag reorders the plan, and a long plan still scrolls', async ({ page }) => {
@@ -69,17 +69,17 @@ for (const hasTouch of [false, true]) {
       await app.tap('Surprise plan');
       await drag(page.getByTestId('drag-handle').first(), 0, 135);
       await expect(page.getByRole('checkbox')).toContainText(['Invite', 'Collect', 'Book']);
-      expect((await app.stored('steps')).map(({ order }) => order)).toEqual([2, 0, 1]);
+      expect((await app.readStored('steps')).map(({ order }) => order)).toEqual([2, 0, 1]);
 
       await page.setViewportSize({ width: 390, height: 330 });
-      await expect(app.control('Add a step')).not.toBeInViewport();
-      if (hasTouch) await drag(app.control('Collect', 'checkbox'), 0, -180);
+      await expect(app.getControl('Add a step')).not.toBeInViewport();
+      if (hasTouch) await drag(app.getControl('Collect', 'checkbox'), 0, -180);
       else
         await app
-          .control('Invite', 'checkbox')
+          .getControl('Invite', 'checkbox')
           .hover()
           .then(() => page.mouse.wheel(0, 300));
-      await expect(app.control('Add a step')).toBeInViewport();
+      await expect(app.getControl('Add a step')).toBeInViewport();
     });
   });
 }

@@ -1,5 +1,5 @@
-import { readFileSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
+import { readFileSync } from 'node:fs';
 import { LOCALES, openPreview } from './previewApp';
 
 async function addPerson(app, name) {
@@ -23,13 +23,13 @@ test('from a fresh install to a tapped reminder with the unbought gift ideas', a
   await app.tap('Add a gift idea', 'textbox');
   await page.keyboard.type('Earrings\nScarf\nPottery class\nFilm\n');
   await app.tap('Scarf', 'checkbox');
-  await expect(app.text('Earrings · Pottery class · Film')).toBeVisible();
+  await expect(app.getText('Earrings · Pottery class · Film')).toBeVisible();
 
   await page.reload();
   await app.tap('Jump to the next reminder');
   await app.tap('Nim’s birthday in 7 days Earrings · Pottery class · Film');
-  await expect(app.control('Gift ideas', 'heading')).toBeVisible();
-  await expect(app.control('Scarf', 'checkbox')).toBeChecked();
+  await expect(app.getControl('Gift ideas', 'heading')).toBeVisible();
+  await expect(app.getControl('Scarf', 'checkbox')).toBeChecked();
   expect(app.errors).toEqual([]);
 });
 
@@ -38,19 +38,19 @@ for (const language of ['en', 'th']) {
     test.use({ locale: LOCALES[language] });
     test(`a note becomes the week’s idea in ${language}`, async ({ page }) => {
       const app = await openPreview(page, language);
-      const [name, flower] = app.say(['Nim', 'sunflowers'], ['นิ่ม', 'ดอกทานตะวัน']);
+      const [name, flower] = app.pickText(['Nim', 'sunflowers'], ['นิ่ม', 'ดอกทานตะวัน']);
       await addPerson(app, name);
       await app.press('idea.addNote');
       await app.type(app.t('common.title'), flower);
-      await expect(app.control(app.t('noteEditor.useForIdeas'), 'switch')).toContainText(
-        app.say('Pick up sunflowers for Nim on your way home', 'ขากลับแวะซื้อดอกทานตะวันไปฝากนิ่ม'),
+      await expect(app.getControl(app.t('noteEditor.useForIdeas'), 'switch')).toContainText(
+        app.pickText('Pick up sunflowers for Nim on your way home', 'ขากลับแวะซื้อดอกทานตะวันไปฝากนิ่ม'),
       );
       await app.press('common.save');
-      await app.control(app.t('idea.another')).waitFor();
-      const first = await app.text(flower).innerText();
+      await app.getControl(app.t('idea.another')).waitFor();
+      const first = await app.getText(flower).innerText();
       await app.press('idea.another');
-      await expect(app.text(flower)).not.toHaveText(first);
-      await expect(app.text(flower)).toContainText(name);
+      await expect(app.getText(flower)).not.toHaveText(first);
+      await expect(app.getText(flower)).toContainText(name);
     });
   });
 }
@@ -60,10 +60,10 @@ test('backup, delete all and restore give the same notebooks and reminders', asy
   await app.loadSampleData();
   const everything = () =>
     Promise.all([
-      ...['notebooks', 'notes', 'dates', 'gifts', 'steps', 'ideas'].map(app.stored),
-      app.preview('pending'),
+      ...['notebooks', 'notes', 'dates', 'gifts', 'steps', 'ideas'].map(app.readStored),
+      app.runCommand('pending'),
     ]);
-  await app.tab('Settings');
+  await app.openTab('Settings');
   const before = await everything();
   const [download] = await Promise.all([page.waitForEvent('download'), app.tap('Save a backup')]);
   expect(download.suggestedFilename()).toBe('saijai-backup-2027-01-07.json');
@@ -71,7 +71,7 @@ test('backup, delete all and restore give the same notebooks and reminders', asy
   await app.press('erase.action');
   await page.keyboard.type('delete\n');
   await expect.poll(async () => (await everything()).flat()).toEqual([]);
-  await app.tab('Notebooks');
+  await app.openTab('Notebooks');
   await app.pickFile(readFileSync(await download.path()));
   await app.press('backup.confirm');
   await expect.poll(everything).toEqual(before);

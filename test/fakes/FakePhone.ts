@@ -25,7 +25,12 @@ export class FakePhone {
     return this.reminders.deliverDue();
   }
 
+  leaveApp(): void {
+    this.reminders.isAppInForeground = false;
+  }
+
   returnToApp(): void {
+    this.reminders.isAppInForeground = true;
     this.foreground.emit();
   }
 

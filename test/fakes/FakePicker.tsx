@@ -1,17 +1,16 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { AppDialog } from '../../src/components/AppDialog';
-import { TextField } from '../../src/components/TextField';
-import { dayOf, instantOf, timeOf } from '../../src/domain/day';
-import { useWords } from '../../src/hooks/runtime';
+import { AppDialog, DialogContent } from '../../src/components/controls/AppDialog';
+import { TextField } from '../../src/components/controls/TextField';
+import { getInstant, getLocalDay, getLocalTime } from '../../src/domain/day';
+import { useTranslator } from '../../src/hooks/translator';
 import type { PickerProps } from '../../src/services';
 
 /** The phone's picker draws nothing in a browser or a test, so the value is typed. */
 export function FakePicker({ mode, title, value, onPick, onDismiss }: PickerProps): ReactNode {
-  const { t } = useWords();
-  const [pattern, print] = mode === 'date' ? ['YYYY-MM-DD', dayOf] : ['HH:mm', timeOf];
+  const { t } = useTranslator();
+  const [pattern, print] = mode === 'date' ? ['YYYY-MM-DD', getLocalDay] : ['HH:mm', getLocalTime];
   const [typed, setTyped] = useState(print(value));
-  const picked = mode === 'date' ? instantOf(typed) : instantOf(dayOf(value), typed);
+  const picked = mode === 'date' ? getInstant(typed) : getInstant(getLocalDay(value), typed);
   const isValid = print(picked) === typed;
   const confirm = (): void => (isValid ? onPick(picked) : undefined);
 
@@ -22,7 +21,7 @@ export function FakePicker({ mode, title, value, onPick, onDismiss }: PickerProp
       onClose={onDismiss}
       confirm={{ label: t('common.ok'), onPress: confirm }}
     >
-      <View style={styles.field}>
+      <DialogContent>
         <TextField
           autoFocus
           label={pattern}
@@ -31,9 +30,7 @@ export function FakePicker({ mode, title, value, onPick, onDismiss }: PickerProp
           onChangeText={setTyped}
           onSubmitEditing={confirm}
         />
-      </View>
+      </DialogContent>
     </AppDialog>
   );
 }
-
-const styles = StyleSheet.create({ field: { paddingHorizontal: 16 } });

@@ -1,26 +1,26 @@
-import { leastUsedColor } from '../../src/domain/colors';
+import { findLeastUsedColor } from '../../src/domain/colors';
 import { parseDateForm } from '../../src/domain/forms/dateForm';
 import { parseGiftText } from '../../src/domain/forms/giftForm';
 import { parseNotebookForm } from '../../src/domain/forms/notebookForm';
 import { noteDraft, parseNoteForm } from '../../src/domain/forms/noteForm';
 import { parseDaysBefore, parseStepForm } from '../../src/domain/forms/stepForm';
 import { parseYear } from '../../src/domain/forms/year';
-import { aDate, aNotebook } from '../support/records';
+import { buildDate, buildNotebook } from '../support/records';
 
 const dateForm = (typed) =>
-  parseDateForm({ ...aDate(), day: '17', year: '', ...typed }, '2027-01-07');
+  parseDateForm({ ...buildDate(), day: '17', year: '', ...typed }, '2027-01-07');
 const noteForm = (typed) =>
   parseNoteForm(noteDraft({ category: 'food', title: 'Tea', ...typed }), null);
 const outcome = ({ value, error }) => error?.code ?? value;
 const field = (name, { values, errors }) => outcome({ value: values?.[name], error: errors[name] });
 
 describe.each([
-  ['name', 40, 'nameMissing', (name) => field('name', parseNotebookForm({ name }, []))],
-  ['note title', 60, 'titleMissing', (title) => field('title', noteForm({ title }))],
-  ['note details', 500, '', (value) => field('value', noteForm({ value }))],
-  ['date title', 80, 'titleMissing', (title) => field('title', dateForm({ title }))],
+  ['name', 40, 'nameMissing', (name) => getField('name', parseNotebookForm({ name }, []))],
+  ['note title', 60, 'titleMissing', (title) => getField('title', noteForm({ title }))],
+  ['note details', 500, '', (value) => getField('value', noteForm({ value }))],
+  ['date title', 80, 'titleMissing', (title) => getField('title', dateForm({ title }))],
   ['gift', 120, 'giftMissing', (text) => outcome(parseGiftText(text))],
-  ['step', 120, 'stepMissing', (text) => field('text', parseStepForm({ text, daysBefore: '' }))],
+  ['step', 120, 'stepMissing', (text) => getField('text', parseStepForm({ text, daysBefore: '' }))],
 ])('the %s', (name, limit, whenBlank, read) => {
   test('treats spaces as empty', () => {
     expect(read(' \u00A0\t\r\n')).toBe(whenBlank);
@@ -41,8 +41,8 @@ describe.each([
 });
 
 test.each([' nim ', 'NIM', 'Ｎｉｍ', 'น\u0E49\u0E4D\u0E32'])('the name "%s" is taken', (name) => {
-  const others = [aNotebook(), aNotebook({ name: 'น้ำ' })];
-  expect(field('name', parseNotebookForm({ name }, others))).toBe('nameTaken');
+  const others = [buildNotebook(), buildNotebook({ name: 'น้ำ' })];
+  expect(getField('name', parseNotebookForm({ name }, others))).toBe('nameTaken');
 });
 
 test.each([
@@ -68,7 +68,7 @@ test.each([
   [{ day: '29', month: 2, year: '2566' }, 'notLeapYear'],
   ...['', '0', '32', '1.5', 'x'].map((day) => [{ day }, 'dayInvalid']),
 ])('the day in %j gives %s', (typed, expected) => {
-  expect(field('day', dateForm(typed))).toBe(expected);
+  expect(getField('day', dateForm(typed))).toBe(expected);
 });
 
 test.each([
@@ -76,7 +76,7 @@ test.each([
   [{ day: '6' }, 2028],
   [{ day: '29', month: 2 }, 2028],
 ])('a one-off %j with no year takes %i', (typed, year) => {
-  expect(field('year', dateForm({ ...typed, repeatsYearly: false }))).toBe(year);
+  expect(getField('year', dateForm({ ...typed, repeatsYearly: false }))).toBe(year);
 });
 
 test.each([
@@ -90,10 +90,10 @@ test.each([
 
 test('a question is not answered by its title alone, unless he marks it to ask again', () => {
   const draft = noteDraft({ category: 'sizes', title: 'Ring', questionKey: 'ring_size' });
-  expect(field('value', parseNoteForm(draft, 'Ring'))).toBe('answerMissing');
-  expect(field('value', parseNoteForm({ ...draft, certainty: 'ask_again' }, 'Ring'))).toBe('');
+  expect(getField('value', parseNoteForm(draft, 'Ring'))).toBe('answerMissing');
+  expect(getField('value', parseNoteForm({ ...draft, certainty: 'ask_again' }, 'Ring'))).toBe('');
 });
 
 test('a new notebook starts with the least-used colour', () => {
-  expect(leastUsedColor([{ color: '#BE123C' }, { color: '#9a3412' }])).toBe('#4338CA');
+  expect(findLeastUsedColor([{ color: '#BE123C' }, { color: '#9a3412' }])).toBe('#4338CA');
 });

@@ -1,9 +1,14 @@
 import { QUESTION_KEYS } from '../../src/domain/questions';
-import { answersOf, knowScore, nextUnanswered, scoreIfConfirmed } from '../../src/domain/score';
-import { aDate, aNote } from '../support/records';
+import {
+  listAnswers,
+  computeScore,
+  findNextUnanswered,
+  computeConfirmedScore,
+} from '../../src/domain/score';
+import { buildDate, buildNote } from '../support/records';
 
-const answer = (questionKey, certainty) => aNote({ questionKey, certainty });
-const bothDates = [aDate(), aDate({ kind: 'first_meeting' })];
+const answer = (questionKey, certainty) => buildNote({ questionKey, certainty });
+const bothDates = [buildDate(), buildDate({ kind: 'first_meeting' })];
 
 test.each([
   ['nothing', [], [], 0],
@@ -17,11 +22,11 @@ test.each([
     6,
   ],
   ['both dates', [], bothDates, 13],
-  ['an anniversary', [], [aDate({ kind: 'anniversary' })], 0],
+  ['an anniversary', [], [buildDate({ kind: 'anniversary' })], 0],
   ['a note in place of a birthday', [answer('birthday', 'certain')], [], 0],
   ['everything', QUESTION_KEYS.map((key) => answer(key, 'certain')), bothDates, 100],
 ])('the score for %s', (_name, notes, dates, score) => {
-  expect(knowScore(answersOf(notes, dates))).toBe(score);
+  expect(computeScore(listAnswers(notes, dates))).toBe(score);
 });
 
 test('confirming lifts observed answers only', () => {
@@ -30,11 +35,11 @@ test('confirming lifts observed answers only', () => {
     answer('shoe_size', 'observed'),
     answer('ring_size', 'ask_again'),
   ];
-  expect(scoreIfConfirmed(answersOf(notes, []))).toBe(13);
+  expect(computeConfirmedScore(listAnswers(notes, []))).toBe(13);
 });
 
 test('the next question goes round to the top and skips answered ones', () => {
   expect(
-    nextUnanswered(answersOf([answer('allergies', 'certain')], bothDates), 'biggest_fear'),
+    findNextUnanswered(listAnswers([answer('allergies', 'certain')], bothDates), 'biggest_fear'),
   ).toBe('favourite_food');
 });

@@ -1,12 +1,13 @@
 import { giftListOf } from '../../src/domain/gifts';
 import { surprisePlanOf } from '../../src/domain/surprisePlan';
-import { at, comeBackAt, formValues, launch, newPhone } from '../support/phone';
-import { aDate, aGift, aStep, someData } from '../support/records';
+import { at, returnAt, toFormValues, launchRuntime, createPhone } from '../support/phone';
+import { buildDate, buildGift, buildStep, buildData } from '../support/records';
 
 async function open(lists, now) {
-  const phone = newPhone({ now, data: someData({ dates: [aDate()], ...lists }) });
-  const app = await launch(phone);
-  const derive = (rule, name) => rule(app.data()[name], app.data().dates[0], app.state().today);
+  const phone = createPhone({ now, data: buildData({ dates: [buildDate()], ...lists }) });
+  const app = await launchRuntime(phone);
+  const derive = (rule, name) =>
+    rule(app.getData()[name], app.getData().dates[0], app.getState().today);
   return {
     phone,
     app,
@@ -16,10 +17,12 @@ async function open(lists, now) {
 }
 
 test('after the day, bought gifts are given and unbought ones carry over', async () => {
-  const { phone, gifts } = await open({ gifts: [aGift({ text: 'Scarf', bought: true }), aGift()] });
-  await comeBackAt(phone, '2027-01-17 23:00');
+  const { phone, gifts } = await open({
+    gifts: [buildGift({ text: 'Scarf', bought: true }), buildGift()],
+  });
+  await returnAt(phone, '2027-01-17 23:00');
   expect(gifts().given).toEqual([]);
-  await comeBackAt(phone, '2027-01-18 00:00');
+  await returnAt(phone, '2027-01-18 00:00');
   expect(gifts()).toMatchObject({
     current: [{ text: 'Earrings' }],
     given: [{ text: 'Scarf', tickedFor: 2027 }],
@@ -34,42 +37,46 @@ test.each([
 ])(
   'a gift for 17 January, listed on %s and ticked on %s, is for %i',
   async (listed, ticked, year) => {
-    const gift = aGift({ createdAt: at(`${listed} 12:00`).toISOString() });
+    const gift = buildGift({ createdAt: parseLocalTime(`${listed} 12:00`).toISOString() });
     const { app } = await open({ gifts: [gift] }, `${ticked} 12:00`);
-    await app.act('setGiftBought', gift, true);
-    expect(app.data().gifts[0].tickedFor).toBe(year);
+    await app.runAction('setGiftBought', gift, true);
+    expect(app.getData().gifts[0].tickedFor).toBe(year);
   },
 );
 
 test('year two opens with the same steps and no ticks', async () => {
-  const { phone, plan } = await open({ steps: [aStep({ done: true }), aStep({ done: true })] });
+  const { phone, plan } = await open({
+    steps: [buildStep({ done: true }), buildStep({ done: true })],
+  });
   expect(plan()).toMatchObject({ done: 2, total: 2 });
-  await comeBackAt(phone, '2027-01-18 08:00');
+  await returnAt(phone, '2027-01-18 08:00');
   expect(plan()).toMatchObject({ done: 0, total: 2 });
 });
 
 test('a one-off date keeps its ticks once it has passed, and nothing is overdue', async () => {
-  const dates = [aDate({ repeatsYearly: false, year: 2027 })];
+  const dates = [buildDate({ repeatsYearly: false, year: 2027 })];
   const { phone, plan } = await open({
     dates,
-    steps: [aStep({ done: true }), aStep({ daysBefore: 1 })],
+    steps: [buildStep({ done: true }), buildStep({ daysBefore: 1 })],
   });
-  await comeBackAt(phone, '2028-03-01 08:00');
+  await returnAt(phone, '2028-03-01 08:00');
   expect(plan()).toMatchObject({ done: 1, next: { overdue: false } });
 });
 
 test('correcting the date into another year keeps the current ticks', async () => {
   const { app, plan, gifts } = await open({
-    steps: [aStep({ done: true })],
-    gifts: [aGift({ bought: true })],
+    steps: [buildStep({ done: true })],
+    gifts: [buildGift({ bought: true })],
   });
-  await app.act('saveDate', 'nim', 'birthday', formValues(aDate({ day: 2 })));
+  await app.runAction('saveDate', 'nim', 'birthday', toFormValues(buildDate({ day: 2 })));
   expect(plan().done).toBe(1);
   expect(gifts()).toMatchObject({ current: [{ bought: true }], given: [] });
 });
 
 test('a step is overdue from the day after it was due', async () => {
-  const { plan } = await open({ steps: [aStep({ daysBefore: 11 }), aStep({ daysBefore: 10 })] });
+  const { plan } = await open({
+    steps: [buildStep({ daysBefore: 11 }), buildStep({ daysBefore: 10 })],
+  });
   expect(plan().steps).toMatchObject([
     { dueDay: '2027-01-06', overdue: true },
     { dueDay: '2027-01-07', overdue: false },

@@ -2,42 +2,48 @@ import { fitsIn, TEXT_LIMITS } from '../../src/domain/text';
 import { en } from '../../src/i18n/en';
 import { formatDayWithOptionalYear, suggestedDateTitle } from '../../src/i18n/phrases';
 import { th } from '../../src/i18n/th';
-import { wordsFor } from '../../src/i18n/words';
+import { getTranslator } from '../../src/i18n/words';
 import { BRITISH, THAI } from '../support/phone';
 
-const words = (locale, choices) =>
-  wordsFor({ language: 'device', era: 'device', ...choices }, locale);
+const translator = (locale, choices) =>
+  getTranslator({ language: 'device', era: 'device', ...choices }, locale);
 const AMERICAN = { ...BRITISH, region: 'US', uses24HourClock: false };
 
 test.each([
-  ['Britain', words(BRITISH), '12 Jan 2027 00:05'],
-  ['America', words(AMERICAN), 'Jan 12, 2027 12:05 AM'],
-  ['Thailand', words(THAI), '12 ม.ค. พ.ศ. 2570 00:05'],
-  ['Thailand, in English', words(THAI, { language: 'en' }), '12 Jan 2570 BE 00:05'],
-  ['Thailand, with Gregorian years', words(THAI, { era: 'gregorian' }), '12 ม.ค. 2027 00:05'],
+  ['Britain', translator(BRITISH), '12 Jan 2027 00:05'],
+  ['America', translator(AMERICAN), 'Jan 12, 2027 12:05 AM'],
+  ['Thailand', translator(THAI), '12 ม.ค. พ.ศ. 2570 00:05'],
+  ['Thailand, in English', translator(THAI, { language: 'en' }), '12 Jan 2570 BE 00:05'],
+  ['Thailand, with Gregorian years', translator(THAI, { era: 'gregorian' }), '12 ม.ค. 2027 00:05'],
 ])('dates and times in %s', (_name, { format }, expected) => {
   const text = `${format.dayWithYear('2027-01-12', 'dayAndMonth')} ${format.time('00:05')}`;
   expect(text.replace(/\s/g, ' ')).toBe(expected);
 });
 
 test('the first supported device language wins, and English is the last resort', () => {
-  expect(words({ ...BRITISH, languages: ['de', 'th', 'en'] }).language).toBe('th');
-  expect(words({ ...BRITISH, languages: ['de'] }).language).toBe('en');
+  expect(translator({ ...BRITISH, languages: ['de', 'th', 'en'] }).language).toBe('th');
+  expect(translator({ ...BRITISH, languages: ['de'] }).language).toBe('en');
 });
 
 test.each(['%{count}', '{{count}}', '$&', '$1 _#$#_'])('"%s" stays text in a template', (title) => {
-  expect(words(BRITISH).t('countdown.titleDays', { title, count: 5 })).toBe(`${title} in 5 days`);
+  expect(translator(BRITISH).t('countdown.titleDays', { title, count: 5 })).toBe(
+    `${title} in 5 days`,
+  );
 });
 
 test.each([
   ['นิ่ม', 'วันเกิดนิ่ม'],
   ['Nim', 'วันเกิด Nim'],
 ])('the Thai title for %s is %s', (name, title) => {
-  expect(suggestedDateTitle(words(THAI), 'birthday', name)).toBe(title);
+  expect(suggestedDateTitle(translator(THAI), 'birthday', name)).toBe(title);
 });
 
 test('the longest name fits the longest suggested title', () => {
-  const title = suggestedDateTitle(words(BRITISH), 'first_meeting', 'x'.repeat(TEXT_LIMITS.name));
+  const title = suggestedDateTitle(
+    translator(BRITISH),
+    'first_meeting',
+    'x'.repeat(TEXT_LIMITS.name),
+  );
   expect(fitsIn(title, TEXT_LIMITS.dateTitle)).toBe(true);
 });
 
@@ -54,7 +60,7 @@ test.each([
   ['2027-01-17', '17 Jan'],
   ['2028-01-17', '17 Jan 2028'],
 ])('in 2027, %s is formatted as "%s"', (day, expected) => {
-  expect(formatDayWithOptionalYear(words(BRITISH), day, '2027-01-07', 'dayAndMonth')).toBe(
+  expect(formatDayWithOptionalYear(translator(BRITISH), day, '2027-01-07', 'dayAndMonth')).toBe(
     expected,
   );
 });

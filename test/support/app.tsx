@@ -2,71 +2,71 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { App } from '../../src/App';
 import { FakePicker } from '../fakes/FakePicker';
-import { at, newPhone, settle } from './phone';
+import { createPhone, flushTasks, parseLocalTime } from './phone';
 
-/** Lets the app finish what it was doing, and then lets time pass. */
-export async function wait(milliseconds = 50) {
-  await act(settle);
-  await act(async () => {
-    jest.advanceTimersByTime(milliseconds);
-    await settle();
-  });
+/** Lets the app finish its pending work, and then lets time pass. */
+export async function advanceTime(milliseconds = 50) {
+  await act(() => flushTasks());
+  await act(() => flushTasks(milliseconds));
 }
 
-const containing = (name) =>
+const toPattern = (name) =>
   typeof name === 'string' ? new RegExp(name.replace(/[$()*+.?[\]^{|}]/g, '\\$&')) : name;
 
+export const queryControls = (name, role = 'button') =>
+  screen.queryAllByRole(role, { name: toPattern(name) });
 // A dialog comes last in the tree, so the last match is the one on top.
-export const control = (name, role = 'button') =>
-  screen.getAllByRole(role, { name: containing(name) }).at(-1);
-export const field = (label) => screen.getByLabelText(label);
-export const shows = (text) => screen.queryAllByText(text).length > 0;
+export const getControl = (name, role = 'button') =>
+  screen.getAllByRole(role, { name: toPattern(name) }).at(-1);
+export const getField = (label) => screen.getByLabelText(label);
+export const hasText = (text) => screen.queryAllByText(text).length > 0;
 
-export async function tap(name, role) {
-  fireEvent.press(control(name, role));
-  await wait();
+export async function tapControl(name, role) {
+  fireEvent.press(getControl(name, role));
+  await advanceTime();
 }
 
-export async function type(label, text) {
-  fireEvent.changeText(field(label), text);
-  await wait();
+export async function typeText(label, text) {
+  fireEvent.changeText(getField(label), text);
+  await advanceTime();
 }
 
-export async function tapThrough(...names) {
-  for (const name of names) await tap(name);
+export async function tapControls(...names) {
+  for (const name of names) await tapControl(name);
 }
 
 export async function chooseDay(day, month) {
-  await type('Day', day);
-  await tap('Month');
-  await tap(month, 'radio');
+  await typeText('Day', day);
+  await tapControl('Month');
+  await tapControl(month, 'radio');
 }
 
 /** Opens the whole app on a stand-in phone. `prepare` changes the phone before the launch. */
 export async function openApp({ prepare, Picker = FakePicker, ...options } = {}) {
-  const phone = newPhone({ platform: Platform.OS, ...options });
+  const phone = createPhone({ platform: Platform.OS, ...options });
   const services = { ...phone.allServices, Picker };
-  const launch = async () => {
+  const renderApp = async () => {
     render(<App services={services} />);
-    await wait();
+    await advanceTime();
   };
   prepare?.(phone);
-  await launch();
+  await renderApp();
 
   return Object.assign(phone, {
-    async restart(whileClosed) {
+    async restartApp(whileClosed) {
       screen.unmount();
       whileClosed?.();
-      await launch();
+      await renderApp();
     },
-    /** Something that happens on the phone, outside the app. */
-    async meanwhile(event) {
+    /** Runs something that happens on the phone, outside the app. */
+    async runPhoneEvent(event) {
       act(() => void event());
-      await wait();
+      await advanceTime();
     },
-    comeBackAt: (time) =>
-      phone.meanwhile(() => {
-        phone.travelTo(at(time));
+    returnAt: (time) =>
+      phone.runPhoneEvent(() => {
+        phone.leaveApp();
+        phone.travelTo(parseLocalTime(time));
         phone.returnToApp();
       }),
   });

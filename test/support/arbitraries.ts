@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { CATEGORIES, QUESTION_KEYS } from '../../src/domain/questions';
 import { ADVANCE_DAYS, CERTAINTIES, DATE_KINDS, RELATIONS } from '../../src/domain/records';
-import { aDate, aGift, aNote, aNotebook, aStep, someData } from './records';
+import { buildData, buildDate, buildGift, buildNote, buildNotebook, buildStep } from './records';
 
 const MONTH_LENGTHS = [31, 29, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
 const between = (min, max) => fc.noBias(fc.integer({ min, max }));
@@ -67,16 +67,18 @@ export const wholeData = fc
   .map(({ relations, notes, dates, gifts, steps, settings }) => {
     const ofPerson = (kind, index) => ({ id: `${kind}${index}`, notebookId: `p${index % 2}` });
     const ofDate = (kind, index) => ({ id: `${kind}${index}`, dateId: `d${index % 2}` });
-    return someData({
+    return buildData({
       settings,
       notebooks: relations.map((relation, i) =>
-        aNotebook({ id: `p${i}`, name: `Person ${i}`, relation, sortIndex: i }),
+        buildNotebook({ id: `p${i}`, name: `Person ${i}`, relation, sortIndex: i }),
       ),
-      notes: notes.map((note, i) => aNote({ ...note, ...ofPerson('n', i) })),
-      dates: dates.map((date, i) => aDate({ ...date, ...ofPerson('d', i) })),
+      notes: notes.map((note, i) => buildNote({ ...note, ...ofPerson('n', i) })),
+      dates: dates.map((date, i) => buildDate({ ...date, ...ofPerson('d', i) })),
       gifts: gifts.map((gift, i) =>
-        aGift({ ...gift, ...ofDate('g', i), bought: !!gift.tickedFor }),
+        buildGift({ ...gift, ...ofDate('g', i), bought: !!gift.tickedFor }),
       ),
-      steps: steps.map((step, i) => aStep({ ...step, ...ofDate('s', i), done: !!step.tickedFor })),
+      steps: steps.map((step, i) =>
+        buildStep({ ...step, ...ofDate('s', i), done: !!step.tickedFor }),
+      ),
     });
   });

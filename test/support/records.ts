@@ -1,16 +1,17 @@
-import { EMPTY_DATA } from '../../src/domain/data';
+import { EMPTY_DATA } from '../../src/domain/collections';
 import {
   giftIdeaSchema,
   importantDateSchema,
   notebookSchema,
   noteSchema,
   planStepSchema,
+  weeklyIdeaSchema,
 } from '../../src/domain/records';
 
 const CREATED = '2026-12-01T05:00:00.000Z';
 let serial = 0;
 
-export const aNotebook = (fields = {}) =>
+export const buildNotebook = (fields = {}) =>
   notebookSchema.parse({
     id: 'nim',
     name: 'Nim',
@@ -21,7 +22,7 @@ export const aNotebook = (fields = {}) =>
     ...fields,
   });
 
-export const aNote = (fields = {}) =>
+export const buildNote = (fields = {}) =>
   noteSchema.parse({
     id: `note-${serial++}`,
     notebookId: 'nim',
@@ -34,7 +35,7 @@ export const aNote = (fields = {}) =>
     ...fields,
   });
 
-export const aDate = (fields = {}) =>
+export const buildDate = (fields = {}) =>
   importantDateSchema.parse({
     id: 'birthday',
     notebookId: 'nim',
@@ -52,31 +53,43 @@ export const aDate = (fields = {}) =>
     ...fields,
   });
 
-export const aGift = (fields = {}) =>
+export const buildGift = (fields = {}) =>
   giftIdeaSchema.parse({
     id: `gift-${serial++}`,
+    notebookId: 'nim',
     dateId: 'birthday',
     text: 'Earrings',
-    bought: false,
+    bought: Boolean(fields.boughtFor),
     createdAt: CREATED,
     ...fields,
   });
 
-export const aStep = (fields = {}) =>
+export const buildStep = (fields = {}) =>
   planStepSchema.parse({
     id: `step-${serial++}`,
     dateId: 'birthday',
     order: serial,
     text: 'Book a table',
     daysBefore: null,
-    done: false,
+    done: Boolean(fields.doneFor),
+    ...fields,
+  });
+
+export const buildIdea = (fields = {}) =>
+  weeklyIdeaSchema.parse({
+    id: `idea-${serial++}`,
+    notebookId: 'nim',
+    weekStart: '2026-12-28',
+    text: 'Pick up tulips for Nim',
+    dismissed: false,
+    done: true,
     ...fields,
   });
 
 /** Nim's notebook, with whatever else the test needs. */
-export const someData = ({ settings = {}, ...lists } = {}) => ({
+export const buildData = ({ settings = {}, ...lists } = {}) => ({
   ...EMPTY_DATA,
-  notebooks: [aNotebook()],
+  notebooks: [buildNotebook()],
   ...lists,
   settings: { ...EMPTY_DATA.settings, deliveryGuideOffered: true, ...settings },
 });

@@ -1,35 +1,63 @@
 import { useRef, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
-import { useWords } from '../../hooks/runtime';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useAppTheme } from '../../hooks/theme';
+import { useTranslator } from '../../hooks/translator';
 import type { Editor } from '../../hooks/useEditor';
-import { Button, type Action } from '../Button';
-import { DiscardDialog } from '../DiscardDialog';
-import { blocksBody, Screen } from './Screen';
+import { space } from '../../theme/tokens';
+import { Button, type Action } from '../controls/Button';
+import { DiscardDialog } from '../controls/DiscardDialog';
+import { FormScrollView } from './FormScrollView';
+import type { HeaderProps } from './Header';
+import { Screen } from './Screen';
 
-interface Props {
-  title: string;
-  editor: Pick<Editor<unknown, unknown>, 'submit' | 'question'>;
+interface Props extends Pick<HeaderProps, 'title' | 'accessory'> {
+  editor: Pick<Editor<unknown, unknown>, 'submit' | 'discardPrompt'>;
   remove?: Action;
+  /** Controls beside Save. */
+  footerControls?: ReactNode;
   children: ReactNode;
 }
 
-export function EditorScreen({ title, editor, remove, children }: Props): ReactNode {
-  const { t } = useWords();
+export function EditorScreen({
+  editor,
+  remove,
+  footerControls,
+  children,
+  ...header
+}: Props): ReactNode {
+  const { t } = useTranslator();
   const { colors } = useAppTheme();
-  const scroller = useRef<ScrollView>(null);
+  const scrollView = useRef<ScrollView>(null);
 
   const save = (): void => {
-    // Every field that can be wrong stands at the top of its form.
-    if (!editor.submit()) scroller.current?.scrollTo({ y: 0, animated: false });
+    // Every field that can be invalid is near the top of its form.
+    if (!editor.submit()) scrollView.current?.scrollTo({ y: 0, animated: false });
   };
+  const footer = (
+    <View style={styles.footer}>
+      {footerControls}
+      <Button filled label={t('common.save')} onPress={save} style={styles.save} />
+    </View>
+  );
+
   return (
-    <Screen title={title} footer={<Button filled label={t('common.save')} onPress={save} />}>
-      <ScrollView ref={scroller} {...blocksBody}>
+    <Screen {...header} footer={footer}>
+      <FormScrollView ref={scrollView}>
         {children}
         {remove && <Button icon="trash-can-outline" color={colors.error} {...remove} />}
-      </ScrollView>
-      <DiscardDialog question={editor.question} />
+      </FormScrollView>
+      <DiscardDialog discardPrompt={editor.discardPrompt} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    rowGap: space.xs,
+  },
+  save: { flexGrow: 1 },
+});

@@ -2,63 +2,62 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useWords } from '../../hooks/runtime';
 import { useAppTheme } from '../../hooks/theme';
+import { useTranslator } from '../../hooks/translator';
 import { contentColumn, space } from '../../theme/tokens';
-import { IconButton, type Action } from '../Button';
-import { Text } from '../Text';
+import { IconButton, type IconButtonProps } from '../controls/Button';
+import { Text } from '../controls/Text';
 
 export interface HeaderProps {
-  title: string;
-  /** A tab's screen has a larger title, no way back, and the tab bar under it. */
+  /** A string is rendered as the heading. */
+  title: ReactNode;
+  /** A tab's screen has no back button, and the tab bar under it. */
   isTab?: boolean;
-  edit?: Action;
+  actions?: readonly IconButtonProps[];
+  /** A control at the far end. */
+  accessory?: ReactNode;
 }
 
-export function Header({ title, isTab, edit }: HeaderProps): ReactNode {
+export function Header({ title, isTab, actions, accessory }: HeaderProps): ReactNode {
   const navigation = useNavigation();
-  const { t } = useWords();
+  const { t } = useTranslator();
   const { colors } = useAppTheme();
   const { top } = useSafeAreaInsets();
-  const look = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
 
   return (
-    <View style={[styles.header, look, { paddingTop: top }]}>
-      <View style={[styles.bar, isTab && styles.tabBar]}>
-        {!isTab && (
-          <IconButton
-            icon="arrow-left"
-            label={t('common.back')}
-            color={colors.primary}
-            onPress={() => navigation.goBack()}
-          />
-        )}
-        <Text
-          role="heading"
-          variant={isTab ? 'headlineMedium' : 'titleLarge'}
-          numberOfLines={2}
-          maxFontSizeMultiplier={2}
-          style={styles.title}
-        >
+    <View style={[styles.bar, isTab && styles.tabBar, { marginTop: top }]}>
+      {!isTab && (
+        <IconButton
+          icon="arrow-left"
+          label={t('common.back')}
+          color={colors.onSurface}
+          onPress={() => navigation.goBack()}
+        />
+      )}
+      {typeof title === 'string' ? (
+        <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>
           {title}
         </Text>
-        {edit && <IconButton icon="pencil-outline" {...edit} />}
-      </View>
+      ) : (
+        title
+      )}
+      {actions?.map((action) => (
+        <IconButton key={action.icon} color={colors.onSurface} {...action} />
+      ))}
+      {accessory}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { borderBottomWidth: 1 },
   bar: {
     ...contentColumn,
-    minHeight: 60,
+    minHeight: 68,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.xs,
-    paddingHorizontal: 6,
-    paddingVertical: space.xs,
+    padding: space.sm,
+    paddingBottom: space.xs,
   },
-  tabBar: { minHeight: 68, paddingHorizontal: space.screen },
-  title: { flex: 1 },
+  tabBar: { paddingLeft: space.lg },
+  title: { flex: 1, marginHorizontal: space.xs },
 });

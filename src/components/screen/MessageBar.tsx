@@ -1,40 +1,52 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Snackbar } from 'react-native-paper';
-import { useAppState, useWords } from '../../hooks/runtime';
+import { StyleSheet, View } from 'react-native';
+import { useAppState } from '../../hooks/runtime';
+import { useAppTheme } from '../../hooks/theme';
+import { useTranslator } from '../../hooks/translator';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radius, space } from '../../theme/tokens';
-import { tapLightly } from '../haptics';
+import { Button } from '../controls/Button';
+import { playLightHaptic } from '../controls/haptics';
+import { Text } from '../controls/Text';
 
-/** The store times each message, so one that is said on leaving a screen shows on the next. */
+/** The store times each message, so one that is shown on leaving a screen continues on the next. */
 export function MessageBar(): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslator();
+  const { colors } = useAppTheme();
   const message = useAppState((state) => state.messages.at(-1));
-  const isFocused = useIsFocused();
-  useAnnouncement(isFocused && message?.text);
-  if (!message || !isFocused) return null;
+  useAnnouncement(message?.text);
+  if (!message) return null;
 
-  const undo = (): void => {
-    tapLightly();
-    message.undo?.();
+  const { text, action } = message;
+  const runAction = (): void => {
+    playLightHaptic();
+    action?.run();
   };
   return (
-    <Snackbar
-      visible
-      duration={Infinity}
-      onDismiss={() => undefined}
-      action={message.undo && { label: t('common.undo'), onPress: undo, contentStyle: styles.undo }}
-      wrapperStyle={styles.wrapper}
-      style={styles.bar}
-    >
-      {message.text}
-    </Snackbar>
+    <View aria-live="polite" style={[styles.bar, { backgroundColor: colors.inverseSurface }]}>
+      <Text color={colors.inverseOnSurface} style={styles.text}>
+        {text}
+      </Text>
+      {action && (
+        <Button
+          label={t(action.labelKey)}
+          color={colors.inversePrimary}
+          onPress={runAction}
+          style={styles.action}
+        />
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  wrapper: { position: 'relative', paddingBottom: 0, paddingHorizontal: 0 },
-  bar: { margin: 0, borderRadius: radius.sm },
-  undo: { paddingVertical: space.xs },
+  bar: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: space.xs,
+    borderRadius: radius.field,
+  },
+  text: { flex: 1, paddingHorizontal: space.md, paddingVertical: space.xs },
+  action: { maxWidth: '50%' },
 });

@@ -1,16 +1,15 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View, type ScrollViewProps } from 'react-native';
-import { FAB } from 'react-native-paper';
+import { useIsFocused } from '@react-navigation/native';
+import { createContext, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAppState, useWords } from '../../hooks/runtime';
 import { useAppTheme } from '../../hooks/theme';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { contentColumn, space } from '../../theme/tokens';
-import type { Action } from '../Button';
-import { Icon } from '../Icon';
-import { IconLine } from '../IconLine';
+import { contentColumn, FLOATING_SHADOW, radius, space } from '../../theme/tokens';
+import { Button, type Action } from '../controls/Button';
+import { DiscreetOffer } from '../reminders/DiscreetOffer';
 import { Header, type HeaderProps } from './Header';
 import { MessageBar } from './MessageBar';
+import { SaveError } from './SaveError';
 
 interface Props extends HeaderProps {
   children: ReactNode;
@@ -20,53 +19,63 @@ interface Props extends HeaderProps {
   footer?: ReactNode;
 }
 
-function SaveError(): ReactNode {
-  const { t } = useWords();
-  const { ink, tint } = useAppTheme().tones.error;
-  const saveFailed = useAppState((state) => state.saveFailed);
-  useAnnouncement(saveFailed && t('storage.saveFailed'));
-  if (!saveFailed) return null;
-  return (
-    <View role="alert" aria-live="assertive" style={{ backgroundColor: tint }}>
-      <View style={styles.strip}>
-        <IconLine icon="alert-circle-outline" color={ink}>
-          {t('storage.saveFailed')}
-        </IconLine>
-      </View>
-    </View>
-  );
+/** The height of what is docked above the keyboard, which a focused field must also clear. */
+export const FooterHeightContext = createContext(0);
+
+/** Screens lower in the stack stay mounted, and must not repeat or announce a message. */
+function WhenFocused({ children }: { children: ReactNode }): ReactNode {
+  return useIsFocused() && children;
 }
 
 export function Screen({ children, add, footer, ...header }: Props): ReactNode {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
   const bottom = header.isTab ? 0 : insets.bottom;
-  const footerLook = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
+  const keyboardOffset = { opened: bottom };
 
   return (
-    // Edge to edge, Android no longer resizes for the keyboard, so both platforms pad.
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.fill}>
+    <View
+      style={[
+        styles.fill,
+        { paddingLeft: insets.left, paddingRight: insets.right, paddingBottom: bottom },
+      ]}
+    >
       <Header {...header} />
-      <SaveError />
-      <View style={[styles.fill, { marginLeft: insets.left, marginRight: insets.right }]}>
-        {children}
-        <View style={styles.floating}>
+      <WhenFocused>
+        <SaveError />
+      </WhenFocused>
+      <View style={styles.fill}>
+        <FooterHeightContext value={footerHeight}>{children}</FooterHeightContext>
+        <KeyboardStickyView
+          offset={keyboardOffset}
+          pointerEvents="box-none"
+          style={styles.floating}
+        >
           {add && (
-            <FAB
-              {...add}
-              icon={() => <Icon name="plus" color={colors.onPrimary} />}
-              animated={false}
-              color={colors.onPrimary}
-              style={[styles.add, { backgroundColor: colors.primary }]}
-            />
+            <View style={styles.addShadow}>
+              <Button filled icon="plus" {...add} style={styles.add} />
+            </View>
           )}
-          <MessageBar />
-        </View>
+          <WhenFocused>
+            <MessageBar />
+          </WhenFocused>
+        </KeyboardStickyView>
       </View>
-      <View style={[{ paddingBottom: bottom }, footer ? [styles.footer, footerLook] : null]}>
-        {footer ? <View style={styles.strip}>{footer}</View> : null}
-      </View>
-    </KeyboardAvoidingView>
+      <KeyboardStickyView
+        offset={keyboardOffset}
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        style={{ backgroundColor: colors.background }}
+      >
+        {footer ? (
+          <View style={styles.footer}>{footer}</View>
+        ) : (
+          <WhenFocused>
+            <DiscreetOffer style={styles.footer} />
+          </WhenFocused>
+        )}
+      </KeyboardStickyView>
+    </View>
   );
 }
 
@@ -77,26 +86,10 @@ const styles = StyleSheet.create({
     position: 'absolute',
     bottom: 0,
     gap: space.md,
-    padding: space.screen,
-    pointerEvents: 'box-none',
+    paddingHorizontal: space.gutter,
+    paddingBottom: space.lg,
   },
-  add: { alignSelf: 'flex-end' },
-  footer: { borderTopWidth: 1 },
-  strip: { ...contentColumn, paddingHorizontal: space.screen, paddingVertical: space.md },
-  // The end of a list scrolls clear of the floating button and of messages.
-  list: { ...contentColumn, flexGrow: 1, padding: space.screen, paddingBottom: 88 },
-  blocks: { gap: space.md },
+  addShadow: { alignSelf: 'flex-end', borderRadius: radius.pill, boxShadow: FLOATING_SHADOW },
+  add: { minHeight: 54 },
+  footer: { ...contentColumn, paddingHorizontal: space.gutter, paddingVertical: space.block },
 });
-
-/** For a screen's scroll view of separate blocks. */
-export const blocksBody = {
-  keyboardShouldPersistTaps: 'handled',
-  contentContainerStyle: [styles.list, styles.blocks],
-} satisfies ScrollViewProps;
-
-/** For a screen's virtualised list, which keeps one screenful ready above and one below. */
-export const listBody = {
-  contentContainerStyle: styles.list,
-  windowSize: 3,
-  maxToRenderPerBatch: 4,
-};

@@ -2,19 +2,22 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { Button, type Action } from '../../components/Button';
-import { CATEGORY_ICONS } from '../../components/categoryIcons';
-import { Choices } from '../../components/Choices';
-import { EmptyState } from '../../components/EmptyState';
-import { GroupSlice } from '../../components/Panel';
-import { notebookScreen, type ParamsOf } from '../../components/screen/recordScreens';
-import { listBody, Screen } from '../../components/screen/Screen';
-import { occurrencesOf } from '../../domain/occurrence';
+import { Button, type Action } from '../../components/controls/Button';
+import { Choices } from '../../components/controls/Choices';
+import { EmptyState } from '../../components/controls/EmptyState';
+import { GroupSlice } from '../../components/controls/Panel';
+import { CATEGORY_ICONS } from '../../components/notes/categoryIcons';
+import { withNotebook, type ParamsOf } from '../../components/screen/recordScreens';
+import { Screen } from '../../components/screen/Screen';
+import { LIST_PROPS } from '../../components/screen/scrolling';
+import { listOccurrences } from '../../domain/occurrence';
 import { CERTAINTIES, type Certainty, type Notebook } from '../../domain/records';
-import { useChildren } from '../../hooks/records';
-import { useToday, useWords } from '../../hooks/runtime';
+import { useNotebookRecords } from '../../hooks/records';
+import { useToday } from '../../hooks/runtime';
+import { useTranslator } from '../../hooks/translator';
+import { joinWithDots } from '../../i18n/phrases';
 import { space } from '../../theme/tokens';
-import { entryKey, EntryRow } from './EntryRow';
+import { EntryRow, getEntryKey } from './EntryRow';
 
 type Params = ParamsOf<'CategoryList'>;
 
@@ -26,18 +29,20 @@ function CategoryList({
   category,
 }: Params & { notebook: Notebook }): ReactNode {
   const navigation = useNavigation();
-  const { t } = useWords();
+  const { t } = useTranslator();
   const today = useToday();
   const [filter, setFilter] = useState<Certainty | 'all'>('all');
-  const dates = useChildren('dates', notebookId);
-  const notes = useChildren('notes', notebookId).filter((note) => note.category === category);
+  const dates = useNotebookRecords('dates', notebookId);
+  const notes = useNotebookRecords('notes', notebookId).filter(
+    (note) => note.category === category,
+  );
 
   const isDates = category === 'dates';
-  // Newest first, so that a note he has just saved is in sight.
+  // Newest first, so that a note that was just saved is visible.
   const shownNotes = notes
     .filter((note) => filter === 'all' || note.certainty === filter)
     .reverse();
-  const entries = [...(isDates ? occurrencesOf(dates, today) : []), ...shownNotes];
+  const entries = [...(isDates ? listOccurrences(dates, today) : []), ...shownNotes];
   const isEmpty = entries.length === 0 && notes.length === 0;
 
   const add: Action = {
@@ -51,11 +56,10 @@ function CategoryList({
 
   const filters = (
     <Choices
-      look="chips"
       label={t('categoryList.filter')}
       options={FILTERS}
       value={filter}
-      labelOf={(option) => t(option === 'all' ? 'categoryList.all' : `certainties.${option}`)}
+      getLabel={(option) => t(option === 'all' ? 'categoryList.all' : `certainties.${option}`)}
       onChange={setFilter}
     />
   );
@@ -81,17 +85,17 @@ function CategoryList({
 
   return (
     <Screen
-      title={t(isDates ? 'categoryList.datesTitle' : `categories.${category}`)}
+      title={joinWithDots(notebook.name, t(`categories.${category}`))}
       add={isEmpty ? undefined : add}
     >
       <GestureHandlerRootView>
         <FlatList
-          {...listBody}
+          {...LIST_PROPS}
           data={entries}
-          keyExtractor={entryKey}
+          keyExtractor={getEntryKey}
           renderItem={({ item, index }) => (
             <GroupSlice index={index} count={entries.length}>
-              <EntryRow entry={item} />
+              <EntryRow entry={item} personName={notebook.name} />
             </GroupSlice>
           )}
           ListHeaderComponent={notes.length > 0 ? filters : null}
@@ -103,6 +107,6 @@ function CategoryList({
   );
 }
 
-export const CategoryListScreen = notebookScreen<Params>(CategoryList);
+export const CategoryListScreen = withNotebook<Params>(CategoryList);
 
-const styles = StyleSheet.create({ filters: { marginBottom: space.md } });
+const styles = StyleSheet.create({ filters: { marginBottom: space.sm } });

@@ -1,31 +1,27 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { Icon } from '../../components/Icon';
-import type { RowBehaviour } from '../../components/Row';
-import { useWords } from '../../hooks/runtime';
+import { Icon } from '../../components/controls/Icon';
+import type { RowBehavior } from '../../components/controls/Row';
 import { useAppTheme } from '../../hooks/theme';
+import { useTranslator } from '../../hooks/translator';
 import { space } from '../../theme/tokens';
 
 const DISTANCE_TO_DELETE = 96;
 
 interface Props {
-  onOpen: () => void;
   onDelete: () => void;
-  /** Draws the row, which takes the tap and offers Delete to screen readers. */
-  children: (behaviour: RowBehaviour) => ReactNode;
+  /** Renders the row, which offers Delete to screen readers. */
+  children: (behavior: RowBehavior) => ReactNode;
 }
 
-export function SwipeToDelete({ onOpen, onDelete, children }: Props): ReactNode {
-  const { t } = useWords();
+export function SwipeToDelete({ onDelete, children }: Props): ReactNode {
+  const { t } = useTranslator();
   const { colors, tones } = useAppTheme();
-  const [swiping, setSwiping] = useState(false);
 
   return (
     <Swipeable
       rightThreshold={DISTANCE_TO_DELETE}
-      onSwipeableOpenStartDrag={() => setSwiping(true)}
-      onSwipeableClose={() => setSwiping(false)}
       onSwipeableOpen={onDelete}
       childrenContainerStyle={{ backgroundColor: colors.surface }}
       renderRightActions={() => (
@@ -35,8 +31,6 @@ export function SwipeToDelete({ onOpen, onDelete, children }: Props): ReactNode 
       )}
     >
       {children({
-        // Letting go of a mouse after a swipe also counts as a press.
-        onPress: () => (swiping ? undefined : onOpen()),
         accessibilityActions: [{ name: 'delete', label: t('common.delete') }],
         onAccessibilityAction: ({ nativeEvent }) => {
           if (nativeEvent.actionName === 'delete') onDelete();
@@ -51,6 +45,6 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'flex-end',
     justifyContent: 'center',
-    paddingRight: space.section,
+    paddingRight: space.gutter,
   },
 });

@@ -1,82 +1,66 @@
 import { useState, type ReactNode } from 'react';
-import { CheckRow } from '../../components/CheckRow';
-import { DiscardDialog } from '../../components/DiscardDialog';
-import { RowGroup } from '../../components/Panel';
-import { Section } from '../../components/Section';
-import { Text } from '../../components/Text';
+import { DiscardDialog } from '../../components/controls/DiscardDialog';
+import { InlineInput } from '../../components/controls/InlineInput';
+import { RowGroup } from '../../components/controls/Panel';
+import { ShowMoreRow } from '../../components/controls/Row';
+import { Section } from '../../components/controls/Section';
+import { GiftRow } from '../../components/gifts/GiftRow';
 import type { Day } from '../../domain/day';
-import { giftListOf } from '../../domain/gifts';
-import type { GiftIdea, ImportantDate } from '../../domain/records';
+import { parseGiftLine } from '../../domain/forms/giftForm';
+import { isGiven, listGiftsForDate } from '../../domain/gifts';
+import { findById, missingFrom } from '../../domain/lists';
+import type { ImportantDate } from '../../domain/records';
 import { isBlank } from '../../domain/text';
-import { useChildren } from '../../hooks/records';
-import { useActions, useToday, useWords } from '../../hooks/runtime';
+import { useNotebookRecords } from '../../hooks/records';
+import { useActions, useToday } from '../../hooks/runtime';
+import { useTranslator } from '../../hooks/translator';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { GiftInput } from './GiftInput';
+import { useTruncatedList } from '../../hooks/useTruncatedList';
 
-type ByGift<Value> = Partial<Record<string, Value>>;
+const INITIAL_ANY_OCCASION_COUNT = 5;
 
-export function GiftIdeas({
-  date,
-  onAdded,
-}: {
-  date: ImportantDate;
-  onAdded: () => void;
-}): ReactNode {
-  const { t } = useWords();
+export function GiftIdeas({ date }: { date: ImportantDate }): ReactNode {
+  const { t } = useTranslator();
   const today = useToday();
-  const { addGift, renameGift, setGiftBought, deleteGift } = useActions();
-  const gifts = useChildren('gifts', date.id);
-  const { given } = giftListOf(gifts, date, today);
+  const { addGift } = useActions();
+  const gifts = useNotebookRecords('gifts', date.notebookId);
+  const dates = useNotebookRecords('dates', date.notebookId);
   const [newText, setNewText] = useState('');
-  const [edits, setEdits] = useState<ByGift<string>>({});
-  const [tickedOn, setTickedOn] = useState<ByGift<Day>>({});
-  const hasEdits = gifts.some(({ id, text }) => (edits[id] ?? text) !== text);
-  const guard = useLeaveGuard(hasEdits || !isBlank(newText));
+  const { discardPrompt } = useLeaveGuard(!isBlank(newText));
 
-  // A late tick makes a gift given at once. Its row stays, or the next would slide under his finger.
-  const listed = gifts.filter((gift) => !given.includes(gift) || tickedOn[gift.id] === today);
-
-  const add = (text: string): void => {
-    if (!addGift(date.id, text)) return;
-    setNewText('');
-    onAdded();
-  };
-
-  const rowOf = (gift: GiftIdea): ReactNode => {
-    const edit = edits[gift.id];
-    const setEdit = (typed?: string): void => setEdits({ ...edits, [gift.id]: typed });
-    return edit === undefined ? (
-      <CheckRow
-        key={gift.id}
-        text={gift.text}
-        checked={gift.bought}
-        onChange={(bought) => {
-          setTickedOn({ ...tickedOn, [gift.id]: today });
-          setGiftBought(gift, bought);
-        }}
-        onEdit={() => setEdit(gift.text)}
-        onDelete={() => deleteGift(gift.id)}
-      >
-        {given.includes(gift) && <Text muted>{t('gifts.countedAsGiven')}</Text>}
-      </CheckRow>
-    ) : (
-      <GiftInput
-        key={gift.id}
-        value={edit}
-        onChangeText={setEdit}
-        onSubmit={(text) => renameGift(gift.id, text) && setEdit()}
-        onCancel={() => setEdit()}
-      />
-    );
-  };
+  // A tick can assign a gift or make it given. The rows then keep their order for the rest of the
+  // day, so that another row does not move under the finger.
+  const [lastTick, setLastTick] = useState<{ day: Day; rowIds: string[] }>();
+  const pinnedIds = lastTick?.day === today ? lastTick.rowIds : [];
+  const related = listGiftsForDate(date, { gifts, dates });
+  const pinned = pinnedIds.flatMap((id) => findById(related, id) ?? []);
+  const listed = [
+    ...pinned,
+    ...missingFrom(pinned, related).filter((gift) => !isGiven(gift, today)),
+  ];
+  const lastOwnIndex = listed.findLastIndex((gift) => gift.dateId === date.id);
+  const { visibleItems, ...truncation } = useTruncatedList(
+    listed,
+    lastOwnIndex + 1 + INITIAL_ANY_OCCASION_COUNT,
+  );
+  const pinRows = (): void => setLastTick({ day: today, rowIds: visibleItems.map(({ id }) => id) });
 
   return (
     <Section title={t('gifts.heading')}>
       <RowGroup>
-        {listed.map(rowOf)}
-        <GiftInput value={newText} onChangeText={setNewText} onSubmit={add} />
+        {visibleItems.map((gift) => (
+          <GiftRow key={gift.id} gift={gift} date={date} onTick={pinRows} />
+        ))}
+        {truncation.nextCount > 0 && <ShowMoreRow {...truncation} />}
+        <InlineInput
+          label={t('gifts.add')}
+          value={newText}
+          onChangeText={setNewText}
+          parse={parseGiftLine}
+          onAdd={(values) => addGift(date.notebookId, date.id, values)}
+        />
       </RowGroup>
-      <DiscardDialog question={guard.question} />
+      <DiscardDialog discardPrompt={discardPrompt} />
     </Section>
   );
 }

@@ -1,48 +1,30 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { RowGroup } from '../../components/Panel';
-import { Row } from '../../components/Row';
-import { RowMenu } from '../../components/RowMenu';
-import { Section } from '../../components/Section';
-import { Text } from '../../components/Text';
-import type { GiftIdea } from '../../domain/records';
-import { useActions, useWords } from '../../hooks/runtime';
-import { space } from '../../theme/tokens';
+import { RowGroup } from '../../components/controls/Panel';
+import { ShowMoreRow } from '../../components/controls/Row';
+import { Section } from '../../components/controls/Section';
+import { GivenGiftRow } from '../../components/gifts/GivenGiftRow';
+import { listGivenGifts } from '../../domain/gifts';
+import type { Notebook } from '../../domain/records';
+import { useNotebookRecords } from '../../hooks/records';
+import { useToday } from '../../hooks/runtime';
+import { useTranslator } from '../../hooks/translator';
+import { useTruncatedList } from '../../hooks/useTruncatedList';
 
-export function GivenBefore({ gifts }: { gifts: readonly GiftIdea[] }): ReactNode {
-  const { t, format } = useWords();
-  const { setGiftBought, deleteGift } = useActions();
+const INITIAL_ROW_COUNT = 5;
+
+export function GivenBefore({ notebook }: { notebook: Notebook }): ReactNode {
+  const { t } = useTranslator();
+  const given = listGivenGifts(useNotebookRecords('gifts', notebook.id), useToday());
+  const { visibleItems, ...truncation } = useTruncatedList(given, INITIAL_ROW_COUNT);
+  if (given.length === 0) return null;
   return (
     <Section title={t('gifts.given')}>
       <RowGroup>
-        {gifts.map((gift) => (
-          <View key={gift.id} style={styles.row}>
-            <View style={styles.gift}>
-              <Row
-                icon="gift-open-outline"
-                title={gift.text}
-                detail={gift.tickedFor !== null && <Text muted>{format.year(gift.tickedFor)}</Text>}
-              />
-            </View>
-            <RowMenu
-              text={gift.text}
-              options={[
-                {
-                  label: t('gifts.putBack'),
-                  icon: 'undo',
-                  onPress: () => setGiftBought(gift, false),
-                },
-              ]}
-              onDelete={() => deleteGift(gift.id)}
-            />
-          </View>
+        {visibleItems.map((gift) => (
+          <GivenGiftRow key={gift.id} gift={gift} notebook={notebook} />
         ))}
+        {truncation.nextCount > 0 && <ShowMoreRow {...truncation} />}
       </RowGroup>
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: space.xs },
-  gift: { flex: 1, marginRight: -space.md },
-});

@@ -1,76 +1,110 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { Choices } from '../../components/Choices';
-import { Panel } from '../../components/Panel';
-import { QuestionTip } from '../../components/QuestionTip';
-import { ReminderNotice } from '../../components/ReminderNotice';
+import { RowGroup } from '../../components/controls/Panel';
+import { SwitchRow } from '../../components/controls/SwitchRow';
+import { TextField } from '../../components/controls/TextField';
+import { PersonPicker } from '../../components/people/PersonPicker';
+import { QuestionTip } from '../../components/questions/QuestionTip';
+import { ReminderNotice } from '../../components/reminders/ReminderNotice';
 import { EditorScreen } from '../../components/screen/EditorScreen';
-import { notebookScreen, type ParamsOf } from '../../components/screen/recordScreens';
-import { SwitchRow } from '../../components/SwitchRow';
-import { TextField } from '../../components/TextField';
+import { withNotebook, type ParamsOf } from '../../components/screen/recordScreens';
+import { applyObservance, followsObservance } from '../../domain/forms/dateDraft';
+import { findObservance, OBSERVANCES } from '../../domain/occasions';
 import { isDateQuestion } from '../../domain/questions';
-import { DATE_KINDS, type Notebook } from '../../domain/records';
+import type { Notebook, Occasion } from '../../domain/records';
 import { useRecord } from '../../hooks/records';
-import { useActions, useWords } from '../../hooks/runtime';
+import { useActions } from '../../hooks/runtime';
+import { useTranslator } from '../../hooks/translator';
 import { DayFields } from './DayFields';
+import { KindFields } from './KindFields';
+import { ObservanceSheet, OccasionDayRow } from './OccasionDay';
 import { ReminderFields } from './ReminderFields';
 import { useDateEditor } from './useDateEditor';
 
 type Params = ParamsOf<'DateEditor'>;
 
-function DateEditor({ notebook, dateId, kind }: Params & { notebook: Notebook }): ReactNode {
-  const navigation = useNavigation();
-  const { t } = useWords();
+function DateEditor({
+  notebook: initialNotebook,
+  dateId,
+  kind,
+}: Params & { notebook: Notebook }): ReactNode {
+  const { t, region } = useTranslator();
   const { deleteDate } = useActions();
   const date = useRecord('dates', dateId);
-  const editor = useDateEditor(notebook, date, kind);
-  const { draft, change } = editor;
-  const [firstEmptyField] = useState((['title', 'day'] as const).find((field) => !draft[field]));
+  const editor = useDateEditor(initialNotebook, date, kind);
+  const { draft, change, notebook } = editor;
+  const { occasion } = draft;
+  const [isChoosingDay, setChoosingDay] = useState(false);
+  const [hasOwnDay, setHasOwnDay] = useState(
+    occasion !== null &&
+      !OBSERVANCES[occasion].some((observance) => followsObservance(draft, observance)),
+  );
+  const showsDayFields = occasion === null || hasOwnDay;
 
-  const leaveDeletedDate = (): void =>
-    navigation.dispatch(({ routes }) =>
-      StackActions.pop(routes.at(-2)?.name === 'DateDetail' ? 2 : 1),
-    );
+  const pickOccasion = (picked: Occasion): void => {
+    const observance = findObservance(picked, region);
+    change({ kind: 'other', occasion: picked, ...applyObservance(observance) });
+    setHasOwnDay(false);
+    setChoosingDay(!observance);
+  };
+  const pickFixedDay = (): void => {
+    change(applyObservance(undefined));
+    setHasOwnDay(true);
+  };
 
   return (
     <EditorScreen
       title={t(date ? 'dateEditor.editTitle' : 'dateEditor.newTitle')}
-      editor={editor}
-      remove={
-        date && {
-          label: t('dateEditor.delete'),
-          onPress: () => editor.finish(() => deleteDate(date.id), leaveDeletedDate),
-        }
+      accessory={
+        !date && (
+          <PersonPicker notebook={notebook} onChange={({ id }) => change({ notebookId: id })} />
+        )
       }
+      editor={editor}
+      remove={date && { label: t('dateEditor.delete'), onPress: () => deleteDate(date.id) }}
     >
-      {kind && isDateQuestion(kind) && <QuestionTip questionKey={kind} name={notebook.name} />}
-      <Choices
-        look="chips"
-        label={t('dateEditor.kind')}
-        options={DATE_KINDS}
-        value={draft.kind}
-        labelOf={(option) => t(`dateKinds.${option}`)}
-        onChange={(option) => change({ kind: option })}
-      />
+      <KindFields editor={editor} date={date} onPickOccasion={pickOccasion} />
       <TextField
         label={t('common.title')}
         value={draft.title}
         onChangeText={(title) => change({ title })}
-        error={editor.errorOf('title')}
-        autoFocus={firstEmptyField === 'title'}
+        error={editor.getError('title')}
       />
-      <DayFields editor={editor} autoFocus={firstEmptyField === 'day'} />
-      <Panel>
-        <SwitchRow
-          title={t('dateEditor.repeats')}
-          value={draft.repeatsYearly}
-          onChange={(repeatsYearly) => change({ repeatsYearly })}
-        />
-      </Panel>
+      {showsDayFields ? (
+        <DayFields editor={editor} autoFocus={!date && kind !== undefined} />
+      ) : (
+        <OccasionDayRow editor={editor} onPress={() => setChoosingDay(true)} />
+      )}
+      <RowGroup>
+        {showsDayFields && (
+          <SwitchRow
+            title={t('dateEditor.repeats')}
+            value={draft.repeatsYearly}
+            onChange={(repeatsYearly) => change({ repeatsYearly })}
+          />
+        )}
+        {draft.kind === 'other' && (
+          <SwitchRow
+            title={t('dateEditor.giftDay')}
+            value={draft.isGiftDay}
+            onChange={(isGiftDay) => change({ isGiftDay })}
+          />
+        )}
+      </RowGroup>
+      {kind && isDateQuestion(kind) && kind === draft.kind && (
+        <QuestionTip questionKey={kind} notebook={notebook} />
+      )}
       <ReminderFields draft={draft} change={change} />
       <ReminderNotice />
+      {isChoosingDay && occasion && (
+        <ObservanceSheet
+          editor={editor}
+          occasion={occasion}
+          onPickFixedDay={pickFixedDay}
+          onClose={() => setChoosingDay(false)}
+        />
+      )}
     </EditorScreen>
   );
 }
 
-export const DateEditorScreen = notebookScreen<Params>(DateEditor);
+export const DateEditorScreen = withNotebook<Params>(DateEditor);

@@ -1,15 +1,17 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { IconButton } from '../../components/Button';
-import { SelectField } from '../../components/SelectField';
-import { Text } from '../../components/Text';
-import { ErrorText, TextField } from '../../components/TextField';
-import { instantOf, yearOf } from '../../domain/day';
+import { IconButton } from '../../components/controls/Button';
+import { ErrorText } from '../../components/controls/ErrorText';
+import { SelectField } from '../../components/controls/SelectField';
+import { Text } from '../../components/controls/Text';
+import { TextField } from '../../components/controls/TextField';
+import { getInstant, getLocalDay } from '../../domain/day';
+import { applyCalendarDay, getCalendarDay } from '../../domain/forms/dateDraft';
 import { parseRecurrence } from '../../domain/forms/dateForm';
-import { dayInYear } from '../../domain/occurrence';
 import { isBlank } from '../../domain/text';
-import { useRuntime, useToday, useWords } from '../../hooks/runtime';
+import { useRuntime, useToday } from '../../hooks/runtime';
 import { useAppTheme } from '../../hooks/theme';
+import { useTranslator } from '../../hooks/translator';
 import { space } from '../../theme/tokens';
 import type { DateEditorState } from './useDateEditor';
 
@@ -20,9 +22,9 @@ interface Props {
   autoFocus: boolean;
 }
 
-export function DayFields({ editor: { draft, change, errorOf }, autoFocus }: Props): ReactNode {
+export function DayFields({ editor: { draft, change, getError }, autoFocus }: Props): ReactNode {
   const { Picker } = useRuntime().services;
-  const { t, format } = useWords();
+  const { t, format } = useTranslator();
   const { colors } = useAppTheme();
   const { fontScale } = useWindowDimensions();
   const today = useToday();
@@ -31,19 +33,9 @@ export function DayFields({ editor: { draft, change, errorOf }, autoFocus }: Pro
 
   const recurrence = parseRecurrence(draft, today).values;
   const impliedYear = isBlank(draft.year) && !typingYear ? recurrence?.year : null;
-  const pickerDay = recurrence ? dayInYear(recurrence, recurrence.year ?? yearOf(today)) : today;
-
-  const pick = (picked: Date): void => {
-    const year = picked.getFullYear();
-    // The picker always has a year. On a yearly date, this year or next only means "the coming one".
-    const onlyTheDay =
-      draft.repeatsYearly && isBlank(draft.year) && [0, 1].includes(year - yearOf(today));
+  const pickDay = (picked: Date): void => {
     setPicking(false);
-    change({
-      day: String(picked.getDate()),
-      month: picked.getMonth() + 1,
-      year: onlyTheDay ? '' : format.yearDigits(year),
-    });
+    change(applyCalendarDay(draft, getLocalDay(picked), today, format.yearDigits));
   };
 
   return (
@@ -54,7 +46,7 @@ export function DayFields({ editor: { draft, change, errorOf }, autoFocus }: Pro
             label={t('dateEditor.day')}
             value={draft.day}
             onChangeText={(day) => change({ day })}
-            invalid={errorOf('day') !== undefined}
+            invalid={getError('day') !== undefined}
             inputMode="numeric"
             autoFocus={autoFocus}
           />
@@ -64,12 +56,12 @@ export function DayFields({ editor: { draft, change, errorOf }, autoFocus }: Pro
             label={t('dateEditor.month')}
             options={MONTHS}
             value={draft.month}
-            labelOf={format.monthName}
+            getLabel={format.monthName}
             onChange={(month) => change({ month })}
-            invalid={errorOf('month') !== undefined}
+            invalid={getError('month') !== undefined}
           />
         </View>
-        <View style={[styles.grow, styles.year, { flexBasis: 132 * fontScale }]}>
+        <View style={[styles.grow, styles.year, { flexBasis: 124 * fontScale }]}>
           <View style={styles.fill}>
             <TextField
               label={t('dateEditor.year')}
@@ -77,10 +69,10 @@ export function DayFields({ editor: { draft, change, errorOf }, autoFocus }: Pro
               value={impliedYear ? format.yearDigits(impliedYear) : draft.year}
               onChangeText={(year) => {
                 setTypingYear(true);
-                change({ year });
+                change({ year, countsYears: true });
               }}
               onBlur={() => setTypingYear(false)}
-              invalid={errorOf('year') !== undefined}
+              invalid={getError('year') !== undefined}
               inputMode="numeric"
             />
           </View>
@@ -92,11 +84,11 @@ export function DayFields({ editor: { draft, change, errorOf }, autoFocus }: Pro
           />
         </View>
       </View>
-      <ErrorText error={errorOf('day')} />
-      <ErrorText error={errorOf('month')} />
-      <ErrorText error={errorOf('year')} />
+      <ErrorText error={getError('day')} />
+      <ErrorText error={getError('month')} />
+      <ErrorText error={getError('year')} />
       {draft.repeatsYearly && isBlank(draft.year) && (
-        <Text variant="bodySmall" muted style={styles.hint}>
+        <Text variant="caption" muted style={styles.hint}>
           {t('dateEditor.yearHint')}
         </Text>
       )}
@@ -104,8 +96,8 @@ export function DayFields({ editor: { draft, change, errorOf }, autoFocus }: Pro
         <Picker
           mode="date"
           title={t('dateEditor.calendar')}
-          value={instantOf(pickerDay)}
-          onPick={pick}
+          value={getInstant(getCalendarDay(draft, today))}
+          onPick={pickDay}
           onDismiss={() => setPicking(false)}
         />
       )}

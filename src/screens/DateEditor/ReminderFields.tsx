@@ -1,41 +1,43 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Choices } from '../../components/Choices';
-import { IconLine } from '../../components/IconLine';
-import { RowGroup } from '../../components/Panel';
-import { Section } from '../../components/Section';
-import { SwitchRow } from '../../components/SwitchRow';
-import { Text } from '../../components/Text';
-import { TimeRow } from '../../components/TimeRow';
-import { dayOf, timeOf } from '../../domain/day';
+import { Choices } from '../../components/controls/Choices';
+import { IconLine } from '../../components/controls/IconLine';
+import { RowGroup } from '../../components/controls/Panel';
+import { Section } from '../../components/controls/Section';
+import { SwitchRow } from '../../components/controls/SwitchRow';
+import { TimeRow } from '../../components/reminders/TimeRow';
+import { getLocalDay, getLocalTime } from '../../domain/day';
 import { parseRecurrence, type DateDraft } from '../../domain/forms/dateForm';
 import { ADVANCE_DAYS } from '../../domain/records';
-import { nextFirings, whySilent } from '../../domain/reminders/firings';
-import { useRuntime, useToday, useWords } from '../../hooks/runtime';
+import { getNoReminderReason, listNextFirings } from '../../domain/reminders/firings';
+import { useRuntime, useToday } from '../../hooks/runtime';
+import { useTranslator } from '../../hooks/translator';
 import { formatDayWithOptionalYear } from '../../i18n/phrases';
 import type { DateEditorState } from './useDateEditor';
 
 function FirstReminder({ draft }: { draft: DateDraft }): ReactNode {
   const { now } = useRuntime().services;
-  const words = useWords();
+  const translator = useTranslator();
   const today = useToday();
-  const { t, format } = words;
+  const { t, format } = translator;
   const recurrence = parseRecurrence(draft, today).values;
   if (!recurrence) return null;
 
   const rule = { ...draft, ...recurrence };
-  const [first] = nextFirings(rule, now());
+  const [first] = listNextFirings(rule, now());
   if (!first) {
     return (
-      <IconLine icon="bell-off-outline">{t(`reminders.silent.${whySilent(rule, today)}`)}</IconLine>
+      <IconLine icon="bell-off-outline">
+        {t(`reminders.silent.${getNoReminderReason(rule, today)}`)}
+      </IconLine>
     );
   }
   const { fireAt, lead } = first;
   return (
     <IconLine icon="bell-check-outline">
       {t('dateEditor.firstReminder', {
-        day: formatDayWithOptionalYear(words, dayOf(fireAt), today),
-        time: format.time(timeOf(fireAt)),
+        day: formatDayWithOptionalYear(translator, getLocalDay(fireAt), today),
+        time: format.time(getLocalTime(fireAt)),
         lead: t(lead === 0 ? 'dateEditor.leadOnDay' : 'reminders.daysAhead', { count: lead }),
       })}
     </IconLine>
@@ -46,18 +48,17 @@ export function ReminderFields({
   draft,
   change,
 }: Pick<DateEditorState, 'draft' | 'change'>): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslator();
   const none = t('dateEditor.noAdvance');
   return (
     <>
-      <Section title={t('dateEditor.ahead')} aside={<Text muted>{t('dateEditor.aheadUnit')}</Text>}>
+      <Section title={t('dateEditor.ahead')}>
         <Choices
-          look="segments"
           label={t('dateEditor.ahead')}
           options={ADVANCE_DAYS}
           value={draft.advanceDays}
-          labelOf={(days) => (days === 0 ? none : String(days))}
-          spokenLabelOf={(count) => (count === 0 ? none : t('reminders.daysAhead', { count }))}
+          getLabel={(days) => (days === 0 ? none : String(days))}
+          getSpokenLabel={(count) => (count === 0 ? none : t('reminders.daysAhead', { count }))}
           onChange={(advanceDays) => change({ advanceDays })}
         />
       </Section>

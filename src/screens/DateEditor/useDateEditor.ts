@@ -1,54 +1,79 @@
+import { editDateDraft } from '../../domain/forms/dateDraft';
 import { parseDateForm, type DateDraft, type DateValues } from '../../domain/forms/dateForm';
+import { selectByNotebook } from '../../domain/indexes';
+import { findById } from '../../domain/lists';
 import type { DateKind, ImportantDate, Notebook } from '../../domain/records';
 import { isBlank } from '../../domain/text';
-import { useChildren, useSetting } from '../../hooks/records';
-import { useActions, useToday, useWords } from '../../hooks/runtime';
+import { useSetting } from '../../hooks/records';
+import { useActions, useAppState, useToday } from '../../hooks/runtime';
+import { useTranslator } from '../../hooks/translator';
 import { useEditor, type Editor } from '../../hooks/useEditor';
-import { suggestedDateTitle } from '../../i18n/phrases';
-import type { Words } from '../../i18n/words';
+import { hasSuggestedTitle, suggestDateTitle } from '../../i18n/dateTitles';
+import type { Translator } from '../../i18n/translator';
 
-export type DateEditorState = Editor<DateDraft, DateValues>;
+export interface DateEditorState extends Editor<DateDraft, DateValues> {
+  /** The notebook that the draft is in. */
+  notebook: Notebook;
+}
 
-function draftOf(date: ImportantDate, { format }: Words): DateDraft {
-  const { id, notebookId, scheduledIds, day, year, ...values } = date;
+function createDraft(date: ImportantDate, { format }: Translator): DateDraft {
+  const { id, scheduledIds, day, year, ...values } = date;
   return { ...values, day: String(day), year: year === null ? '' : format.yearDigits(year) };
 }
 
+/** The first usual kind that the person lacks. */
+function suggestKind({ relation }: Notebook, dates: readonly ImportantDate[]): DateKind {
+  const usualKinds: DateKind[] =
+    relation === 'partner' ? ['birthday', 'anniversary'] : ['birthday'];
+  return usualKinds.find((kind) => !dates.some((date) => date.kind === kind)) ?? 'other';
+}
+
 export function useDateEditor(
-  notebook: Notebook,
+  initialNotebook: Notebook,
   date: ImportantDate | undefined,
-  wantedKind: DateKind | undefined,
+  initialKind: DateKind | undefined,
 ): DateEditorState {
-  const words = useWords();
+  const translator = useTranslator();
   const today = useToday();
   const { saveDate } = useActions();
   const remindTime = useSetting('defaultRemindTime');
-  const hasBirthday = useChildren('dates', notebook.id).some((each) => each.kind === 'birthday');
-  const afterBirthday = notebook.relation === 'partner' ? 'anniversary' : 'other';
-  const kind = wantedKind ?? (hasBirthday ? afterBirthday : 'birthday');
-  const titleFor = (chosen: DateKind): string => suggestedDateTitle(words, chosen, notebook.name);
+  const notebooks = useAppState((state) => state.data.notebooks);
+  const dates = useAppState((state) => state.data.dates);
 
+  const getNotebook = (draft: DateDraft): Notebook =>
+    findById(notebooks, draft.notebookId) ?? initialNotebook;
+  const suggestTitle = (draft: DateDraft): string =>
+    suggestDateTitle(translator.language, draft, getNotebook(draft));
   const blank: DateDraft = {
-    kind,
-    title: titleFor(kind),
+    notebookId: initialNotebook.id,
+    kind: initialKind ?? suggestKind(initialNotebook, selectByNotebook(dates, initialNotebook.id)),
+    occasion: null,
+    title: '',
+    rule: null,
     day: '',
     month: null,
     year: '',
+    countsYears: true,
     repeatsYearly: true,
+    isGiftDay: true,
     advanceDays: 7,
     remindDayBefore: true,
     remindOnDay: true,
     remindTime,
   };
 
-  return useEditor({
-    initial: date ? draftOf(date, words) : blank,
+  const editor = useEditor({
+    initial: date ? createDraft(date, translator) : { ...blank, title: suggestTitle(blank) },
     edit(draft, changes) {
-      const titleIsOurs = isBlank(draft.title) || draft.title === titleFor(draft.kind);
-      const title = changes.kind && titleIsOurs ? titleFor(changes.kind) : draft.title;
-      return { ...draft, title, ...changes };
+      const edited = editDateDraft(draft, changes, today);
+      const isTitleSuggested = isBlank(draft.title) || hasSuggestedTitle(draft, getNotebook(draft));
+      const changesSuggestion = suggestTitle(edited) !== suggestTitle(draft);
+      return isTitleSuggested && changesSuggestion
+        ? { ...edited, title: suggestTitle(edited) }
+        : edited;
     },
-    parse: (draft) => parseDateForm(draft, today),
-    save: (values) => saveDate(notebook.id, date?.id, values),
+    parse: (draft) => parseDateForm(draft, today, selectByNotebook(dates, draft.notebookId), date),
+    save: (values) => saveDate(date?.id, values),
   });
+  return { ...editor, notebook: getNotebook(editor.draft) };
 }

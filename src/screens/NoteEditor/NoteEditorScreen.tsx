@@ -1,112 +1,91 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useRef, type ReactNode } from 'react';
-import type { TextInput } from 'react-native';
-import { CertaintyPicker } from '../../components/CertaintyPicker';
-import { RowGroup } from '../../components/Panel';
+import { useRef, type ReactNode } from 'react';
+import { TextInput } from 'react-native';
+import { SelectChip } from '../../components/controls/SelectChip';
+import { MeaningPicker } from '../../components/notes/MeaningPicker';
+import { PersonPicker } from '../../components/people/PersonPicker';
 import { EditorScreen } from '../../components/screen/EditorScreen';
-import { notebookScreen, type ParamsOf } from '../../components/screen/recordScreens';
-import { SelectField } from '../../components/SelectField';
-import { TextField } from '../../components/TextField';
+import { withNotebook, type ParamsOf } from '../../components/screen/recordScreens';
 import { CATEGORIES, type Category } from '../../domain/questions';
-import type { Notebook } from '../../domain/records';
+import { CERTAINTIES, type Notebook } from '../../domain/records';
 import { isBlank } from '../../domain/text';
 import { useRecord } from '../../hooks/records';
-import { useActions, useWords } from '../../hooks/runtime';
+import { useActions } from '../../hooks/runtime';
+import { useTranslator } from '../../hooks/translator';
 import { useNoteEditor } from '../../hooks/useNoteEditor';
-import { IdeaSwitchRow } from './IdeaSwitchRow';
-import { QuestionLinkRow } from './QuestionLinkRow';
+import { MeaningEffects } from './MeaningEffects';
+import { NoteFields } from './NoteFields';
+import { QuestionLink } from './QuestionLink';
 import { TitleChips } from './TitleChips';
 
 type Params = ParamsOf<'NoteEditor'>;
 
-function NoteEditor({ notebook, noteId, category }: Params & { notebook: Notebook }): ReactNode {
+function NoteForm({
+  notebook: initialNotebook,
+  noteId,
+  category,
+}: Params & { notebook: Notebook }): ReactNode {
   const navigation = useNavigation();
-  const { t, question } = useWords();
+  const { t } = useTranslator();
   const { deleteNote } = useActions();
   const note = useRecord('notes', noteId);
-  const editor = useNoteEditor(notebook, note ?? { category });
-  const { draft, change } = editor;
-  const readDraft = useDeferredValue(draft);
-  const details = useRef<TextInput>(null);
-  const focusDetails = (): void => details.current?.focus();
+  const editor = useNoteEditor(initialNotebook, note ?? { category });
+  const { draft, change, notebook, meaning } = editor;
+  const detailsRef = useRef<TextInput>(null);
 
   const chooseCategory = (chosen: Category): void => {
     const params = { notebookId: notebook.id };
     if (chosen !== 'dates') change({ category: chosen });
-    // What he has typed waits for him under the Date Editor.
-    else if (!isBlank(draft.title + draft.value))
-      navigation.navigate('DateEditor', { ...params, kind: 'other' });
+    // A draft with text stays in the stack, under the Date Editor.
+    else if (!isBlank(draft.title + draft.value)) navigation.navigate('DateEditor', params);
     else navigation.dispatch(StackActions.replace('DateEditor', params));
   };
+
+  const footerControls = (
+    <>
+      <SelectChip
+        label={t('noteEditor.category')}
+        options={CATEGORIES}
+        value={draft.category}
+        getLabel={(option) => t(`categories.${option}`)}
+        onChange={chooseCategory}
+      />
+      <SelectChip
+        label={t('noteEditor.certainty')}
+        options={CERTAINTIES}
+        value={draft.certainty}
+        getLabel={(option) => t(`certainties.${option}`)}
+        onChange={(certainty) => change({ certainty })}
+      />
+    </>
+  );
 
   return (
     <EditorScreen
       title={t(note ? 'noteEditor.editTitle' : 'noteEditor.newTitle')}
-      editor={editor}
-      remove={
-        note && {
-          label: t('noteEditor.delete'),
-          onPress: () => editor.finish(() => deleteNote(note.id)),
-        }
+      accessory={
+        <PersonPicker notebook={notebook} onChange={({ id }) => change({ notebookId: id })} />
       }
+      editor={editor}
+      footerControls={meaning !== 'gift' && footerControls}
+      remove={note && { label: t('noteEditor.delete'), onPress: () => deleteNote(note.id) }}
     >
-      <SelectField
-        label={t('noteEditor.category')}
-        options={CATEGORIES}
-        value={draft.category}
-        labelOf={(option) => t(`categories.${option}`)}
-        onChange={chooseCategory}
-      />
-      {!note && (
+      <NoteFields editor={editor} detailsRef={detailsRef} autoFocus={!note} />
+      <MeaningPicker personName={notebook.name} value={meaning} onChange={editor.chooseMeaning} />
+      {isBlank(draft.title) && (
         <TitleChips
-          category={draft.category}
-          title={draft.title}
-          onPick={(choice) => {
-            change(choice);
-            focusDetails();
+          category={draft.isCategorySuggested ? null : draft.category}
+          notebook={notebook}
+          onPick={(changes) => {
+            change(changes);
+            detailsRef.current?.focus();
           }}
         />
       )}
-      <TextField
-        label={t('common.title')}
-        value={draft.title}
-        onChangeText={(title) => change({ title })}
-        error={editor.errorOf('title')}
-        autoFocus={!note}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={focusDetails}
-      />
-      <TextField
-        ref={details}
-        multiline
-        label={t('noteEditor.details')}
-        value={draft.value}
-        onChangeText={(value) => change({ value })}
-        error={editor.errorOf('value')}
-      />
-      <CertaintyPicker value={draft.certainty} onChange={(certainty) => change({ certainty })} />
-      <RowGroup>
-        <QuestionLinkRow
-          name={notebook.name}
-          category={draft.category}
-          questionKey={draft.questionKey}
-          onChange={(questionKey) => {
-            change({ questionKey });
-            if (questionKey && isBlank(draft.title)) {
-              change({ title: question(questionKey, notebook.name).title });
-            }
-          }}
-        />
-        <IdeaSwitchRow
-          notebook={notebook}
-          noteId={noteId}
-          draft={readDraft}
-          onChange={(ideaUse) => change({ ideaUse })}
-        />
-      </RowGroup>
+      <MeaningEffects editor={editor} />
+      {meaning !== 'gift' && <QuestionLink editor={editor} />}
     </EditorScreen>
   );
 }
 
-export const NoteEditorScreen = notebookScreen<Params>(NoteEditor);
+export const NoteEditorScreen = withNotebook<Params>(NoteForm);

@@ -1,37 +1,56 @@
 import type { ReactNode } from 'react';
-import { Choices } from '../../components/Choices';
-import type { NoteValues } from '../../domain/forms/noteForm';
-import { QUESTION_CATEGORY, QUESTION_KEYS } from '../../domain/questions';
-import { useWords } from '../../hooks/runtime';
+import { Chip, ChipGroup } from '../../components/controls/Chip';
+import type { NoteDraft } from '../../domain/forms/noteForm';
+import { NOTE_QUESTIONS, QUESTION_CATEGORY, type Category } from '../../domain/questions';
+import type { Notebook } from '../../domain/records';
+import { useTranslator } from '../../hooks/translator';
 
-/** Offered after the titles of the category's questions. */
-const MORE_TITLES = {
-  food: ['drink', 'place'],
-  habits: ['pastime'],
-  sizes: ['trousers'],
-  dates: [],
-  fears: ['needsMe'],
-  small: ['wish'],
-} as const;
+/** Titles that answer no question, with their categories. */
+const EXTRA_TITLES = [
+  ['drink', 'food'],
+  ['place', 'food'],
+  ['pastime', 'habits'],
+  ['trousers', 'sizes'],
+  ['needsMe', 'fears'],
+  ['wish', 'small'],
+] as const;
 
-interface Props extends Pick<NoteValues, 'category' | 'title'> {
-  onPick: (choice: Pick<NoteValues, 'title' | 'questionKey'>) => void;
+/** Offered while no category has been picked. */
+const GENERAL_KEYS: readonly string[] = [
+  'allergies',
+  'favourite_food',
+  'shoe_size',
+  'favourite_flower',
+  'wish',
+];
+
+interface Props {
+  category: Category | null;
+  notebook: Notebook;
+  onPick: (changes: Partial<NoteDraft>) => void;
 }
 
-export function TitleChips({ category, title, onPick }: Props): ReactNode {
-  const { t, question } = useWords();
-  const keys = QUESTION_KEYS.filter((key) => QUESTION_CATEGORY[key] === category);
-  const keyByTitle = new Map(keys.map((key) => [question(key, '').title, key]));
-  const moreTitles = MORE_TITLES[category].map((name) => t(`noteEditor.titles.${name}`));
+export function TitleChips({ category, notebook, onPick }: Props): ReactNode {
+  const { t, getQuestion } = useTranslator();
+  const chips = [
+    ...NOTE_QUESTIONS.map((key) => ({
+      key,
+      title: getQuestion(key, notebook).title,
+      category: QUESTION_CATEGORY[key],
+      questionKey: key,
+    })),
+    ...EXTRA_TITLES.map(([key, ownCategory]) => ({
+      key,
+      title: t(`noteEditor.titles.${key}`),
+      category: ownCategory,
+    })),
+  ].filter((chip) => (category ? chip.category === category : GENERAL_KEYS.includes(chip.key)));
 
   return (
-    <Choices
-      look="chips"
-      label={t('noteEditor.suggestions')}
-      options={[...keyByTitle.keys(), ...moreTitles]}
-      value={title}
-      labelOf={(option) => option}
-      onChange={(option) => onPick({ title: option, questionKey: keyByTitle.get(option) ?? null })}
-    />
+    <ChipGroup role="group" aria-label={t('noteEditor.suggestions')}>
+      {chips.map(({ key, ...changes }) => (
+        <Chip key={key} label={changes.title} onPress={() => onPick(changes)} />
+      ))}
+    </ChipGroup>
   );
 }

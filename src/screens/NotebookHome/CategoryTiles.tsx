@@ -1,60 +1,89 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { CERTAINTY_LOOKS } from '../../components/Badge';
-import { CATEGORY_ICONS } from '../../components/categoryIcons';
-import { Disc } from '../../components/Disc';
-import { Icon } from '../../components/Icon';
-import { Panel } from '../../components/Panel';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
+import { Disc } from '../../components/controls/Disc';
+import { Icon } from '../../components/controls/Icon';
+import { Panel } from '../../components/controls/Panel';
+import { Text } from '../../components/controls/Text';
+import { Touchable } from '../../components/controls/Touchable';
+import { CATEGORY_ICONS } from '../../components/notes/categoryIcons';
+import { listOccurrences } from '../../domain/occurrence';
 import { CATEGORIES, type Category } from '../../domain/questions';
-import { useChildren } from '../../hooks/records';
-import { useWords } from '../../hooks/runtime';
-import { useAppTheme } from '../../hooks/theme';
-import { spoken } from '../../i18n/phrases';
+import type { Note, Notebook } from '../../domain/records';
+import { oneLine } from '../../domain/text';
+import { useNotebookRecords } from '../../hooks/records';
+import { useToday } from '../../hooks/runtime';
+import { useAppTheme, useNotebookTone } from '../../hooks/theme';
+import { useTranslator } from '../../hooks/translator';
+import { hasOfferedTitle, joinForSpeech, joinList } from '../../i18n/phrases';
 import { space } from '../../theme/tokens';
 
-function Tile({ notebookId, category }: { notebookId: string; category: Category }): ReactNode {
+const PREVIEW_COUNT = 3;
+const MIN_TILE_WIDTH = 112;
+
+function previewNote(note: Note): string {
+  if (note.category === 'sizes') return oneLine(`${note.title} ${note.value}`);
+  return hasOfferedTitle(note) ? oneLine(note.value) : note.title;
+}
+
+function Tile({ notebook, category }: { notebook: Notebook; category: Category }): ReactNode {
   const navigation = useNavigation();
-  const { t } = useWords();
-  const { colors, tones } = useAppTheme();
-  const notes = useChildren('notes', notebookId).filter((note) => note.category === category);
-  const dates = useChildren('dates', notebookId);
-  const count = notes.length + (category === 'dates' ? dates.length : 0);
-  const toAsk = notes.filter((note) => note.certainty === 'ask_again').length;
+  const translator = useTranslator();
+  const today = useToday();
+  const { tones } = useAppTheme();
+  const { ink } = useNotebookTone(notebook.color);
+  const notes = useNotebookRecords('notes', notebook.id).filter(
+    (note) => note.category === category,
+  );
+  const allDates = useNotebookRecords('dates', notebook.id);
+
+  const { t, format } = translator;
+  const dates = category === 'dates' ? allDates : [];
+  const count = notes.length + dates.length;
+  const askAgainCount = notes.filter((note) => note.certainty === 'ask_again').length;
   const name = t(`categories.${category}`);
+  const preview = joinList(translator, [
+    ...listOccurrences(dates, today)
+      .slice(0, PREVIEW_COUNT)
+      .map(({ day }) => format.day(day, 'dayAndMonth')),
+    ...notes.slice(-PREVIEW_COUNT).reverse().map(previewNote),
+  ]);
 
   return (
     <Panel style={styles.grow}>
       <Touchable
-        aria-label={spoken(
+        aria-label={joinForSpeech(
           t('home.tile', { category: name, count }),
-          toAsk > 0 && t('home.toAskAgain', { count: toAsk }),
+          askAgainCount > 0 && t('home.toAskAgain', { count: askAgainCount }),
         )}
-        onPress={() => navigation.navigate('CategoryList', { notebookId, category })}
+        onPress={() => navigation.navigate('CategoryList', { notebookId: notebook.id, category })}
         style={[styles.grow, styles.tile]}
       >
-        <Text variant="labelMedium">{name}</Text>
-        <View style={styles.top}>
+        <View aria-hidden style={styles.top}>
           <View style={styles.grow}>
-            <Icon name={CATEGORY_ICONS[category]} color={colors.primary} />
+            <Icon name={CATEGORY_ICONS[category]} color={ink} />
           </View>
-          {toAsk > 0 && <Disc size={22} tone={tones[CERTAINTY_LOOKS.ask_again.tone]} icon="help" />}
+          {askAgainCount > 0 && <Disc size={22} tone={tones.soon} icon="help" />}
           <Text muted>{count}</Text>
         </View>
+        <Text variant="labelSmall">{name}</Text>
+        <Text aria-hidden variant="caption" muted numberOfLines={1}>
+          {preview || t('home.emptyTile')}
+        </Text>
       </Touchable>
     </Panel>
   );
 }
 
-export function CategoryTiles({ notebookId }: { notebookId: string }): ReactNode {
-  const width = useWindowDimensions().fontScale > 1.3 ? '50%' : '33.3%';
+export function CategoryTiles({ notebook }: { notebook: Notebook }): ReactNode {
+  const { fontScale } = useAppTheme();
+  const contentWidth = useWindowDimensions().width - 2 * space.gutter;
+  const width = contentWidth >= 3 * MIN_TILE_WIDTH * fontScale ? '33.3%' : '50%';
   return (
     <View style={styles.grid}>
       {CATEGORIES.map((category) => (
         <View key={category} style={[styles.cell, { width }]}>
-          <Tile notebookId={notebookId} category={category} />
+          <Tile notebook={notebook} category={category} />
         </View>
       ))}
     </View>
@@ -65,13 +94,6 @@ const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
   cell: { padding: space.xs },
-  // Reversed, so that the name is read before the count.
-  tile: {
-    flexDirection: 'column-reverse',
-    justifyContent: 'flex-end',
-    gap: 6,
-    paddingVertical: 10,
-    paddingLeft: space.md,
-  },
-  top: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingRight: space.md },
+  tile: { padding: space.md, paddingVertical: space.block },
+  top: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

@@ -1,173 +1,173 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { IconLine } from '../../components/IconLine';
-import { Panel } from '../../components/Panel';
-import { Row } from '../../components/Row';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
+import { Button } from '../../components/controls/Button';
+import { playLightHaptic } from '../../components/controls/haptics';
+import { IconLine } from '../../components/controls/IconLine';
+import { Panel } from '../../components/controls/Panel';
+import { Quote } from '../../components/controls/Quote';
+import { Text } from '../../components/controls/Text';
+import { Touchable } from '../../components/controls/Touchable';
+import { quoteNote } from '../../domain/notes';
 import type { Notebook, WeeklyIdea } from '../../domain/records';
-import { unansweredIdeaQuestion } from '../../domain/score';
-import { useGlide } from '../../hooks/motion';
-import { useAnswers, useRecord } from '../../hooks/records';
-import { useActions, useAppState, useWords } from '../../hooks/runtime';
+import { useAnimatedNumber } from '../../hooks/motion';
+import { useRecord } from '../../hooks/records';
+import { useActions, useAppState } from '../../hooks/runtime';
 import { useAppTheme } from '../../hooks/theme';
-import { useOpenQuestion } from '../../hooks/useOpenQuestion';
-import { thisWeeksIdea } from '../../store/selectors';
-import { radius, space, TOUCH_TARGET } from '../../theme/tokens';
+import { useTranslator } from '../../hooks/translator';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { selectWeekIdea } from '../../store/selectors';
+import { space, TOUCH_TARGET } from '../../theme/tokens';
 import { IdeaMenu } from './IdeaMenu';
+import { NoIdeaYet } from './NoIdeaYet';
+import { NudgeOffer } from './NudgeOffer';
 
-function Headline({ text, fadeIn }: { text: string; fadeIn?: boolean }): ReactNode {
+interface IdeaProps {
+  idea: WeeklyIdea;
+  notebook: Notebook;
+}
+
+function IdeaSentence({ text, fadesIn }: { text: string; fadesIn?: boolean }): ReactNode {
   const { ink } = useAppTheme().tones.accent;
-  const opacity = useGlide(1, fadeIn ? 0 : 1);
+  const opacity = useAnimatedNumber(1, fadesIn ? 0 : 1);
+  useAnnouncement(fadesIn && text);
   return (
     <Animated.View style={{ opacity }}>
-      <Text variant="titleLarge" color={ink}>
+      <Text variant="heading" color={ink}>
         {text}
       </Text>
     </Animated.View>
   );
 }
 
-function NoIdeaYet({ notebook: { id, name } }: { notebook: Notebook }): ReactNode {
+function ShownIdea({ idea, notebook, onDone }: IdeaProps & { onDone: () => void }): ReactNode {
   const navigation = useNavigation();
-  const { t, question } = useWords();
+  const { t } = useTranslator();
   const { ink } = useAppTheme().tones.accent;
-  const offered = unansweredIdeaQuestion(useAnswers(id));
-  const openQuestion = useOpenQuestion(id);
-  const addNote = (): void =>
-    navigation.navigate('NoteEditor', { notebookId: id, category: 'small' });
-
-  return (
-    <View style={styles.spaced}>
-      <View>
-        <Headline text={t('idea.empty')} />
-        <Text color={ink}>{t('idea.emptyHint', { name })}</Text>
-      </View>
-      {offered && (
-        <Panel>
-          <Row
-            chevron
-            icon="comment-question-outline"
-            title={question(offered, name).prompt}
-            onPress={() => openQuestion(offered)}
-          />
-        </Panel>
-      )}
-      <View style={styles.buttons}>
-        <Button filled icon="plus" label={t('idea.addNote')} onPress={addNote} />
-      </View>
-    </View>
-  );
-}
-
-function OpenIdea({ idea }: { idea: WeeklyIdea }): ReactNode {
-  const navigation = useNavigation();
-  const { t } = useWords();
-  const { ink } = useAppTheme().tones.accent;
-  const { markIdea, showAnotherIdea } = useActions();
+  const { showAnotherIdea } = useActions();
   const note = useRecord('notes', idea.sourceNoteId);
-  const [firstText] = useState(idea.text);
-  const { id, notebookId, text } = idea;
+  const [initialText] = useState(idea.text);
 
   return (
     <>
       <View aria-live="polite">
-        <Headline key={text} text={text} fadeIn={text !== firstText} />
+        <IdeaSentence key={idea.text} text={idea.text} fadesIn={idea.text !== initialText} />
       </View>
       {note && (
         <Touchable
           style={styles.source}
           onPress={() =>
-            navigation.navigate('NoteEditor', {
-              notebookId,
-              noteId: note.id,
-              category: note.category,
-            })
+            navigation.navigate('NoteEditor', { notebookId: note.notebookId, noteId: note.id })
           }
         >
-          <Text color={ink} style={styles.link}>
-            {t('idea.source', { title: note.title })}
-          </Text>
+          <Quote color={ink} maxLines={4}>
+            {quoteNote(note)}
+          </Quote>
         </Touchable>
       )}
-      <View style={styles.buttons}>
-        <Button
-          filled
-          icon="check"
-          label={t('idea.done')}
-          onPress={() => markIdea(id, { done: true })}
-        />
-        <Button
-          icon="refresh"
-          color={ink}
-          label={t('idea.another')}
-          onPress={() => showAnotherIdea(notebookId)}
-        />
+      {/* Plain text replaces the buttons, so the second tap of a double tap hits no control. */}
+      <View aria-live="polite" style={styles.buttons}>
+        {idea.done ? (
+          <IconLine icon="check-circle" color={ink}>
+            {t('idea.finished')}
+          </IconLine>
+        ) : (
+          <>
+            <Button filled icon="check" label={t('idea.done')} onPress={onDone} />
+            <Button
+              icon="refresh"
+              color={ink}
+              label={t('idea.another')}
+              onPress={() => showAnotherIdea(notebook)}
+            />
+          </>
+        )}
       </View>
     </>
   );
 }
 
-function ClosedIdea({ idea: { id, text, done } }: { idea: WeeklyIdea }): ReactNode {
-  const { t } = useWords();
+function SkippedIdea({ idea }: Pick<IdeaProps, 'idea'>): ReactNode {
+  const { t } = useTranslator();
   const { ink } = useAppTheme().tones.accent;
-  const { markIdea } = useActions();
+  const { setIdeaStatus } = useActions();
   return (
     <>
-      <Headline text={t(done ? 'idea.finished' : 'idea.skipped')} />
-      {done && <Text color={ink}>{text}</Text>}
-      <View style={[styles.buttons, styles.flush]}>
-        <Button
-          icon="undo"
-          color={ink}
-          label={t(done ? 'idea.notDone' : 'idea.showAgain')}
-          onPress={() => markIdea(id, { done: false, dismissed: false })}
-        />
-      </View>
+      <IdeaSentence text={t('idea.skipped')} />
+      <Button
+        icon="undo"
+        color={ink}
+        label={t('idea.showAgain')}
+        onPress={() => setIdeaStatus(idea, 'open')}
+        style={styles.showAgain}
+      />
     </>
   );
 }
 
-export function IdeaCard({ notebook }: { notebook: Notebook }): ReactNode {
-  const { t } = useWords();
+export function IdeaCard({ notebook }: Pick<IdeaProps, 'notebook'>): ReactNode {
+  const { t } = useTranslator();
   const tone = useAppTheme().tones.accent;
-  const idea = useAppState((state) => thisWeeksIdea(state, notebook.id));
-  const isOpen = idea !== undefined && !idea.done && !idea.dismissed;
+  const { setIdeaStatus, changeSettings } = useActions();
+  const idea = useAppState((state) => selectWeekIdea(state, notebook.id));
+  const mayOfferNudge = useAppState(
+    ({ data }) => !data.settings.nudgeOffered && !data.settings.weeklyNudge,
+  );
+  const [isOfferingNudge, setOfferingNudge] = useState(false);
+
+  const markDone = (doneIdea: WeeklyIdea): void => {
+    playLightHaptic();
+    setIdeaStatus(doneIdea, 'done');
+    changeSettings({ nudgeOffered: true });
+    if (mayOfferNudge) setOfferingNudge(true);
+  };
 
   return (
-    <Panel tone={tone} style={styles.card}>
-      <View style={styles.heading}>
-        <IconLine icon="lightbulb-on-outline" color={tone.ink}>
-          {t('idea.heading')}
-        </IconLine>
-        {isOpen && <IdeaMenu idea={idea} notebook={notebook} />}
-      </View>
-      {!idea && <NoIdeaYet notebook={notebook} />}
-      {idea && (isOpen ? <OpenIdea idea={idea} /> : <ClosedIdea idea={idea} />)}
-    </Panel>
+    <>
+      <Panel tone={tone} style={styles.card}>
+        <View style={styles.heading}>
+          <Text color={tone.ink} role="heading" aria-level={2} style={styles.headingText}>
+            {t('idea.heading')}
+          </Text>
+          {idea && !idea.dismissed && <IdeaMenu idea={idea} notebook={notebook} />}
+        </View>
+        {!idea && <NoIdeaYet notebook={notebook} />}
+        {idea &&
+          (idea.dismissed ? (
+            <SkippedIdea idea={idea} />
+          ) : (
+            <ShownIdea idea={idea} notebook={notebook} onDone={() => markDone(idea)} />
+          ))}
+      </Panel>
+      {isOfferingNudge && <NudgeOffer onClose={() => setOfferingNudge(false)} />}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: space.screen, paddingTop: space.xs },
+  card: { padding: space.lg, paddingTop: space.xxs },
   heading: {
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
     marginRight: -10,
+    marginBottom: -6,
+    zIndex: 1,
   },
-  spaced: { gap: space.md },
+  headingText: { flex: 1 },
   source: {
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
     marginTop: -space.xs,
     paddingVertical: space.sm,
-    borderRadius: radius.sm,
   },
-  link: { textDecorationLine: 'underline' },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  flush: { marginLeft: -space.md, marginBottom: -space.sm },
+  buttons: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    gap: space.xs,
+  },
+  showAgain: { alignSelf: 'flex-start', marginLeft: -space.md, marginBottom: -space.sm },
 });

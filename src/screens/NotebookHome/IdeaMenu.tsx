@@ -1,64 +1,67 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { MenuButton, OptionsSheet } from '../../components/OptionsSheet';
-import { upcomingOf } from '../../domain/occurrence';
+import { IconButton } from '../../components/controls/Button';
+import { OptionsSheet, type Option } from '../../components/controls/OptionsSheet';
+import { findGiftSubject } from '../../domain/giftSuggestions';
+import { findById } from '../../domain/lists';
 import type { Notebook, WeeklyIdea } from '../../domain/records';
-import { useChildren } from '../../hooks/records';
-import { useActions, useToday, useWords } from '../../hooks/runtime';
+import { useNotebookRecords } from '../../hooks/records';
+import { useActions } from '../../hooks/runtime';
 import { useAppTheme } from '../../hooks/theme';
+import { useTranslator } from '../../hooks/translator';
 
-export function IdeaMenu({ idea, notebook }: { idea: WeeklyIdea; notebook: Notebook }): ReactNode {
-  const navigation = useNavigation();
-  const { t, format } = useWords();
-  const { tones } = useAppTheme();
-  const { saveIdeaAsGift, stopUsingNote, markIdea } = useActions();
-  const upcoming = upcomingOf(useChildren('dates', notebook.id), useToday());
-  const [choosingDate, setChoosingDate] = useState(false);
+interface Props {
+  idea: WeeklyIdea;
+  notebook: Notebook;
+}
 
-  const saveAsGift = (): void => {
-    const [first, second] = upcoming;
-    if (second) setChoosingDate(true);
-    else if (first) saveIdeaAsGift(idea, first.date);
-    else navigation.navigate('DateEditor', { notebookId: notebook.id });
-  };
+function IdeaOptions({ idea, notebook, onClose }: Props & { onClose: () => void }): ReactNode {
+  const { t } = useTranslator();
+  const { saveIdeaAsGift, stopUsingNote, setIdeaStatus } = useActions();
+  const notes = useNotebookRecords('notes', notebook.id);
+  const gifts = useNotebookRecords('gifts', notebook.id);
+  const note = findById(notes, idea.sourceNoteId);
+  const giftSubject = note && findGiftSubject(note, { notes, gifts, personName: notebook.name });
 
+  const options: Option[] = [];
+  if (note && giftSubject) {
+    options.push({
+      label: t('idea.saveAsGift'),
+      icon: 'gift-outline',
+      onPress: () => saveIdeaAsGift(notebook, note, giftSubject),
+    });
+  }
+  if (note?.givesIdeas)
+    options.push({
+      label: t('idea.stopUsing'),
+      icon: 'lightbulb-off-outline',
+      onPress: () => stopUsingNote(note),
+    });
+  options.push(
+    idea.done
+      ? { label: t('idea.notDone'), icon: 'undo', onPress: () => setIdeaStatus(idea, 'open') }
+      : {
+          label: t('idea.skip'),
+          icon: 'skip-next-outline',
+          onPress: () => setIdeaStatus(idea, 'skipped'),
+        },
+  );
+  return <OptionsSheet title={t('idea.heading')} options={options} onClose={onClose} />;
+}
+
+/** The options are built only when it opens, since they read the note. */
+export function IdeaMenu(props: Props): ReactNode {
+  const { t } = useTranslator();
+  const { ink } = useAppTheme().tones.accent;
+  const [isOpen, setOpen] = useState(false);
   return (
     <>
-      <MenuButton
+      <IconButton
         icon="dots-horizontal"
-        color={tones.accent.ink}
+        color={ink}
         label={t('idea.options')}
-        title={t('idea.heading')}
-        options={[
-          {
-            label: t('idea.saveAsGift'),
-            hint: upcoming.length === 0 ? t('idea.needsDate', { name: notebook.name }) : undefined,
-            icon: 'gift-outline',
-            onPress: saveAsGift,
-          },
-          {
-            label: t('idea.stopUsing'),
-            icon: 'lightbulb-off-outline',
-            onPress: () => stopUsingNote(idea.sourceNoteId),
-          },
-          {
-            label: t('idea.skip'),
-            icon: 'skip-next-outline',
-            onPress: () => markIdea(idea.id, { dismissed: true }),
-          },
-        ]}
+        onPress={() => setOpen(true)}
       />
-      {choosingDate && (
-        <OptionsSheet
-          title={t('idea.whichDate')}
-          onClose={() => setChoosingDate(false)}
-          options={upcoming.map(({ date, day }) => ({
-            label: date.title,
-            hint: format.day(day, 'long'),
-            onPress: () => saveIdeaAsGift(idea, date),
-          }))}
-        />
-      )}
+      {isOpen && <IdeaOptions {...props} onClose={() => setOpen(false)} />}
     </>
   );
 }

@@ -1,101 +1,90 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { DateRow } from '../../components/DateRow';
-import { Notice } from '../../components/Notice';
-import { Panel, RowGroup } from '../../components/Panel';
-import { Row } from '../../components/Row';
-import { ScoreRing } from '../../components/ScoreRing';
-import { notebookScreen, type ParamsOf } from '../../components/screen/recordScreens';
-import { blocksBody, Screen } from '../../components/screen/Screen';
-import { Section } from '../../components/Section';
-import { upcomingOf } from '../../domain/occurrence';
-import type { Notebook } from '../../domain/records';
-import { isOpen, knowScore } from '../../domain/score';
-import { useAnswers, useChildren } from '../../hooks/records';
-import { useToday, useWords } from '../../hooks/runtime';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Notice } from '../../components/controls/Notice';
+import { Panel } from '../../components/controls/Panel';
+import { Text } from '../../components/controls/Text';
+import { AddBirthdayButton } from '../../components/dates/AddBirthdayButton';
+import { withNotebook, type ParamsOf } from '../../components/screen/recordScreens';
+import { Screen } from '../../components/screen/Screen';
+import { SCROLL_PROPS } from '../../components/screen/scrolling';
+import { selectByNotebook } from '../../domain/indexes';
+import type { ImportantDate, Note, Notebook } from '../../domain/records';
+import { useAppState } from '../../hooks/runtime';
+import { useNotebookTone } from '../../hooks/theme';
+import { useTranslator } from '../../hooks/translator';
 import { space } from '../../theme/tokens';
 import { CategoryTiles } from './CategoryTiles';
+import { DatesAndGifts } from './DatesAndGifts';
 import { IdeaCard } from './IdeaCard';
+import { ProgressRows } from './ProgressRows';
+import { SortPrompt } from './SortPrompt';
 
-const NEXT_DATES_SHOWN = 3;
-
-function ScoreCard({ notebook }: { notebook: Notebook }): ReactNode {
-  const navigation = useNavigation();
-  const { t } = useWords();
-  const answers = useAnswers(notebook.id);
-  const count = answers.filter(isOpen).length;
+function BirthdayPrompt({ notebook }: { notebook: Notebook }): ReactNode {
+  const { t } = useTranslator();
+  const tone = useNotebookTone(notebook.color);
   return (
-    <Panel>
-      <Row
-        chevron
-        leading={<ScoreRing notebook={notebook} score={knowScore(answers)} />}
-        title={t('home.score', { name: notebook.name })}
-        subtitle={count > 0 ? t('home.openQuestions', { count }) : t('home.allAnswered')}
-        onPress={() => navigation.navigate('Questions', { notebookId: notebook.id })}
-      />
+    <Panel tone={tone} style={styles.birthday}>
+      <Text variant="heading" color={tone.ink}>
+        {t('home.startHere')}
+      </Text>
+      <Text color={tone.ink}>{t('categoryList.hintBodies.dates')}</Text>
+      <AddBirthdayButton filled notebook={notebook} style={styles.birthdayButton} />
     </Panel>
-  );
-}
-
-function NextDates({ notebook }: { notebook: Notebook }): ReactNode {
-  const navigation = useNavigation();
-  const { t } = useWords();
-  const upcoming = upcomingOf(useChildren('dates', notebook.id), useToday());
-  const addDate = (): void => navigation.navigate('DateEditor', { notebookId: notebook.id });
-  return (
-    <Section
-      title={t('home.nextDates')}
-      aside={
-        <View style={styles.addDate}>
-          <Button label={t('dates.add')} onPress={addDate} />
-        </View>
-      }
-    >
-      <RowGroup>
-        {upcoming.slice(0, NEXT_DATES_SHOWN).map((occurrence) => (
-          <DateRow key={occurrence.date.id} occurrence={occurrence} />
-        ))}
-        {upcoming.length === 0 && (
-          <Row
-            chevron
-            icon="cake-variant-outline"
-            title={t('categoryList.hints.dates', { name: notebook.name })}
-            subtitle={t('categoryList.hintBodies.dates')}
-            onPress={addDate}
-          />
-        )}
-      </RowGroup>
-    </Section>
   );
 }
 
 function NotebookHome({ notebook }: { notebook: Notebook }): ReactNode {
   const navigation = useNavigation();
-  const { t } = useWords();
-  const edit = (): void => navigation.navigate('NotebookSettings', { notebookId: notebook.id });
+  const { t } = useTranslator();
+  const params = { notebookId: notebook.id };
+  const isEmpty = useAppState(({ data }) =>
+    [data.notes, data.dates].every(
+      (list) => selectByNotebook<Note | ImportantDate>(list, notebook.id).length === 0,
+    ),
+  );
+  const editNotebook = (): void => navigation.navigate('NotebookSettings', params);
+
   return (
-    <Screen title={notebook.name} edit={{ label: t('notebookEditor.editTitle'), onPress: edit }}>
-      <ScrollView {...blocksBody}>
+    <Screen
+      title={notebook.name}
+      actions={[
+        {
+          icon: 'magnify',
+          label: t('search.title'),
+          onPress: () => navigation.navigate('Search', params),
+        },
+        { icon: 'pencil-outline', label: t('notebookEditor.editTitle'), onPress: editNotebook },
+      ]}
+      add={{
+        label: t('categoryList.add'),
+        onPress: () => navigation.navigate('NoteEditor', params),
+      }}
+    >
+      <ScrollView {...SCROLL_PROPS}>
+        {isEmpty && !notebook.recovered && <BirthdayPrompt notebook={notebook} />}
         {notebook.recovered ? (
           <Notice
             icon="account-question-outline"
             title={t('storage.unnamed')}
             body={t('storage.unnamedBody')}
-            actions={[{ label: t('storage.giveName'), onPress: edit }]}
+            actions={[{ label: t('storage.giveName'), onPress: editNotebook }]}
           />
         ) : (
           <IdeaCard notebook={notebook} />
         )}
-        <CategoryTiles notebookId={notebook.id} />
-        <ScoreCard notebook={notebook} />
-        <NextDates notebook={notebook} />
+        <SortPrompt notebook={notebook} />
+        <DatesAndGifts notebook={notebook} />
+        <CategoryTiles notebook={notebook} />
+        <ProgressRows notebook={notebook} />
       </ScrollView>
     </Screen>
   );
 }
 
-export const NotebookHomeScreen = notebookScreen<ParamsOf<'NotebookHome'>>(NotebookHome);
+export const NotebookHomeScreen = withNotebook<ParamsOf<'NotebookHome'>>(NotebookHome);
 
-const styles = StyleSheet.create({ addDate: { marginVertical: -10, marginRight: -space.md } });
+const styles = StyleSheet.create({
+  birthday: { padding: space.lg, paddingTop: space.md },
+  birthdayButton: { alignSelf: 'flex-start', marginTop: space.md },
+});

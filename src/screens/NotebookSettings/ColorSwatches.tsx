@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Touchable } from '../../components/Touchable';
-import { NOTEBOOK_COLORS, paletteColor } from '../../domain/colors';
-import { useWords } from '../../hooks/runtime';
+import { Icon } from '../../components/controls/Icon';
+import { Touchable } from '../../components/controls/Touchable';
+import { findPaletteColor, NOTEBOOK_COLORS } from '../../domain/colors';
 import { useAppTheme } from '../../hooks/theme';
+import { useTranslator } from '../../hooks/translator';
 import { radius, space } from '../../theme/tokens';
 
 interface Props {
@@ -13,13 +13,13 @@ interface Props {
 }
 
 export function ColorSwatches({ value, onChange }: Props): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslator();
   const { scheme } = useAppTheme();
   return (
     <View role="radiogroup" aria-label={t('notebookEditor.color')} style={styles.swatches}>
       {NOTEBOOK_COLORS.map((color) => {
         const { ink, tint } = color[scheme];
-        const chosen = color === paletteColor(value);
+        const chosen = color === findPaletteColor(value);
         return (
           <Touchable
             key={color.name}
@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
     flexBasis: '21%',
     height: 52,
     borderWidth: 2,
-    borderRadius: radius.md,
+    borderRadius: radius.field,
   },
-  dot: { ...centered, width: 28, height: 28, borderRadius: radius.round },
+  dot: { ...centered, width: 28, height: 28, borderRadius: radius.pill },
 });

@@ -1,37 +1,36 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppDialog } from '../../components/AppDialog';
-import { Choices } from '../../components/Choices';
-import { Disc } from '../../components/Disc';
+import { AppDialog } from '../../components/controls/AppDialog';
+import { Choices } from '../../components/controls/Choices';
+import { Disc } from '../../components/controls/Disc';
+import { Section } from '../../components/controls/Section';
+import { TextField } from '../../components/controls/TextField';
 import { EditorScreen } from '../../components/screen/EditorScreen';
 import type { ParamsOf, RouteProps } from '../../components/screen/recordScreens';
-import { Section } from '../../components/Section';
-import { TextField } from '../../components/TextField';
-import { leastUsedColor } from '../../domain/colors';
+import { rankColorsByUse } from '../../domain/colors';
 import { parseNotebookForm, type NotebookValues } from '../../domain/forms/notebookForm';
 import { findById } from '../../domain/lists';
 import { RELATIONS, type Notebook } from '../../domain/records';
-import { useActions, useAppState, useWords } from '../../hooks/runtime';
+import { useActions, useAppState } from '../../hooks/runtime';
 import { useNotebookTone } from '../../hooks/theme';
+import { useTranslator } from '../../hooks/translator';
 import { useEditor } from '../../hooks/useEditor';
 import { ColorSwatches } from './ColorSwatches';
 
-function newPerson(notebooks: readonly Notebook[]): NotebookValues {
+function createDefaultValues(notebooks: readonly Notebook[]): NotebookValues {
   const hasPartner = notebooks.some((notebook) => notebook.relation === 'partner');
   // Only a partner gets romantic ideas, so a second person never becomes one by default.
   return {
     name: '',
     relation: hasPartner ? 'friend' : 'partner',
-    color: leastUsedColor(notebooks),
+    color: rankColorsByUse(notebooks)[0] ?? '',
   };
 }
 
 export function NotebookSettingsScreen({
   route,
 }: RouteProps<ParamsOf<'NotebookSettings'>>): ReactNode {
-  const navigation = useNavigation();
-  const { t } = useWords();
+  const { t } = useTranslator();
   const { saveNotebook, deleteNotebook } = useActions();
   const notebooks = useAppState((state) => state.data.notebooks);
   const notebook = findById(notebooks, route.params.notebookId);
@@ -39,13 +38,12 @@ export function NotebookSettingsScreen({
   const [confirming, setConfirming] = useState(false);
 
   const editor = useEditor<NotebookValues, NotebookValues>({
-    initial: notebook ?? newPerson(notebooks),
+    initial: notebook ?? createDefaultValues(notebooks),
     parse: (values) => parseNotebookForm(values, others),
     save: (values) => saveNotebook(notebook?.id, values),
   });
   const { draft, change } = editor;
   const tone = useNotebookTone(draft.color);
-  const toStartScreen = (): void => navigation.dispatch(StackActions.popToTop());
 
   return (
     <EditorScreen
@@ -58,18 +56,17 @@ export function NotebookSettingsScreen({
         label={t('notebookEditor.name')}
         value={draft.name}
         onChangeText={(name) => change({ name })}
-        error={editor.errorOf('name')}
+        error={editor.getError('name')}
         autoFocus={!notebook}
         autoCorrect={false}
         autoCapitalize="words"
       />
       <Section title={t('notebookEditor.relation')}>
         <Choices
-          look="chips"
           label={t('notebookEditor.relation')}
           options={RELATIONS}
           value={draft.relation}
-          labelOf={(relation) => t(`relations.${relation}`)}
+          getLabel={(relation) => t(`relations.${relation}`)}
           onChange={(relation) => change({ relation })}
         />
       </Section>
@@ -84,7 +81,7 @@ export function NotebookSettingsScreen({
           confirm={{
             label: t('common.delete'),
             destructive: true,
-            onPress: () => editor.finish(() => deleteNotebook(notebook.id), toStartScreen),
+            onPress: () => deleteNotebook(notebook.id),
           }}
         />
       )}

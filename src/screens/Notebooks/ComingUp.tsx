@@ -1,38 +1,28 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
-import { Panel } from '../../components/Panel';
-import { Row } from '../../components/Row';
-import { giftListOf } from '../../domain/gifts';
-import { nameToAdd } from '../../domain/names';
-import { upcomingOf, type Occurrence } from '../../domain/occurrence';
-import type { GiftIdea } from '../../domain/records';
-import { isComingUp } from '../../domain/reminders/firings';
-import { useChildren, useSurprisePlan } from '../../hooks/records';
-import { useAppState, useToday, useWords } from '../../hooks/runtime';
+import { Button } from '../../components/controls/Button';
+import { Panel } from '../../components/controls/Panel';
+import { Row } from '../../components/controls/Row';
+import { getDateIcon } from '../../components/dates/dateIcons';
+import { listComingUp, type AgendaItem } from '../../domain/agenda';
+import { useGiftSummary, useSurprisePlan } from '../../hooks/records';
+import { useAppState, useToday } from '../../hooks/runtime';
 import { useAppTheme } from '../../hooks/theme';
-import { countdownSentence, dotted, withName } from '../../i18n/phrases';
-import type { Words } from '../../i18n/words';
+import { useTranslator } from '../../hooks/translator';
+import { useTruncatedList } from '../../hooks/useTruncatedList';
+import { formatCountdownSentence, formatGiftSummary, joinWithDots } from '../../i18n/phrases';
 import { space } from '../../theme/tokens';
+import { useOpenAgendaItem } from './useOpenAgendaItem';
 
 /** More than this would push every notebook off the screen. */
-const SHOWN_AT_FIRST = 3;
+const INITIAL_CARD_COUNT = 3;
 
-function giftState({ t }: Words, gifts: readonly GiftIdea[]): string {
-  const toBuy = gifts.filter((gift) => !gift.bought).length;
-  if (toBuy > 0) return t('notebooks.giftsToBuy', { count: toBuy });
-  return t(gifts.length > 0 ? 'notebooks.giftsReady' : 'notebooks.noGifts', {
-    count: gifts.length,
-  });
-}
-
-function ComingUpCard({ date, daysLeft }: Occurrence): ReactNode {
-  const navigation = useNavigation();
-  const words = useWords();
+function ComingUpCard({ item }: { item: AgendaItem }): ReactNode {
+  const translator = useTranslator();
   const tone = useAppTheme().tones.soon;
-  const name = useAppState((state) => nameToAdd(date, state.data.notebooks));
-  const { current } = giftListOf(useChildren('gifts', date.id), date, useToday());
+  const [{ date, daysLeft }] = item;
+  const { title, names, open, sheet } = useOpenAgendaItem(item);
+  const gifts = useGiftSummary(date);
   const { done, total } = useSurprisePlan(date);
 
   return (
@@ -40,37 +30,39 @@ function ComingUpCard({ date, daysLeft }: Occurrence): ReactNode {
       <Row
         bold
         chevron
-        icon="gift-outline"
+        icon={gifts ? 'gift-outline' : getDateIcon(date)}
         color={tone.ink}
-        title={withName(name, countdownSentence(words, date.title, daysLeft))}
-        subtitle={dotted(
-          giftState(words, current),
-          total > 0 && words.t('notebooks.plan', { done, total }),
-        )}
-        onPress={() => navigation.navigate('DateDetail', { dateId: date.id })}
+        title={formatCountdownSentence(translator, title, daysLeft)}
+        subtitle={
+          names ||
+          joinWithDots(
+            gifts && formatGiftSummary(translator, gifts),
+            total > 0 && translator.t('notebooks.plan', { done, total }),
+          )
+        }
+        onPress={open}
       />
+      {sheet}
     </Panel>
   );
 }
 
 /** Repeats what the reminders say, since a phone that is switched off loses them. */
 export function ComingUp(): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslator();
   const dates = useAppState((state) => state.data.dates);
-  const comingUp = upcomingOf(dates, useToday()).filter(isComingUp);
-  const [limit, setLimit] = useState(SHOWN_AT_FIRST);
-  const hidden = comingUp.length - limit;
+  const { visibleItems, nextCount, showMore } = useTruncatedList(
+    listComingUp(dates, useToday()),
+    INITIAL_CARD_COUNT,
+  );
 
   return (
     <>
-      {comingUp.slice(0, limit).map((occurrence) => (
-        <ComingUpCard key={occurrence.date.id} {...occurrence} />
+      {visibleItems.map((item) => (
+        <ComingUpCard key={item[0].date.id} item={item} />
       ))}
-      {hidden > 0 && (
-        <Button
-          label={t('notebooks.moreComingUp', { count: hidden })}
-          onPress={() => setLimit(Infinity)}
-        />
+      {nextCount > 0 && (
+        <Button label={t('notebooks.moreComingUp', { count: nextCount })} onPress={showMore} />
       )}
     </>
   );

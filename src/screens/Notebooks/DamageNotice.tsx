@@ -1,25 +1,74 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { Notice } from '../../components/Notice';
-import { useActions, useAppState, useWords } from '../../hooks/runtime';
-import { damagedCollections } from '../../store/selectors';
+import { AppDialog } from '../../components/controls/AppDialog';
+import { Notice } from '../../components/controls/Notice';
+import { Row } from '../../components/controls/Row';
+import { grouped } from '../../domain/lists';
+import { useSetting } from '../../hooks/records';
+import { useActions, useAppState } from '../../hooks/runtime';
+import { useTranslator } from '../../hooks/translator';
+import { joinList } from '../../i18n/phrases';
+import type { HeldReminder } from '../../services/reminderScheduler';
+import { selectDamagedCollections } from '../../store/selectors';
+
+/** Lists the unreadable dates by the text of their reminders, so that they can be entered again. */
+function CancelRemindersDialog({
+  orphans,
+  onClose,
+}: {
+  orphans: readonly HeldReminder[];
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useTranslator();
+  const { dismissDamage } = useActions();
+  const remindersByDate = [...grouped(orphans, ({ dateId }) => dateId).values()];
+  return (
+    <AppDialog
+      title={t('storage.cancelTitle')}
+      message={t('storage.cancelBody', { count: remindersByDate.length })}
+      closeLabel={t('storage.keepReminders')}
+      onClose={onClose}
+      confirm={{ label: t('storage.cancelReminders'), destructive: true, onPress: dismissDamage }}
+    >
+      {remindersByDate.map(([{ id, title }]) => (
+        <Row key={id} icon="bell-outline" title={title} />
+      ))}
+    </AppDialog>
+  );
+}
 
 export function DamageNotice(): ReactNode {
-  const { t } = useWords();
+  const translator = useTranslator();
   const { dismissDamage, pickBackup } = useActions();
-  const damaged = useAppState(useShallow(damagedCollections));
-  if (damaged.length === 0) return null;
+  const damagedNames = useAppState(useShallow(selectDamagedCollections));
+  const orphans = useAppState((state) => state.orphanedReminders);
+  const isDiscreetAssumed = useSetting('isDiscreetAssumed');
+  const [isConfirming, setConfirming] = useState(false);
+  if (damagedNames.length === 0) return null;
 
-  const collections = damaged.map((name) => t(`storage.collections.${name}`)).join(', ');
+  const { t } = translator;
+  const collections = joinList(
+    translator,
+    damagedNames.map((name) => t(`storage.collections.${name}`)),
+  );
+  const body = t('storage.damagedBody', { collections });
   return (
-    <Notice
-      icon="alert-outline"
-      title={t('storage.damaged')}
-      body={t('storage.damagedBody', { collections })}
-      actions={[
-        { label: t('storage.dismiss'), onPress: dismissDamage },
-        { label: t('backup.restore'), onPress: () => void pickBackup() },
-      ]}
-    />
+    <>
+      <Notice
+        icon="alert-outline"
+        title={t('storage.damaged')}
+        body={isDiscreetAssumed ? `${body} ${t('storage.discreetAssumed')}` : body}
+        actions={[
+          {
+            label: t('common.dismiss'),
+            onPress: orphans.length > 0 ? () => setConfirming(true) : dismissDamage,
+          },
+          { label: t('backup.restore'), onPress: () => void pickBackup() },
+        ]}
+      />
+      {isConfirming && (
+        <CancelRemindersDialog orphans={orphans} onClose={() => setConfirming(false)} />
+      )}
+    </>
   );
 }

@@ -1,48 +1,50 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Disc } from '../../components/Disc';
-import { IconLine } from '../../components/IconLine';
-import { Panel } from '../../components/Panel';
-import { ScoreRing } from '../../components/ScoreRing';
-import { SpokenAs } from '../../components/SpokenAs';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { upcomingOf } from '../../domain/occurrence';
+import { Disc } from '../../components/controls/Disc';
+import { IconLine } from '../../components/controls/IconLine';
+import { Panel } from '../../components/controls/Panel';
+import { Text } from '../../components/controls/Text';
+import { Touchable } from '../../components/controls/Touchable';
+import { AddBirthdayButton } from '../../components/dates/AddBirthdayButton';
+import { ScoreRing } from '../../components/questions/ScoreRing';
+import { listUpcoming } from '../../domain/occurrence';
 import type { Notebook } from '../../domain/records';
-import { knowScore } from '../../domain/score';
-import { useAnswers, useChildren } from '../../hooks/records';
-import { useAppState, useToday, useWords } from '../../hooks/runtime';
+import { computeScore } from '../../domain/score';
+import { containsPhrase } from '../../domain/text';
+import { useAnswers, useNotebookRecords } from '../../hooks/records';
+import { useAppState, useToday } from '../../hooks/runtime';
 import { useAppTheme, useNotebookTone } from '../../hooks/theme';
-import { countdown, countdownSentence, dotted, suggestedDateTitle } from '../../i18n/phrases';
-import { thisWeeksIdea } from '../../store/selectors';
+import { useTranslator } from '../../hooks/translator';
+import { formatShortTitle } from '../../i18n/dateTitles';
+import { joinWithDots } from '../../i18n/phrases';
+import { selectWeekIdea } from '../../store/selectors';
 import { space } from '../../theme/tokens';
 
-function NextDate({ notebook }: { notebook: Notebook }): ReactNode {
-  const words = useWords();
-  const [next] = upcomingOf(useChildren('dates', notebook.id), useToday());
-  if (!next) return <IconLine icon="calendar-blank">{words.t('notebooks.noUpcoming')}</IconLine>;
-
-  const { date, day, daysLeft } = next;
-  const repeatsTheName = date.title === suggestedDateTitle(words, date.kind, notebook.name);
-  const title = repeatsTheName ? words.t(`dateKinds.${date.kind}`) : date.title;
-  return (
-    <View style={styles.nextDate}>
-      <IconLine icon="calendar-heart">{dotted(title, words.format.day(day, 'short'))}</IconLine>
-      <SpokenAs sentence={countdownSentence(words, title, daysLeft)} style={styles.countdown}>
-        <Text muted>{countdown(words, daysLeft)}</Text>
-      </SpokenAs>
-    </View>
-  );
-}
-
-export function NotebookCard({ notebook }: { notebook: Notebook }): ReactNode {
+export function NotebookCard({
+  notebook,
+  isOnlyPerson,
+}: {
+  notebook: Notebook;
+  isOnlyPerson: boolean;
+}): ReactNode {
   const navigation = useNavigation();
-  const { t } = useWords();
+  const translator = useTranslator();
   const { colors } = useAppTheme();
   const tone = useNotebookTone(notebook.color);
-  const score = knowScore(useAnswers(notebook.id));
-  const idea = useAppState((state) => thisWeeksIdea(state, notebook.id));
+  const score = computeScore(useAnswers(notebook.id));
+  const dates = useNotebookRecords('dates', notebook.id);
+  const [next] = listUpcoming(dates, useToday());
+  const idea = useAppState((state) => selectWeekIdea(state, notebook.id));
+
+  const { t, format } = translator;
+  const relation = t(`relations.${notebook.relation}`);
+  const summary = joinWithDots(
+    !containsPhrase(notebook.name, relation) && relation,
+    next
+      ? `${formatShortTitle(translator, next.date, notebook)} ${format.day(next.day, 'dayAndMonth')}`
+      : t('notebooks.noUpcoming'),
+  );
 
   return (
     <Panel>
@@ -51,17 +53,16 @@ export function NotebookCard({ notebook }: { notebook: Notebook }): ReactNode {
         onPress={() => navigation.navigate('NotebookHome', { notebookId: notebook.id })}
       >
         <View style={styles.person}>
-          <Disc size={48} tone={tone} name={notebook.name} />
+          <Disc size={44} tone={tone} name={notebook.name} />
           <View style={styles.names}>
-            <Text variant="titleMedium">{notebook.name}</Text>
-            <Text muted>{t(`relations.${notebook.relation}`)}</Text>
+            <Text variant="heading">{notebook.name}</Text>
+            <Text muted>{summary}</Text>
           </View>
           <ScoreRing notebook={notebook} score={score} />
         </View>
-        <NextDate notebook={notebook} />
         {idea && !idea.dismissed && (
           <IconLine
-            icon={idea.done ? 'check-circle-outline' : 'lightbulb-on-outline'}
+            icon={idea.done ? 'check-circle' : 'lightbulb-on-outline'}
             color={idea.done ? undefined : colors.primary}
             lines={3}
           >
@@ -69,14 +70,21 @@ export function NotebookCard({ notebook }: { notebook: Notebook }): ReactNode {
           </IconLine>
         )}
       </Touchable>
+      {dates.length === 0 && !notebook.recovered && (
+        <AddBirthdayButton
+          notebook={notebook}
+          filled={isOnlyPerson}
+          style={isOnlyPerson ? styles.mainAction : styles.textAction}
+        />
+      )}
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 6, padding: space.screen, paddingVertical: 14 },
-  person: { flexDirection: 'row', alignItems: 'center', gap: space.md, marginBottom: 2 },
+  card: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.block, paddingBottom: 14 },
+  person: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   names: { flex: 1 },
-  nextDate: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-  countdown: { marginLeft: 'auto' },
+  mainAction: { margin: space.lg, marginTop: 0 },
+  textAction: { alignSelf: 'flex-start', margin: space.xs, marginTop: 0 },
 });

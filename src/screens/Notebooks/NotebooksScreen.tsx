@@ -1,24 +1,35 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { ReminderNotice } from '../../components/ReminderNotice';
-import { listBody, Screen } from '../../components/screen/Screen';
-import { sortedBy } from '../../domain/lists';
-import { useAppState, useWords } from '../../hooks/runtime';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from '../../components/controls/Button';
+import { ReminderNotice } from '../../components/reminders/ReminderNotice';
+import { Screen } from '../../components/screen/Screen';
+import { LIST_PROPS, SCROLL_PROPS } from '../../components/screen/scrolling';
+import { useNotebooks } from '../../hooks/records';
+import { useAppState } from '../../hooks/runtime';
+import { useTranslator } from '../../hooks/translator';
+import { selectLastNotebook } from '../../store/selectors';
 import { space } from '../../theme/tokens';
+import { BackupPrompt } from './BackupPrompt';
 import { ComingUp } from './ComingUp';
 import { DamageNotice } from './DamageNotice';
 import { NotebookCard } from './NotebookCard';
+import { RecentlyPassed } from './RecentlyPassed';
 import { Welcome } from './Welcome';
 
 function Alerts(): ReactNode {
-  const hasDates = useAppState((state) => state.data.dates.length > 0);
+  const usesReminders = useAppState(
+    ({ data, schedulingFailed }) =>
+      schedulingFailed || data.dates.length > 0 || data.settings.weeklyNudge,
+  );
   return (
-    <View style={styles.alerts}>
+    <View style={styles.blocks}>
       <DamageNotice />
-      {hasDates && <ReminderNotice />}
+      {usesReminders && <ReminderNotice />}
       <ComingUp />
-      {/* Earns a gap above the first card only when something stands here. */}
+      <RecentlyPassed />
+      <BackupPrompt />
+      {/* Adds a gap above the first card only when an alert is rendered. */}
       <View />
     </View>
   );
@@ -28,29 +39,62 @@ const Gap = (): ReactNode => <View style={styles.gap} />;
 
 export function NotebooksScreen(): ReactNode {
   const navigation = useNavigation();
-  const { t } = useWords();
-  const notebooks = useAppState((state) => state.data.notebooks);
+  const { t } = useTranslator();
+  const notebooks = useNotebooks();
+  const notebookId = useAppState(selectLastNotebook)?.id;
   const addPerson = (): void => navigation.navigate('NotebookSettings', {});
+
+  if (!notebookId) {
+    return (
+      <Screen isTab title={t('tabs.Notebooks')}>
+        <ScrollView {...SCROLL_PROPS}>
+          <Alerts />
+          <Welcome onAddPerson={addPerson} />
+        </ScrollView>
+      </Screen>
+    );
+  }
 
   return (
     <Screen
       isTab
       title={t('tabs.Notebooks')}
-      add={notebooks.length > 0 ? { label: t('notebooks.add'), onPress: addPerson } : undefined}
+      actions={[
+        {
+          icon: 'magnify',
+          label: t('search.title'),
+          onPress: () => navigation.navigate('Search', {}),
+        },
+      ]}
+      add={{
+        label: t('categoryList.add'),
+        onPress: () => navigation.navigate('NoteEditor', { notebookId }),
+      }}
     >
       <FlatList
-        // The first cards must not inherit how far the welcome was scrolled.
-        key={String(notebooks.length === 0)}
-        {...listBody}
+        {...LIST_PROPS}
         initialNumToRender={4}
-        data={sortedBy(notebooks, (notebook) => notebook.sortIndex)}
-        renderItem={({ item }) => <NotebookCard notebook={item} />}
+        data={notebooks}
+        renderItem={({ item }) => (
+          <NotebookCard notebook={item} isOnlyPerson={notebooks.length === 1} />
+        )}
         ItemSeparatorComponent={Gap}
         ListHeaderComponent={Alerts}
-        ListEmptyComponent={<Welcome onAddPerson={addPerson} />}
+        ListFooterComponent={
+          <Button
+            icon="account-plus-outline"
+            label={t('notebooks.add')}
+            onPress={addPerson}
+            style={styles.addPerson}
+          />
+        }
       />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ alerts: { gap: space.md }, gap: { height: space.md } });
+const styles = StyleSheet.create({
+  blocks: { gap: space.block },
+  gap: { height: space.block },
+  addPerson: { alignSelf: 'flex-start', marginTop: space.block },
+});

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Disc } from '../../components/Disc';
-import { EmptyState } from '../../components/EmptyState';
-import { IconLine } from '../../components/IconLine';
+import { Button } from '../../components/controls/Button';
+import { Disc } from '../../components/controls/Disc';
+import { EmptyState } from '../../components/controls/EmptyState';
+import { IconLine } from '../../components/controls/IconLine';
 import { NOTEBOOK_COLORS } from '../../domain/colors';
-import { useActions, useWords } from '../../hooks/runtime';
+import { useActions } from '../../hooks/runtime';
 import { useAppTheme } from '../../hooks/theme';
+import { useTranslator } from '../../hooks/translator';
 
 function Picture(): ReactNode {
   const { tones, scheme } = useAppTheme();
@@ -22,7 +23,7 @@ function Picture(): ReactNode {
 }
 
 export function Welcome({ onAddPerson }: { onAddPerson: () => void }): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslator();
   const { pickBackup } = useActions();
   return (
     <EmptyState

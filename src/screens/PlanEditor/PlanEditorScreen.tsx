@@ -1,67 +1,89 @@
-import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { GroupSlice, Panel } from '../../components/Panel';
-import { PlanProgress } from '../../components/PlanProgress';
-import { Row } from '../../components/Row';
-import { dateScreen, type ParamsOf } from '../../components/screen/recordScreens';
-import { blocksBody, Screen } from '../../components/screen/Screen';
-import { comingDay } from '../../domain/occurrence';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { DiscardDialog } from '../../components/controls/DiscardDialog';
+import { InlineInput } from '../../components/controls/InlineInput';
+import { GroupSlice, Panel } from '../../components/controls/Panel';
+import { Text } from '../../components/controls/Text';
+import { getPlanLook } from '../../components/dates/dateIcons';
+import { withDate, type DateProps, type ParamsOf } from '../../components/screen/recordScreens';
+import { Screen } from '../../components/screen/Screen';
+import { parseStepText } from '../../domain/forms/stepForm';
+import { getComingDay } from '../../domain/occurrence';
 import type { ImportantDate } from '../../domain/records';
+import type { SurprisePlan } from '../../domain/surprisePlan';
+import { isBlank } from '../../domain/text';
+import { getTickDay, GRACE_DAYS } from '../../domain/ticks';
 import { useSurprisePlan } from '../../hooks/records';
-import { useActions, useToday, useWords } from '../../hooks/runtime';
-import { useAppTheme } from '../../hooks/theme';
-import { dotted } from '../../i18n/phrases';
+import { useActions, useToday } from '../../hooks/runtime';
+import { useTranslator } from '../../hooks/translator';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { joinWithDots } from '../../i18n/phrases';
 import { space } from '../../theme/tokens';
+import { PlanProgress } from './PlanProgress';
 import { ReorderableList } from './ReorderableList';
 import { StepRow } from './StepRow';
 
-function PlanEditor({ date }: { date: ImportantDate }): ReactNode {
-  const navigation = useNavigation();
-  const { t, format } = useWords();
-  const { colors } = useAppTheme();
-  const { moveStep } = useActions();
+function PlanSummary({ date, plan }: { date: ImportantDate; plan: SurprisePlan }): ReactNode {
+  const { t, format } = useTranslator();
+  const today = useToday();
+  const comingDay = getComingDay(date, today);
+  const tickDay = getTickDay(date, today, GRACE_DAYS.step);
+  return (
+    <Panel style={styles.summary}>
+      <PlanProgress title={joinWithDots(date.title, format.fullDay(comingDay))} plan={plan} />
+      {plan.total === 0 && <Text muted>{t(`${getPlanLook(date).textKey}.emptyBody`)}</Text>}
+      {plan.total > 0 && tickDay !== comingDay && (
+        <Text muted>{t('plan.lateTicks', { day: format.fullDay(tickDay) })}</Text>
+      )}
+    </Panel>
+  );
+}
+
+function PlanEditor({ date }: DateProps): ReactNode {
+  const { t } = useTranslator();
+  const { moveStep, saveStep } = useActions();
   const plan = useSurprisePlan(date);
-  const day = format.day(comingDay(date, useToday()), 'dayAndMonth');
+  const [newText, setNewText] = useState('');
+  const { discardPrompt } = useLeaveGuard(!isBlank(newText));
   const { total } = plan;
-  const addStep = (): void => navigation.navigate('StepEditor', { dateId: date.id });
 
   return (
-    <Screen title={t('plan.title')}>
-      {total === 0 ? (
-        <ScrollView {...blocksBody}>
-          <EmptyState icon="party-popper" title={t('plan.start')} body={t('plan.emptyBody')}>
-            <Button filled icon="plus" label={t('plan.add')} onPress={addStep} />
-          </EmptyState>
-        </ScrollView>
-      ) : (
-        <ReorderableList
-          items={plan.steps}
-          keyOf={({ step }) => step.id}
-          onMove={(from, to) => moveStep(date.id, from, to)}
-          header={
-            <Panel style={styles.progress}>
-              <PlanProgress title={dotted(date.title, day)} plan={plan} />
-            </Panel>
-          }
-          renderRow={(status, index, dragHandle) => (
-            <GroupSlice index={index} count={total + 1}>
-              <StepRow {...status} index={index} count={total} dragHandle={dragHandle} />
-            </GroupSlice>
-          )}
-          footer={
-            <GroupSlice index={total} count={total + 1}>
-              <Row icon="plus" color={colors.primary} title={t('plan.add')} onPress={addStep} />
-            </GroupSlice>
-          }
-        />
-      )}
+    <Screen title={t(`${getPlanLook(date).textKey}.title`)}>
+      <ReorderableList
+        items={plan.steps}
+        getKey={({ step }) => step.id}
+        onMove={(fromIndex, toIndex) => moveStep(date.id, fromIndex, toIndex)}
+        header={<PlanSummary date={date} plan={plan} />}
+        renderRow={(status, index, dragHandle) => (
+          <GroupSlice index={index} count={total + 1}>
+            <StepRow
+              status={status}
+              date={date}
+              index={index}
+              count={total}
+              dragHandle={dragHandle}
+            />
+          </GroupSlice>
+        )}
+        footer={
+          <GroupSlice index={total} count={total + 1}>
+            <InlineInput
+              label={t('plan.add')}
+              value={newText}
+              onChangeText={setNewText}
+              parse={parseStepText}
+              onAdd={(text) => saveStep(date.id, undefined, { text, daysBefore: null })}
+            />
+          </GroupSlice>
+        }
+      />
+      <DiscardDialog discardPrompt={discardPrompt} />
     </Screen>
   );
 }
 
-export const PlanEditorScreen = dateScreen<ParamsOf<'PlanEditor'>>(PlanEditor);
+export const PlanEditorScreen = withDate<ParamsOf<'PlanEditor'>>(PlanEditor);
 
-const styles = StyleSheet.create({ progress: { padding: space.screen, marginBottom: space.md } });
+const styles = StyleSheet.create({
+  summary: { gap: space.sm, padding: space.lg, marginBottom: space.block },
+});

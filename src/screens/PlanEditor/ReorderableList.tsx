@@ -1,66 +1,82 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { Icon } from '../../components/Icon';
-import { listBody } from '../../components/screen/Screen';
-import { TOUCH_TARGET } from '../../theme/tokens';
+import { GestureHandlerRootView, type FlatList } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
+import { Icon } from '../../components/controls/Icon';
+import { LIST_PROPS } from '../../components/screen/scrolling';
+import { FLOATING_SHADOW, TOUCH_TARGET } from '../../theme/tokens';
+
+/** Above the native scroll threshold of 8 to 10 points, or the list's pan gesture blocks scrolling. */
+const DRAG_ACTIVATION_DISTANCE = 20;
 
 interface Props<Item> {
   items: Item[];
-  keyOf: (item: Item) => string;
+  getKey: (item: Item) => string;
   renderRow: (item: Item, index: number, dragHandle: ReactNode) => ReactNode;
-  onMove: (from: number, to: number) => void;
+  onMove: (fromIndex: number, toIndex: number) => void;
   header: ReactElement;
+  /** May hold a text field, which stays above the keyboard. */
   footer: ReactElement;
 }
 
 /** The one user of draggable-flatlist, which calls an API that Expo SDK 59 removes. */
 export function ReorderableList<Item>(props: Props<Item>): ReactNode {
-  const { items, keyOf, renderRow, onMove, header, footer } = props;
+  const { items, getKey, renderRow, onMove, header, footer } = props;
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const list = useRef<FlatList<Item>>(null);
+
+  // The library owns its scroll view, so KeyboardAwareScrollView cannot replace it.
+  const revealFocusedFooter = (): void => {
+    if (isKeyboardVisible) list.current?.scrollToEnd({ animated: false });
+  };
+
   return (
-    <GestureHandlerRootView>
-      <DraggableFlatList
-        {...listBody}
-        containerStyle={styles.fill}
-        style={styles.fill}
-        data={items}
-        keyExtractor={keyOf}
-        activationDistance={5}
-        onDragEnd={({ from, to }) => onMove(from, to)}
-        ListHeaderComponent={header}
-        ListFooterComponent={footer}
-        renderItem={({ item, drag, isActive }) => (
-          <View style={isActive && styles.lifted}>
-            {renderRow(
-              item,
-              items.indexOf(item),
-              // Screen readers and keyboards use Move up and Move down in the row's menu.
-              <Pressable
-                aria-hidden
-                tabIndex={-1}
-                testID="drag-handle"
-                onPressIn={drag}
-                style={styles.handle}
-              >
-                <Icon name="drag-horizontal-variant" />
-              </Pressable>,
-            )}
-          </View>
-        )}
-      />
-    </GestureHandlerRootView>
+    <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.fill}>
+      <GestureHandlerRootView onLayout={revealFocusedFooter}>
+        <DraggableFlatList
+          {...LIST_PROPS}
+          ref={list}
+          containerStyle={styles.fill}
+          style={styles.fill}
+          data={items}
+          keyExtractor={getKey}
+          activationDistance={DRAG_ACTIVATION_DISTANCE}
+          onDragEnd={({ from, to }) => onMove(from, to)}
+          onContentSizeChange={revealFocusedFooter}
+          ListHeaderComponent={header}
+          ListFooterComponent={footer}
+          renderItem={({ item, drag, isActive }) => (
+            <View style={isActive && styles.lifted}>
+              {renderRow(
+                item,
+                items.indexOf(item),
+                // Screen readers and keyboards use Move up and Move down in the row's menu.
+                <Pressable
+                  aria-hidden
+                  tabIndex={-1}
+                  testID="drag-handle"
+                  onPressIn={drag}
+                  style={styles.handle}
+                >
+                  <Icon name="drag-horizontal-variant" />
+                </Pressable>,
+              )}
+            </View>
+          )}
+        />
+      </GestureHandlerRootView>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  lifted: { boxShadow: '0 4px 12px rgba(0, 0, 0, 0.25)' },
+  lifted: { boxShadow: FLOATING_SHADOW },
   handle: {
     width: TOUCH_TARGET,
     alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',
-    touchAction: 'none',
   },
 });

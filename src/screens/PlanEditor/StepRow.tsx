@@ -1,65 +1,86 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { CheckRow } from '../../components/CheckRow';
-import { tapLightly } from '../../components/haptics';
-import type { Option } from '../../components/OptionsSheet';
-import { Text } from '../../components/Text';
+import { CheckRow } from '../../components/controls/CheckRow';
+import { playLightHaptic } from '../../components/controls/haptics';
+import type { Option } from '../../components/controls/OptionsSheet';
+import { RowMenu } from '../../components/controls/RowMenu';
+import { Text } from '../../components/controls/Text';
+import type { ImportantDate } from '../../domain/records';
 import type { StepStatus } from '../../domain/surprisePlan';
-import { useActions, useToday, useWords } from '../../hooks/runtime';
+import { getTickDay, GRACE_DAYS } from '../../domain/ticks';
+import { useActions, useToday } from '../../hooks/runtime';
 import { useAppTheme } from '../../hooks/theme';
-import { dotted, formatDayWithOptionalYear } from '../../i18n/phrases';
+import { useTranslator } from '../../hooks/translator';
+import { formatDayWithOptionalYear, joinWithDots } from '../../i18n/phrases';
 
-interface Props extends StepStatus {
+interface Props {
+  status: StepStatus;
+  date: ImportantDate;
   index: number;
   count: number;
   dragHandle: ReactNode;
 }
 
-export function StepRow({
-  step,
-  done,
-  dueDay,
-  overdue,
-  index,
-  count,
-  dragHandle,
-}: Props): ReactNode {
+export function StepRow({ status, date, index, count, dragHandle }: Props): ReactNode {
   const navigation = useNavigation();
-  const words = useWords();
+  const translator = useTranslator();
   const today = useToday();
-  const { t } = words;
   const { colors } = useAppTheme();
   const { setStepDone, moveStep, deleteStep } = useActions();
-  const { id, dateId, daysBefore } = step;
+  const { t, format } = translator;
+  const { step, done, dueDay, overdue } = status;
+  const tickDay = getTickDay(date, today, GRACE_DAYS.step);
+  const isDoneForPastDay = !done && step.doneFor === tickDay;
 
-  const moves: Option[] = [];
-  const moveTo = (to: number) => () => moveStep(dateId, index, to);
+  const options: Option[] = [
+    {
+      label: t('common.edit'),
+      hint: t('plan.editHint'),
+      icon: 'pencil-outline',
+      onPress: () =>
+        navigation.navigate('StepEditor', { dateId: date.id, stepId: step.id }, { pop: true }),
+    },
+  ];
   if (index > 0)
-    moves.push({ label: t('plan.moveUp'), icon: 'arrow-up', onPress: moveTo(index - 1) });
-  if (index < count - 1) {
-    moves.push({ label: t('plan.moveDown'), icon: 'arrow-down', onPress: moveTo(index + 1) });
-  }
+    options.push({
+      label: t('plan.moveUp'),
+      icon: 'arrow-up',
+      onPress: () => moveStep(date.id, index, index - 1),
+    });
+  if (index < count - 1)
+    options.push({
+      label: t('plan.moveDown'),
+      icon: 'arrow-down',
+      onPress: () => moveStep(date.id, index, index + 1),
+    });
+
+  const dueText =
+    dueDay &&
+    joinWithDots(
+      overdue && t('plan.overdue'),
+      step.daysBefore ? t('plan.daysBefore', { count: step.daysBefore }) : t('reminders.onDay'),
+      formatDayWithOptionalYear(translator, dueDay, today),
+    );
+  const subtitle = isDoneForPastDay ? t('plan.doneFor', { day: format.fullDay(tickDay) }) : dueText;
 
   return (
     <CheckRow
       text={step.text}
-      checked={done}
+      checked={done || isDoneForPastDay}
       onChange={(checked) => {
-        if (checked) tapLightly();
-        setStepDone(step, checked);
+        if (checked) playLightHaptic();
+        setStepDone(step.id, checked, date);
       }}
-      onEdit={() => navigation.navigate('StepEditor', { dateId, stepId: id })}
-      onDelete={() => deleteStep(id)}
-      moreOptions={moves}
-      trailing={dragHandle}
+      trailing={
+        <>
+          <RowMenu text={step.text} options={options} onDelete={() => deleteStep(step.id)} />
+          {dragHandle}
+        </>
+      }
     >
-      {dueDay !== null && (
+      {subtitle !== null && (
         <Text muted color={overdue ? colors.error : undefined}>
-          {dotted(
-            overdue && t('plan.overdue'),
-            daysBefore ? t('plan.daysBefore', { count: daysBefore }) : t('reminders.onDay'),
-            formatDayWithOptionalYear(words, dueDay, today),
-          )}
+          {subtitle}
         </Text>
       )}
     </CheckRow>

@@ -1,14 +1,16 @@
 import { useState, type ReactNode } from 'react';
-import { Choices } from '../../components/Choices';
-import type { IconName } from '../../components/Icon';
-import { ValueSheet, type ValueSheetProps } from '../../components/OptionsSheet';
-import { RowGroup } from '../../components/Panel';
-import { Row } from '../../components/Row';
-import { Section } from '../../components/Section';
-import { Text } from '../../components/Text';
-import { ERAS, LANGUAGES, THEMES } from '../../domain/records';
+import { Choices } from '../../components/controls/Choices';
+import type { IconName } from '../../components/controls/Icon';
+import { ValueSheet, type ValueSheetProps } from '../../components/controls/OptionsSheet';
+import { RowGroup } from '../../components/controls/Panel';
+import { Row } from '../../components/controls/Row';
+import { Section } from '../../components/controls/Section';
+import { Text } from '../../components/controls/Text';
+import { LANGUAGES } from '../../domain/records';
+import { ERAS, THEMES } from '../../domain/settings';
 import { useSetting } from '../../hooks/records';
-import { useActions, useWords } from '../../hooks/runtime';
+import { useActions } from '../../hooks/runtime';
+import { useTranslator } from '../../hooks/translator';
 
 function ValueRow<Value>({
   icon,
@@ -21,7 +23,7 @@ function ValueRow<Value>({
         chevron
         icon={icon}
         title={sheet.label}
-        detail={<Text muted>{sheet.labelOf(sheet.value)}</Text>}
+        detail={<Text muted>{sheet.getLabel(sheet.value)}</Text>}
         onPress={() => setOpen(true)}
       />
       {open && <ValueSheet {...sheet} onClose={() => setOpen(false)} />}
@@ -30,16 +32,15 @@ function ValueRow<Value>({
 }
 
 export function AppearanceSettings(): ReactNode {
-  const { t } = useWords();
+  const { t } = useTranslator();
   const { changeSettings } = useActions();
   return (
     <Section title={t('settings.appearance')}>
       <Choices
-        look="segments"
         label={t('settings.theme')}
         options={THEMES}
         value={useSetting('theme')}
-        labelOf={(theme) => t(`settings.themes.${theme}`)}
+        getLabel={(theme) => t(`settings.themes.${theme}`)}
         onChange={(theme) => changeSettings({ theme })}
       />
       <RowGroup>
@@ -48,7 +49,7 @@ export function AppearanceSettings(): ReactNode {
           label={t('settings.language')}
           options={['device', ...LANGUAGES] as const}
           value={useSetting('language')}
-          labelOf={(language) => t(`settings.languages.${language}`)}
+          getLabel={(language) => t(`settings.languages.${language}`)}
           onChange={(language) => changeSettings({ language })}
         />
         <ValueRow
@@ -56,7 +57,7 @@ export function AppearanceSettings(): ReactNode {
           label={t('settings.years')}
           options={['device', ...ERAS] as const}
           value={useSetting('era')}
-          labelOf={(era) => t(`settings.eras.${era}`)}
+          getLabel={(era) => t(`settings.eras.${era}`)}
           onChange={(era) => changeSettings({ era })}
         />
       </RowGroup>

@@ -1,20 +1,22 @@
 import { useState, type ReactNode } from 'react';
-import { EraseDialog } from '../../components/EraseDialog';
-import { RowGroup } from '../../components/Panel';
-import { Row } from '../../components/Row';
-import { Section } from '../../components/Section';
-import { dayOf } from '../../domain/day';
+import { RowGroup } from '../../components/controls/Panel';
+import { Row } from '../../components/controls/Row';
+import { Section } from '../../components/controls/Section';
+import { EraseDialog } from '../../components/data/EraseDialog';
+import { getLocalDay } from '../../domain/day';
 import { useSetting } from '../../hooks/records';
-import { useActions, useWords } from '../../hooks/runtime';
+import { useActions } from '../../hooks/runtime';
 import { useAppTheme } from '../../hooks/theme';
+import { useTranslator } from '../../hooks/translator';
 
 export function DataSettings(): ReactNode {
-  const { t, format } = useWords();
+  const { t, format } = useTranslator();
   const { colors } = useAppTheme();
   const { saveBackup, pickBackup } = useActions();
   const lastBackupAt = useSetting('lastBackupAt');
   const [erasing, setErasing] = useState(false);
-  const day = lastBackupAt && format.dayWithYear(dayOf(new Date(lastBackupAt)), 'dayAndMonth');
+  const day =
+    lastBackupAt && format.dayWithYear(getLocalDay(new Date(lastBackupAt)), 'dayAndMonth');
 
   return (
     <Section title={t('settings.data')}>

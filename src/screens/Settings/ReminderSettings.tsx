@@ -1,35 +1,38 @@
 import { useState, type ReactNode } from 'react';
-import { Badge, type BadgeLook } from '../../components/Badge';
-import { DeliveryGuide } from '../../components/DeliveryGuide';
-import { RowGroup } from '../../components/Panel';
-import { Row } from '../../components/Row';
-import { Section } from '../../components/Section';
-import { SwitchRow } from '../../components/SwitchRow';
-import { TimeRow } from '../../components/TimeRow';
+import { Badge } from '../../components/controls/Badge';
+import { RowGroup } from '../../components/controls/Panel';
+import { Row } from '../../components/controls/Row';
+import { Section } from '../../components/controls/Section';
+import { SwitchRow } from '../../components/controls/SwitchRow';
+import { DeliveryGuide } from '../../components/reminders/DeliveryGuide';
+import { DiscreetSwitch } from '../../components/reminders/DiscreetOffer';
+import { TimeRow } from '../../components/reminders/TimeRow';
 import { useSetting } from '../../hooks/records';
-import { useActions, useAppState, useRuntime, useToday, useWords } from '../../hooks/runtime';
-import { moment } from '../../i18n/phrases';
+import { useActions, useAppState, useRuntime, useToday } from '../../hooks/runtime';
+import { useTranslator } from '../../hooks/translator';
+import { formatInstant } from '../../i18n/phrases';
 import type { PermissionState } from '../../services/reminderScheduler';
-import { reminderTrouble } from '../../store/selectors';
+import { getReminderProblem } from '../../store/selectors';
+import type { ToneName } from '../../theme/themes';
 
-const PERMISSION_LOOKS: Record<PermissionState, BadgeLook> = {
-  granted: { tone: 'accent', icon: 'check' },
-  denied: { tone: 'error', icon: 'close' },
-  undetermined: { tone: 'quiet' },
+const PERMISSION_TONES: Record<PermissionState, ToneName> = {
+  granted: 'accent',
+  denied: 'error',
+  undetermined: 'neutral',
 };
 
 function PermissionRow(): ReactNode {
-  const words = useWords();
+  const translator = useTranslator();
   const today = useToday();
-  const { t } = words;
+  const { t } = translator;
   const { now } = useRuntime().services;
   const { turnOnReminders } = useActions();
   const permission = useAppState((state) =>
-    reminderTrouble(state) === 'off' ? 'denied' : (state.permission ?? 'undetermined'),
+    getReminderProblem(state) === 'off' ? 'denied' : (state.permission ?? 'undetermined'),
   );
   const next = useAppState((state) => state.scheduled.find(({ fireAt }) => fireAt > now()));
   const subtitles = {
-    granted: next && t('settings.next', { when: moment(words, next.fireAt, today) }),
+    granted: next && t('settings.next', { when: formatInstant(translator, next.fireAt, today) }),
     undetermined: t('settings.askedLater'),
     denied: null,
   };
@@ -40,7 +43,7 @@ function PermissionRow(): ReactNode {
       title={t('settings.notifications')}
       subtitle={subtitles[permission]}
       detail={
-        <Badge label={t(`settings.permission.${permission}`)} {...PERMISSION_LOOKS[permission]} />
+        <Badge label={t(`settings.permission.${permission}`)} tone={PERMISSION_TONES[permission]} />
       }
       onPress={() => void turnOnReminders()}
     />
@@ -48,11 +51,10 @@ function PermissionRow(): ReactNode {
 }
 
 export function ReminderSettings(): ReactNode {
-  const { t, format } = useWords();
+  const { t, format } = useTranslator();
   const { reminders } = useRuntime().services;
   const { changeSettings, sendTestReminder } = useActions();
   const defaultTime = useSetting('defaultRemindTime');
-  const discreet = useSetting('discreet');
   const weeklyNudge = useSetting('weeklyNudge');
   const [showingGuide, setShowingGuide] = useState(false);
 
@@ -67,13 +69,7 @@ export function ReminderSettings(): ReactNode {
           value={defaultTime}
           onChange={(defaultRemindTime) => changeSettings({ defaultRemindTime })}
         />
-        <SwitchRow
-          icon="eye-off-outline"
-          title={t('settings.discreet')}
-          subtitle={t('settings.discreetHint')}
-          value={discreet}
-          onChange={(on) => changeSettings({ discreet: on })}
-        />
+        <DiscreetSwitch />
         <SwitchRow
           icon="lightbulb-on-outline"
           title={t('settings.nudge')}

@@ -55,7 +55,7 @@ test('the app’s own words obey a warning', () => {
 
 test('a draft is not blocked by its own stored copy', () => {
   const stored = written('food | durian | hates it');
-  expect(preview({ ...stored, value: 'loves it' }, [stored])).toHaveProperty('text');
+  expect(preview({ ...readStored, value: 'loves it' }, [stored])).toHaveProperty('text');
 });
 
 describe('his last word', () => {

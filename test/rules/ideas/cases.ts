@@ -4,7 +4,7 @@ import { sentencesFor } from '../../../src/domain/ideas/sentences';
 import { verdictOn } from '../../../src/domain/ideas/verdict';
 import { LANGUAGES, type Language, type Note } from '../../../src/domain/records';
 import { ideaWording } from '../../../src/i18n/ideas/wording';
-import { aNote, aNotebook } from '../../support/records';
+import { buildNote, buildNotebook } from '../../support/records';
 
 type NoteFields = Pick<Note, 'category' | 'title' | 'value' | 'questionKey'>;
 
@@ -30,12 +30,12 @@ export const readCases = <Case>(folder: string, file: string): Case[] =>
 
 /** Every sentence, in both languages, that the first note can give in a notebook of these notes. */
 export function everyIdea(fields: NoteFields, ...others: NoteFields[]): string[] {
-  const note = aNote(fields);
-  const notes = [note, ...others.map((other) => aNote(other))];
+  const note = buildNote(fields);
+  const notes = [note, ...others.map((other) => buildNote(other))];
   const verdict = verdictOn(note, notes);
   if ('reason' in verdict) return [];
   return LANGUAGES.flatMap((language) =>
-    sentencesFor(verdict, { notebook: aNotebook(), notes, wording: ideaWording(language) }),
+    sentencesFor(verdict, { notebook: buildNotebook(), notes, wording: ideaWording(language) }),
   ).map(({ text }) => text);
 }
 

@@ -1,5 +1,5 @@
-import { launch, newPhone } from '../../support/phone';
-import { aNotebook, someData } from '../../support/records';
+import { launchRuntime, createPhone } from '../../support/phone';
+import { buildNotebook, buildData } from '../../support/records';
 import { preview, written } from './notes';
 
 test.each([
@@ -42,9 +42,9 @@ test('an allergy to the thing that the person is named after still blocks it', (
 
 test('the stored weekly idea does not offer the name', async () => {
   const note = written('favourite_flower | ดอกไม้ที่ชอบ | ส้มชอบทานตะวัน');
-  const phone = newPhone({
-    data: someData({ notebooks: [aNotebook({ name: 'ส้ม' })], notes: [note] }),
+  const phone = createPhone({
+    data: buildData({ notebooks: [buildNotebook({ name: 'ส้ม' })], notes: [note] }),
   });
-  await launch(phone);
-  expect(phone.stored('ideas')[0].text).toContain('ทานตะวัน');
+  await launchRuntime(phone);
+  expect(phone.readStored('ideas')[0].text).toContain('ทานตะวัน');
 });

@@ -72,11 +72,11 @@ test.each([
   ['small | first dance | never tear us apart', 'music', '“never tear us apart”'],
   ['small | fave musical | Les Miserables', 'screen', '“Les Miserables”'],
   ['small | หนังโปรด | ห้ามป่วย ห้ามพัก ห้ามรักหมอ', 'screen', '“ห้ามป่วย ห้ามพัก ห้ามรักหมอ”'],
-])('"%s" is a liking', (line, kind, words) => {
+])('"%s" is a liking', (line, kind, translator) => {
   const liking = likingOf(written(line));
-  expect([liking?.kind, liking?.things.map((thing) => thing.words).join('; ')]).toEqual([
+  expect([liking?.kind, liking?.things.map((thing) => thing.translator).join('; ')]).toEqual([
     kind,
-    words,
+    translator,
   ]);
 });
 
@@ -145,12 +145,12 @@ test.each([
   ['สนม', 'สนม'],
   ['แพ้นมม', 'แพ้ นม'],
   ['ฟังดนตรี', 'ฟัง ดนตรี'],
-])('%s is read as "%s"', (text, words) => {
+])('%s is read as "%s"', (text, translator) => {
   expect(
     tokenizeText(text)
       .map((token) => textOf([token]))
       .join(' '),
-  ).toBe(words);
+  ).toBe(translator);
 });
 
 test('no cue is hidden by the same word in an earlier list', () => {

@@ -2,8 +2,8 @@ import { shiftDay } from '../../../src/domain/day';
 import { anotherIdea, settleWeek, type WeekInput } from '../../../src/domain/ideas/week';
 import { LANGUAGES, weeklyIdeaSchema, type WeeklyIdea } from '../../../src/domain/records';
 import { ideaWording } from '../../../src/i18n/ideas/wording';
-import { seededRandom } from '../../fakes/seededRandom';
-import { aNotebook } from '../../support/records';
+import { createSeededRandom } from '../../fakes/seededRandom';
+import { buildNotebook } from '../../support/records';
 import { written } from './notes';
 
 const MONDAY = '2027-01-04';
@@ -19,7 +19,7 @@ const TWELVE = [sunflowers, ramen, karaoke].concat(
 
 function week(fields: Partial<WeekInput> = {}): WeekInput {
   const weekStart = fields.weekStart ?? MONDAY;
-  const [notebook, wording] = [aNotebook(), ideaWording('en')];
+  const [notebook, wording] = [buildNotebook(), ideaWording('en')];
   return {
     notebook,
     wording,
@@ -60,7 +60,7 @@ describe('this week’s idea', () => {
   });
 
   test('stays put when other notes arrive', () => {
-    expect(settleWeek(week({ ideas, notes: TWELVE, random: seededRandom(1) }))).toBe(ideas);
+    expect(settleWeek(week({ ideas, notes: TWELVE, random: createSeededRandom(1) }))).toBe(ideas);
   });
 
   test.each([
@@ -71,7 +71,7 @@ describe('this week’s idea', () => {
     ],
     [
       'a rename',
-      { notebook: aNotebook({ name: 'Fon' }) },
+      { notebook: buildNotebook({ name: 'Fon' }) },
       'Pick up sunflowers for Fon on your way home',
     ],
     ['a change of language', { wording: ideaWording('th') }, 'ขากลับแวะซื้อ sunflowers ไปฝาก Nim'],
@@ -86,7 +86,7 @@ describe('this week’s idea', () => {
       'Give Nim sunflowers with one line about why you fell in love',
     ]);
     expect(
-      settleWeek(week({ ideas: romantic, notebook: aNotebook({ relation: 'friend' }) })),
+      settleWeek(week({ ideas: romantic, notebook: buildNotebook({ relation: 'friend' }) })),
     ).toEqual(ideas);
   });
 
@@ -134,12 +134,12 @@ describe('picking', () => {
     'a year in %s repeats no note within 4 weeks and no sentence within 12',
     (language) => {
       for (const seed of [1, 2, 3, 4, 5]) {
-        const notebook = aNotebook({ relation: 'friend' });
+        const notebook = buildNotebook({ relation: 'friend' });
         const year = shown('week', 52, {
           notebook,
           notes: TWELVE,
           wording: ideaWording(language),
-          random: seededRandom(seed),
+          random: createSeededRandom(seed),
         });
         expect(repeatsWithin(4, sources(year))).toEqual([]);
         expect(repeatsWithin(12, texts(year))).toEqual([]);
@@ -155,7 +155,7 @@ describe('picking', () => {
 
   test('favours a certain note two to one', () => {
     const notes = [sunflowers, { ...ramen, certainty: 'certain' as const }];
-    const random = seededRandom(1);
+    const random = createSeededRandom(1);
     const picks = Array.from({ length: 300 }, () =>
       sources(settleWeek(week({ notes, random }))),
     ).flat();
@@ -173,12 +173,15 @@ describe('picking', () => {
   });
 
   test.each(['week', 'press'] as const)('one note gives a new sentence every %s', (step) => {
-    expect(repeatsWithin(5, texts(shown(step, 20, { random: seededRandom(1) })))).toEqual([]);
+    expect(repeatsWithin(5, texts(shown(step, 20, { random: createSeededRandom(1) })))).toEqual([]);
   });
 
   test('"Another idea" goes round every note before one returns', () => {
     expect(
-      repeatsWithin(11, sources(shown('press', 30, { notes: TWELVE, random: seededRandom(1) }))),
+      repeatsWithin(
+        11,
+        sources(shown('press', 30, { notes: TWELVE, random: createSeededRandom(1) })),
+      ),
     ).toEqual([]);
   });
 

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { sentencesFor } from '../../../src/domain/ideas/sentences';
 import { LANGUAGES } from '../../../src/domain/records';
 import { ideaWording } from '../../../src/i18n/ideas/wording';
-import { aNotebook } from '../../support/records';
+import { buildNotebook } from '../../support/records';
 import { preview, written } from './notes';
 
 test.each([
@@ -93,8 +93,8 @@ describe.each(LANGUAGES)('the sentences in %s', (language) => {
   test('are romantic only for a partner', () => {
     const actionsFor = (relation: string) =>
       sentencesFor(
-        { kind: 'flower', things: [{ words: 'roses' }] },
-        { notebook: aNotebook({ relation }), notes: [], wording },
+        { kind: 'flower', things: [{ translator: 'roses' }] },
+        { notebook: buildNotebook({ relation }), notes: [], wording },
       ).length;
     expect([actionsFor('partner'), actionsFor('mother'), actionsFor('friend')]).toEqual([6, 5, 5]);
   });

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { encodeBackup } from '../../../src/storage/backupFile';
 import { wholeData } from '../../support/arbitraries';
-import { launch, newPhone } from '../../support/phone';
+import { launchRuntime, createPhone } from '../../support/phone';
 
 const LISTS = ['notebooks', 'dates', 'notes', 'gifts', 'steps'];
 const DEEP = `${'['.repeat(20_000)}${']'.repeat(20_000)}`;
@@ -33,7 +33,7 @@ function toText(json, { kind, position }) {
 
 async function expectToHold(phone, app, good) {
   app.close();
-  const data = (await launch(phone)).data();
+  const data = (await launchRuntime(phone)).getData();
   for (const name of LISTS) {
     // The app may renumber a record, and release a forced note that another now blocks.
     for (const { id, scheduledIds, ideaUse, ...content } of good[name]) {
@@ -50,9 +50,9 @@ test('damage to a stored value never stops the app or costs a good record', () =
   fc.assert(
     fc.asyncProperty(wholeData, damage, async (data, fault) => {
       const [harmed, good] = harm(data[fault.list], fault);
-      const phone = newPhone({ data });
+      const phone = createPhone({ data });
       phone.storage.values.set(`saijai.${fault.list}`, toText({ version: 1, data: harmed }, fault));
-      await expectToHold(phone, await launch(phone), { ...data, [fault.list]: good });
+      await expectToHold(phone, await launchRuntime(phone), { ...data, [fault.list]: good });
     }),
     { seed: 11, numRuns: 200 },
   ));
@@ -62,9 +62,9 @@ test('damage to a backup file never stops the app or costs a good record', () =>
     fc.asyncProperty(wholeData, damage, async (data, fault) => {
       const [harmed, good] = harm(data[fault.list], fault);
       const file = { ...JSON.parse(encodeBackup(data, new Date(0))), [fault.list]: harmed };
-      const phone = newPhone();
-      const app = await launch(phone);
-      const picked = await app.restore(toText(file, fault));
+      const phone = createPhone();
+      const app = await launchRuntime(phone);
+      const picked = await app.restoreFile(toText(file, fault));
       if (fault.kind === 'cut') expect(picked).toBe('cutOff');
       else await expectToHold(phone, app, { ...data, [fault.list]: good });
     }),

@@ -1,6 +1,6 @@
 import { damagedCollections } from '../../../src/store/selectors';
-import { launch, newPhone } from '../../support/phone';
-import { aDate, aGift, aNote, aNotebook, someData } from '../../support/records';
+import { launchRuntime, createPhone } from '../../support/phone';
+import { buildDate, buildGift, buildNote, buildNotebook, buildData } from '../../support/records';
 
 const CUT_OFF = '{"version":1,"data":[{"id":"';
 const envelope = (data, version = 1) => JSON.stringify({ version, data });
@@ -9,11 +9,11 @@ const keptTexts = ({ storage }) =>
 
 /** A phone with three reminders pending and a backup made, whose store is then changed. */
 async function phoneWith(values) {
-  const phone = newPhone({
-    data: someData({ dates: [aDate()], notes: [aNote()], gifts: [aGift()] }),
+  const phone = createPhone({
+    data: buildData({ dates: [buildDate()], notes: [buildNote()], gifts: [buildGift()] }),
   });
-  const app = await launch(phone);
-  await app.act('saveBackup');
+  const app = await launchRuntime(phone);
+  await app.runAction('saveBackup');
   app.close();
   Object.entries(values).forEach(([name, text]) =>
     phone.storage.values.set(`saijai.${name}`, text),
@@ -24,23 +24,23 @@ async function phoneWith(values) {
 
 test('an unreadable collection is kept before it starts empty, and never over earlier kept text', async () => {
   const phone = await phoneWith({ notes: CUT_OFF });
-  const app = await launch(phone);
-  expect(app.data().notes).toEqual([]);
+  const app = await launchRuntime(phone);
+  expect(app.getData().notes).toEqual([]);
   expect(phone.storage.writes[0]).toMatch(/^saijai\.kept\.notes\./);
   app.close();
-  (await launch(phone)).close();
+  (await launchRuntime(phone)).close();
   phone.storage.values.set('saijai.notes', 'again');
-  await launch(phone);
+  await launchRuntime(phone);
   expect(keptTexts(phone)).toEqual([CUT_OFF, 'again']);
 });
 
 test('one invalid record or setting costs only itself', async () => {
-  const good = aNote();
-  const notes = envelope([{ ...aNote(), title: 7 }, good]);
+  const good = buildNote();
+  const notes = envelope([{ ...buildNote(), title: 7 }, good]);
   const settings = envelope({ discreet: true, theme: 'neon' });
   const phone = await phoneWith({ notes, settings });
-  const app = await launch(phone);
-  expect(app.data()).toMatchObject({
+  const app = await launchRuntime(phone);
+  expect(app.getData()).toMatchObject({
     notes: [good],
     settings: { discreet: true, theme: 'system' },
   });
@@ -56,8 +56,8 @@ test.each([
   async (status, values, faults) => {
     const phone = await phoneWith(values);
     Object.assign(phone.storage, faults);
-    const app = await launch(phone);
-    expect([app.state().status, phone.storage.writes, phone.reminders.pending.length]).toEqual([
+    const app = await launchRuntime(phone);
+    expect([app.getState().status, phone.storage.writes, phone.reminders.pending.length]).toEqual([
       status,
       [],
       3,
@@ -67,40 +67,43 @@ test.each([
 
 test('records whose notebook was lost are recovered, and a backup names them again', async () => {
   const phone = await phoneWith({ notebooks: CUT_OFF });
-  const app = await launch(phone);
-  expect(app.data().notebooks).toMatchObject([{ id: 'nim', name: 'Recovered' }]);
-  await app.restore(phone.files.cached.text);
-  expect(app.data().notebooks).toMatchObject([{ id: 'nim', name: 'Nim', relation: 'partner' }]);
+  const app = await launchRuntime(phone);
+  expect(app.getData().notebooks).toMatchObject([{ id: 'nim', name: 'Recovered' }]);
+  await app.restoreFile(phone.files.cached.text);
+  expect(app.getData().notebooks).toMatchObject([{ id: 'nim', name: 'Nim', relation: 'partner' }]);
 });
 
 test('reminders of unreadable dates stay, over restarts, until he dismisses the notice', async () => {
   const phone = await phoneWith({ dates: CUT_OFF });
-  (await launch(phone)).close();
-  const app = await launch(phone);
-  expect([damagedCollections(app.state()), phone.reminders.pending.length]).toEqual([['dates'], 3]);
-  await app.act('dismissDamage');
-  expect([damagedCollections(app.state()), phone.reminders.pending.length]).toEqual([[], 0]);
+  (await launchRuntime(phone)).close();
+  const app = await launchRuntime(phone);
+  expect([damagedCollections(app.getState()), phone.reminders.pending.length]).toEqual([
+    ['dates'],
+    3,
+  ]);
+  await app.runAction('dismissDamage');
+  expect([damagedCollections(app.getState()), phone.reminders.pending.length]).toEqual([[], 0]);
 });
 
 test('a date that he deletes meanwhile still loses its reminders', async () => {
-  const phone = await phoneWith({ dates: envelope([null, aDate({ id: 'readable' })]) });
-  await (await launch(phone)).act('deleteDate', 'readable');
+  const phone = await phoneWith({ dates: envelope([null, buildDate({ id: 'readable' })]) });
+  await (await launchRuntime(phone)).runAction('deleteDate', 'readable');
   expect(phone.reminders.pending.map(({ dateId }) => dateId)).toEqual(Array(3).fill('birthday'));
 });
 
 test('gifts wait for their unreadable date to be restored', async () => {
   const phone = await phoneWith({
     dates: CUT_OFF,
-    gifts: envelope([aGift({ text: 'Newer than the backup' })]),
+    gifts: envelope([buildGift({ text: 'Newer than the backup' })]),
   });
-  await (await launch(phone)).restore(phone.files.cached.text);
+  await (await launchRuntime(phone)).restoreFile(phone.files.cached.text);
   expect(phone.reminders.pending[0].body).toBe('Newer than the backup · Earrings');
 });
 
 test('records with only the required fields are valid', async () => {
-  const { recovered, ...notebook } = aNotebook();
-  const { ideaUse, ...note } = aNote();
-  const { tickedFor, ...gift } = aGift({ bought: true });
+  const { recovered, ...notebook } = buildNotebook();
+  const { ideaUse, ...note } = buildNote();
+  const { tickedFor, ...gift } = buildGift({ bought: true });
   const settings = { defaultRemindTime: '08:00', permissionAsked: true, lastRescheduleAt: '' };
   const phone = await phoneWith({
     notebooks: envelope([notebook]),
@@ -108,8 +111,8 @@ test('records with only the required fields are valid', async () => {
     gifts: envelope([gift]),
     settings: envelope(settings),
   });
-  const app = await launch(phone);
-  expect(app.data()).toMatchObject({
+  const app = await launchRuntime(phone);
+  expect(app.getData()).toMatchObject({
     notebooks: [notebook],
     notes: [note],
     gifts: [{ ...gift, tickedFor: 2027 }],
@@ -119,7 +122,7 @@ test('records with only the required fields are valid', async () => {
 
 test('deleting all data removes kept text, the cached backup and every notification', async () => {
   const phone = await phoneWith({ dates: CUT_OFF });
-  await (await launch(phone)).act('deleteAllData');
+  await (await launchRuntime(phone)).runAction('deleteAllData');
   expect([...phone.storage.values.keys()]).toEqual(['saijai.settings']);
   expect([phone.files.cached, phone.reminders.pending]).toEqual([null, []]);
 });

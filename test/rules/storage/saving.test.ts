@@ -1,27 +1,27 @@
 import * as fc from 'fast-check';
 import { loadData } from '../../../src/storage/load';
 import { anyText, dateValues, noteValues } from '../../support/arbitraries';
-import { formValues, launch, newPhone, settle } from '../../support/phone';
-import { aDate, aGift, aNote, aStep, someData } from '../../support/records';
+import { toFormValues, launchRuntime, createPhone, flushTasks } from '../../support/phone';
+import { buildDate, buildGift, buildNote, buildStep, buildData } from '../../support/records';
 
 const HIS_LISTS = ['notebooks', 'dates', 'notes', 'gifts', 'steps'];
 const family = () =>
-  someData({
-    dates: [aDate()],
-    notes: [aNote({ category: 'sizes' })],
-    gifts: [aGift()],
-    steps: [aStep()],
+  buildData({
+    dates: [buildDate()],
+    notes: [buildNote({ category: 'sizes' })],
+    gifts: [buildGift()],
+    steps: [buildStep()],
   });
 
 test('only changed collections are written, children first when deleting', async () => {
-  const phone = newPhone({ data: family() });
-  const app = await launch(phone);
+  const phone = createPhone({ data: family() });
+  const app = await launchRuntime(phone);
   const writesOf = async (...action) => {
     phone.storage.writes = [];
-    await app.act(...action);
+    await app.runAction(...action);
     return phone.storage.writes.map((key) => key.slice('saijai.'.length));
   };
-  expect(await writesOf('setStepDone', app.data().steps[0], true)).toEqual(['steps']);
+  expect(await writesOf('setStepDone', app.getData().steps[0], true)).toEqual(['steps']);
   expect(await writesOf('deleteNotebook', 'nim')).toEqual([
     'notes',
     'gifts',
@@ -33,16 +33,16 @@ test('only changed collections are written, children first when deleting', async
 });
 
 test('a collection stops growing at 1.5 MB of UTF-8, and can still shrink', async () => {
-  const long = (id) => aNote({ id, category: 'sizes', value: 'ก'.repeat(500) });
-  const phone = newPhone({
-    data: someData({ notes: Array.from({ length: 885 }, (_, i) => long(`n${i}`)) }),
+  const long = (id) => buildNote({ id, category: 'sizes', value: 'ก'.repeat(500) });
+  const phone = createPhone({
+    data: buildData({ notes: Array.from({ length: 885 }, (_, i) => long(`n${i}`)) }),
   });
-  const app = await launch(phone);
-  while (await app.act('saveNote', 'nim', undefined, formValues(long('new'))));
+  const app = await launchRuntime(phone);
+  while (await app.runAction('saveNote', 'nim', undefined, toFormValues(long('new'))));
   const bytes = Buffer.byteLength(phone.storage.values.get('saijai.notes'));
   expect(bytes).toBeGreaterThan(1_498_000);
   expect(bytes).toBeLessThanOrEqual(1_500_000);
-  expect(await app.act('saveNote', 'nim', 'n0', formValues(aNote()))).toBe(true);
+  expect(await app.runAction('saveNote', 'nim', 'n0', toFormValues(buildNote()))).toBe(true);
 });
 
 const step = fc.record({
@@ -111,11 +111,11 @@ async function expectNothingLost(phone, history) {
 test('1,000 runs with failed writes, failed reads and stops lose nothing that was saved', () =>
   fc.assert(
     fc.asyncProperty(fc.array(step, { minLength: 3, maxLength: 8 }), async (steps) => {
-      const phone = newPhone({ data: family() });
+      const phone = createPhone({ data: family() });
       const { storage } = phone;
-      let app = await launch(phone);
-      await app.act('saveBackup');
-      let history = [recordsOf(app.data())];
+      let app = await launchRuntime(phone);
+      await app.runAction('saveBackup');
+      let history = [recordsOf(app.getData())];
 
       for (const each of steps) {
         const stops = each.fault.startsWith('stop');
@@ -124,12 +124,12 @@ test('1,000 runs with failed writes, failed reads and stops lose nothing that wa
           stops
             ? writes++ >= each.atWrite
             : each.fault === 'failedWrite' && writes++ === each.atWrite;
-        const action = actionFor(each, app.data());
-        if (action) await app.act(...action);
-        if (each.kind === 'undo') app.state().messages.at(-1)?.undo?.();
-        if (each.kind === 'restore') await app.restore(phone.files.cached.text);
-        await settle();
-        history = [...(app.state().saveFailed ? history : []), recordsOf(app.data())];
+        const action = actionFor(each, app.getData());
+        if (action) await app.runAction(...action);
+        if (each.kind === 'undo') app.getState().messages.at(-1)?.undo?.();
+        if (each.kind === 'restore') await app.restoreFile(phone.files.cached.text);
+        await flushTasks();
+        history = [...(app.getState().saveFailed ? history : []), recordsOf(app.getData())];
         storage.failsWrite = () => false;
         await expectNothingLost(phone, history);
         if (!stops) continue;
@@ -137,20 +137,20 @@ test('1,000 runs with failed writes, failed reads and stops lose nothing that wa
         app.close();
         if (each.fault === 'stopThenFailedRead') {
           storage.failsRead = (key) => key === `saijai.${HIS_LISTS[each.atWrite]}`;
-          const blocked = await launch(phone);
-          expect(blocked.state().status).toBe('unreadable');
+          const blocked = await launchRuntime(phone);
+          expect(blocked.getState().status).toBe('unreadable');
           blocked.close();
           storage.failsRead = () => false;
         }
-        app = await launch(phone);
-        expect(app.state().status).toBe('ready');
+        app = await launchRuntime(phone);
+        expect(app.getState().status).toBe('ready');
         await expectNothingLost(phone, history);
-        history = [recordsOf(app.data())];
+        history = [recordsOf(app.getData())];
       }
 
       jest.advanceTimersByTime(3000);
-      await settle();
-      await expectNothingLost(phone, [recordsOf(app.data())]);
+      await flushTasks();
+      await expectNothingLost(phone, [recordsOf(app.getData())]);
       app.close();
     }),
     { seed: 5, numRuns: 1000 },

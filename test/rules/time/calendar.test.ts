@@ -1,30 +1,37 @@
-import { dayOf, mondayOf } from '../../../src/domain/day';
-import { occurrenceOf, occurrencesOf } from '../../../src/domain/occurrence';
-import { wordsFor } from '../../../src/i18n/words';
-import { at, BRITISH, launch, newPhone, wallClock } from '../../support/phone';
-import { aDate, someData } from '../../support/records';
+import { getLocalDay, getWeekStart } from '../../../src/domain/day';
+import { getOccurrence, listOccurrences } from '../../../src/domain/occurrence';
+import { getTranslator } from '../../../src/i18n/words';
+import { at, BRITISH, launchRuntime, createPhone, formatLocalTime } from '../../support/phone';
+import { buildDate, buildData } from '../../support/records';
 
 async function firingsUntil(end, fields, now) {
-  const phone = newPhone({ now, data: someData({ dates: [aDate(fields)] }) });
-  (await launch(phone)).close();
-  return phone.travelTo(at(end)).map(({ fireAt }) => wallClock(fireAt));
+  const phone = createPhone({ now, data: buildData({ dates: [buildDate(fields)] }) });
+  (await launchRuntime(phone)).close();
+  return phone.travelTo(parseLocalTime(end)).map(({ fireAt }) => formatLocalTime(fireAt));
 }
 const ADVANCE_ONLY = { remindDayBefore: false, remindOnDay: false };
 
 test.each(['2027-12-09 00:00', '2027-12-09 23:59'])('9 December is 9 December at %s', (time) => {
-  const { day, daysLeft } = occurrenceOf(aDate({ month: 12, day: 9 }), dayOf(at(time)));
-  const { format } = wordsFor({ language: 'en', era: 'device' }, BRITISH);
+  const { day, daysLeft } = getOccurrence(
+    buildDate({ month: 12, day: 9 }),
+    getLocalDay(parseLocalTime(time)),
+  );
+  const { format } = getTranslator({ language: 'en', era: 'device' }, BRITISH);
   expect([format.day(day, 'dayAndMonth'), daysLeft]).toEqual(['9 Dec', 0]);
 });
 
 test('a week turns at local midnight on Monday', () => {
-  expect(mondayOf(dayOf(at('2027-01-10 23:59')))).toBe('2027-01-04');
-  expect(mondayOf(dayOf(at('2027-01-11 06:30')))).toBe('2027-01-11');
+  expect(getWeekStart(getLocalDay(parseLocalTime('2027-01-10 23:59')))).toBe('2027-01-04');
+  expect(getWeekStart(getLocalDay(parseLocalTime('2027-01-11 06:30')))).toBe('2027-01-11');
 });
 
 test.each(['08:00', '22:45'])('a birthday is today, and first, at %s', (time) => {
-  const dates = [aDate({ id: 'later', day: 18 }), aDate({ id: 'passed', day: 16 }), aDate()];
-  const order = occurrencesOf(dates, dayOf(at(`2027-01-17 ${time}`)));
+  const dates = [
+    buildDate({ id: 'later', day: 18 }),
+    buildDate({ id: 'passed', day: 16 }),
+    buildDate(),
+  ];
+  const order = listOccurrences(dates, getLocalDay(parseLocalTime(`2027-01-17 ${time}`)));
   expect(order.map(({ date, daysLeft }) => `${date.id} ${daysLeft}`)).toEqual([
     'birthday 0',
     'later 1',
@@ -43,7 +50,7 @@ test.each([
   ['New York', '2027-11-07', { month: 11, day: 8 }],
   ['Auckland', '2027-09-26', { month: 9, day: 27 }],
 ])('the day after the clocks change in %s is one day away', (_zone, today, fields) => {
-  expect(occurrenceOf(aDate(fields), today).daysLeft).toBe(1);
+  expect(getOccurrence(buildDate(fields), today).daysLeft).toBe(1);
 });
 
 test.each([
@@ -51,7 +58,7 @@ test.each([
   [null, null],
   [2027, null],
 ])('born on 25 August %s, the age on 25 August 2027 is %s', (year, years) => {
-  expect(occurrenceOf(aDate({ month: 8, day: 25, year }), '2027-08-25').years).toBe(years);
+  expect(getOccurrence(buildDate({ month: 8, day: 25, year }), '2027-08-25').years).toBe(years);
 });
 
 test.each([
@@ -60,7 +67,7 @@ test.each([
   [{ month: 6, day: 1, year: 2030 }, '2027-01-07', '2030-06-01'],
   [{ month: 6, day: 1, year: 2020, repeatsYearly: false }, '2027-01-07', '2020-06-01'],
 ])('%j, seen on %s, falls on %s', (fields, today, day) => {
-  expect(occurrenceOf(aDate(fields), today).day).toBe(day);
+  expect(getOccurrence(buildDate(fields), today).day).toBe(day);
 });
 
 test('a lead that reaches into February moves in a leap year', async () => {

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { dateValues } from '../../support/arbitraries';
-import { launch, newPhone, settle } from '../../support/phone';
-import { someData } from '../../support/records';
+import { launchRuntime, createPhone, flushTasks } from '../../support/phone';
+import { buildData } from '../../support/records';
 
 const HOUR = 3_600_000;
 const THREE_YEARS = 3 * 365 * 24 * HOUR;
@@ -52,12 +52,12 @@ test('with the app closed for three years, no reminder is missed, doubled or mis
       fc.noBias(fc.nat(2 * 365 * 24)),
       fc.array(dateValues, { minLength: 1, maxLength: 5 }),
       async (system, startHour, dates) => {
-        const phone = newPhone({ platform: system, data: someData() });
+        const phone = createPhone({ platform: system, data: buildData() });
         phone.clockOffset = startHour * HOUR;
-        const app = await launch(phone);
-        for (const values of dates) await app.act('saveDate', 'nim', undefined, values);
+        const app = await launchRuntime(phone);
+        for (const values of dates) await app.runAction('saveDate', 'nim', undefined, values);
         app.close();
-        expectRightFirings(phone, app.data().dates, THREE_YEARS);
+        expectRightFirings(phone, app.getData().dates, THREE_YEARS);
       },
     ),
     { seed: 2027, numRuns: 120 },
@@ -77,34 +77,34 @@ test('edits, opens and refused calls never leave a wrong reminder behind', () =>
       platform,
       fc.array(event, { minLength: 4, maxLength: 14 }),
       async (system, events) => {
-        const phone = newPhone({ platform: system, data: someData() });
-        let app = await launch(phone);
+        const phone = createPhone({ platform: system, data: buildData() });
+        let app = await launchRuntime(phone);
         for (const { kind, slot, values, refusals, hoursLater } of events) {
           const answers = [...refusals];
           let refused = false;
           phone.reminders.refuses = () => Boolean(answers.shift()) && (refused = true);
 
-          const id = app.data().dates[slot]?.id;
-          if (kind === 'save') await app.act('saveDate', 'nim', id, values);
-          if (kind === 'delete' && id) await app.act('deleteDate', id);
-          if (kind === 'gift' && id) await app.act('addGift', id, 'A scarf');
+          const id = app.getData().dates[slot]?.id;
+          if (kind === 'save') await app.runAction('saveDate', 'nim', id, values);
+          if (kind === 'delete' && id) await app.runAction('deleteDate', id);
+          if (kind === 'gift' && id) await app.runAction('addGift', id, 'A scarf');
           if (kind === 'restart') {
             app.close();
             if (system === 'android') phone.reminders.forceStop();
-            app = await launch(phone);
+            app = await launchRuntime(phone);
           }
-          expect(app.state().schedulingFailed).toBe(refused);
+          expect(app.getState().schedulingFailed).toBe(refused);
 
           answers.length = 0;
           if (refused || kind === 'foreground') phone.returnToApp();
-          await settle();
-          expectRightFirings(phone, app.data().dates, hoursLater * HOUR);
-          await settle();
+          await flushTasks();
+          expectRightFirings(phone, app.getData().dates, hoursLater * HOUR);
+          await flushTasks();
         }
         phone.returnToApp();
-        await settle();
+        await flushTasks();
         app.close();
-        expectRightFirings(phone, app.data().dates, THREE_YEARS);
+        expectRightFirings(phone, app.getData().dates, THREE_YEARS);
       },
     ),
     { seed: 2570, numRuns: 60 },

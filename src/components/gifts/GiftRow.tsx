@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Day } from '../../domain/day';
+import { isBought } from '../../domain/gifts';
+import { getTimestampDay, type GiftIdea, type ImportantDate } from '../../domain/records';
+import { capitalize, findLinks, oneLine, removeLinks } from '../../domain/text';
+import { useActions, useToday } from '../../hooks/runtime';
+import { useTranslator } from '../../hooks/translator';
+import { formatDayWithOptionalYear, joinWithDots } from '../../i18n/phrases';
+import type { Translator } from '../../i18n/translator';
+import { space } from '../../theme/tokens';
+import { CheckRow } from '../controls/CheckRow';
+import { Text } from '../controls/Text';
+import { GiftMenu } from './GiftMenu';
+
+interface Props {
+  gift: GiftIdea;
+  /** The date that the row is listed under, which a tick counts for. */
+  date: ImportantDate | null;
+  onTick?: () => void;
+}
+
+function formatStatus(translator: Translator, { gift, date }: Props, today: Day): string {
+  const { t, format } = translator;
+  const details = oneLine(removeLinks(gift.details));
+  if (gift.boughtFor !== null) {
+    return joinWithDots(
+      t(date ? 'gifts.boughtFor' : 'gifts.boughtOn', { day: format.fullDay(gift.boughtFor) }),
+      details,
+    );
+  }
+  if (gift.dateId === date?.id) return details;
+  const notedDay = getTimestampDay(gift.createdAt);
+  const noted =
+    notedDay &&
+    t('gifts.notedIn', { month: formatDayWithOptionalYear(translator, notedDay, today, 'month') });
+  return date
+    ? joinWithDots(t('gifts.anyOccasion'), details || noted)
+    : details || capitalize(noted ?? '');
+}
+
+export function GiftRow(props: Props): ReactNode {
+  const { gift, date, onTick } = props;
+  const { setGiftBought } = useActions();
+  const status = formatStatus(useTranslator(), props, useToday());
+  const links = findLinks(gift.details).join('\n');
+
+  return (
+    <View>
+      <CheckRow
+        text={gift.text}
+        checked={isBought(gift)}
+        onChange={(bought) => {
+          onTick?.();
+          setGiftBought(gift, bought, date);
+        }}
+        trailing={<GiftMenu gift={gift} />}
+      >
+        {status !== '' && (
+          <Text muted numberOfLines={3}>
+            {status}
+          </Text>
+        )}
+      </CheckRow>
+      {/* Outside the checkbox, so that a long press selects the link instead of ticking the gift. */}
+      {links !== '' && (
+        <Text selectable variant="caption" muted style={styles.links}>
+          {links}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: { marginLeft: 52, marginRight: space.lg, marginBottom: space.md },
+});
