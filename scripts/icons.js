@@ -3,28 +3,29 @@ const { readFileSync } = require('node:fs');
 const { chromium } = require('@playwright/test');
 const { chromiumOptions } = require('./chromium');
 
-const TEAL = '#0F766E';
+const MOSS = '#2E6A4E';
+const CREAM = '#F6F1E8';
 
 // `share` is how much of the image the mark takes. Android crops adaptive icons to a circle.
 const IMAGES = {
-  icon: { size: 1024, share: 60, ground: TEAL },
+  icon: { size: 1024, share: 60, background: MOSS },
   'adaptive-icon': { size: 1024, share: 46 },
-  'notification-icon': { size: 96, share: 96 },
-  'splash-light': { size: 512, share: 70, color: TEAL },
-  'splash-dark': { size: 512, share: 70, color: '#2DD4BF' },
-  favicon: { size: 64, share: 72, ground: TEAL, corners: 22 },
+  'notification-icon': { size: 96, share: 96, color: '#FFFFFF' },
+  'splash-light': { size: 512, share: 70, color: MOSS },
+  'splash-dark': { size: 512, share: 70, color: '#86C9A3' },
+  favicon: { size: 64, share: 72, background: MOSS, corners: 22 },
 };
 
-async function drawAll() {
+async function drawImages() {
   const mark = readFileSync('assets/icon.svg', 'utf8');
   const browser = await chromium.launch(chromiumOptions());
   for (const [name, image] of Object.entries(IMAGES)) {
-    const { size, share, color = '#fff', ground = 'none', corners = 0 } = image;
+    const { size, share, color = CREAM, background = 'none', corners = 0 } = image;
     const page = await browser.newPage({ viewport: { width: size, height: size } });
     await page.setContent(`
       <style>
         div { position: fixed; inset: 0; display: grid; place-items: center;
-              background: ${ground}; border-radius: ${corners}% }
+              background: ${background}; border-radius: ${corners}% }
         svg { width: ${share}%; color: ${color} }
       </style>
       <div>${mark}</div>`);
@@ -33,4 +34,4 @@ async function drawAll() {
   await browser.close();
 }
 
-drawAll();
+drawImages();
