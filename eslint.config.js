@@ -23,6 +23,11 @@ const zones = [
     from: LAYERS.slice(0, index + 1),
     message: 'Imports point down the layers in docs/architecture.md.',
   })),
+  {
+    target: './src/components/controls',
+    from: ['./src/store', './src/hooks/runtime.ts', './src/hooks/records.ts'],
+    message: 'A plain control takes props, and does not read the store.',
+  },
   { target: ['./src', './index.ts'], from: ['./dev', './test'], message: 'Stand-ins never ship.' },
   { target: './dev', from: './src/device', message: 'Only index.ts hands in the real services.' },
 ];
@@ -52,7 +57,12 @@ const restrictedProperties = [
 const restrictedImports = [
   { name: 'expo/fetch', message: noNetwork },
   { name: 'react-native', importNames: ['Alert'], message: 'Use a Paper dialog.' },
-  ...['date-fns', '@expo/vector-icons', '@expo-google-fonts/anuphan'].map((name) => ({
+  ...[
+    'date-fns',
+    '@expo/vector-icons',
+    '@expo-google-fonts/anuphan',
+    '@expo-google-fonts/maitree',
+  ].map((name) => ({
     name,
     message: 'Import the one part that you need; the whole package would be bundled.',
   })),

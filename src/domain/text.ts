@@ -19,8 +19,11 @@ const INVISIBLE =
 const LATIN_LETTER = /[a-z]/;
 const THAI_LEADING_VOWEL = /^[เแโใไ](?=[ก-ฮ])/;
 const TONE_INSIDE_SARA_AM = /\u0E4D([\u0E48-\u0E4B])/g;
-const LINK =
-  /(?:https?:\/\/|\bwww\.|\b[a-z\d.-]{1,60}\.(?:com|net|org|co|th|uk|to|ee|ly|be|gl)\/)[!-~]*/gi;
+const LINK_START =
+  /(?:https?:\/\/|\bwww\.|\b[a-z\d.-]{1,60}\.(?:com|net|org|co|th|uk|to|ee|ly|be|gl)\/)/;
+/** Ends at the first Thai letter, since Thai prose can follow a link without a space. */
+const ASCII_LINK = new RegExp(`${LINK_START.source}[!-~]*`, 'gi');
+const WHOLE_LINK = new RegExp(`${LINK_START.source}\\S*`, 'gi');
 const THAI_ZERO = 0x0e50;
 
 /** Stops early, so a huge paste costs no more than a short one. */
@@ -56,11 +59,13 @@ export function removeDirectionControls(text: string): string {
 
 export const capitalize = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
-export const findLinks = (text: string): string[] => text.match(LINK) ?? [];
+export function splitLinks(text: string): { prose: string; links: string[] } {
+  return { prose: oneLine(text.replace(WHOLE_LINK, '\n')), links: text.match(WHOLE_LINK) ?? [] };
+}
 
 /** Replaces each URL in `text` with a line break, so that the words around it stay apart. */
 export function removeLinks(text: string): string {
-  return text.replace(LINK, '\n');
+  return text.replace(ASCII_LINK, '\n');
 }
 
 export function oneLine(text: string): string {

@@ -1,4 +1,4 @@
-import { getLocalDay, getLocalTime, getYear, type Day } from '../domain/day';
+import { getLocalDay, getLocalTime, getMonth, getYear, type Day } from '../domain/day';
 import type { FieldError } from '../domain/forms/fields';
 import type { GiftSummary } from '../domain/gifts';
 import { quoteNote } from '../domain/notes';
@@ -69,6 +69,14 @@ export function formatDayWithOptionalYear(
   style: DayStyle = 'short',
 ): string {
   return getYear(day) === getYear(today) ? format.day(day, style) : format.dayWithYear(day, style);
+}
+
+/** "March", with the year unless that month was one of the last eleven. */
+export function formatRecentMonth({ format }: Translator, day: Day, today: Day): string {
+  const monthsAgo = 12 * (getYear(today) - getYear(day)) + getMonth(today) - getMonth(day);
+  return monthsAgo >= 0 && monthsAgo < 12
+    ? format.day(day, 'month')
+    : format.dayWithYear(day, 'month');
 }
 
 /** "Mon 11 Jan, 09:00" */

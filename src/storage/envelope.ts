@@ -16,8 +16,8 @@ const envelopeSchema = z.object({
   data: z.custom((data) => data !== undefined),
 });
 
-/** Every record is written with `id` first. Inside a JSON string these quotes would be escaped. */
-const RECORD_START = /(?=\{"id":)/;
+/** `{"id":` starts every record, and is matched also with one of its marks missing. */
+const RECORD_START = /(?=\{"?id"?:?"|(?<=\},)"id":)/;
 const VERSION = /version"?:?(\d+)/;
 
 function repairJson(text: string): unknown {
@@ -31,15 +31,25 @@ function repairJson(text: string): unknown {
 
 /** Repairs each record separately, so that damage to one cannot spread to the records after it. */
 function recoverRecords(text: string): unknown[] {
-  return text
+  const chunks = text
     .slice(text.search(/\[|\{"id":/))
-    .replace(/^\[|\]\}?\s*$/g, '')
-    .split(RECORD_START)
-    .flatMap((chunk) => {
-      // A truncated record is dropped: half of a warning can read as a liking.
-      const closedChunk = chunk.slice(0, chunk.lastIndexOf('}') + 1);
-      return repairJson(`[${closedChunk}]`) ?? [];
-    });
+    .replace(/^\[/, '')
+    .split(RECORD_START);
+  const lastChunk = chunks.pop() ?? '';
+  const isTruncated = !/\}(?:\]\}?|\})\s*$/.test(lastChunk);
+  const lastRecord = lastChunk.replace(/(?<=\})(?:,|\]\}?|\})\s*$/, '');
+  return [
+    ...chunks.map((chunk) => repairJson(`[${chunk}]`)),
+    // A truncated record is not completed, since half of a warning can read as a liking.
+    isTruncated
+      ? parseJson(lastRecord.replace(/,\{"?i?d?"?:?$/, ''))
+      : repairJson(`[${lastRecord}]`),
+  ].flatMap((records) => records ?? []);
+}
+
+function recoverSettings(text: string): unknown {
+  const withoutTruncatedField = text.replace(/,[^,}]*$/, '');
+  return envelopeSchema.safeParse(repairJson(withoutTruncatedField)).data?.data;
 }
 
 export function decodeEnvelope(name: CollectionName, text: string): Envelope {
@@ -49,10 +59,7 @@ export function decodeEnvelope(name: CollectionName, text: string): Envelope {
   return {
     // Migrations leave newer records unchanged, so version 1 is a safe assumption.
     version: Number(VERSION.exec(text)?.[1] ?? 1),
-    data:
-      name === 'settings'
-        ? envelopeSchema.safeParse(repairJson(text)).data?.data
-        : recoverRecords(text),
+    data: name === 'settings' ? recoverSettings(text) : recoverRecords(text),
     isRepaired: true,
   };
 }

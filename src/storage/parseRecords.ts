@@ -69,10 +69,9 @@ export function parseList<Name extends ListName>(
 
 /** A missing id is derived from the content, so that the same file always gives the same id. */
 function normalizeRecord(item: Fields): Fields {
+  const texts = Object.values(item).filter((value) => typeof value === 'string');
   const id =
-    typeof item.id === 'string' && item.id !== ''
-      ? item.id
-      : `derived-${hashText(JSON.stringify(item))}`;
+    typeof item.id === 'string' && item.id !== '' ? item.id : `derived-${hashText(texts.join())}`;
   return { ...normalizeEnumFields(item), id };
 }
 

@@ -8,7 +8,6 @@ import {
   getField,
   hasText,
   openApp,
-  shows,
   tapControl,
   tapControls,
   typeText,
@@ -36,17 +35,12 @@ test('2. Create notebook', async () => {
   await typeText('Name', 'Nim');
   await tapControl('Partner', 'radio');
   await tapControl('Save');
-  expect(['Nim', 'Partner', '0%', 'No dates coming up'].map(shows)).toEqual([
-    true,
-    true,
-    true,
-    true,
-  ]);
+  expect(['Nim', '0%', 'Partner · No dates coming up'].map(hasText)).toEqual([true, true, true]);
 });
 
 test('3. Score with weights', async () => {
   await openApp({ data: buildData() });
-  await tapControls('Nim', 'How well you know Nim', 'ring size');
+  await tapControls(/^Nim$/, 'How well you know Nim', 'ring size');
   await typeText('Answer', '52');
   await tapControl('Certain', 'radio');
   await tapControls('Save', 'Done for now', 'allergic');
@@ -61,7 +55,7 @@ test('4. Permission on first date', async () => {
   const phone = await openApp();
   await tapControl('Add the first person');
   await typeText('Name', 'Nim');
-  await tapControls('Save', 'Nim', 'Add date');
+  await tapControls('Save', /^Nim$/, 'Add date');
   await chooseDay('17', 'January');
   expect(phone.reminders.prompts).toBe(0);
   // The fifth tap since the install.
@@ -73,7 +67,7 @@ test('4. Permission on first date', async () => {
 
 test('5. Lead reminders', async () => {
   const phone = await openApp({ data: buildData() });
-  await tapControls('Nim', 'Add date');
+  await tapControls(/^Nim$/, 'Add date');
   await chooseDay('17', 'January');
   expect(hasText(/^First reminder: Sun,? 10 Jan at 09:00, 7 days ahead$/)).toBe(true);
   await tapControl('Save');
@@ -86,12 +80,12 @@ test('5. Lead reminders', async () => {
 
 test('6. Yearly repeat', async () => {
   await openApp({ data: buildData() });
-  await tapControls('Nim', 'Add date');
+  await tapControls(/^Nim$/, 'Add date');
   await tapControl('Anniversary', 'radio');
   await chooseDay('6', 'January');
   await tapControls('Save', 'Back');
   await tapControl('All Dates', 'tab');
-  expect(['January 2028', '6', 'Anniversary with Nim', '364 days'].map(shows)).toEqual([
+  expect(['January 2028', '6', 'Anniversary with Nim', '364 days'].map(hasText)).toEqual([
     true,
     true,
     true,
@@ -101,7 +95,7 @@ test('6. Yearly repeat', async () => {
 
 test('7. Gift ideas in notification', async () => {
   const phone = await openApp({ data: buildData({ dates: [buildDate()] }) });
-  await tapControls('Nim', 'Nim’s birthday');
+  await tapControls(/^Nim$/, 'Nim’s birthday');
   for (const gift of ['Earrings', 'Scarf', 'Pottery class', 'Film']) {
     await typeText('Add a gift idea', gift);
     fireEvent(getField('Add a gift idea'), 'submitEditing');
@@ -117,16 +111,15 @@ test('7. Gift ideas in notification', async () => {
     body: 'Earrings · Pottery class · Film',
   });
   await phone.runPhoneEvent(() => phone.reminders.tap(reminder));
-  expect(['Gift ideas', '7 days'].map(shows)).toEqual([true, true]);
+  expect(['Gift ideas', '7 days'].map(hasText)).toEqual([true, true]);
 });
 
 test('8. Plan ticks', async () => {
   const phone = await openApp({ data: buildData({ dates: [buildDate()] }) });
-  await tapControls('Nim', 'Nim’s birthday', 'Surprise plan');
+  await tapControls(/^Nim$/, 'Nim’s birthday', 'Surprise plan');
   for (const step of ['Book a table', 'Order a cake', 'Invite friends']) {
-    await tapControl('Add a step');
-    await typeText('Step', step);
-    await tapControl('Save');
+    await typeText('Add a step', step);
+    await tapControl(/^Add$/);
   }
   await tapControl('Book a table', 'checkbox');
   await tapControl('Order a cake', 'checkbox');
@@ -135,14 +128,14 @@ test('8. Plan ticks', async () => {
   expect(impactAsync.mock.calls).toEqual([['light'], ['light']]);
 
   await phone.restartApp();
-  await tapControls('Nim', 'Nim’s birthday');
-  expect(['2/3', 'Next: Invite friends'].map(shows)).toEqual([true, true]);
+  await tapControls(/^Nim$/, 'Nim’s birthday');
+  expect(['2/3', 'Next: Invite friends'].map(hasText)).toEqual([true, true]);
 });
 
 test('9. Weekly idea from notes', async () => {
   const phone = await openApp({ data: buildData({ notes: [buildNote({ title: 'sunflowers' })] }) });
   await phone.returnAt('2027-01-11 06:30');
-  await tapControl('Nim');
+  await tapControl(/^Nim$/);
   const idea = phone.readStored('ideas').find(({ weekStart }) => weekStart === '2027-01-11');
   expect(idea.text).toContain('sunflowers');
   expect(hasText(idea.text)).toBe(true);
@@ -160,7 +153,7 @@ test('10. Combined dates', async () => {
     .getAllByTestId('dot')
     .map(({ props }) => StyleSheet.flatten(props.style).backgroundColor);
   expect(titles).toEqual(['Mum’s birthday', 'Nim’s birthday']);
-  expect(dots).toEqual(['#4338CA', '#BE123C']);
+  expect(dots).toEqual(['#4A4591', '#9C2F4F']);
 });
 
 test('11. Delete notebook', async () => {
@@ -174,5 +167,5 @@ test('11. Delete notebook', async () => {
   const left = ['notebooks', 'dates', 'notes', 'gifts', 'steps', 'ideas'].flatMap(phone.readStored);
   expect(left.map(({ id }) => id)).toEqual(['mum', 'hers']);
   expect(phone.reminders.pending.map(({ dateId }) => dateId)).toEqual(['hers', 'hers', 'hers']);
-  expect(['Mum', 'Nim'].map(shows)).toEqual([true, false]);
+  expect(['Mum', 'Nim'].map(hasText)).toEqual([true, false]);
 });

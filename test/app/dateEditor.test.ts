@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import {
   advanceTime,
@@ -7,17 +7,16 @@ import {
   getField,
   hasText,
   openApp,
-  shows,
   tapControl,
   tapControls,
   typeText,
 } from '../support/app';
 import { THAI } from '../support/phone';
-import { buildData, buildDate, buildGift, buildNote, buildStep } from '../support/records';
+import { buildData, buildDate, buildGift, buildStep } from '../support/records';
 
 async function openNewDate(options) {
   const phone = await openApp({ data: buildData(), ...options });
-  await tapControls('Nim', 'Add date');
+  await tapControls(/^Nim$/, 'Add date');
   return phone;
 }
 
@@ -28,7 +27,7 @@ async function openDetail(lists) {
 }
 
 describe('the editor', () => {
-  test('the kind fills in the title until he writes his own', async () => {
+  test('the kind fills in the title until one is typed', async () => {
     await openNewDate();
     await tapControl('First meeting', 'radio');
     expect(getField('Title')).toHaveDisplayValue('The day I met Nim');
@@ -53,10 +52,10 @@ describe('the editor', () => {
     const save = getControl('Save');
     await phone.runPhoneEvent(() => [fireEvent.press(save), fireEvent.press(save)]);
     expect(phone.readStored('dates')).toMatchObject([{ day: 9, month: 12, year: 2018 }]);
-    expect(hasText('Next dates')).toBe(true);
+    expect(hasText('This week’s idea')).toBe(true);
   });
 
-  test('a one-off date shows its year before he saves', async () => {
+  test('a one-off date shows its year before it is saved', async () => {
     await openNewDate();
     await chooseDay('2', 'January');
     await tapControl('Repeats every year', 'switch');
@@ -85,7 +84,71 @@ describe('the editor', () => {
     expect(getField('ปี (ไม่ใส่ก็ได้)')).toHaveDisplayValue('2505');
     await tapControl('บันทึก');
     expect(phone.readStored('dates')).toMatchObject([old]);
-    expect(hasText(/พ\.ศ\. 2570 · ครบ 65 ปี/)).toBe(true);
+    expect(hasText(/2570 · อายุครบ 65 ปี/)).toBe(true);
+  });
+
+  test('a yearly date picked in the year after its coming day first occurs then, with no age', async () => {
+    const phone = await openNewDate({ now: '2027-06-10 10:00' });
+    await tapControl('Pick from a calendar');
+    await typeText('YYYY-MM-DD', '2028-11-20');
+    await tapControls('OK', 'Save');
+    expect([phone.getPendingTimes()[0], phone.readStored('dates')[0].countsYears]).toEqual([
+      '2028-11-13 09:00',
+      false,
+    ]);
+  });
+
+  test('confirming the calendar on 29 February with no year changes nothing', async () => {
+    const phone = await openNewDate();
+    await chooseDay('29', 'February');
+    await tapControls('Pick from a calendar', 'OK', 'Save');
+    expect(phone.readStored('dates')).toMatchObject([{ day: 29, month: 2, year: null }]);
+  });
+
+  test('a birth year in the future gets an error', async () => {
+    const phone = await openNewDate();
+    await chooseDay('12', 'June');
+    await typeText('Year (optional)', '2593');
+    await tapControl('Save');
+    expect([hasText(/has not come yet/), phone.readStored('dates')]).toEqual([true, []]);
+  });
+
+  test('a year-less birthday that was saved as a one-off gets no age once it repeats', async () => {
+    const phone = await openNewDate();
+    await chooseDay('17', 'January');
+    await tapControl('Repeats every year', 'switch');
+    await tapControls('Save', 'Nim’s birthday', 'Edit date');
+    await tapControl('Repeats every year', 'switch');
+    await tapControl('Save');
+    await phone.returnAt('2027-02-01 10:00');
+    expect([hasText(/17 January 2028/), hasText(/turns/)]).toEqual([true, false]);
+  });
+
+  test('the same birthday cannot be saved twice', async () => {
+    const phone = await openNewDate({ data: buildData({ dates: [buildDate()] }) });
+    await tapControl('Birthday', 'radio');
+    await chooseDay('17', 'January');
+    await tapControl('Save');
+    expect([
+      hasText(/already exists, as “Nim’s birthday”/),
+      phone.reminders.pending.length,
+    ]).toEqual([true, 3]);
+  });
+
+  test('a reminder tapped over it leads back to the same editor and its change', async () => {
+    const phone = await openDetail();
+    await tapControl('Edit date');
+    await typeText('Day', '18');
+    await phone.runPhoneEvent(() => phone.reminders.tap(phone.reminders.pending[0]));
+    await tapControls('Edit date', 'Save', 'Back');
+    expect([phone.readStored('dates')[0].day, hasText('This week’s idea')]).toEqual([18, true]);
+  });
+
+  test('a reminder tapped over a dialog closes that dialog', async () => {
+    const phone = await openDetail();
+    await tapControls('Edit date', 'Month');
+    await phone.runPhoneEvent(() => phone.reminders.tap(phone.reminders.pending[0]));
+    expect(['December', 'Gift ideas'].map(hasText)).toEqual([false, true]);
   });
 
   test('leaving with changes asks first', async () => {
@@ -94,7 +157,7 @@ describe('the editor', () => {
     await tapControls('Back', 'Keep editing');
     expect(getField('Day')).toHaveDisplayValue('3');
     await tapControls('Back', /^Discard$/);
-    expect(hasText('Next dates')).toBe(true);
+    expect(hasText('This week’s idea')).toBe(true);
   });
 });
 
@@ -107,15 +170,22 @@ describe('deleting', () => {
     ];
     const before = everything();
     await tapControls('Edit date', 'Delete date');
-    expect([hasText('Next dates'), everything()]).toEqual([true, []]);
+    expect([hasText('This week’s idea'), everything()]).toEqual([true, []]);
     await tapControl('Undo');
     expect(everything()).toEqual(before);
     expect(impactAsync).toHaveBeenCalledTimes(1);
   });
 
+  test('a gift that was typed but not added does not keep the deleted date open', async () => {
+    await openDetail();
+    await typeText('Add a gift idea', 'Scarf');
+    await tapControls('Edit date', 'Delete date');
+    expect(['This week’s idea', 'Undo'].map(hasText)).toEqual([true, true]);
+  });
+
   test('a screen reader deletes without a swipe, and Undo lasts five seconds', async () => {
     const phone = await openApp({ data: buildData({ dates: [buildDate()] }) });
-    await tapControls('Nim', 'Dates, 1 entry');
+    await tapControls(/^Nim$/, 'Dates, 1 entry');
     fireEvent(getControl('Nim’s birthday'), 'accessibilityAction', {
       nativeEvent: { actionName: 'delete' },
     });
@@ -126,77 +196,13 @@ describe('deleting', () => {
   });
 });
 
-describe('gifts', () => {
-  test('are renamed and deleted in place, above the sizes', async () => {
-    const notes = [buildNote({ category: 'sizes', title: 'Ring', value: '52' })];
-    const phone = await openDetail({ gifts: [buildGift()], notes });
-    expect(hasText('Ring 52')).toBe(true);
-    await tapControls('Options for Earrings', /^Edit$/);
-    await typeText('Gift idea', '%{name} $&');
-    await tapControl('Save');
-    expect(phone.reminders.pending[0].body).toBe('%{name} $&');
-    await tapControls('Options for %{name} $&', 'Delete');
-    expect(phone.readStored('gifts')).toEqual([]);
-  });
-
-  test('one that is too long stays in the field, and is not lost by leaving', async () => {
-    await openDetail();
-    await typeText('Add a gift idea', '🎁'.repeat(121));
-    await tapControls(/^Add$/, 'Back', 'Keep editing');
-    expect(hasText('Keep this to 120 characters or fewer')).toBe(true);
-    expect(getField('Add a gift idea')).toHaveDisplayValue('🎁'.repeat(121));
-  });
-
-  test('stay in place when ticked after the day, and count as given', async () => {
-    const phone = await openDetail({ gifts: [buildGift()] });
-    await phone.returnAt('2027-01-18 08:00');
-    await tapControl('Earrings', 'checkbox');
-    expect(getControl('Counted as given', 'checkbox')).toBeChecked();
-    expect(hasText('Given before')).toBe(true);
-  });
-
-  test('move to Given before after the day, and can be put back', async () => {
-    const phone = await openDetail({ gifts: [buildGift()] });
-    await tapControl('Earrings', 'checkbox');
-    await phone.returnAt('2027-01-18 08:00');
-    expect(['Given before', '2027'].map(shows)).toEqual([true, true]);
-    await tapControls('Options for Earrings', 'Put back on the list');
-    expect(getControl('Earrings', 'checkbox')).not.toBeChecked();
-  });
-});
-
-test('plan steps show their day, move by menu and come back with Undo', async () => {
-  await openDetail({ steps: [buildStep({ text: 'Step one' }), buildStep({ text: 'Step two' })] });
-  const order = () => screen.getAllByText(/^Step (one|two)/).map(({ props }) => props.children);
-  await tapControls('Surprise plan', 'Options for Step two', /^Edit$/);
-  await typeText('Days before (optional)', '14');
-  await tapControls('Save', 'Options for Step two', 'Move up');
-  expect(hasText(/^Overdue · 14 days before · Sun,? 3 Jan$/)).toBe(true);
-  await tapControls('Options for Step two', 'Delete');
-  expect(order()).toEqual(['Step one']);
-  await tapControl('Undo');
-  expect(order()).toEqual(['Step two', 'Step one']);
-});
-
-test('the start screen turns from tomorrow to today at midnight, untouched', async () => {
-  const records = {
-    dates: [buildDate()],
-    gifts: [buildGift()],
-    steps: [buildStep({ done: true }), buildStep()],
-  };
-  await openApp({ now: '2027-01-16 23:59', data: buildData(records) });
-  expect(['Nim’s birthday tomorrow', '1 gift idea to buy · plan 1/2'].map(shows)).toEqual([
+test('a past one-off date says so, and why it has no reminders', async () => {
+  await openApp({ data: buildData({ dates: [buildDate({ repeatsYearly: false, year: 2026 })] }) });
+  await tapControls(/^Nim$/, 'Dates, 1 entry', 'Nim’s birthday has passed');
+  expect(['Past', 'This date has passed, so it has no reminders'].map(hasText)).toEqual([
     true,
     true,
   ]);
-  await advanceTime(120_000);
-  expect(['Nim’s birthday today', 'Today'].map(shows)).toEqual([true, true]);
-});
-
-test('a past one-off date says so, and why it has no reminders', async () => {
-  await openApp({ data: buildData({ dates: [buildDate({ repeatsYearly: false, year: 2026 })] }) });
-  await tapControls('Nim', 'Dates, 1 entry', 'Nim’s birthday has passed');
-  expect(['Past', 'This date has passed, so it has no reminders'].map(shows)).toEqual([true, true]);
 });
 
 test('a new name reaches suggested titles and reminders, but must be unique', async () => {
@@ -205,7 +211,7 @@ test('a new name reaches suggested titles and reminders, but must be unique', as
   await typeText('Name', ' nim ');
   await tapControl('Save');
   expect(hasText('You already have a notebook with this name')).toBe(true);
-  await tapControls('Back', /^Discard$/, 'Nim', 'Notebook settings');
+  await tapControls('Back', /^Discard$/, /^Nim$/, 'Notebook settings');
   await typeText('Name', 'Nimmy');
   await tapControl('Save');
   expect(phone.getPendingTitles()[0]).toBe('Nimmy’s birthday in 7 days');

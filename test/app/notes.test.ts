@@ -1,201 +1,227 @@
+import { screen } from '@testing-library/react-native';
 import {
   advanceTime,
   getControl,
-  getField,
   hasText,
   openApp,
-  shows,
+  queryControls,
   tapControl,
   tapControls,
   typeText,
 } from '../support/app';
-import { buildData, buildDate, buildNote } from '../support/records';
+import { buildData, buildNote, buildNotebook } from '../support/records';
 
 const ALLERGY = { category: 'food', title: 'Allergies', value: 'shrimp', questionKey: 'allergies' };
+const UNCLEAR = { category: 'food', title: 'night market', value: 'pork skewers, never the liver' };
+const SORTING_TITLE = 'What is this to Nim?';
 
-async function openNotebook(lists, now) {
-  const phone = await openApp({ now, data: buildData(lists) });
-  await tapControl(/^Nim$/);
-  return Object.assign(phone, { idea: () => phone.readStored('ideas').at(-1) });
+const listSelectedMeanings = () =>
+  ['Loves', 'Gift idea', 'Avoid', 'Just a note'].filter((name) =>
+    screen.queryByRole('radio', { name, checked: true }),
+  );
+
+async function writeNote({ title, value = '' }, lists) {
+  const phone = await openApp({ data: buildData(lists) });
+  await tapControl('Add note');
+  await typeText('Title', title);
+  await typeText('Details', value);
+  return phone;
 }
 
-describe('notes', () => {
-  test('four taps save a note, and the first usable one gives an idea at once', async () => {
-    const phone = await openNotebook();
-    expect(hasText('Add a few notes to get ideas')).toBe(true);
-    await tapControls('Small things', 'Add note');
-    await typeText('Title', 'sunflowers');
+async function sortAs(hint) {
+  await advanceTime(300);
+  await tapControl(hint);
+}
+
+describe('adding a note from the start screen', () => {
+  test('takes two taps for a clear note, whose category and meaning are suggested', async () => {
+    const phone = await writeNote({ title: 'loves ramen' });
     await tapControl('Save');
-    expect(phone.readStored('notes')).toMatchObject([{ category: 'small', certainty: 'observed' }]);
-    await tapControls('Back', 'Back');
-    expect(hasText(/sunflowers/)).toBe(true);
+    expect(phone.readStored('notes')).toMatchObject([{ category: 'food', meaning: 'like' }]);
+    expect([hasText(/ramen/), hasText(SORTING_TITLE)]).toEqual([true, false]);
   });
 
-  test('a title chip links its question', async () => {
-    const phone = await openNotebook();
-    await tapControl('Add a note');
-    await tapControl('Favourite flower', 'radio');
+  test('takes a third tap, in the sheet, for an unclear one', async () => {
+    const phone = await writeNote(UNCLEAR);
+    expect(listSelectedMeanings()).toEqual([]);
     await tapControl('Save');
-    expect(hasText('Enter the answer')).toBe(true);
-    await typeText('Details', 'Peonies');
-    await tapControl('Save');
-    expect(phone.readStored('notes')).toMatchObject([{ questionKey: 'favourite_flower' }]);
-    expect(hasText('3%')).toBe(true);
+    await sortAs('Can become a weekly idea');
+    expect(phone.readStored('notes')).toMatchObject([{ meaning: 'like' }]);
   });
 
-  test('the dates category leads to the Date Editor', async () => {
-    await openNotebook();
-    await tapControls('Add a note', 'Category');
+  test('leaves the note saved and unsorted if the sheet is dismissed', async () => {
+    const phone = await writeNote(UNCLEAR);
+    await tapControls('Save', 'Later');
+    expect([phone.readStored('notes')[0].meaning, phone.readStored('ideas')]).toEqual([null, []]);
+  });
+
+  test('keeps a picked category while the text changes', async () => {
+    await writeNote({ title: 'tulips' });
+    await tapControl('Category');
+    await tapControl('Habits', 'radio');
+    await typeText('Title', 'ramen');
+    expect(queryControls('Category, Habits')).toHaveLength(1);
+  });
+
+  test('opens for the person who was used last', async () => {
+    const phone = await writeNote(
+      { title: 'tulips' },
+      { notebooks: [buildNotebook(), buildNotebook({ id: 'mum', name: 'Mum' })] },
+    );
+    await tapControl('Person, Nim');
+    await tapControl('Mum', 'radio');
+    await tapControl('Save');
+    await phone.restartApp();
+    await tapControl('Add note');
+    expect(queryControls('Person, Mum')).toHaveLength(1);
+  });
+
+  test('leads to the Date Editor from the dates category', async () => {
+    await writeNote({ title: '' });
+    await tapControl('Category');
     await tapControl('Dates', 'radio');
     expect(hasText('New date')).toBe(true);
   });
-
-  test('the list filters by label', async () => {
-    await openNotebook({
-      notes: [buildNote(), buildNote({ title: 'jazz', certainty: 'ask_again' })],
-    });
-    await tapControl('Small things, 2 entries, 1 to ask again');
-    await tapControl('Ask again', 'radio');
-    expect(['jazz', 'sunflowers'].map(shows)).toEqual([true, false]);
-  });
 });
 
-describe('his last word', () => {
-  test('the editor says why there is no idea, and a forced switch resets with the text', async () => {
-    await openNotebook({ notes: [buildNote(ALLERGY)] });
-    await tapControls('Food, ', 'Add note');
-    await typeText('Title', 'shrimp toast');
-    expect(hasText('Left out: your note “Allergies” rules it out')).toBe(true);
-    await tapControl('Use for weekly ideas', 'switch');
-    expect(getControl('Use for weekly ideas', 'switch')).toBeChecked();
-    await typeText('Title', 'shrimp curry');
-    expect(getControl('Use for weekly ideas', 'switch')).not.toBeChecked();
-  });
-
-  test('a new warning takes the idea away, and resets a forced switch', async () => {
-    const phone = await openNotebook({
-      notes: [buildNote({ category: 'food', title: 'shrimp toast', ideaUse: 'always' })],
-    });
-    expect(phone.idea().text).toContain('shrimp toast');
-    await tapControls('Food, ', 'Add note');
-    await typeText('Title', 'แพ้กุ้ง');
-    await tapControls('Save', 'Back');
-    expect([hasText(/shrimp/), phone.readStored('notes')[0].ideaUse]).toEqual([false, 'auto']);
-  });
-});
-
-describe('the idea card', () => {
-  const twoNotes = () => ({
-    notes: [buildNote(), buildNote({ category: 'food', title: 'ramen' })],
-  });
-
-  test('stays put across restarts, and changes when the week turns while it is open', async () => {
-    const phone = await openNotebook(twoNotes(), '2027-01-10 23:58');
-    const first = phone.idea();
-    await phone.restartApp();
-    expect(hasText(first.text)).toBe(true);
-    await advanceTime(180_000);
-    expect(phone.idea().sourceNoteId).not.toBe(first.sourceNoteId);
-    expect(hasText(phone.idea().text)).toBe(true);
-  });
-
-  test('gives another idea, opens its note, and can be done or skipped', async () => {
-    const phone = await openNotebook(twoNotes());
-    const first = phone.idea();
-    await tapControl('Another idea');
-    expect([first.text, phone.idea().text].map(shows)).toEqual([false, true]);
-    await tapControl('From your note');
-    expect(phone.idea().text).toContain(getField('Title').props.value);
-    await tapControls('Back', /^Done$/);
-    expect(hasText(/Nicely done/)).toBe(true);
-    await tapControls('Not done yet', 'Idea options', 'Skip this week', 'Back');
-    expect(hasText(phone.idea().text)).toBe(false);
-  });
-
-  test('saves a gift idea, and stops using a note', async () => {
-    const phone = await openNotebook({
-      notes: [buildNote()],
-      dates: [buildDate(), buildDate({ id: 'day', title: 'Our day' })],
-    });
-    await tapControls('Idea options', 'Save as gift idea', 'Our day');
-    expect(phone.readStored('gifts')).toMatchObject([{ dateId: 'day', text: 'Sunflowers' }]);
-    await tapControls('Idea options', 'Don’t use this note');
-    expect(hasText('Add a few notes to get ideas')).toBe(true);
-  });
-
-  test('with no idea, offers a question that gives one', async () => {
-    await openNotebook();
-    await tapControl('What is Nim’s favourite dish?');
-    await typeText('Answer', 'Green curry');
-    await tapControls('Save', 'Done for now');
-    expect(hasText(/green curry/)).toBe(true);
-  });
-});
-
-describe('questions', () => {
-  test('an answer updates its note, and the next unanswered question follows', async () => {
-    const phone = await openNotebook({ notes: [buildNote(ALLERGY)] });
-    await tapControl('How well you know Nim');
-    expect(hasText('Confirm 1 observed answer to reach 6%')).toBe(true);
-    await tapControl('allergic');
-    await typeText('Answer', 'shrimp and crab');
-    await tapControl('Ask again', 'radio');
-    await tapControls('Save', 'What is Nim’s favourite dish?');
-    expect(phone.readStored('notes')).toMatchObject([
-      { value: 'shrimp and crab', certainty: 'ask_again' },
+describe('a gift idea', () => {
+  test('moves to the gift list with its words as details, and gives no weekly idea', async () => {
+    const phone = await writeNote({ title: 'wants a Kindle' });
+    await tapControl('Save');
+    expect(phone.readStored('gifts')).toMatchObject([
+      { text: 'Kindle', details: 'wants a Kindle', dateId: null },
     ]);
-    expect(getField('Answer')).toHaveDisplayValue('');
-    await tapControl('Back');
-    expect(['0%', 'Ask again'].map(shows)).toEqual([true, true]);
+    expect([...phone.readStored('notes'), ...phone.readStored('ideas')]).toEqual([]);
   });
 
-  test('deleting the note clears its answer', async () => {
-    await openNotebook({ notes: [buildNote({ ...ALLERGY, certainty: 'certain' })] });
-    expect(hasText('6%')).toBe(true);
-    await tapControls('Food, ', 'Allergies', 'Delete note', 'Back');
-    expect(hasText('0%')).toBe(true);
-  });
-
-  test('a date question opens the date that exists, or a new one of its kind', async () => {
-    await openNotebook({ dates: [buildDate()] });
-    await tapControls('How well you know Nim', 'When is Nim’s birthday?');
-    expect(getField('Day')).toHaveDisplayValue('17');
-    await tapControls('Back', 'first meet');
-    expect(getField('Title')).toHaveDisplayValue('The day I met Nim');
-    expect(hasText(/oldest photo/)).toBe(true);
+  test('becomes a note again on Undo', async () => {
+    const phone = await writeNote({ title: 'wants a Kindle' });
+    await tapControls('Save', 'Undo');
+    expect([phone.readStored('notes')[0].title, phone.readStored('gifts')]).toEqual([
+      'wants a Kindle',
+      [],
+    ]);
   });
 });
 
-test('a question’s title links it, and a new title lets it go', async () => {
-  await openNotebook();
-  await tapControls('Sizes, ', 'Add note');
-  await typeText('Title', ' shoes');
-  expect(hasText('What is Nim’s shoe size?')).toBe(true);
-  await typeText('Title', 'Bracelet');
-  expect(hasText('What is Nim’s shoe size?')).toBe(false);
-});
-
-test('a second allergy does not hide the first', async () => {
-  await openNotebook({
-    notes: [buildNote(ALLERGY), buildNote({ ...ALLERGY, value: 'peanuts', certainty: 'certain' })],
+describe('a title chip', () => {
+  test('links its question, which then needs an answer', async () => {
+    const phone = await writeNote({ title: '' });
+    await tapControls('Favourite flower', 'Save');
+    expect(hasText('Enter the answer')).toBe(true);
+    await typeText('Details', 'Peonies');
+    await tapControl('Save');
+    expect(phone.readStored('notes')).toMatchObject([
+      { questionKey: 'favourite_flower', meaning: 'like' },
+    ]);
   });
-  await tapControl('How well you know Nim');
-  expect(hasText('peanuts · shrimp')).toBe(true);
-  await tapControl('allergic');
-  expect(hasText('You also noted: shrimp')).toBe(true);
+
+  test('is not offered over a typed title', async () => {
+    await writeNote({ title: 'Peanuts' });
+    expect(queryControls(/^Allergies$/)).toEqual([]);
+  });
 });
 
-test('two quick deletions can both be undone', async () => {
-  const phone = await openNotebook({ notes: [buildNote(), buildNote({ title: 'jazz' })] });
-  const before = phone.readStored('notes');
-  await tapControls(
-    'Small things',
-    'jazz',
-    'Delete note',
-    'sunflowers',
-    'Delete note',
-    'Undo',
-    'Undo',
+describe('editing a note', () => {
+  async function editNote(fields) {
+    const phone = await openApp({
+      data: buildData({ notes: [buildNote({ category: 'food', ...fields })] }),
+    });
+    await tapControls(/^Nim$/, 'Food, ', fields.title);
+    return phone;
+  }
+
+  test('keeps an allergy answer a linked warning when it is retitled', async () => {
+    const phone = await editNote({ ...ALLERGY, value: 'peanuts and cashews' });
+    await typeText('Title', 'Nuts');
+    await tapControl('Save');
+    expect(phone.readStored('notes')).toMatchObject([
+      { questionKey: 'allergies', meaning: 'avoid' },
+    ]);
+  });
+
+  test('never moves it to Loves', async () => {
+    await editNote({ title: 'allergic to prawns' });
+    await typeText('Title', 'prawns');
+    expect(listSelectedMeanings()).toEqual(['Avoid']);
+  });
+
+  test('asks again when a warning is added to a Loves note', async () => {
+    await editNote({ title: 'prawns', meaning: 'like' });
+    await typeText('Details', 'turns out she is allergic');
+    expect(listSelectedMeanings()).toEqual([]);
+    await tapControl('Save');
+    expect(hasText(SORTING_TITLE)).toBe(true);
+  });
+
+  test('clears Loves when the note is linked to the allergy question', async () => {
+    await editNote({ title: 'prawns', meaning: 'like' });
+    await tapControl('Answers a question');
+    await tapControl('allergic', 'radio');
+    expect(listSelectedMeanings()).toEqual([]);
+  });
+});
+
+test('Change stores another subject and kind, which the idea then uses', async () => {
+  const phone = await writeNote({ title: 'loves Qwerty Zed', value: 'saw them twice' });
+  await tapControl('Loves', 'radio');
+  await tapControl('Change');
+  await typeText('In your own words', 'Zed');
+  await tapControl('Music', 'radio');
+  await tapControl('Save');
+  expect(phone.readStored('ideas')).toMatchObject([{ subject: 'Zed', kind: 'music' }]);
+});
+
+describe('what a warning rules out', () => {
+  const LIKINGS = ['shrimp toast', 'ramen'].map((title) =>
+    buildNote({ id: title, category: 'food', title, meaning: 'like' }),
   );
-  expect(phone.readStored('notes')).toEqual(before);
+
+  test('is ticked in the Avoid note, and changes to the ticks are stored', async () => {
+    const phone = await writeNote({ title: 'แพ้กุ้ง' }, { notes: LIKINGS });
+    expect(getControl('shrimp toast', 'checkbox')).toBeChecked();
+    await tapControl('shrimp toast', 'checkbox');
+    await tapControl('ramen', 'checkbox');
+    await tapControl('Save');
+    expect(phone.readStored('notes')[2].rulings).toEqual({ 'shrimp toast': false, ramen: true });
+    expect(phone.readStored('ideas')).toMatchObject([{ sourceNoteId: 'shrimp toast' }]);
+  });
+
+  test('can be unticked in the Loves note', async () => {
+    const phone = await writeNote({ title: 'loves shrimp toast' }, { notes: [buildNote(ALLERGY)] });
+    expect(hasText('Left out: your note “Allergies” rules it out')).toBe(true);
+    await tapControl('Allergies: shrimp', 'checkbox');
+    await tapControl('Save');
+    expect(phone.readStored('ideas')).toHaveLength(1);
+  });
+});
+
+describe('sorting older notes', () => {
+  async function startSorting() {
+    const phone = await openApp({
+      data: buildData({
+        notes: [buildNote(UNCLEAR), buildNote(), buildNote({ title: 'wants a Kindle' })],
+      }),
+    });
+    await tapControls(/^Nim$/, 'Sort 2 notes');
+    return phone;
+  }
+
+  test('takes one tap each', async () => {
+    const phone = await startSorting();
+    await sortAs('Only kept here');
+    await sortAs('Shows in reminders');
+    expect([hasText(/^Sort/), hasText(SORTING_TITLE), phone.readStored('gifts').length]).toEqual([
+      false,
+      false,
+      1,
+    ]);
+  });
+
+  test('ignores the second tap of a double tap', async () => {
+    await startSorting();
+    await sortAs('Can become a weekly idea');
+    await tapControl('Can become a weekly idea');
+    expect(hasText('2 of 2 to sort')).toBe(true);
+  });
 });

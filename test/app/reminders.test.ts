@@ -4,19 +4,18 @@ import {
   getField,
   hasText,
   openApp,
-  shows,
   tapControl,
   tapControls,
   typeText,
 } from '../support/app';
 import { buildData, buildDate } from '../support/records';
 
-async function saveFirstDate(behaviour) {
+async function saveFirstDate(behavior) {
   const phone = await openApp({
-    data: buildData({ settings: { deliveryGuideOffered: behaviour !== undefined } }),
-    prepare: ({ reminders }) => Object.assign(reminders, { permission: 'undetermined' }, behaviour),
+    data: buildData({ settings: { deliveryGuideOffered: behavior !== undefined } }),
+    prepare: ({ reminders }) => Object.assign(reminders, { permission: 'undetermined' }, behavior),
   });
-  await tapControl('Nim');
+  await tapControl(/^Nim$/);
   await saveDate();
   return phone;
 }
@@ -27,9 +26,9 @@ async function saveDate() {
   await tapControl('Save');
 }
 
-const withBirthday = () => openApp({ data: buildData({ dates: [buildDate()] }) });
+const openWithBirthday = () => openApp({ data: buildData({ dates: [buildDate()] }) });
 
-test('denied: the date is saved and he is told; allowing it later sets the reminders', async () => {
+test('denied: the date is saved with a message; allowing it later sets the reminders', async () => {
   const openSystemSettings = jest.fn(async () => undefined);
   const phone = await saveFirstDate({ answerPrompt: async () => 'denied', openSystemSettings });
   expect(phone.readStored('dates')).toMatchObject([{ scheduledIds: [] }]);
@@ -57,16 +56,23 @@ test('the app never prompts twice by itself, even where the system would let it'
   expect(phone.reminders.prompts).toBe(2);
 });
 
-test('refused: the date is saved, he is told, and the next open tries again', async () => {
-  const phone = await saveFirstDate({ refuses: () => true });
+test('refused: the date is saved, a notice shows, and the next open tries again', async () => {
+  const phone = await saveFirstDate({ refuses: (callName) => callName === 'schedule' });
   await tapControl('Back');
-  expect(hasText('Some reminders could not be set')).toBe(true);
+  expect(hasText('Some reminders could not be updated')).toBe(true);
   expect(phone.readStored('dates')).toMatchObject([{ scheduledIds: [] }]);
   await phone.restartApp(() => (phone.reminders.refuses = () => false));
-  expect([hasText('Some reminders could not be set'), phone.reminders.pending.length]).toEqual([
+  expect([hasText('Some reminders could not be updated'), phone.reminders.pending.length]).toEqual([
     false,
     3,
   ]);
+});
+
+test('a refusal to cancel the last date’s reminders shows the notice', async () => {
+  const phone = await openWithBirthday();
+  phone.reminders.refuses = (callName) => callName === 'cancel';
+  await tapControls(/^Nim$/, 'Nim’s birthday', 'Edit date', 'Delete date', 'Back');
+  expect(hasText('Some reminders could not be updated')).toBe(true);
 });
 
 test('only Android offers its guide, once, after the first date', async () => {
@@ -79,10 +85,11 @@ test('only Android offers its guide, once, after the first date', async () => {
 });
 
 test('a tap with the app closed opens the date once, with a way back', async () => {
-  const phone = await withBirthday();
+  const phone = await openWithBirthday();
   const [reminder] = phone.reminders.pending;
   await phone.restartApp(() => phone.reminders.tap(reminder));
-  expect(['Gift ideas', '7 days ahead', /^Sun,? 10 Jan, 09:00$/].map(shows)).toEqual([
+  await tapControl('Next reminder');
+  expect(['Gift ideas', '7 days ahead', /^Sun,? 10 Jan, 09:00$/].map(hasText)).toEqual([
     true,
     true,
     true,
@@ -93,8 +100,8 @@ test('a tap with the app closed opens the date once, with a way back', async () 
 });
 
 test('a tap keeps a half-written note', async () => {
-  const phone = await withBirthday();
-  await tapControls('Nim', 'Add a note');
+  const phone = await openWithBirthday();
+  await tapControls(/^Nim$/, 'Add note');
   await typeText('Title', 'peonies');
   await phone.runPhoneEvent(() => phone.reminders.tap(phone.reminders.pending[0]));
   await tapControl('Back');
@@ -102,22 +109,25 @@ test('a tap keeps a half-written note', async () => {
 });
 
 test('a deleted person’s notification leads to the start screen and a message', async () => {
-  const phone = await withBirthday();
+  const phone = await openWithBirthday();
   const [reminder] = phone.reminders.pending;
-  await tapControls('Nim', 'Notebook settings', 'Delete notebook', /^Delete$/);
+  await tapControls(/^Nim$/, 'Notebook settings', 'Delete notebook', /^Delete$/);
   await tapControl('Settings', 'tab');
   await phone.runPhoneEvent(() => phone.reminders.tap(reminder));
-  expect(['Add the first person', 'That date has been deleted'].map(shows)).toEqual([true, true]);
+  expect(['Add the first person', 'That date is no longer in Saijai'].map(hasText)).toEqual([
+    true,
+    true,
+  ]);
 });
 
 test('a date that the phone has no room for says so', async () => {
-  const crowd = Array.from({ length: 64 }, (_, i) =>
+  const earlierDates = Array.from({ length: 64 }, (_, i) =>
     buildDate({ id: `d${i}`, title: 'Earlier', month: 5 }),
   );
   const phone = await openApp({
     platform: 'ios',
-    data: buildData({ dates: [...crowd, buildDate({ month: 11 })] }),
+    data: buildData({ dates: [...earlierDates, buildDate({ month: 11 })] }),
   });
   await phone.runPhoneEvent(() => phone.reminders.tap({ id: 'old', dateId: 'birthday' }));
-  expect([/holds only so many reminders/, 'On the day'].map(shows)).toEqual([true, false]);
+  expect([/holds only so many reminders/, 'On the day'].map(hasText)).toEqual([true, false]);
 });

@@ -15,14 +15,14 @@ test('the language applies at once, to reminders and the weekly idea too', async
   await tapControl('Language');
   await tapControl('ไทย', 'radio');
   expect(hasText('การแสดงผล')).toBe(true);
-  expect(phone.getPendingTitles()[0]).toBe('Nim’s birthday อีก 7 วัน');
+  expect(phone.getPendingTitles()[0]).toBe('วันเกิด Nim อีก 7 วัน');
   expect(phone.readStored('ideas')[0].text).toMatch(/[ก-ฮ]/);
 });
 
 test('the theme and the era apply at once', async () => {
   await openSettings();
   await tapControl('Dark', 'radio');
-  expect(screen.getByText('Appearance')).toHaveStyle({ color: '#F1F5F9' });
+  expect(screen.getByText('Appearance')).toHaveStyle({ color: '#B3AEC6' });
   await tapControl('Years');
   await tapControl('Buddhist', 'radio');
   await tapControl('All Dates', 'tab');

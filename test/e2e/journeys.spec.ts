@@ -13,7 +13,7 @@ test('from a fresh install to a tapped reminder with the unbought gift ideas', a
   await page.setViewportSize({ width: 1200, height: 900 });
   const app = await openPreview(page);
   await addPerson(app, 'Nim');
-  await app.press('dates.add');
+  await app.tap('Add Nim’s birthday');
   await page.keyboard.type('17');
   await app.press('dateEditor.month');
   await app.tap('January', 'radio');
@@ -40,11 +40,9 @@ for (const language of ['en', 'th']) {
       const app = await openPreview(page, language);
       const [name, flower] = app.pickText(['Nim', 'sunflowers'], ['นิ่ม', 'ดอกทานตะวัน']);
       await addPerson(app, name);
-      await app.press('idea.addNote');
-      await app.type(app.t('common.title'), flower);
-      await expect(app.getControl(app.t('noteEditor.useForIdeas'), 'switch')).toContainText(
-        app.pickText('Pick up sunflowers for Nim on your way home', 'ขากลับแวะซื้อดอกทานตะวันไปฝากนิ่ม'),
-      );
+      await app.press('categoryList.add');
+      await page.keyboard.type(flower);
+      await expect(app.getControl(app.t('meanings.like'), 'radio')).toBeChecked();
       await app.press('common.save');
       await app.getControl(app.t('idea.another')).waitFor();
       const first = await app.getText(flower).innerText();
@@ -54,6 +52,25 @@ for (const language of ['en', 'th']) {
     });
   });
 }
+
+test('a double tap on Done leaves the idea done', async ({ page }) => {
+  const app = await openPreview(page);
+  await app.loadSampleData();
+  await app.openNotebook('Nim');
+  await app.getControl(/^Done$/).dblclick();
+  await expect(app.getText('Nicely done')).toBeVisible();
+  await expect(app.getControl('Nudge me')).toBeVisible();
+});
+
+test('the meaning row and Save fit above a 336-point keyboard', async ({ page }) => {
+  const app = await openPreview(page);
+  await addPerson(app, 'Nim');
+  await app.press('categoryList.add');
+  await page.setViewportSize({ width: 390, height: 844 - 47 - 336 });
+  await app.type('Details', 'A long note. '.repeat(35));
+  await expect(app.getControl('Avoid', 'radio')).toBeInViewport({ ratio: 1 });
+  await expect(app.getControl('Save')).toBeInViewport({ ratio: 1 });
+});
 
 test('backup, delete all and restore give the same notebooks and reminders', async ({ page }) => {
   const app = await openPreview(page);

@@ -1,9 +1,9 @@
 import { QUESTION_KEYS } from '../../src/domain/questions';
 import {
-  listAnswers,
+  computeConfirmedScore,
   computeScore,
   findNextUnanswered,
-  computeConfirmedScore,
+  listAnswers,
 } from '../../src/domain/score';
 import { buildDate, buildNote } from '../support/records';
 

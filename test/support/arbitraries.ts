@@ -44,11 +44,14 @@ export const noteValues = fc.record({
   value: anyText,
   certainty: fc.constantFrom(...CERTAINTIES),
   questionKey: fc.constantFrom(null, ...QUESTION_KEYS),
-  ideaUse: fc.constantFrom('auto', 'always', 'never'),
+  meaning: fc.constantFrom(null, 'like', 'avoid', 'fact'),
+  givesIdeas: fc.boolean(),
 });
 
 const some = (item) => fc.array(item, { minLength: 2, maxLength: 6 });
-const ticks = some(fc.record({ text: anyText, tickedFor: fc.constantFrom(null, 2026, 2027) }));
+const ticks = some(
+  fc.record({ text: anyText, day: fc.constantFrom(null, '2026-01-17', '2027-01-17') }),
+);
 
 /** A whole store in which every record has its parent. */
 export const wholeData = fc
@@ -75,10 +78,10 @@ export const wholeData = fc
       notes: notes.map((note, i) => buildNote({ ...note, ...ofPerson('n', i) })),
       dates: dates.map((date, i) => buildDate({ ...date, ...ofPerson('d', i) })),
       gifts: gifts.map((gift, i) =>
-        buildGift({ ...gift, ...ofDate('g', i), bought: !!gift.tickedFor }),
+        buildGift({ text: gift.text, boughtFor: gift.day, ...ofPerson('g', i), ...ofDate('g', i) }),
       ),
       steps: steps.map((step, i) =>
-        buildStep({ ...step, ...ofDate('s', i), done: !!step.tickedFor }),
+        buildStep({ text: step.text, doneFor: step.day, ...ofDate('s', i) }),
       ),
     });
   });

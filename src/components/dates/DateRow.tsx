@@ -33,12 +33,12 @@ export function DateRow({ occurrence, isAmongOthers, ...behavior }: Props): Reac
   const { format } = translator;
   const isUnderMonth = isAmongOthers && !isPast(occurrence);
   const isNear = !isPast(occurrence) && daysLeft <= GIFT_STATE_DAYS;
-  const details = joinWithDots(
-    formatYearCount(translator, occurrence),
-    // Under a yearly date's title, any other year would read as the year of birth.
-    !isUnderMonth && getYear(day) === date.year && format.year(date.year),
-    isNear && gifts && formatGiftSummary(translator, gifts),
-  );
+  // Under a yearly date's title, any other year would read as the year of birth.
+  const year = !isUnderMonth && getYear(day) === date.year && format.year(date.year);
+  const details =
+    isNear && gifts
+      ? formatGiftSummary(translator, gifts)
+      : joinWithDots(formatYearCount(translator, occurrence), year);
 
   return (
     <Row

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import type { Day } from '../../domain/day';
 import { isBought } from '../../domain/gifts';
 import { getTimestampDay, type GiftIdea, type ImportantDate } from '../../domain/records';
-import { capitalize, findLinks, oneLine, removeLinks } from '../../domain/text';
+import { capitalize, splitLinks } from '../../domain/text';
 import { useActions, useToday } from '../../hooks/runtime';
 import { useTranslator } from '../../hooks/translator';
-import { formatDayWithOptionalYear, joinWithDots } from '../../i18n/phrases';
+import { formatRecentMonth, joinWithDots } from '../../i18n/phrases';
 import type { Translator } from '../../i18n/translator';
 import { space } from '../../theme/tokens';
 import { CheckRow } from '../controls/CheckRow';
@@ -22,7 +22,7 @@ interface Props {
 
 function formatStatus(translator: Translator, { gift, date }: Props, today: Day): string {
   const { t, format } = translator;
-  const details = oneLine(removeLinks(gift.details));
+  const details = splitLinks(gift.details).prose;
   if (gift.boughtFor !== null) {
     return joinWithDots(
       t(date ? 'gifts.boughtFor' : 'gifts.boughtOn', { day: format.fullDay(gift.boughtFor) }),
@@ -32,8 +32,7 @@ function formatStatus(translator: Translator, { gift, date }: Props, today: Day)
   if (gift.dateId === date?.id) return details;
   const notedDay = getTimestampDay(gift.createdAt);
   const noted =
-    notedDay &&
-    t('gifts.notedIn', { month: formatDayWithOptionalYear(translator, notedDay, today, 'month') });
+    notedDay && t('gifts.notedIn', { month: formatRecentMonth(translator, notedDay, today) });
   return date
     ? joinWithDots(t('gifts.anyOccasion'), details || noted)
     : details || capitalize(noted ?? '');
@@ -43,7 +42,7 @@ export function GiftRow(props: Props): ReactNode {
   const { gift, date, onTick } = props;
   const { setGiftBought } = useActions();
   const status = formatStatus(useTranslator(), props, useToday());
-  const links = findLinks(gift.details).join('\n');
+  const links = splitLinks(gift.details).links.join('\n');
 
   return (
     <View>

@@ -1,5 +1,5 @@
 import type { GiftIdea } from '../records';
-import { findLinks, isBlank, removeLinks, TEXT_LIMITS } from '../text';
+import { isBlank, splitLinks, TEXT_LIMITS } from '../text';
 import { parseOptionalLines, parseRequiredLine, type Field, type ParsedForm } from './fields';
 
 export type GiftValues = Pick<GiftIdea, 'text' | 'details'>;
@@ -17,10 +17,9 @@ export function parseGiftForm(draft: GiftValues): ParsedForm<GiftValues> {
 
 /** Parses the one-line gift field. Links go into the details, and a lone link is named by its host. */
 export function parseGiftLine(typed: string): Field<GiftValues> {
-  const links = findLinks(typed);
-  const label = removeLinks(typed);
+  const { prose, links } = splitLinks(typed);
   const host = links[0]?.replace(/^(?:https?:\/\/)?(?:www\.)?|[/?#].*/gi, '') ?? '';
-  const text = parseGiftText(isBlank(label) ? host : label);
+  const text = parseGiftText(isBlank(prose) ? host : prose);
   if (text.error) return text;
   const details = parseOptionalLines(links.join('\n'), TEXT_LIMITS.giftDetails);
   return details.error ? details : { value: { text: text.value, details: details.value } };

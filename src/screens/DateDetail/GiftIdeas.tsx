@@ -7,8 +7,8 @@ import { Section } from '../../components/controls/Section';
 import { GiftRow } from '../../components/gifts/GiftRow';
 import type { Day } from '../../domain/day';
 import { parseGiftLine } from '../../domain/forms/giftForm';
-import { isGiven, listGiftsForDate } from '../../domain/gifts';
-import { findById, missingFrom } from '../../domain/lists';
+import { isBought, isGiven, listGiftsForDate } from '../../domain/gifts';
+import { findById } from '../../domain/lists';
 import type { ImportantDate } from '../../domain/records';
 import { isBlank } from '../../domain/text';
 import { useNotebookRecords } from '../../hooks/records';
@@ -33,22 +33,21 @@ export function GiftIdeas({ date }: { date: ImportantDate }): ReactNode {
   const [lastTick, setLastTick] = useState<{ day: Day; rowIds: string[] }>();
   const pinnedIds = lastTick?.day === today ? lastTick.rowIds : [];
   const related = listGiftsForDate(date, { gifts, dates });
+  const own = related.filter((gift) => gift.dateId === date.id && !isGiven(gift, today));
+  const { visibleItems: anyOccasion, ...truncation } = useTruncatedList(
+    related.filter((gift) => gift.dateId !== date.id),
+    INITIAL_ANY_OCCASION_COUNT,
+  );
   const pinned = pinnedIds.flatMap((id) => findById(related, id) ?? []);
   const listed = [
-    ...pinned,
-    ...missingFrom(pinned, related).filter((gift) => !isGiven(gift, today)),
+    ...new Set([...pinned, ...own.filter((gift) => !isBought(gift)), ...anyOccasion, ...own]),
   ];
-  const lastOwnIndex = listed.findLastIndex((gift) => gift.dateId === date.id);
-  const { visibleItems, ...truncation } = useTruncatedList(
-    listed,
-    lastOwnIndex + 1 + INITIAL_ANY_OCCASION_COUNT,
-  );
-  const pinRows = (): void => setLastTick({ day: today, rowIds: visibleItems.map(({ id }) => id) });
+  const pinRows = (): void => setLastTick({ day: today, rowIds: listed.map(({ id }) => id) });
 
   return (
     <Section title={t('gifts.heading')}>
       <RowGroup>
-        {visibleItems.map((gift) => (
+        {listed.map((gift) => (
           <GiftRow key={gift.id} gift={gift} date={date} onTick={pinRows} />
         ))}
         {truncation.nextCount > 0 && <ShowMoreRow {...truncation} />}

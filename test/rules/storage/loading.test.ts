@@ -1,14 +1,16 @@
-import { damagedCollections } from '../../../src/store/selectors';
-import { launchRuntime, createPhone } from '../../support/phone';
-import { buildDate, buildGift, buildNote, buildNotebook, buildData } from '../../support/records';
+import { LIST_NAMES } from '../../../src/domain/collections';
+import { encodeBackup } from '../../../src/storage/backupFile';
+import { selectDamagedCollections } from '../../../src/store/selectors';
+import { createPhone, launchRuntime } from '../../support/phone';
+import { buildData, buildDate, buildGift, buildNote, buildNotebook } from '../../support/records';
 
 const CUT_OFF = '{"version":1,"data":[{"id":"';
-const envelope = (data, version = 1) => JSON.stringify({ version, data });
-const keptTexts = ({ storage }) =>
+const encodeEnvelope = (data, version = 2) => JSON.stringify({ version, data });
+const listKeptTexts = ({ storage }) =>
   [...storage.values].filter(([key]) => key.includes('.kept.')).map(([, text]) => text);
 
 /** A phone with three reminders pending and a backup made, whose store is then changed. */
-async function phoneWith(values) {
+async function createDamagedPhone(values) {
   const phone = createPhone({
     data: buildData({ dates: [buildDate()], notes: [buildNote()], gifts: [buildGift()] }),
   });
@@ -23,7 +25,7 @@ async function phoneWith(values) {
 }
 
 test('an unreadable collection is kept before it starts empty, and never over earlier kept text', async () => {
-  const phone = await phoneWith({ notes: CUT_OFF });
+  const phone = await createDamagedPhone({ notes: CUT_OFF });
   const app = await launchRuntime(phone);
   expect(app.getData().notes).toEqual([]);
   expect(phone.storage.writes[0]).toMatch(/^saijai\.kept\.notes\./);
@@ -31,30 +33,30 @@ test('an unreadable collection is kept before it starts empty, and never over ea
   (await launchRuntime(phone)).close();
   phone.storage.values.set('saijai.notes', 'again');
   await launchRuntime(phone);
-  expect(keptTexts(phone)).toEqual([CUT_OFF, 'again']);
+  expect(listKeptTexts(phone)).toEqual([CUT_OFF, 'again']);
 });
 
 test('one invalid record or setting costs only itself', async () => {
   const good = buildNote();
-  const notes = envelope([{ ...buildNote(), title: 7 }, good]);
-  const settings = envelope({ discreet: true, theme: 'neon' });
-  const phone = await phoneWith({ notes, settings });
+  const notes = encodeEnvelope([{ ...buildNote(), title: 7 }, good]);
+  const settings = encodeEnvelope({ discreet: true, theme: 'neon' });
+  const phone = await createDamagedPhone({ notes, settings });
   const app = await launchRuntime(phone);
   expect(app.getData()).toMatchObject({
     notes: [good],
     settings: { discreet: true, theme: 'system' },
   });
-  expect(keptTexts(phone)).toEqual([notes, settings]);
+  expect(listKeptTexts(phone)).toEqual([notes, settings]);
 });
 
 test.each([
   ['cannotKeep', { dates: CUT_OFF }, { failsWrite: (key) => key.includes('.kept.') }],
   ['unreadable', {}, { failsRead: (key) => key === 'saijai.dates' }],
-  ['newer', { dates: envelope({ reshaped: true }, 2), notes: CUT_OFF }, {}],
+  ['newer', { dates: encodeEnvelope({ reshaped: true }, 3), notes: CUT_OFF }, {}],
 ])(
   'a load that ends as "%s" writes nothing and cancels nothing',
   async (status, values, faults) => {
-    const phone = await phoneWith(values);
+    const phone = await createDamagedPhone(values);
     Object.assign(phone.storage, faults);
     const app = await launchRuntime(phone);
     expect([app.getState().status, phone.storage.writes, phone.reminders.pending.length]).toEqual([
@@ -66,35 +68,71 @@ test.each([
 );
 
 test('records whose notebook was lost are recovered, and a backup names them again', async () => {
-  const phone = await phoneWith({ notebooks: CUT_OFF });
+  const phone = await createDamagedPhone({ notebooks: CUT_OFF });
   const app = await launchRuntime(phone);
   expect(app.getData().notebooks).toMatchObject([{ id: 'nim', name: 'Recovered' }]);
   await app.restoreFile(phone.files.cached.text);
   expect(app.getData().notebooks).toMatchObject([{ id: 'nim', name: 'Nim', relation: 'partner' }]);
 });
 
-test('reminders of unreadable dates stay, over restarts, until he dismisses the notice', async () => {
-  const phone = await phoneWith({ dates: CUT_OFF });
+test('reminders of unreadable dates stay, over restarts, until the notice is dismissed', async () => {
+  const phone = await createDamagedPhone({ dates: CUT_OFF });
   (await launchRuntime(phone)).close();
   const app = await launchRuntime(phone);
-  expect([damagedCollections(app.getState()), phone.reminders.pending.length]).toEqual([
+  expect([selectDamagedCollections(app.getState()), phone.reminders.pending.length]).toEqual([
     ['dates'],
     3,
   ]);
   await app.runAction('dismissDamage');
-  expect([damagedCollections(app.getState()), phone.reminders.pending.length]).toEqual([[], 0]);
+  expect([selectDamagedCollections(app.getState()), phone.reminders.pending.length]).toEqual([
+    [],
+    0,
+  ]);
 });
 
-test('a date that he deletes meanwhile still loses its reminders', async () => {
-  const phone = await phoneWith({ dates: envelope([null, buildDate({ id: 'readable' })]) });
+test('a restore that lacks the unreadable dates keeps their reminders and the notice', async () => {
+  const phone = await createDamagedPhone({ dates: CUT_OFF });
+  const app = await launchRuntime(phone);
+  await app.restoreFile(encodeBackup(buildData(), phone.now()));
+  expect([selectDamagedCollections(app.getState()), phone.reminders.pending.length]).toEqual([
+    ['dates'],
+    3,
+  ]);
+});
+
+test('the notice stays if a restore over damaged notes was never written', async () => {
+  const phone = await createDamagedPhone({ notes: CUT_OFF });
+  const app = await launchRuntime(phone);
+  phone.storage.failsWrite = (key) => key === 'saijai.notes';
+  await app.restoreFile(phone.files.cached.text);
+  app.close();
+  expect(selectDamagedCollections((await launchRuntime(phone)).getState())).toEqual(['notes']);
+});
+
+test.each(LIST_NAMES)(
+  'when Delete all fails at %s, the state equals the store',
+  async (failingName) => {
+    const phone = await createDamagedPhone({});
+    const app = await launchRuntime(phone);
+    phone.storage.failsWrite = (key) => key === `saijai.${failingName}`;
+    expect(await app.runAction('deleteAllData')).toBe(false);
+    for (const name of LIST_NAMES)
+      expect(app.getData()[name]).toMatchObject(phone.readStored(name));
+  },
+);
+
+test('a date that is deleted meanwhile still loses its reminders', async () => {
+  const phone = await createDamagedPhone({
+    dates: encodeEnvelope([null, buildDate({ id: 'readable' })]),
+  });
   await (await launchRuntime(phone)).runAction('deleteDate', 'readable');
   expect(phone.reminders.pending.map(({ dateId }) => dateId)).toEqual(Array(3).fill('birthday'));
 });
 
 test('gifts wait for their unreadable date to be restored', async () => {
-  const phone = await phoneWith({
+  const phone = await createDamagedPhone({
     dates: CUT_OFF,
-    gifts: envelope([buildGift({ text: 'Newer than the backup' })]),
+    gifts: encodeEnvelope([buildGift({ text: 'Newer than the backup' })]),
   });
   await (await launchRuntime(phone)).restoreFile(phone.files.cached.text);
   expect(phone.reminders.pending[0].body).toBe('Newer than the backup · Earrings');
@@ -102,26 +140,26 @@ test('gifts wait for their unreadable date to be restored', async () => {
 
 test('records with only the required fields are valid', async () => {
   const { recovered, ...notebook } = buildNotebook();
-  const { ideaUse, ...note } = buildNote();
-  const { tickedFor, ...gift } = buildGift({ bought: true });
+  const { subject, subjectKind, rulings, givesIdeas, ...note } = buildNote();
+  const { boughtFor, details, ...gift } = buildGift({ bought: true });
   const settings = { defaultRemindTime: '08:00', permissionAsked: true, lastRescheduleAt: '' };
-  const phone = await phoneWith({
-    notebooks: envelope([notebook]),
-    notes: envelope([note]),
-    gifts: envelope([gift]),
-    settings: envelope(settings),
+  const phone = await createDamagedPhone({
+    notebooks: encodeEnvelope([notebook]),
+    notes: encodeEnvelope([note]),
+    gifts: encodeEnvelope([gift]),
+    settings: encodeEnvelope(settings),
   });
   const app = await launchRuntime(phone);
   expect(app.getData()).toMatchObject({
     notebooks: [notebook],
     notes: [note],
-    gifts: [{ ...gift, tickedFor: 2027 }],
+    gifts: [{ ...gift, boughtFor: '2027-01-17' }],
   });
-  expect(keptTexts(phone)).toEqual([]);
+  expect(listKeptTexts(phone)).toEqual([]);
 });
 
 test('deleting all data removes kept text, the cached backup and every notification', async () => {
-  const phone = await phoneWith({ dates: CUT_OFF });
+  const phone = await createDamagedPhone({ dates: CUT_OFF });
   await (await launchRuntime(phone)).runAction('deleteAllData');
   expect([...phone.storage.values.keys()]).toEqual(['saijai.settings']);
   expect([phone.files.cached, phone.reminders.pending]).toEqual([null, []]);

@@ -1,10 +1,16 @@
 import { getLocalDay, getWeekStart } from '../../../src/domain/day';
 import { getOccurrence, listOccurrences } from '../../../src/domain/occurrence';
-import { getTranslator } from '../../../src/i18n/words';
-import { at, BRITISH, launchRuntime, createPhone, formatLocalTime } from '../../support/phone';
-import { buildDate, buildData } from '../../support/records';
+import { getTranslator } from '../../../src/i18n/translator';
+import {
+  BRITISH,
+  createPhone,
+  formatLocalTime,
+  launchRuntime,
+  parseLocalTime,
+} from '../../support/phone';
+import { buildData, buildDate } from '../../support/records';
 
-async function firingsUntil(end, fields, now) {
+async function listFiringsUntil(end, fields, now) {
   const phone = createPhone({ now, data: buildData({ dates: [buildDate(fields)] }) });
   (await launchRuntime(phone)).close();
   return phone.travelTo(parseLocalTime(end)).map(({ fireAt }) => formatLocalTime(fireAt));
@@ -40,7 +46,7 @@ test.each(['08:00', '22:45'])('a birthday is today, and first, at %s', (time) =>
 });
 
 test('opening the app at 08:00 on the day keeps the 09:00 reminder', async () => {
-  expect(await firingsUntil('2027-01-18 00:00', {}, '2027-01-17 08:00')).toEqual([
+  expect(await listFiringsUntil('2027-01-18 00:00', {}, '2027-01-17 08:00')).toEqual([
     '2027-01-17 09:00',
   ]);
 });
@@ -71,14 +77,12 @@ test.each([
 });
 
 test('a lead that reaches into February moves in a leap year', async () => {
-  expect(await firingsUntil('2030-01-01 00:00', { month: 3, day: 3, ...ADVANCE_ONLY })).toEqual([
-    '2027-02-24 09:00',
-    '2028-02-25 09:00',
-    '2029-02-24 09:00',
-  ]);
+  expect(await listFiringsUntil('2030-01-01 00:00', { month: 3, day: 3, ...ADVANCE_ONLY })).toEqual(
+    ['2027-02-24 09:00', '2028-02-25 09:00', '2029-02-24 09:00'],
+  );
 });
 
 test('a lead reaches back over the new year', async () => {
   const newYear = { month: 1, day: 1, advanceDays: 3, ...ADVANCE_ONLY };
-  expect(await firingsUntil('2028-06-01 00:00', newYear)).toEqual(['2027-12-29 09:00']);
+  expect(await listFiringsUntil('2028-06-01 00:00', newYear)).toEqual(['2027-12-29 09:00']);
 });
