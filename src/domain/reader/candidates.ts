@@ -1,62 +1,137 @@
-import type { QuestionKey } from '../questions';
-import { findTitleQuestion, getAnnouncedTopic, isHeading } from './headings';
+import { getAnnouncedTopic, getQuestion, hasHeadingTitle, isHeading } from './headings';
 import { isEdible, isWork, TOPIC_KINDS, type Topic } from './kinds';
 import { memoizeByRecord } from './memoize';
-import { parseNote, type ParsedNote } from './parse';
-import { findPhrases, toPhrase, type Phrase } from './phrases';
+import { parseNote, STANCE_ROLES, type ParsedNote } from './parse';
+import { findPhrases, toPhrase, trimPhrase, type Phrase } from './phrases';
 import type { ReadableNote } from './types';
+import { getConcept, implies } from './words/concepts';
+import { getText, includesRole, takeUntil } from './words/tokens';
 
-export const getQuestion = (note: ReadableNote, parsed: ParsedNote): QuestionKey | null =>
-  note.questionKey ?? findTitleQuestion(parsed);
+/** Bands and brands borrow these words: Blue Rodeo, Snow Patrol, Glass Animals. */
+const BORROWED_TOPICS: readonly Topic[] = [
+  'event',
+  'animal',
+  'sight',
+  'gift',
+  'goods',
+  'message',
+  'phobia',
+];
 
-/** An answer takes the announced topic, unless its own is a more exact one of the same family. */
-function applyTopic(phrase: Phrase, announced: Topic): Phrase {
-  const { topic } = phrase;
-  if (!topic) return { ...phrase, topic: announced };
-  if (TOPIC_KINDS[topic] === TOPIC_KINDS[announced]) return phrase;
-  const overridesTopic =
-    ['coffeeOrder', 'flower', 'trip', 'style'].includes(announced) ||
-    (announced === 'drink' && (isEdible(topic) || topic === 'flower'));
-  return overridesTopic ? { ...phrase, topic: announced } : phrase;
+const hasInnerCapital = ({ tokens }: Phrase): boolean =>
+  / [A-Z]/.test(getText(takeUntil(tokens, ['preposition'])));
+
+/** An answer takes the announced topic, unless its own is a more exact one. */
+function applyTopic(phrase: Phrase, announced: Topic | undefined): Phrase {
+  const { tokens, topic } = phrase;
+  if (announced === 'comfort' && topic === 'favour') return { tokens, topic: announced };
+  if (announced === 'flower' && !includesRole(tokens, ['thing', 'label', 'unknown']))
+    return { tokens, topic: 'style' };
+  if (!announced || (topic && TOPIC_KINDS[topic] === TOPIC_KINDS[announced])) return phrase;
+  return !topic || ['flower', 'trip', 'style'].includes(announced)
+    ? { tokens, topic: announced }
+    : phrase;
 }
 
-function findAnswers(parsed: ParsedNote, announced: Topic | undefined): Phrase[] {
-  const phrases = findPhrases(parsed.valueClauses).filter(
+/** The value's phrases, listed things first. A work's title or a coffee order stays as written. */
+function findAnswers({ value, valueClauses }: ParsedNote, announced: Topic | undefined): Phrase[] {
+  const phrases = findPhrases(valueClauses).filter(
     ({ tokens, topic }) => topic || !isHeading(tokens),
   );
-  const listed = phrases.filter(({ topic }) => topic);
-  const ranked = [...listed, ...phrases.filter(({ topic }) => !topic)];
-  const firstClause = parsed.valueClauses[0]?.tokens;
-  if (!announced || !firstClause) return ranked;
-  const verbatim = { tokens: firstClause, topic: announced };
-  if (isWork(announced)) {
-    const whole = toPhrase(firstClause);
-    return [
-      listed.find(
-        ({ head }) => head?.role === 'thing' && head === whole.head && isWork(head.topic),
-      ) ?? verbatim,
-      ...ranked,
-    ];
-  }
-  if (announced === 'coffeeOrder') {
-    const drinks = listed.filter(
+  const ranked = [
+    ...phrases.filter(({ topic }) => topic),
+    ...phrases.filter(({ topic }) => !topic),
+  ];
+  const opening = takeUntil(value, ['pause', 'stop']);
+  if (opening.length === 0) return ranked;
+  if (announced === 'coffeeOrder' && !includesRole(value, ['dislike'])) {
+    const drinks = ranked.filter(
       ({ head }) => head?.topic === 'drink' || head?.topic === 'hotDrink',
     );
-    return [...drinks, verbatim];
+    return [...drinks, { tokens: takeUntil(value, ['stop']), topic: announced }];
   }
-  return ranked.map((phrase) => applyTopic(phrase, announced));
+  if (isWork(announced)) {
+    const work = toPhrase(trimPhrase(opening[0]?.role === 'like' ? opening.slice(1) : opening));
+    return [isWork(work.topic) ? work : { tokens: opening, topic: announced }, ...ranked];
+  }
+  const exact = ranked.filter(({ topic }) => topic && topic === announced && !isEdible(topic));
+  return [...exact, ...ranked.map((phrase) => applyTopic(phrase, announced))];
+}
+
+/** An unlisted or capitalised title is a name, and only the rest of the note can tell of what. */
+function readName(phrase: Phrase, { title, value }: ParsedNote, note: ReadableNote): Phrase {
+  const hint = value.find(({ topic }) => topic);
+  const workTopic = hint?.role === 'label' && isWork(hint.topic) ? hint.topic : undefined;
+  const tokens = includesRole(title, [...STANCE_ROLES, 'favourite', 'symbol'])
+    ? phrase.tokens
+    : title;
+  if (phrase.topic) {
+    const isCommonNoun = /^[a-z]+$/.test(phrase.head?.word?.spelling ?? '');
+    const isBorrowed = workTopic !== undefined || BORROWED_TOPICS.includes(phrase.topic);
+    return isCommonNoun && isBorrowed && hasInnerCapital({ tokens })
+      ? { tokens, topic: workTopic }
+      : phrase;
+  }
+
+  const isFood = note.category === 'food' && !includesRole(tokens, ['filler', 'verb', 'lightVerb']);
+  return { tokens, topic: isFood ? 'food' : workTopic };
+}
+
+/** Whether the value names the subject better than the title does: "cake: basque cheesecake". */
+function isBetterAnswer(
+  answer: Phrase,
+  title: Phrase,
+  parsed: ParsedNote,
+  note: ReadableNote,
+): boolean {
+  if (note.questionKey && !title.head) return true;
+  if (!answer.topic || answer.head?.role === 'label') return false;
+  if (!title.topic)
+    return !includesRole(title.tokens, ['unknown', 'number']) && !hasInnerCapital(title);
+  if (!answer.head || !parsed.valueClauses[0]?.tokens.includes(answer.head)) return false;
+  const isSetting = note.category === 'food' && !isEdible(title.topic);
+  const isOrder =
+    title.topic === 'restaurant' &&
+    (note.questionKey !== null || includesRole(parsed.title, ['favourite']));
+  const isCourse = isEdible(title.topic) && title.tokens.at(-1)?.role === 'label';
+  if (isSetting || isOrder || isCourse) return isEdible(answer.topic);
+  return (
+    title.head !== undefined &&
+    title.tokens.length === 1 &&
+    answer.topic !== 'restaurant' &&
+    getConcept(answer.head) !== getConcept(title.head) &&
+    implies(answer.head, getConcept(title.head))
+  );
+}
+
+/** Under a bare label, the value can be a remark and no answer: "flowers: any excuse will do". */
+function isRemark({ head, tokens }: Phrase): boolean {
+  return (
+    !head &&
+    includesRole(tokens, ['filler', 'like', 'when', 'time']) &&
+    !/ [A-Z]/.test(getText(tokens))
+  );
 }
 
 /** The phrases that could be the note's subject, best first. */
 export const rankPhrases = memoizeByRecord((note: ReadableNote, personName): Phrase[] => {
   const parsed = parseNote(note, personName);
-  const announced = getAnnouncedTopic(parsed.title, getQuestion(note, parsed));
+  const question = getQuestion(note, parsed);
+  const announced = getAnnouncedTopic(parsed.title, question);
   const answers = findAnswers(parsed, announced);
-  const titlePhrases = findPhrases(parsed.titleClauses);
-  const isValueFirst =
-    note.questionKey !== null || findTitleQuestion(parsed) !== null || isHeading(parsed.title);
-  if (isValueFirst && answers.length > 0) return [...answers, ...titlePhrases];
-  const names = titlePhrases.filter(({ tokens }) => !isHeading(tokens));
-  const titled = announced ? names.map((phrase) => applyTopic(phrase, announced)) : names;
-  return [...titled, ...answers, ...titlePhrases];
+  const titles = findPhrases(parsed.titleClauses);
+  const [answer] = answers;
+  const title = hasHeadingTitle(parsed)
+    ? undefined
+    : titles.find(({ tokens }) => !isHeading(tokens));
+  if (!title) {
+    const labels =
+      question || includesRole(parsed.title, ['favourite'])
+        ? []
+        : titles.filter(({ head }) => head);
+    return answer && isRemark(answer) ? [...labels, ...answers] : [...answers, ...labels];
+  }
+  const named = announced ? applyTopic(title, announced) : readName(title, parsed, note);
+  const best = answer && isBetterAnswer(answer, title, parsed, note) ? [answer, named] : [named];
+  return [...best, ...titles, ...answers];
 });

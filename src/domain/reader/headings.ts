@@ -1,10 +1,11 @@
 import { QUESTION_CATEGORY, type QuestionKey } from '../questions';
 import type { Topic } from './kinds';
 import { LIKING_ROLES, NEGATIVE_ROLES, type ParsedNote } from './parse';
+import type { ReadableNote } from './types';
 import { expandList } from './words/lists';
 import { QUESTION_TITLES } from './words/questionTitles';
 import { hasRole, includesRole, type Role, type Token } from './words/tokens';
-import { getKey, joinKeys } from './words/units';
+import { getKey, isThai, joinKeys } from './words/units';
 
 const QUESTION_TOPICS: Partial<Record<QuestionKey, Topic>> = {
   favourite_food: 'food',
@@ -12,6 +13,8 @@ const QUESTION_TOPICS: Partial<Record<QuestionKey, Topic>> = {
   favourite_flower: 'flower',
   favourite_song: 'music',
   dream_trip: 'trip',
+  stress_wish: 'comfort',
+  mood_booster: 'comfort',
 };
 
 const HEADING_ROLES: readonly Role[] = [
@@ -57,25 +60,39 @@ export function findTitleQuestion(parsed: ParsedNote): QuestionKey | null {
   return QUESTION_CATEGORY[question] !== 'sizes' || statesSize(parsed) ? question : null;
 }
 
+export const getQuestion = (note: ReadableNote, parsed: ParsedNote): QuestionKey | null =>
+  note.questionKey ?? findTitleQuestion(parsed);
+
 /** Whether the words announce a subject without naming one: "Favourite drink", "after a bad day". */
 export function isHeading(tokens: readonly Token[]): boolean {
-  if (tokens[0]?.role === 'when' && !includesRole(tokens, ['self', 'like', 'want'])) return true;
+  const [first, second] = tokens;
+  if (first?.role === 'when' && !includesRole(tokens, ['self', 'like', 'want'])) return true;
+  // A label with a relative clause: "band she worships", ละครที่ติด.
+  if (first?.role === 'label' && (second?.role === 'filler' || second?.key === 'ที่'))
+    return !includesRole(tokens, ['thing']);
+  // A question, or the start of a sentence that the value ends: "hunts for".
+  const isLeadIn =
+    tokens.at(-1)?.role === 'preposition' || (tokens.at(-1)?.key === '?' && tokens.length > 3);
+  if (isLeadIn && !isThai(first?.key ?? '')) return true;
   return !includesRole(tokens, NAMING_ROLES) && includesRole(tokens, HEADING_ROLES);
 }
+
+export const hasHeadingTitle = (parsed: ParsedNote): boolean =>
+  isHeading(parsed.title) || findTitleQuestion(parsed) !== null;
 
 /** The topic that the question or the title's label announces for the value. */
 export function getAnnouncedTopic(
   title: readonly Token[],
   question: QuestionKey | null,
 ): Topic | undefined {
-  const label = isHeading(title) ? title.find((token) => token.role === 'label') : undefined;
+  const label = isHeading(title) ? title.findLast((token) => token.role === 'label') : undefined;
   return (question ? QUESTION_TOPICS[question] : undefined) ?? label?.topic;
 }
 
 /** Whether the value puts the question off: "dunno", "none", "?". */
-export function isNonAnswer({ value, valueClauses }: ParsedNote): boolean {
+export function isNonAnswer({ value }: ParsedNote): boolean {
   if (includesRole(value, ['thing'])) return false;
-  const isOnlyPunctuation = value.length > 0 && valueClauses.length === 0;
-  const isBareNegation = value.length === 1 && includesRole(value, ['negation']);
+  const isOnlyPunctuation = value.length > 0 && value.every(({ key }) => /^[-–—?.]$/.test(key));
+  const isBareNegation = value.length === 1 && includesRole(value, ['negation', 'allowance']);
   return isOnlyPunctuation || isBareNegation || includesRole(value, ['nonAnswer']);
 }

@@ -58,6 +58,7 @@ export const TOPIC_KINDS = {
   gesture: 'gesture',
   message: 'gesture',
   favour: 'gesture',
+  comfort: 'gesture',
   rest: 'rest',
   bath: 'rest',
   motif: 'motif',
@@ -66,7 +67,7 @@ export const TOPIC_KINDS = {
   other: 'other',
   phobia: 'other',
   memory: 'other',
-  checkIn: 'other',
+  vice: 'other',
   unanswered: 'other',
 } as const satisfies Record<string, SubjectKind>;
 export type Topic = keyof typeof TOPIC_KINDS;

@@ -1,10 +1,13 @@
+import type { Category } from '../questions';
 import { isEdible, isWork, TOPIC_KINDS, type Topic } from './kinds';
 import { memoizeByRecord } from './memoize';
 import { getAffirmedTokens, NOUN_ROLES, parseNote } from './parse';
 import { getSubject } from './subject';
 import type { ReadableNote } from './types';
-import { getImpliedConcepts, TOPIC_GROUPS } from './words/concepts';
-import { hasRole, includesRole, tokenize, type Token } from './words/tokens';
+import { getConcept, getImpliedConcepts, TOPIC_GROUPS } from './words/concepts';
+import { FREE_FROM_GROUPS } from './words/conditions';
+import { splitEntries } from './words/lists';
+import { getText, hasRole, includesRole, tokenize, type Token } from './words/tokens';
 import { joinKeys } from './words/units';
 
 /** What an idea would put in front of the person. */
@@ -16,40 +19,62 @@ export interface Mentions {
   name?: string;
 }
 
+const WATCHING_VERBS = ['watching', 'ดู'];
+
 const getConcepts = (tokens: readonly Token[]): string[] =>
   tokens
-    .filter((token) => hasRole(token, [...NOUN_ROLES, 'variety']))
+    .filter((token) => hasRole(token, [...NOUN_ROLES, 'variety', 'quality']))
     .flatMap(({ key }) => getImpliedConcepts(key));
+
+function removeAbsentConcepts(concepts: readonly string[]): Set<string> {
+  const absentConcepts = Object.entries(FREE_FROM_GROUPS)
+    .filter(([description]) => concepts.includes(description))
+    .flatMap(([, list]) => splitEntries(list));
+  return new Set(concepts.filter((concept) => !absentConcepts.includes(concept)));
+}
 
 export function getTextMentions(text: string): Mentions {
   const tokens = tokenize(text);
-  return { concepts: new Set(getConcepts(tokens)), textKey: joinKeys(tokens) };
+  return { concepts: removeAbsentConcepts(getConcepts(tokens)), textKey: joinKeys(tokens) };
 }
 
 /** Whether a word tells what the subject involves. Nobody eats "Watermelon Sugar". */
-function isRelevant(token: Token, subjectTopic: Topic, isFoodNote: boolean): boolean {
-  const isFoodWord = isEdible(token.topic) || (token.word?.groups.includes('standalone') ?? false);
-  if (isWork(subjectTopic))
-    return !isFoodWord && (isWork(token.topic) || token.topic === 'event' || !token.topic);
-  if (isFoodNote) return isFoodWord || !token.topic;
-  return !isFoodWord || ['place', 'activity', 'gesture'].includes(TOPIC_KINDS[subjectTopic]);
+function isRelevant(token: Token, subjectTopic: Topic, category: Category): boolean {
+  const kind = TOPIC_KINDS[subjectTopic];
+  if (isEdible(token.topic) || token.word?.groups.includes('standalone')) {
+    // A sweet sauce does not make a dessert of a dish.
+    if (kind === 'dish' && getConcept(token) === 'sugar') return false;
+    const isDrinking = kind === 'activity' && token.topic === 'alcohol';
+    const isFoodNote = isEdible(subjectTopic) || (category === 'food' && !isWork(subjectTopic));
+    return isFoodNote || isDrinking || ['place', 'gesture', 'gift'].includes(kind);
+  }
+  if (!token.topic || TOPIC_KINDS[token.topic] === kind) return true;
+  if (isEdible(subjectTopic) || isWork(subjectTopic)) return false;
+  return kind === 'gift' || !['gift', 'gesture'].includes(TOPIC_KINDS[token.topic]);
 }
 
 export const getMentions = memoizeByRecord((note: ReadableNote, personName): Mentions => {
-  const { titleClauses, valueClauses } = parseNote(note, personName);
-  const { text, topic, isQuoted } = getSubject(note, personName);
+  const { title, titleClauses, valueClauses } = parseNote(note, personName);
+  const { text, topic, kind, isQuoted } = getSubject(note, personName);
   const subjectTokens = tokenize(text);
-  const tokens = [
-    ...subjectTokens,
-    ...[...titleClauses, ...valueClauses].flatMap(getAffirmedTokens),
-  ];
-  const isFoodNote = isEdible(topic) || (topic === 'other' && note.category === 'food');
-  const concepts = getConcepts(tokens.filter((token) => isRelevant(token, topic, isFoodNote)));
+  const details = [...titleClauses, ...valueClauses].flatMap(getAffirmedTokens);
+  // Watching a sport is no exercise.
+  const isWatching = WATCHING_VERBS.includes(subjectTokens[0]?.key ?? '');
+  const relevant = [...subjectTokens, ...details].filter(
+    (token) =>
+      isRelevant(token, topic, note.category) && !(isWatching && token.topic === 'activity'),
+  );
   // An unlisted flower is still a flower, and "two sugars" is still coffee.
   const group = topic === 'coffeeOrder' ? 'coffee' : TOPIC_GROUPS[topic];
+  // A vanilla candle has vanilla in it, but none of the groups of that food.
+  const concepts = relevant.flatMap((token) =>
+    kind === 'gift' && isEdible(token.topic) ? getConcept(token) : getConcepts([token]),
+  );
+  // A name is searched for only where names stand, since any two remarks can share a word.
+  const named = details.filter((token) => title.includes(token) || /^[A-Z]/.test(getText([token])));
   return {
-    concepts: new Set([...concepts, ...(group ? getImpliedConcepts(group) : [])]),
-    textKey: joinKeys(tokens),
+    concepts: removeAbsentConcepts([...concepts, ...(group ? getImpliedConcepts(group) : [])]),
+    textKey: joinKeys([...subjectTokens, ...named]),
     name:
       isQuoted || includesRole(subjectTokens, ['unknown']) ? joinKeys(subjectTokens) : undefined,
   };

@@ -16,7 +16,13 @@ export const NEGATIVE_ROLES: readonly Role[] = [...WARNING_ROLES, 'negation'];
 export const LIKING_ROLES: readonly Role[] = ['like', 'favourite'];
 export const NOUN_ROLES: readonly Role[] = ['thing', 'label'];
 
-const STANCE_ROLES: readonly Role[] = [...NEGATIVE_ROLES, 'like', 'want', 'wish', 'allowance'];
+export const STANCE_ROLES: readonly Role[] = [
+  ...NEGATIVE_ROLES,
+  'like',
+  'want',
+  'wish',
+  'allowance',
+];
 
 export interface Clause {
   tokens: Token[];
@@ -42,17 +48,26 @@ function countNameTokens(tokens: readonly Token[], index: number, nameKey: strin
   return 0;
 }
 
-/** A name such as Rose or กุ้ง is the person only as a possessive or before a cue with an object. */
+/** A name such as Rose or กุ้ง is also a thing, so it is the person only where a subject stands. */
 function isPersonReference(name: readonly Token[], rest: readonly Token[]): boolean {
-  if (!includesRole(name, [...NOUN_ROLES, ...NEGATIVE_ROLES, 'variety'])) return true;
+  if (!includesRole(name, [...NOUN_ROLES, ...NEGATIVE_ROLES, 'variety', 'quality'])) return true;
   if (name.length > 1 || /['’]s$/.test(getText(name))) return true;
-  return hasRole(rest[0], STANCE_ROLES) && includesRole(rest, [...NOUN_ROLES, 'unknown', 'verb']);
+  const hasObject = includesRole(rest, [...NOUN_ROLES, 'unknown', 'verb']);
+  return hasRole(rest[0], hasObject ? STANCE_ROLES : ['like', 'want', 'wish']);
 }
 
+/** Before a noun, a diet describes the food and is no warning: "vegan brownies", "halal cart". */
+function isDietModifier(token: Token, next: Token | undefined): boolean {
+  const isDiet = token.role === 'condition' && getConcept(token) in FREE_FROM_GROUPS;
+  return isDiet && hasRole(next, NOUN_ROLES) && !/\bonly\b/i.test(token.source);
+}
+
+/** Tokenises a field without its links, and reads the person's name as a pronoun. */
 function tokenizeField(text: string, personName: string): Token[] {
   const tokens = tokenize(removeLinks(text).trim());
   const nameKey = getKey(personName);
-  tokens.forEach((_, index) => {
+  tokens.forEach((token, index) => {
+    if (isDietModifier(token, tokens[index + 1])) tokens[index] = { ...token, role: 'quality' };
     const name = tokens.slice(index, index + countNameTokens(tokens, index, nameKey));
     if (name.length === 0 || !isPersonReference(name, tokens.slice(index + name.length))) return;
     name.forEach(({ key, start, end, source }, offset) => {

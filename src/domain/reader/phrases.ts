@@ -1,6 +1,6 @@
-import { isEdible, isWork, type Topic } from './kinds';
+import { isEdible, TOPIC_KINDS, type Topic } from './kinds';
 import { getAffirmedTokens, NOUN_ROLES, type Clause } from './parse';
-import { getText, hasRole, includesRole, type Role, type Token } from './words/tokens';
+import { getText, hasRole, includesRole, takeUntil, type Role, type Token } from './words/tokens';
 import { isThai } from './words/units';
 
 /** A run of the user's words that could be the subject. */
@@ -11,113 +11,114 @@ export interface Phrase {
   topic?: Topic;
 }
 
-export const MAX_PHRASE_LENGTH = 36;
-
-const BOUNDARY_ROLES: readonly Role[] = [
-  'like',
-  'favourite',
-  'want',
-  'wish',
-  'when',
-  'self',
-  'symbol',
-  'nonAnswer',
-  'allowance',
-];
-const EDGE_ROLES: readonly Role[] = ['filler', 'preposition', 'conjunction', 'mood'];
+const MAX_PHRASE_LENGTH = 40;
+const CUE_ROLES: readonly Role[] = ['like', 'favourite', 'want', 'wish', 'self', 'symbol'];
+const EDGE_ROLES: readonly Role[] = ['filler', 'particle', 'preposition', 'conjunction', 'when'];
 const MODIFIER_ROLES: readonly Role[] = [...NOUN_ROLES, 'variety', 'quality'];
-const VERB_TOPICS: readonly (Topic | undefined)[] = [
-  'activity',
-  'hobby',
-  'gesture',
-  'rest',
-  'bath',
-];
+const VERB_ROLES: readonly Role[] = ['verb', 'lightVerb', 'favourVerb'];
+const THAI_VERB_TOPICS: readonly (Topic | undefined)[] = ['activity', 'hobby', 'gesture'];
 
-const isThaiPhrase = (tokens: readonly Token[]): boolean => tokens.some(({ key }) => isThai(key));
-
-function takeWhile(
-  tokens: readonly Token[],
-  predicate: (token: Token, index: number) => boolean,
-): Token[] {
-  const endIndex = tokens.findIndex((token, index) => !predicate(token, index));
-  return tokens.slice(0, endIndex < 0 ? undefined : endIndex);
-}
+const FLAVOUR_TOPICS: readonly (Topic | undefined)[] = ['ingredient', 'fruit', 'snack', 'sweets'];
 
 export function trimPhrase(tokens: readonly Token[]): Token[] {
   const [first, ...rest] = tokens;
   const isRedundantVerb =
-    first?.role === 'lightVerb' && includesRole(rest.slice(0, 3), [...NOUN_ROLES, 'verb']);
+    first?.role === 'lightVerb' && includesRole(rest.slice(0, 2), [...NOUN_ROLES, 'verb']);
   if (hasRole(first, EDGE_ROLES) || isRedundantVerb) return trimPhrase(rest);
-  const hasLooseEnd = hasRole(tokens.at(-1), [...EDGE_ROLES, 'article', 'lightVerb']);
-  return hasLooseEnd ? trimPhrase(tokens.slice(0, -1)) : [...tokens];
+  return hasRole(tokens.at(-1), [...EDGE_ROLES, 'article'])
+    ? trimPhrase(tokens.slice(0, -1))
+    : [...tokens];
+}
+
+/** Thai has no spaces, so a short word that touches an unlisted one can be part of a name. */
+function isPartOfName(tokens: readonly Token[], index: number): boolean {
+  const text = getText(tokens.slice(index, index + 1));
+  const neighbours = [tokens[index - 1], tokens[index + 1]];
+  return isThai(text) && text.length <= 4 && neighbours.some((token) => token?.role === 'unknown');
 }
 
 /** The first listed thing with the describing words on both sides of it. */
 function narrowToThing(tokens: readonly Token[]): Token[] {
-  const index = tokens.findIndex((token) => token.role === 'thing' && token.topic);
-  if (index < 0) return [];
-  const isModifier = (token: Token): boolean => hasRole(token, MODIFIER_ROLES);
-  const before = takeWhile(tokens.slice(0, index).reverse(), isModifier).reverse();
-  return [...before, ...takeWhile(tokens.slice(index), isModifier)];
+  let start = tokens.findIndex(
+    (token, index) => token.role === 'thing' && token.topic && !isPartOfName(tokens, index),
+  );
+  if (start < 0) return [];
+  let end = start;
+  while (hasRole(tokens[start - 1], MODIFIER_ROLES) && !isThai(tokens[start]?.key ?? '')) start--;
+  while (hasRole(tokens[end], MODIFIER_ROLES)) end++;
+  return tokens.slice(start, end);
 }
 
 /** A Thai noun phrase starts with its head, and an English one has it before any preposition. */
 function findHead(tokens: readonly Token[]): Token | undefined {
-  const core = takeWhile(tokens, (token) => !hasRole(token, ['preposition', 'conjunction']));
-  const nouns = core.filter((token) => token.topic);
-  if (isThaiPhrase(tokens)) return tokens[0]?.topic ? tokens[0] : undefined;
-  const last = core.filter((token) => !hasRole(token, ['variety', 'quality', 'number'])).at(-1);
-  return last?.topic
-    ? last
-    : nouns.filter(({ topic }) => isEdible(topic) && last?.role === 'unknown').at(-1);
+  if (tokens.some(({ key }) => isThai(key))) return tokens[0]?.topic ? tokens[0] : undefined;
+  const core = takeUntil(tokens, ['preposition']).filter(
+    (token) => !hasRole(token, ['variety', 'quality', 'number']),
+  );
+  // An unlisted last word keeps the topic of a food or an object: "pepper rasam", "kindle cover".
+  return core.at(-1)?.topic
+    ? core.at(-1)
+    : core.findLast(({ topic }) => isEdible(topic) || topic === 'gift' || topic === 'goods');
 }
 
-const isGerund = (token: Token | undefined): boolean =>
-  token !== undefined && token.role === 'unknown' && /^.{3,}ing$/.test(token.key);
-
-function findTopic(
-  tokens: readonly Token[],
-  head: Token | undefined,
-  isFavour: boolean,
-): Topic | undefined {
+function findTopic(tokens: readonly Token[], head: Token | undefined): Topic | undefined {
   const [first] = tokens;
-  const startsWithVerb =
-    hasRole(first, ['verb', 'lightVerb']) ||
-    (isGerund(first) && head !== tokens[1]) ||
-    (tokens.length === 1 && isGerund(first));
-  if (first?.role === 'favourVerb' || isFavour) {
-    const isThaiVerb =
-      startsWithVerb || first?.role === 'favourVerb' || VERB_TOPICS.includes(first?.topic);
-    return isThaiPhrase(tokens) && isThaiVerb ? 'gesture' : 'favour';
-  }
-  if (startsWithVerb) return 'activity';
-  if (VERB_TOPICS.includes(first?.topic) && first?.key.endsWith('ing') && !isWork(head?.topic))
-    return first.topic;
+  if (first?.role === 'favourVerb') return isThai(first.key) ? 'gesture' : 'favour';
+  if (hasRole(first, VERB_ROLES)) return tokens.length > 1 ? 'activity' : undefined;
+  const isGerund = /^\S{3,}ing$/.test(first?.key ?? '') && !hasRole(first, ['quality', 'time']);
+  if (isGerund && first !== head && !isEdible(head?.topic)) return first?.topic ?? 'activity';
+  if (head?.topic === 'ingredient' && tokens.length > 1) return 'food';
   if (head?.topic === 'hotDrink' && tokens.some(({ word }) => word?.synonym === 'iced'))
     return 'drink';
-  return head?.topic;
+  // "Merewether baths" is not a bath.
+  const isName = head?.topic && TOPIC_KINDS[head.topic] === 'rest' && first?.role === 'unknown';
+  return isName ? undefined : head?.topic;
 }
 
-export function toPhrase(tokens: Token[], isFavour = false): Phrase {
+export function toPhrase(tokens: Token[]): Phrase {
   const head = findHead(tokens);
-  const topic = findTopic(tokens, head, isFavour);
-  return { tokens, topic, head: topic === head?.topic || topic === 'drink' ? head : undefined };
+  const topic = findTopic(tokens, head);
+  // The actions of an activity add "with" and the person's name.
+  if (topic === 'activity' && tokens.some(({ key }) => key === 'with'))
+    return { tokens, topic: 'pastime' };
+  return { tokens, topic, head: topic === head?.topic || isEdible(topic) ? head : undefined };
 }
 
-/** A short run stays whole. A long one, or an English sentence, gives only its listed thing. */
-function readRun(run: readonly Token[], previous: Token | undefined): Phrase[] {
+/** Something that the user does for the person stays whole: "scrape her car", เป่าผมให้. */
+function readFavour(run: readonly Token[], followsSelf: boolean): Phrase | undefined {
+  const [first] = trimPhrase(run);
+  if (!first) return undefined;
+  const start = run.findIndex((token) => token === first || token.role === 'lightVerb');
+  const tokens = run.slice(followsSelf ? 0 : start);
+  const isThaiVerb =
+    isThai(first.key) &&
+    (hasRole(run[start], VERB_ROLES) || THAI_VERB_TOPICS.includes(first.topic));
+  const isForPerson = followsSelf || first.role === 'favourVerb';
+  if (!isThaiVerb) return isForPerson ? { tokens, topic: 'favour' } : undefined;
+  const isGesture =
+    isForPerson || first.topic === 'gesture' || tokens.some(({ key }) => key === 'ให้');
+  return isGesture
+    ? { tokens: takeUntil(run.slice(start), ['filler']), topic: 'gesture' }
+    : undefined;
+}
+
+/** A short run stays whole. Otherwise its first listed thing comes before the run itself. */
+function readRun(run: readonly Token[]): Phrase[] {
   const tokens = trimPhrase(run);
-  if (tokens.length === 0) return [];
-  const isFavour = previous?.role === 'self' || run.slice(1).some(({ key }) => key === 'ให้');
-  const whole = toPhrase(tokens, isFavour);
-  const isShort = getText(tokens).length <= MAX_PHRASE_LENGTH;
-  if (isShort && whole.topic === 'favour') return [whole];
-  const start = trimPhrase(takeWhile(tokens, (token) => token.role !== 'filler'));
-  const isStartUsable = getText(start).length <= MAX_PHRASE_LENGTH && toPhrase(start).topic;
+  const start = toPhrase(trimPhrase(takeUntil(tokens, ['filler', 'when', 'doubt', 'mood'])));
   const thing = toPhrase(narrowToThing(tokens));
-  if (isStartUsable) return [toPhrase(start, isFavour), thing, whole];
-  return isShort && start.length === tokens.length ? [whole, thing] : [thing, { tokens }];
+  const isShort = getText(start.tokens).length <= MAX_PHRASE_LENGTH;
+  // One action cannot fit both halves of "cuddles and a film".
+  const firstHalf = toPhrase(takeUntil(start.tokens, ['conjunction']));
+  const isMixed =
+    firstHalf.head &&
+    firstHalf.topic !== start.topic &&
+    !FLAVOUR_TOPICS.includes(firstHalf.head.topic);
+  if (isMixed) return [firstHalf, ...readRun(tokens.slice(firstHalf.tokens.length + 1))];
+  if (isShort && start.topic) return [start, thing, { tokens }];
+  const isName =
+    isShort && start.tokens.length === tokens.length && !includesRole(tokens, ['time', 'heading']);
+  return isName ? [start, thing] : [thing, { tokens }];
 }
 
 /** The candidate subjects outside negated clauses, in the order of the text. */
@@ -125,10 +126,9 @@ export function findPhrases(clauses: readonly Clause[]): Phrase[] {
   const phrases: Phrase[] = [];
   for (const tokens of clauses.map(getAffirmedTokens)) {
     for (let index = 0; index < tokens.length; index++) {
-      const run = takeWhile(tokens.slice(index), (token) => !hasRole(token, BOUNDARY_ROLES));
-      const previous = tokens[index - 1];
-      const isOccasion = previous?.role === 'when';
-      phrases.push(...(isOccasion ? [toPhrase(narrowToThing(run))] : readRun(run, previous)));
+      const run = takeUntil(tokens.slice(index), CUE_ROLES);
+      const favour = readFavour(run, tokens[index - 1]?.role === 'self');
+      phrases.push(...(favour ? [favour, toPhrase(narrowToThing(run))] : readRun(run)));
       index += run.length;
     }
   }

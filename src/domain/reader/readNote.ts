@@ -1,4 +1,5 @@
-import { getQuestion, rankPhrases } from './candidates';
+import { rankPhrases } from './candidates';
+import { getQuestion } from './headings';
 import { memoizeByRecord } from './memoize';
 import { parseNote, WARNING_ROLES } from './parse';
 import { isWarningQuestion, RULES, type RuleInput, type RuleName } from './rules';

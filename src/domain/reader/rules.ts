@@ -10,8 +10,8 @@ import {
 } from './parse';
 import type { Phrase } from './phrases';
 import type { MeaningChoice } from './types';
-import { getImpliedConcepts } from './words/concepts';
-import { hasRole, includesRole, type Role, type Token } from './words/tokens';
+import { implies } from './words/concepts';
+import { getText, hasRole, includesRole, type Role, type Token } from './words/tokens';
 
 export interface RuleInput extends ParsedNote {
   category: Category;
@@ -30,6 +30,7 @@ interface Rule {
 const OBJECTION_ROLES: readonly Role[] = [
   ...NEGATIVE_ROLES,
   'doubt',
+  'medical',
   'nonAnswer',
   'contrast',
   'person',
@@ -53,15 +54,15 @@ const isFactQuestion = (question: QuestionKey | null): boolean =>
   question !== null &&
   (question === 'sleep_time' || ['sizes', 'dates'].includes(QUESTION_CATEGORY[question]));
 
-const belongsTo = (token: Token | undefined, group: string): boolean =>
-  token !== undefined && getImpliedConcepts(token.key).includes(group);
+export const statesMedicalLimit = (tokens: readonly Token[]): boolean =>
+  includesRole(tokens, ['medical']) && includesRole(tokens, ['negation', 'limit']);
 
 const countUnknownWords = (tokens: readonly Token[]): number =>
   tokens.filter(({ role }) => role === 'unknown').length;
 
 /** Whether any word speaks against a liking. The "no" of "iced latte, no sugar" does not. */
 function hasObjection(
-  { tokens, phrase, question }: RuleInput,
+  { title, tokens, phrase, question }: RuleInput,
   ignored: readonly Token[] = [],
 ): boolean {
   const headIndex = phrase?.head && isEdible(phrase.topic) ? tokens.indexOf(phrase.head) : Infinity;
@@ -69,19 +70,33 @@ function hasObjection(
     const isOrder = question === 'coffee_sweetness' || index > headIndex;
     const isOmission =
       token.role === 'negation' && isOrder && tokens[index + 1]?.word?.groups.includes('omissible');
-    return hasRole(token, OBJECTION_ROLES) && !isOmission && !ignored.includes(token);
+    const isPartOfQuestion = question !== null && token.role === 'doubt' && title.includes(token);
+    return (
+      hasRole(token, OBJECTION_ROLES) &&
+      !isOmission &&
+      !isPartOfQuestion &&
+      !ignored.includes(token)
+    );
   });
 }
 
 const isAnsweredFavourite = ({ question, title, phrase }: RuleInput): boolean =>
   phrase !== undefined &&
-  !(isHeading(title) && title.some((token) => phrase.tokens.includes(token))) &&
   (question !== null ||
     (isHeading(title) && includesRole(title, ['favourite']) && includesRole(title, ['label'])));
 
+/** Tobacco and the like, or alcohol as an answer to a bad mood. */
+export const isVice = ({
+  phrase,
+  question,
+  tokens,
+}: Pick<RuleInput, 'phrase' | 'question' | 'tokens'>): boolean =>
+  phrase?.topic === 'vice' ||
+  (phrase?.topic === 'alcohol' && (question === 'stress_wish' || includesRole(tokens, ['mood'])));
+
 export const isClothingSize = (parsed: ParsedNote): boolean =>
   statesSize(parsed) &&
-  (includesRole(parsed.title, ['size']) || parsed.title.some((token) => belongsTo(token, 'sized')));
+  (includesRole(parsed.title, ['size']) || parsed.title.some((token) => implies(token, 'sized')));
 
 /** The first rule that matches decides. A null meaning leaves the choice to the user. */
 export const RULES = [
@@ -119,13 +134,14 @@ export const RULES = [
     matches: (input) =>
       isAnsweredFavourite(input) &&
       isWork(input.phrase?.topic) &&
+      !hasRole(input.value[0], ['dislike', 'allergy']) &&
+      !input.value.some(({ key }) => key === 'she' || key === 'her') &&
       !hasObjection(input, input.phrase?.tokens),
   },
   {
-    name: 'alcohol-for-mood',
+    name: 'vice',
     meaning: null,
-    matches: ({ phrase, question, tokens }) =>
-      phrase?.topic === 'alcohol' && (question === 'stress_wish' || includesRole(tokens, ['mood'])),
+    matches: isVice,
   },
   {
     name: 'favourite-answer',
@@ -136,7 +152,7 @@ export const RULES = [
     name: 'warning-cue',
     meaning: 'avoid',
     matches: ({ tokens }) =>
-      includesRole(tokens, WARNING_ROLES) &&
+      (includesRole(tokens, WARNING_ROLES) || statesMedicalLimit(tokens)) &&
       !includesRole(tokens, [...LIKING_ROLES, 'wish', 'want']),
   },
   {
@@ -157,7 +173,7 @@ export const RULES = [
     meaning: 'like',
     matches: (input) =>
       includesRole(input.tokens, LIKING_ROLES) &&
-      input.phrase?.topic !== undefined &&
+      (input.phrase?.topic !== undefined || /^[A-Z]/.test(getText(input.phrase?.tokens ?? []))) &&
       countUnknownWords(input.tokens) <= MAX_UNKNOWN_WORD_COUNT &&
       !hasObjection(input),
   },
@@ -168,7 +184,9 @@ export const RULES = [
       input.phrase?.head?.role === 'thing' &&
       !AMBIGUOUS_TOPICS.includes(input.phrase.topic) &&
       !includesRole(input.tokens, ['unknown', 'self', 'bodyPart']) &&
-      !includesRole(input.value, ['mood']) &&
+      !includesRole(input.value, ['mood', 'time', 'when']) &&
+      (isHeading(input.title) || !includesRole(input.value, ['filler'])) &&
+      (isEdible(input.phrase.topic) || !includesRole(input.value, ['number'])) &&
       !hasObjection(input),
   },
 ] as const satisfies readonly Rule[];

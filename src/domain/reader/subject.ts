@@ -1,10 +1,11 @@
 import { comparable, isBlank, oneLine, removeLinks, shorten, TEXT_LIMITS } from '../text';
-import { getQuestion, rankPhrases } from './candidates';
-import { isHeading, isNonAnswer } from './headings';
+import { rankPhrases } from './candidates';
+import { getQuestion, hasHeadingTitle, isHeading, isNonAnswer } from './headings';
 import { isWork, SUBJECT_KINDS, TOPIC_KINDS, type SubjectKind, type Topic } from './kinds';
 import { memoizeByRecord } from './memoize';
 import { parseNote } from './parse';
-import { toPhrase, trimPhrase, type Phrase } from './phrases';
+import { findPhrases, toPhrase, trimPhrase, type Phrase } from './phrases';
+import { isVice } from './rules';
 import type { ReadableNote } from './types';
 import { getText, hasRole, includesRole, tokenize } from './words/tokens';
 
@@ -21,16 +22,16 @@ export interface Subject {
 
 const MAX_SUBJECT_LENGTH = 60;
 const MAX_SUGGESTION_COUNT = 5;
+const QUOTED_TOPICS: readonly Topic[] = ['favour', 'comfort', 'pastime', 'coffeeOrder', 'style'];
 const WRAPPABLE_TOPICS: readonly Topic[] = ['flower', 'plant', 'sweets', 'gift', 'goods', 'book'];
 
-/** Drops the capital that only starts the field, and keeps that of a name. */
+/** Gives the first word the case that it has inside a sentence: "Tea" is tea, "japan" is Japan. */
 function formatPhrase({ tokens, topic, head }: Phrase): string {
   const text = shorten(oneLine(getText(tokens)), MAX_SUBJECT_LENGTH);
-  const spelling = tokens[0]?.word?.spelling ?? (topic === 'activity' ? 'a' : '');
-  const isCommonWord = /^[a-z]/.test(spelling) && topic && (head || !isWork(topic));
-  return isCommonWord && /^[A-Z](?![A-Z]|\S* [A-Z])/.test(text)
-    ? text.charAt(0).toLowerCase() + text.slice(1)
-    : text;
+  const isName =
+    (!head && topic !== 'activity' && topic !== 'favour') || /^.(?:[A-Z]|\S* [A-Z])/.test(text);
+  const spelling = tokens[0]?.word?.spelling ?? (head ? text : text.toLowerCase());
+  return isName || !/^[a-z]/i.test(text) ? text : spelling.charAt(0) + text.slice(1);
 }
 
 function findPrefix({ tokens, head }: Phrase): string | undefined {
@@ -47,29 +48,29 @@ function toSubject(text: string, phrase: Phrase, topic: Topic): Subject {
   const kind = TOPIC_KINDS[topic];
   const isQuoted =
     kind === 'other' ||
-    ['favour', 'coffeeOrder', 'style'].includes(topic) ||
-    (isWork(topic) && !phrase.head);
+    QUOTED_TOPICS.includes(topic) ||
+    ((isWork(topic) || topic === 'food' || topic === 'trip') && !phrase.head);
   return { text, kind, topic, isQuoted, prefix: isQuoted ? undefined : findPrefix(phrase) };
 }
 
 /** Replaces a topic whose actions would be unkind in the context of this note. */
-function getSafeTopic(note: ReadableNote, personName: string, topic: Topic = 'other'): Topic {
+function getSafeTopic(note: ReadableNote, personName: string, phrase: Phrase): Topic {
   const parsed = parseNote(note, personName);
-  const isAboutMood =
-    getQuestion(note, parsed) === 'stress_wish' || includesRole(parsed.tokens, ['mood']);
-  if (topic === 'alcohol' && isAboutMood) return 'checkIn';
+  if (isVice({ ...parsed, phrase, question: getQuestion(note, parsed) })) return 'vice';
+  const { topic = 'other' } = phrase;
   const canBeMourned = topic === 'animal' || topic === 'message' || topic === 'other';
   return canBeMourned && includesRole(parsed.tokens, ['grief']) ? 'memory' : topic;
 }
 
 function suggestPhrase(note: ReadableNote, personName: string): Phrase {
   const parsed = parseNote(note, personName);
-  if (isHeading(parsed.title) && isNonAnswer(parsed))
+  const [best] = rankPhrases(note, personName);
+  const isHeadingTitle = hasHeadingTitle(parsed);
+  if (isHeadingTitle && (isNonAnswer(parsed) || (!best && parsed.value.length === 0))) {
     return { tokens: parsed.title, topic: 'unanswered' };
+  }
   return (
-    rankPhrases(note, personName)[0] ?? {
-      tokens: parsed.title.length > 0 ? parsed.title : parsed.value,
-    }
+    best ?? { tokens: isHeadingTitle || parsed.title.length === 0 ? parsed.value : parsed.title }
   );
 }
 
@@ -84,7 +85,7 @@ export const getSubject = memoizeByRecord((note: ReadableNote, personName): Subj
     correction ||
     formatPhrase(phrase) ||
     shorten(oneLine(`${note.title}\n${note.value}`), MAX_SUBJECT_LENGTH);
-  const topic = getSafeTopic(note, personName, phrase.topic);
+  const topic = getSafeTopic(note, personName, phrase);
   const kind = SUBJECT_KINDS.find((each) => each === note.subjectKind);
   return toSubject(text, phrase, kind && kind !== TOPIC_KINDS[topic] ? kind : topic);
 });

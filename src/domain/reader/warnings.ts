@@ -1,5 +1,4 @@
-import { getQuestion } from './candidates';
-import { isHeading } from './headings';
+import { getQuestion, isHeading } from './headings';
 import { isEdible, TOPIC_KINDS } from './kinds';
 import { memoizeByRecord } from './memoize';
 import {
@@ -14,10 +13,11 @@ import {
 } from './parse';
 import { trimPhrase } from './phrases';
 import { resolveMeaning } from './readNote';
-import { isWarningQuestion } from './rules';
+import { isWarningQuestion, statesMedicalLimit } from './rules';
 import type { ReadableNote } from './types';
 import { getConcept } from './words/concepts';
-import { CONDITION_GROUPS } from './words/conditions';
+import { CONDITION_GROUPS, FREE_FROM_GROUPS } from './words/conditions';
+import { findWord } from './words/lexicon';
 import { splitEntries } from './words/lists';
 import { hasRole, includesRole, type Role, type Token } from './words/tokens';
 import { getKey, joinKeys } from './words/units';
@@ -52,15 +52,22 @@ const COMPOUND_LINKS = ['on', 'in', 'with', 'บ น', 'ใน', 'ใส่', '�
 const ALLERGY_HINT = /al+erg|intoleran|anaphyla|epi ?pen|แพ้/i;
 
 function getOwnStance({ tokens }: Clause): Stance {
-  if (
-    includesRole(tokens, ['allowance']) &&
-    !includesRole(tokens, ['negation', 'limit', 'allergy', 'dislike'])
-  )
+  // Thai also allows a thing with a bare ได้ after it.
+  const hasAllowance =
+    includesRole(tokens, ['allowance']) ||
+    (tokens.at(-1)?.key === 'ได้' && hasRole(tokens.at(-2), NOUN_ROLES));
+  if (hasAllowance && !includesRole(tokens, ['negation', 'limit', 'allergy', 'dislike']))
     return 'allows';
   if (includesRole(tokens, ['allergy', 'limit', 'dislike', 'fear', 'negation'])) return 'forbids';
   if (includesRole(tokens, ['want', 'self', 'favourVerb'])) return 'allows';
   if (includesRole(tokens, LIKING_ROLES)) return 'praises';
-  return tokens.filter((token) => !hasRole(token, LIST_ROLES)).length <= 1 ? 'lists' : 'narrates';
+  // One unlisted word can be an item or describe one, unless it describes a whole group.
+  const others = tokens.filter((token) => !hasRole(token, LIST_ROLES));
+  const isItem =
+    others.length <= 1 &&
+    includesRole(others, ['unknown', 'plain']) &&
+    !includesRole(tokens, ['label']);
+  return others.length === 0 || isItem ? 'lists' : 'narrates';
 }
 
 /** A list item shares the allowance of its sentence: "Chicken, fish and dairy are fine". */
@@ -107,6 +114,15 @@ function splitCompounds(tokens: readonly Token[]): Token[][] {
   return compounds.filter((each) => each.length > 0);
 }
 
+/** An allergy to a product is one to its ingredient: peanut butter, strawberry jam. */
+function findAllergens(token: Token): string[] {
+  const parents = token.word?.parents ?? [];
+  const concepts = [getConcept(token), ...(parents.length === 1 ? parents : [])];
+  return concepts.filter((concept) =>
+    ['ingredient', 'fruit'].includes(findWord(concept)?.topic ?? ''),
+  );
+}
+
 function findTerms(tokens: readonly Token[], isAllergy: boolean): Term[] {
   return splitCompounds(tokens).flatMap((compound) => {
     // A colour alone names nothing, while "spicy" and "sweet" have a group as their synonym.
@@ -114,19 +130,25 @@ function findTerms(tokens: readonly Token[], isAllergy: boolean): Term[] {
       compound.every(({ role, word }) => role === 'variety' && !word?.groups.includes('standalone'))
     )
       return [];
-    const allergens = isAllergy
-      ? compound.filter(({ topic }) => topic === 'ingredient' || topic === 'fruit')
-      : [];
-    return [compound, ...allergens.map((token) => [token])].map((words) => words.map(getConcept));
+    const allergens = isAllergy ? compound.flatMap(findAllergens) : [];
+    return [compound.map(getConcept), ...allergens.map((concept) => [concept])];
   });
 }
 
 function findConditionTerms({ title }: ParsedNote, tokens: readonly Token[]): Term[] {
   const isInjury = (token: Token): boolean =>
-    token.role === 'bodyPart' && (title.includes(token) || includesRole(tokens, ['health']));
-  return tokens
-    .filter((token) => token.role === 'condition' || isInjury(token))
-    .flatMap((token) => splitEntries(CONDITION_GROUPS[getConcept(token)] ?? ''))
+    token.role === 'bodyPart' &&
+    (title.includes(token) || includesRole(tokens, ['health', 'medical']));
+  const conditions = tokens.filter((token) => token.word?.role === 'condition' || isInjury(token));
+  // In a warning, "gluten free" states a diet.
+  const groupLists = [
+    ...conditions.map((token) => CONDITION_GROUPS[getConcept(token)]),
+    ...tokens
+      .filter(({ word }) => word?.role === 'quality')
+      .map((token) => FREE_FROM_GROUPS[getConcept(token)]),
+  ];
+  return groupLists
+    .flatMap((list) => (list ? splitEntries(list) : []))
     .map((group) => [getKey(group)]);
 }
 
@@ -174,9 +196,13 @@ function buildWarning(
 }
 
 export function isHealthNote(note: ReadableNote, personName: string): boolean {
+  const { title, tokens } = parseNote(note, personName);
+  const isInjury = note.meaning === 'avoid' && includesRole(title, ['bodyPart']);
   return (
     note.questionKey === 'allergies' ||
-    includesRole(parseNote(note, personName).tokens, HEALTH_ROLES)
+    isInjury ||
+    includesRole(tokens, HEALTH_ROLES) ||
+    statesMedicalLimit(tokens)
   );
 }
 
@@ -200,7 +226,10 @@ export const getWarning = memoizeByRecord((note: ReadableNote, personName): Warn
     meaning === 'avoid' ||
     isHealthNote(note, personName) ||
     isWarningQuestion(getQuestion(note, parsed));
-  if (!isDefinite && meaning === 'fact') return null;
+  const isOnlyPositive =
+    includesRole(parsed.tokens, [...LIKING_ROLES, 'want', 'wish']) &&
+    !includesRole(parsed.tokens, [...NEGATIVE_ROLES, 'doubt', 'medical']);
+  if (!isDefinite && (meaning === 'fact' || isOnlyPositive)) return null;
   const stated = [...parsed.titleClauses, ...parsed.valueClauses].filter(
     ({ tokens }) => !includesRole(tokens, ['allowance']),
   );

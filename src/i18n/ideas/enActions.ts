@@ -169,15 +169,19 @@ export const actions: IdeaWording['actions'] = {
     'Do this for {name} once this week, without being asked: {subject}',
     'Save this for {name}’s longest day of the week: {subject}',
   ],
+  comfort: [
+    'Next time {name} has a hard day, remember what helps: {subject}',
+    'Ask how {name}’s week is going, and keep in mind what helps: {subject}',
+  ],
   rest: [
     'Take a job off {name}’s list to leave room for {subject}',
     'Ask {name} which day is best for {subject}, and help keep it clear',
     { partnerOnly: 'See to the chores this weekend so that {name} can have {subject}' },
   ],
   bath: [
-    { partnerOnly: 'Run {name} {subject} one evening and put out a warm towel' },
+    { partnerOnly: '{name} loves {subject}. Run one this week and put out a warm towel' },
     'Take a job off {name}’s list to leave time for {subject}',
-    'Pick up something nice for {name} to use in {subject}',
+    '{name} loves {subject}. Pick up something nice for the next one',
   ],
   motif: [
     'Look out for a card or sticker with {subject} on it for {name}',
@@ -199,6 +203,6 @@ export const actions: IdeaWording['actions'] = {
   ],
   phobia: ['Ask {name} about {subject} this week, and note one new detail'],
   memory: ['If the moment feels right, let {name} talk about {subject}, and just listen'],
-  checkIn: ['You noted {subject} for hard days. Ask how {name}’s week is going, and listen'],
+  vice: ['You noted {subject}. Offer your company first: ask how {name}’s week is going'],
   unanswered: ['Listen out for {name}’s answer to this one: {subject}'],
 };

@@ -18,11 +18,12 @@ export const TOPIC_GROUPS: Partial<Record<Topic, string>> = {
 /** One key for all the names of a thing: shrimp, prawns and กุ้ง. */
 export const getConcept = (token: Token): string => token.word?.synonym ?? token.key;
 
-/** The words inside a listed compound, such as the mango in "mango sticky rice". */
+/** A word's listed parents, or else the words inside it, such as the mango in "mango sticky rice". */
 function getPartKeys(key: string): string[] {
   const word = findWord(key);
-  if (word?.role !== 'thing' || !word.topic || word.synonym || /^[A-Z]/.test(word.spelling))
-    return [];
+  if (word?.parents) return word.parents;
+  if (word?.role !== 'thing' || !word.topic || word.synonym) return [];
+  if (/^[A-Z]/.test(word.spelling) && !isEdible(word.topic)) return [];
   return tokenize(word.spelling, key)
     .filter((part) => hasRole(part, ['thing', 'label', 'variety']))
     .filter((part) => !part.topic || !isEdible(word.topic) || isEdible(part.topic))
@@ -37,9 +38,12 @@ export const getImpliedConcepts = memoize((key): string[] => {
     const word = findWord(concept);
     if (word?.synonym) concepts.add(word.synonym);
     const topicGroup = word?.topic && TOPIC_GROUPS[word.topic];
-    // A part does not pass on its topic: there is no fruit bowl in a lemon chicken.
+    // A part does not pass on its topic, or a pork pie would be a dessert.
     if (topicGroup && (concept === key || topicGroup === 'alcohol')) concepts.add(topicGroup);
     for (const next of [...getPartKeys(concept), ...(word?.groups ?? [])]) concepts.add(next);
   }
   return [...concepts];
 });
+
+export const implies = (token: Token, concept: string): boolean =>
+  getImpliedConcepts(token.key).includes(concept);

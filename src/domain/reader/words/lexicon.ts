@@ -20,8 +20,10 @@ export interface Word {
   topic?: Topic;
   /** The English article or Thai verb that it needs in a sentence. */
   prefix?: string;
-  /** The key of the word that this is a synonym or a variety of. */
+  /** The key of the word that this is another name for. */
   synonym?: string;
+  /** The keys of the words that this is a variety of or contains. */
+  parents?: string[];
   /** The keys of the groups that list it. */
   groups: string[];
 }
@@ -95,10 +97,19 @@ const buildBucket = memoize((id): Bucket => {
   const bucket: Bucket = { words: new Map(), partialKeys: new Set() };
   for (const { text, prefix, source } of index.get(id) ?? []) {
     const { role, topic, group } = source;
-    const [spelling = '', synonymText] = text.split('=');
+    const [spelling = '', target = ''] = text.split(/[=<]/);
     const key = getKey(spelling);
-    const synonym = synonymText && getKey(synonymText);
-    const word = bucket.words.get(key) ?? { spelling, role, topic, prefix, synonym, groups: [] };
+    const synonym = text.includes('=') ? getKey(target) : undefined;
+    const parents = text.includes('<') ? target.split('+').map(getKey) : undefined;
+    const word = bucket.words.get(key) ?? {
+      spelling,
+      role,
+      topic,
+      prefix,
+      synonym,
+      parents,
+      groups: [],
+    };
     bucket.words.set(key, word);
     if (group) word.groups.push(getKey(group));
     for (let end = key.indexOf(' '); end > 0; end = key.indexOf(' ', end + 1)) {

@@ -4,7 +4,8 @@ import type { Topic } from '../kinds';
  * Phrases separated by commas or line breaks. Case, apostrophes, hyphens and plurals are ignored.
  *
  * - `(cant|wont) (eat|touch)` expands to four phrases.
- * - `prawn=shrimp` is a synonym or a variety of the word after the sign.
+ * - `prawn=shrimp` is a synonym: a warning about either rules out both.
+ * - `kippers<fish+salt` is a variety of those words or contains them, and not the reverse.
  * - `a latte`, `the beach` and `เล่น โยคะ` give a thing the prefix that it needs in a sentence.
  * - A capital marks a proper name.
  */
@@ -15,8 +16,10 @@ export interface CueLists {
   allergy: WordList;
   /** A diagnosis, diet or observance. Its synonym is a key of `CONDITION_GROUPS`. */
   condition: WordList;
-  /** A symptom, an injury or medical advice. */
+  /** A symptom or an injury. */
   health: WordList;
+  /** States a health limit only beside a negation or a limit: "doctor". */
+  medical: WordList;
   /** Counts as a condition only in a warning about it: "knee". */
   bodyPart: WordList;
   /** Forbids what it stands beside: "avoid", "gave up". */
@@ -62,8 +65,10 @@ export interface GrammarLists {
   favourVerb: WordList;
   /** Left out of the subject when a listed thing follows: กิน. */
   lightVerb: WordList;
-  /** Never starts or ends a subject. */
+  /** Belongs to the sentence around a subject, and so ends it. */
   filler: WordList;
+  /** Can stand inside a subject, but not at either end. */
+  particle: WordList;
   /** Describes a thing and narrows a warning about it: "white" chocolate. */
   variety: WordList;
   /** Describes a thing without narrowing a warning. */

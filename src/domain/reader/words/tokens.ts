@@ -32,6 +32,12 @@ export const hasRole = (token: Token | undefined, roles: readonly Role[]): boole
 export const includesRole = (tokens: readonly Token[], roles: readonly Role[]): boolean =>
   tokens.some((token) => roles.includes(token.role));
 
+/** The tokens before the first one that has one of `roles`. */
+export function takeUntil(tokens: readonly Token[], roles: readonly Role[]): Token[] {
+  const endIndex = tokens.findIndex((token) => roles.includes(token.role));
+  return tokens.slice(0, endIndex < 0 ? undefined : endIndex);
+}
+
 /** The user's own text, from the first token to the last. */
 export function getText(tokens: readonly Token[]): string {
   const [first] = tokens;

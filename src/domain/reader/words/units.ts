@@ -34,8 +34,24 @@ export const isThai = (text: string): boolean => /^[ก-๛]/.test(text);
 
 export const startsWithLetter = (text: string): boolean => getLetterPattern('i').test(text);
 
-/** These have another role without their s: "likes" is a cue and "like" a comparison. */
-const UNSTEMMED_WORDS = ['gives', 'likes', 'keeps', 'sweets', 'blues', 'greens', 'dates', 'hers'];
+/** These mean something else without their s. */
+const UNSTEMMED_WORDS = [
+  'gives',
+  'likes',
+  'keeps',
+  'sweets',
+  'blues',
+  'greens',
+  'dates',
+  'hers',
+  'glasses',
+  'tops',
+  'weights',
+  'cards',
+  'truffles',
+  ,
+  'shorts',
+];
 
 /** The stem need not be a word, as long as it is the same for "cookie" and "cookies". */
 function stemPlural(word: string): string {
@@ -49,7 +65,9 @@ function stemPlural(word: string): string {
 const normalizeUnit = memoize((text): string => {
   const unstretched = text.replace(/(\D)\1{2,}/g, '$1');
   if (isThai(text)) {
-    return comparable(unstretched.replace('เเ', 'แ').replace(/[ ๆ]/g, '').replace('าา', 'า'));
+    const corrected = unstretched.replace('เเ', 'แ').replace(/[ ๆ]/g, '').replace('าา', 'า');
+    // `comparable` decomposes sara am, but a key must start with the letters of its spelling.
+    return comparable(corrected).replace('\u0E4Dา', 'ำ');
   }
   if (!startsWithLetter(text)) return text;
   const decomposed = unstretched.toLowerCase().normalize('NFD');

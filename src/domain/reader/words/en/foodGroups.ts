@@ -19,7 +19,9 @@ export const foodGroups: GroupLists = {
   salmon: `lox, gravlax`,
   anchovy: `caesar salad, puttanesca`,
   sushi: `nigiri, maki, omakase, california roll`,
-  raw: `sushi, sashimi, poke, ceviche, tartare, carpaccio, oyster, rare, smoked salmon, lox`,
+  raw: `
+    sushi, sashimi, poke, ceviche, tartare, carpaccio, oyster, rare, smoked salmon, lox
+    steak tartare, cookie dough, (runny|dippy|soft boiled) eggs`,
   nut: `
     peanut, almond, cashew, walnut, pecan, pistachio, hazelnut, macadamia, chestnut, pine nut
     nougat, granola, trail mix, tree nuts`,
@@ -39,18 +41,22 @@ export const foodGroups: GroupLists = {
     hot chocolate, Milo, Ovaltine, Baileys, eggnog, custard, flan, panna cotta, creme brulee
     tiramisu, mousse, trifle, eton mess, banoffee, fudge, cake, brownie, eclair, profiteroles
     cannoli, tres leches, korma, tikka masala, chowder, tzatziki, milk chocolate
-    sticky toffee pudding, rice pudding, butter chicken, pavlova, gulab jamun, mash`,
+    sticky toffee pudding, rice pudding, butter chicken, pavlova, gulab jamun, mash, pancake
+    waffle, muffin, cupcake, crumble, flat white, creamer, alfredo, raita, halwa, Nutella`,
   cheese: `
     brie, camembert, cheddar, feta, halloumi, mozzarella, burrata, parmesan, gouda, gruyere, comte
     manchego, stilton, gorgonzola, ricotta, mascarpone, paneer, cheesecake, cheeseburger, pizza
     lasagne, carbonara, alfredo, cacio e pepe, parmigiana, risotto, fondue, raclette, quesadilla
-    nachos, toastie, quiche, gratin, poutine, caprese, tiramisu`,
+    nachos, toastie, quiche, gratin, poutine, caprese, tiramisu, (aged|mature|hard) cheese=cheese
+    mac (and|n|&) cheese, enchilada, moussaka`,
   butter: `croissant, shortbread, brioche, scone, pain au chocolat`,
   egg: `
     omelette, frittata, quiche, shakshuka, carbonara, mayo, aioli, hollandaise, meringue, pavlova
     macaron, custard, flan, creme brulee, souffle, mousse, tiramisu, pastel de nata
     pasteis de nata, french toast, cake, brownie, pancake, waffle, crepe, eggnog, tamago
-    tamagoyaki, okonomiyaki, eggs benedict, eggs benny, fry up, full english, egg tart`,
+    tamagoyaki, okonomiyaki, eggs benedict, eggs benny, fry up, full english, egg tart, muffin
+    cookie, doughnut, yorkshire pudding, eclair, profiteroles, scotch egg, fried rice, brioche
+    eton mess, trifle, caesar salad`,
   gluten: `
     bread, pasta, pizza, noodles, pastry, cake, cookie, biscuit, brownie, blondie, shortbread
     gingerbread, doughnut, churros, waffle, pancake, crepe, muffin, scone, crumble, tiramisu
@@ -59,7 +65,9 @@ export const foodGroups: GroupLists = {
     tart, crumpet, yorkshire pudding, stuffing, fish and chips, sticky toffee pudding
     bread pudding, trifle, cobbler, bakewell, biscotti, samosa, empanada, quesadilla, wellington
     nuggets, onion rings, spring rolls, soy sauce, cornbread, KitKat, Twix, Maltesers, flapjack
-    banoffee`,
+    banoffee, sandwich, lasagne, gravy, sausage roll, hot dog, corn dog, bao, spaetzle, orzo
+    bulgur, tabbouleh, Weetabix, cereal, calamari, scampi, arancini, croquettes, profiteroles
+    madeleine, pani puri`,
   bread: `
     sourdough, baguette, focaccia, ciabatta, brioche, bagel, toast, toastie, crumpet, naan, roti
     pita, bun, sandwich, panini, banh mi, burger, grilled cheese, flatbread`,
@@ -82,8 +90,8 @@ export const foodGroups: GroupLists = {
   carbs: `gluten, rice, potato, sugar`,
   rice: `risotto, paella, biryani, congee, sushi, bibimbap, onigiri, donburi`,
   potato: `fries, chips, crisps, mash, wedges, hash browns, gnocchi`,
-  soy: `tofu, tempeh, miso, natto, edamame, teriyaki`,
-  sesame: `tahini, hummus, halva`,
+  soy: `tofu, tempeh, miso, natto, edamame, teriyaki, soy sauce`,
+  sesame: `tahini, hummus, halva, bagel, falafel, zaatar`,
   chickpea: `hummus, falafel, chana`,
   meat: `
     red meat, poultry, offal, bbq, kbbq, kebab, shawarma, gyro, souvlaki, satay, larb, roast
@@ -103,10 +111,11 @@ export const foodGroups: GroupLists = {
   chicken: `
     wings, nuggets, karaage, yakitori, tikka, tandoori, khao man gai, tom kha gai, KFC, Nandos`,
   offal: `liver, tripe, pate, foie gras, haggis`,
-  alcohol: `bar, pub, vineyard, winery, brewery, happy hour, pub quiz, paint and sip`,
+  alcohol: `pub, vineyard, winery, brewery, happy hour, paint and sip`,
   wine: `
     prosecco, champagne, cava, bubbly, merlot, malbec, pinot, rioja, shiraz, cabernet, chardonnay
-    riesling, sauvignon, sauv blanc, moscato, sangria, mimosa, bellini, spritz, vineyard, winery`,
+    riesling, sauvignon, sauv blanc, moscato, sangria, mimosa, bellini, spritz, vineyard, winery
+    pinot noir, pinot grigio`,
   beer: `lager, ale, IPA, stout, Guinness, brewery`,
   cocktail: `
     margarita, mojito, martini, negroni, spritz, daiquiri, mimosa, bellini, pina colada
@@ -114,10 +123,12 @@ export const foodGroups: GroupLists = {
   tequila: `margarita, paloma`,
   gin: `g&t, negroni, martini`,
   rum: `mojito, daiquiri, pina colada`,
-  caffeine: `coffee, tea, cola, energy drink, Thai tea, bubble tea, milk tea`,
+  caffeine: `
+    coffee, tea, cola, energy drink, Thai tea, bubble tea, milk tea, matcha latte
+    espresso martini`,
   coffee: `
     espresso, americano, latte, cappuccino, macchiato, mocha, cortado, piccolo, cold brew
-    pour over, frappuccino, affogato, tiramisu, Starbucks`,
+    pour over, frappuccino, affogato, tiramisu, Starbucks, espresso martini`,
   tea: `green tea, hojicha, oolong, earl grey, english breakfast, chai, darjeeling, assam`,
   'green tea': `green milk tea, sencha`,
   soda: `cola, Sprite, Fanta, energy drink, tonic`,
@@ -129,17 +140,19 @@ export const foodGroups: GroupLists = {
   chocolate: `
     brownie, mocha, Nutella, Oreo, KitKat, Kit Kat, Snickers, Reeses, Maltesers, Ferrero
     Kinder Bueno, Toblerone, Twix, Milo, black forest, lava cake, ganache, fudge, smores
-    rocky road`,
+    rocky road, pain au chocolat, Tim Tams, eclair`,
   spicy: `
     jalapeno, sriracha, wasabi, kimchi, mala, Sichuan, vindaloo, curry, som tam, tom yum, larb
     pad (kra pao|krapow|kra pow|kaprao|kee mao), tteokbokki, buldak, mapo tofu, jerk chicken
     peri peri, buffalo wings, hot wings, Takis, jalfrezi, madras, laksa, jjigae, Nandos, kung pao
-    dan dan, arrabbiata`,
+    dan dan, arrabbiata, pani puri, chaat, vada pav, pav bhaji, biryani, rendang, jambalaya, salsa
+    chilli con carne, Nashville hot, Flamin Hot, ghost pepper, scotch bonnet, harissa, chorizo
+    nduja, jollof, suya`,
   fried: `
     fries, chips, crisps, tempura, katsu, tonkatsu, karaage, nuggets, wings, schnitzel, doughnut
     churros, spring rolls, samosa, onion rings, KFC, fish and chips, calamari, scampi, poutine
     fritters, hash browns, arancini`,
-  fermented: `kimchi, sauerkraut, pickle, natto, kombucha`,
+  fermented: `kimchi, sauerkraut, pickle, natto, kombucha, gherkin`,
   berry: `strawberry, raspberry, blueberry, blackberry, cranberry, blackcurrant`,
   citrus: `orange, grapefruit, pomelo, lemon, lime, yuzu`,
   lemon: `lemonade, limoncello`,
@@ -152,7 +165,7 @@ export const foodGroups: GroupLists = {
   avocado: `guacamole`,
   tomato: `
     ketchup, salsa, marinara, bolognese, arrabbiata, bruschetta, gazpacho, caprese, shakshuka
-    margherita`,
+    margherita, pizza, lasagne, bloody mary, minestrone`,
   mushroom: `shiitake, porcini, enoki, portobello, truffle, funghi`,
   mint: `mojito, spearmint`,
   vegetable: `
@@ -170,30 +183,53 @@ export const foodGroups: GroupLists = {
   standalone: `
     raw, uncooked, fried, deep fried, greasy, oily, battered, spicy, spice, sweet, sugary
     sweetened, salty, salted, sour, acidic, fatty, pickled, fermented, creamy, milky, cheesy
-    buttery, nutty, garlicky, fizzy, scented`,
+    buttery, nutty, garlicky, fizzy, scented, cured, crunchy, chewy, fiery, teekha, tangy
+    carbonated, caffeinated, boozy`,
   'tree nuts': `
     almond, cashew, walnut, pecan, pistachio, hazelnut, macadamia, pine nut, brazil nut
-    mixed nuts, nougat, trail mix`,
+    mixed nuts, nougat, trail mix, marzipan, praline, pesto, Nanaimo bar`,
   cashew: `korma`,
   dessert: `cake, ice cream, doughnut, cookie, candy`,
   fatty: `
     fried, pork belly, pork rinds, bacon, sausage, salami, chorizo, offal, butter, cream, cheese
     ice cream, burger, steak, ribeye, ribs, brisket, fry up, fast food, pastry, lard, crackling
-    fish and chips, mookata, poutine`,
+    fish and chips, mookata, poutine, pizza, carbonara, lechon, crispy pata, sisig, duck confit
+    pork pie, black pudding, biscuits and gravy, fried chicken, char kway teow, ghee, cheesecake`,
   salt: `
     crisps, fries, chips, pretzel, cured meat, bacon, sausage, jerky, pickle, olive, kimchi
     instant noodles, ramen, soy sauce, fish sauce, anchovy, fry up, fast food, corned beef, gammon
-    Marmite, Vegemite, Pringles, Doritos, Takis, poutine, smoked salmon, pork rinds`,
-  purine: `sardine, anchovy, mackerel, duck, bamboo shoots, sealife`,
-  sour: `citrus, tomato, vinegar, pineapple, pickle, tamarind`,
+    Marmite, Vegemite, Pringles, Doritos, Takis, poutine, smoked salmon, pork rinds, nachos
+    salted egg, miso, kippers, biltong, smoked meat, hot dog, Spam, sauerkraut, popcorn, feta
+    halloumi, papad, pot noodle, Cheetos, namkeen`,
+  purine: `sardine, anchovy, mackerel, duck, bamboo shoots`,
+  sour: `
+    citrus, tomato, vinegar, pineapple, pickle, tamarind, pani puri, lemonade, Sour Patch Kids
+    kombucha`,
   'soft cheese': `brie, camembert, blue cheese, cheese board`,
   'blue cheese': `stilton, gorgonzola, roquefort`,
   'cured meat': `salami, prosciutto, pepperoni, chorizo, charcuterie, ham, pastrami, jamon`,
   'hard food': `
     nut, toffee, brittle, popcorn, jerky, crackling, pork rinds, steak, caramel, nougat, gummy
-    corn, ribs, apple`,
+    corn, ribs, apple, (crunchy|chewy)=hard food, crisps, pretzel, bagel, baguette, biscotti
+    murukku, licorice, taffy, humbugs, Werthers, wine gums, Haribo, granola, biltong, chewing gum
+    (hard|boiled) (candy|sweets)`,
   'stone fruit': `peach, nectarine, plum, apricot, cherry`,
   nightshades: `tomato, eggplant, bell pepper, potato`,
   legumes: `bean, lentil, chickpea, pea, dal`,
   'leafy greens': `kale, spinach, broccoli, sprouts`,
+  potassium: `banana, durian, starfruit, jackfruit, avocado`,
+  'dairy free': `oat milk, oatmilk, (soy|soya) milk, almond milk`,
+  gelatin: `gummy, marshmallow, Haribo, jelly, panna cotta, wine gums, jelly babies`,
+  oxalate: `spinach, rhubarb, beetroot, almond`,
+  'fava bean': `broad beans, ful medames, falafel`,
+  'sweet drink': `soda, bubble tea, milkshake, frappe, frappuccino, sweet tea`,
+  honey: `baklava, mead`,
+  garlic: `aioli, tzatziki, hummus, pesto, aglio e olio, toum`,
+  onion: `salsa, onion bhaji`,
+  coriander: `guacamole, salsa`,
+  grapefruit: `paloma, pomelo`,
+  cinnamon: `churros, snickerdoodle, chai`,
+  msg: `instant noodles, Doritos`,
+  apple: `cider`,
+  strawberry: `eton mess`,
 };

@@ -4,8 +4,9 @@ export const grammar: GrammarLists = {
   contrast: `but, though, tho, although, however, yet, unless, whereas, unfortunately, sadly`,
   person: `
     (her|his|my|their) (mum|mom|mam|mother|dad|father|gran|granny|grandma|nan|nana|grandad|grandpa|sister|brother|aunt|uncle|husband|wife|friend|best friend|parents|son|daughter|kids|family|mate|bestie|dog|cat)
-    cousin, niece, nephew, boss, colleague, coworker, roommate, flatmate, housemate, neighbour
-    neighbor, in law, someone else, everyone else, i, im, ive, my, mine, me, myself`,
+    niece, nephew, boss, colleague, coworker, roommate, flatmate, housemate, neighbour, neighbor
+    in law, someone else, everyone else, mine, i (love|like|prefer|adore|want)
+    my (fav|fave|favourite|favorite|own|go to|order)`,
   self: `(when|if|whenever) (i|we), me to, us to, it when (i|we), that i`,
   when: `
     when, whenever, if, after, before, during, while, every, each time, any time, anytime, post
@@ -13,10 +14,10 @@ export const grammar: GrammarLists = {
   time: `
     monday, tuesday, wednesday, thursday, friday, saturday, mon, tue, wed, thu, thur, fri, sat
     weekend, weekday, afternoon, midnight, noon, tonight, today, day, week, month, year, yr, yrs
-    hour, minute, min, daily, weekly, monthly, nightly, am, pm, oclock, summer, winter, spring
-    autumn, in the fall, season, january, february, march, april, june, july, august, september
-    october, november, december, birthday, bday, anniversary, xmas, valentines, nite, arvo, wknd
-    lunchtime, teatime, (day|week|month|year|hour) later, christmas, easter, payday, (|at) bedtime
+    hour, minute, min, daily, weekly, monthly, nightly, am, pm, oclock, summer, winter, autumn
+    in the fall, season, january, february, march, april, june, july, august, september, october
+    november, december, birthday, bday, anniversary, xmas, valentines, nite, arvo, wknd, lunchtime
+    teatime, (day|week|month|year|hour) later, christmas, easter, payday, (|at) bedtime
     first thing, (most|some) (days|nights|mornings), all day, all year, sunday, night, morning
     evening`,
   article: `a, an, the, those, these, some, any, our, that, this, your`,
@@ -24,17 +25,20 @@ export const grammar: GrammarLists = {
     to, of, for, from, with, w, w/, in, on, at, by, near, about, around, round, along, through
     thru, into, behind, opposite, across, under, out to, down by, down the`,
   conjunction: `and, n, &, +, or, plus`,
-  verb: ``,
+  verb: `
+    watching, listening to, visiting, seeing, feeding, looking at, sitting (in|on|by|out), playing
+    going (to|for|out), picking, making, doing, eating out, eating outside, collecting, learning
+    spotting, lying (in|on)`,
   favourVerb: `
     fetch, fill (up|her), gas up, warm (up|her), scrape, iron, tidy, clean (the|her)
     wash (the|her), do (the|her), run her, rub, brush, braid, stroke, scratch, hold, carry
-    pick her up, drop her, drive her, walk her, meet her, ring her, call her, text her, tell her
-    let her, leave her, give her space, make her a, read to, cook for, babysit, listen, to listen
+    pick her up, drop her, drive her, walk her, meet her, call her, text her, tell her, let her
+    leave her, give her space, make her a, read to, cook for, babysit, listen, to listen
     just listen, sit with, being (|left), to be (|left), having her, getting her, to vent, to rant
     to talk, talk it, take the kids, take over, help (with|her)
     (picking|dropping|driving|walking|meeting|calling|ringing|texting|telling|letting|holding|rubbing|brushing|braiding|stroking|scratching|warming|filling|washing|doing|painting|drying|packing|charging|carrying|playing with) her
     doing the (dishes|washing up|laundry|chores|school run|bins|ironing)
-    me (cooking|doing|making|reading|playing|singing|bringing|taking|driving)`,
+    me (cooking|doing|making|reading|playing|singing|bringing|taking|driving), ring her`,
   lightVerb: ``,
   filler: `
     she, shes, shed, he, hes, they, theyre, her, him, his, their, them, em, herself, himself, we
@@ -42,94 +46,105 @@ export const grammar: GrammarLists = {
     do, does, can, as, also, so, very, really, rly, truly, just, only, even, still, always
     usually, often, sometimes, mostly, mainly, especially, esp, particularly, preferably, ideally
     absolutely, totally, literally, honestly, seriously, secretly, definitely, def, obviously
-    apparently, basically, actually, probably, quite, super, much, most, a lot, lots, loads
-    so much, ever, forever, again, now, rn, atm, recently, at the moment, instantly, immediately
-    anything, on it, on them, something, everything, all, both, either, kind of
+    apparently, basically, actually, probably, quite, super, much, most, a lot, loads, so much
+    ever, forever, again, now, rn, atm, recently, at the moment, instantly, immediately, anything
+    on it, on them, something, everything, all, both, either, kind of
     (any|all|every) (kind|sort|type), etc, eg, ie, lol, lmao, haha, hahaha, omg, tbh, btw, ngl
     imo, pls, please, yes, yeah, oh, well, i think, i guess, her words, (dont|do not|never) forget
     note to self, for no reason, no reason, just because, without (asking|being asked|her asking)
     unprompted, eating, drinking, buying, get her, bringing, take her, give her, send her
-    receiving, going (to|for|on), go (for|on), listening to, watching, visiting, visit, see
-    seeing, wears, wearing, feeling, mom, u, ur, lowkey, highkey, legit, deffo, defo, prob, kinda
-    sorta, rlly, v, af, fr, big time, of course, of all time, by far, for sure, as well, at all
-    than ever, every (|single) time, for hours, one day, dad, father, mother, amma, mama, gran
-    granny, grandma, nan, bro, sis, wifey, gf, babe, bae, soon, thoroughly, genuinely, actively
-    simply, above all, best of all, most of all, in particular, on top, papa, mummy, mommy, daddy
-    generally, very much, go, going, trying, own, heaps, exactly, precisely, pretty much, no joke
-    not kidding, no lie, no doubt, no surprise, direct quote, constantly, regularly, easily
-    clearly, properly, officially, (shed|hed|would) (pick|choose|go for), (has|got) to be, mam
-    mammy, nana, then, eats, drinks, buys, watches, listens to, plays, playing, to play, to watch
-    to eat, to go to, to go, to see, to have, having, getting, a trip to, trip to, the odd, a good
-    a bit of, a nice, a cup of, cup of, a mug of, mug of, a pot of, mum`,
+    receiving, going on, go (for|on), visit, see, wears, wearing, feeling, mom, u, ur, lowkey
+    highkey, legit, deffo, defo, prob, kinda, sorta, rlly, v, af, fr, big time, of course
+    of all time, by far, for sure, as well, at all, than ever, every (|single) time, for hours
+    one day, dad, father, mother, amma, mama, gran, granny, grandma, nan, bro, sis, wifey, babe
+    bae, soon, thoroughly, genuinely, actively, simply, above all, best of all, most of all
+    in particular, on top, papa, mummy, mommy, daddy, generally, very much, go, going, trying, own
+    heaps, exactly, precisely, pretty much, no joke, not kidding, no lie, no doubt, no surprise
+    direct quote, constantly, regularly, easily, clearly, properly, officially
+    (shed|hed|would) (pick|choose|go for), (has|got) to be, mam, mammy, nana, then, eats, drinks
+    buys, watches, listens to, plays, to play, to eat, to go to, to go, to see, to have, having
+    getting, a trip to, trip to, the odd, a good, a bit of, a nice, a cup of, cup of, a mug of
+    mug of, a pot of, mum, (she|he) (gets|says|said|has|picks|wears), going to watch, to watch
+    anything (by|with|from|about)`,
+  particle: ``,
   variety: `
-    red, pink, blue, green, yellow, purple, white, black, brown, gold, silver, raw, rare=raw
+    red, pink, blue, green, yellow, purple, white, black, brown, dark, gold, silver, raw, rare=raw
     uncooked=raw, fried, deep fried=fried, greasy=fried, oily=fried, battered=fried, spicy
     spice=spicy, sweet=sugar, sugary=sugar, sweetened=sugar, salty=salt, salted=salt, sour
     acidic=sour, fatty, pickled=fermented, fermented, smoked, creamy=dairy, milky=dairy
     cheesy=cheese, buttery=butter, nutty=nut, garlicky=garlic, fizzy=soda, scented=perfume
     instant, Thai, Japanese, Korean, Chinese, Indian, Italian, French, Mexican, Vietnamese, Greek
-    Spanish, Turkish, Lebanese, Sichuan, Ethiopian`,
+    Spanish, Turkish, Lebanese, Sichuan, Ethiopian, cured=cured meat, (crunchy|chewy)=hard food
+    (fiery|teekha)=spicy, tangy=sour, carbonated=soda, caffeinated=caffeine, boozy=alcohol`,
   quality: `
     grey, gray, beige, navy, teal, turquoise, maroon, burgundy, emerald, sage, coral, nude, pastel
     neon, golden, rose gold=gold, light, pale, bright, colourful, colorful, sparkly, shiny, matte
-    floral, striped, big, large, huge, giant, small, little, tiny, mini, medium, long, thin, thick
-    tall, double, single, half, extra, less, more, full, whole, plain, simple, classic, cute
-    pretty, nice, good, real, cheap, posh, quirky, funny, cosy, cozy, soft, fluffy, fuzzy, chunky
-    dainty, delicate, minimal, minimalist, oversized, vintage, retro, antique, secondhand
-    second hand, old, new, handmade, homemade, home made, home cooked, handwritten, hand written
-    matching, fresh, dried, wild, local, live, outdoor, indoor, spontaneous, slow, lazy, trashy
-    hot, warm, unsweetened, (half|less|semi) sweet, less sugar, savoury, savory, bitter, mild
-    strong, weak, rich, fruity, crispy, chewy, gooey, runny, sticky, smooth, juicy, ripe, dry
-    well done, stir fried, grilled, roasted, baked, steamed, boiled, poached, scrambled, toasted
-    glazed, stuffed, dipped, mixed, loaded, sparkling, skinny, decaf, shot, splash, scoop, slice
-    crust, flavour, flavor, flavoured, topping, style, brand, English, Belgian, Swiss, Isaan
-    Asian, Portuguese, Taiwanese, xtra, no bake, (non|no) alcoholic, glass of, bottle of, slice of
-    bowl of, box of, bunch of, bag of, pint of, plate of, bar of, tub of, jar of, pair of
-    piece of, (drowning|drowned|smothered|swimming|covered) in, corned, Cornish, Scottish, Irish
-    Welsh, German, Polish, Swedish, Dutch, Persian, Moroccan, Malaysian, Filipino, Indonesian
-    Jamaican, Cajun, Cantonese, Neapolitan, Sicilian, Basque, Peruvian, Brazilian, Burmese, Nepali
-    Sri Lankan, American, British, cryptic, enamel, wooden, knitted, woven, embroidered, pressed
-    beaded, velvet, cotton, satin, brass, copper, ivory, indigo, mauve, spiced, seared, braised
-    charred, caramelised, caramelized, candied, smashed, pulled, melty, flaky, fudgy, tangy, zesty
-    smoky, silky, frothy, filled, buttered, marinated, cone, pocket, wide, round ones, square
-    oval, slim, hardcover, dotted, lined, unscented, lightly, trailing, hanging, splash of, wonky
-    dangly, cured, dusted, melting, whipped, (iced|ice|cold|frozen|blended|chilled)=iced, unsweet
-    steeped, skim, skimmed, semi skimmed, oven, pan fried, slow cooked, wood fired, thin crust
-    deep dish, sweet and sour, sweet and salty, proper, fat, burnt, toasty, builders, loose leaf
-    fancy, silly, scenic, country, coastal, early morning, late night, sunny, baby, lace, knit
-    woolly, wooly, folding, electric, wireless, portable, heated, printed, framed, personalised
-    paper, cast iron, stainless, decent, spare, replacement, second, sheepskin, gluten free
-    dairy free, (alcohol|sugar|caffeine|lactose) free, home grown, backyard, street`,
+    floral, striped, big, large, huge, giant, small, little, tiny, mini, medium, long, short, thin
+    thick, tall, single, half, extra, less, more, full, plain, simple, classic, cute, pretty, nice
+    good, real, cheap, posh, quirky, funny, cosy, cozy, soft, fluffy, fuzzy, chunky, dainty
+    delicate, minimal, minimalist, oversized, vintage, retro, antique, secondhand, second hand
+    old, new, handmade, homemade, home made, home cooked, handwritten, hand written, fresh, dried
+    wild, local, live, outdoor, indoor, spontaneous, slow, lazy, trashy, hot, warm
+    (half|less|semi) sweet, less sugar, savoury, savory, bitter, mild, strong, weak, rich, fruity
+    crispy, gooey, runny, sticky, smooth, juicy, ripe, dry, well done, stir fried, grilled
+    roasted, baked, steamed, boiled, poached, scrambled, toasted, glazed, stuffed, dipped, mixed
+    loaded, skinny, shot, splash, scoop, flavour, flavor, flavoured, topping, style, brand
+    English, Belgian, Swiss, Isaan, Asian, Portuguese, Taiwanese, xtra, no bake, no alcoholic
+    glass of, bottle of, slice of, bowl of, box of, bunch of, bag of, pint of, plate of, bar of
+    tub of, jar of, pair of, piece of, (drowning|drowned|smothered|swimming|covered) in, corned
+    Cornish, Scottish, Irish, Welsh, German, Polish, Swedish, Dutch, Persian, Moroccan, Malaysian
+    Filipino, Indonesian, Jamaican, Cajun, Cantonese, Neapolitan, Sicilian, Basque, Peruvian
+    Brazilian, Burmese, Nepali, Sri Lankan, American, British, cryptic, enamel, wooden, knitted
+    woven, embroidered, pressed, beaded, velvet, cotton, satin, brass, copper, ivory, indigo
+    mauve, spiced, seared, braised, charred, caramelised, caramelized, candied, smashed, pulled
+    melty, flaky, fudgy, zesty, smoky, silky, frothy, filled, buttered, marinated, pocket, wide
+    round ones, square, oval, slim, hardcover, dotted, lined, unscented, lightly, splash of, wonky
+    dangly, dusted, melting, whipped, (iced|ice|cold|frozen|blended|chilled)=iced, steeped, skim
+    skimmed, semi skimmed, oven, pan fried, slow cooked, wood fired, thin crust, deep dish
+    sweet and sour, sweet and salty, proper, fat, burnt, builders, loose leaf, silly, scenic
+    country, coastal, early morning, late night, sunny, baby, lace, knit, woolly, wooly, folding
+    electric, wireless, portable, heated, printed, framed, personalised, paper, glass, cast iron
+    stainless, decent, spare, replacement, second, sheepskin, home grown, backyard, street
+    (gluten free|gf|wheat free|flourless)=gluten free
+    (dairy free|lactose free|non dairy|df)=dairy free, meat free=meat free, meatless=meat free
+    mock=meat free, Quorn=meat free
+    (sugar free|sugarless|unsweetened|unsweet|no added sugar|zero sugar)=sugar free
+    (alcohol free|non alcoholic|non alc|virgin|0.0|zero alcohol)=alcohol free
+    (decaf|caffeine free)=decaf, sparkling, wedding, matching, hanging, trailing, spring, string
+    dangling, king, frites, double`,
   heading: `
     thing, stuff, note, idea, info, misc, random, general, tip, type, choice, pick, option, habit
     routine, ritual, tradition, secret, current, latest, fix, fuel, vibe, pleasure, important
-    remember, fyi, level, preference, health, sweetness, date night, date idea, outing, gesture
-    little thing, small thing, checkup, check up, results, lately, right now, currently
-    these days`,
+    remember, fyi, level, preference, health, sweetness, date idea, outing, gesture, little thing
+    small thing, checkup, check up, results, lately, right now, currently, these days`,
   plain: `
-    other, fact, list, kind, sort, way, bit, part, special, first, last, next, same, many, few
-    two, three, four, five, ten, twice, time, ages, moment, life, mood, reason, word, people
-    person, someone, anyone, everyone, friend, family, sister, kid, child, childhood, girl, boy
-    guy, man, woman, lady, home, house, flat, room, bed, sofa, couch, kitchen, balcony, desk
-    table, door, floor, wall, shelf, fridge, freezer, cupboard, drawer, car, bus, station, office
-    work, job, school, uni, college, town, city, village, road, corner, downstairs, nearby
-    outside, inside, between, up, down, out, front, side, middle, end, together, alone, ear, head
-    hair, finger, nail, body, taste, sound, look, sight, touch, sip, cup, bottle, can of, box, jar
-    tin, tube, pack, packet, bowl, plate, pot, bunch, pair, stall, stand, van, truck, counter
-    keep, know, let, making, doing, taking, sitting, looking, sit, talk, sleep, sleeping, open
-    close, early, late, high, low, hard, easy, free, right, sure, great, perfect, serious, mildly
-    severely, slightly, strict, completely, amount, label, water, air, phone, online, money, price
-    else, anywhere, everywhere, somewhere, including, contains, made with, made of, activity, beat
-    miss, cut, world, rest, brother, uncle, aunt, auntie, grandchildren, grandkids, son, daughter
-    szn, version, edition, volume, page, episode, line, menu, bucks, rainy, terrace, porch, yard
-    talking, biggest, actual, total, absolute, major, massive, different, certain, particular
-    specific, anyway, straight, quick, quickly, fast, strongly, highly, extremely, several, each
-    another, such, onto, upon, within, itself, anybody, case, story, subject, topic, seems, means
-    according, known, knew, seen, taken, coming, start, pull, throw, catch, wait, move, sell, send
-    touching, smelling, thinking, cooked, young, older, younger, teen, teenager, adult, wedding
-    gets, got, goes, makes, made, takes, took, keeps, puts, says, said, comes, came, use, try
-    drop, mix, cream of, hands, windows, loud, lane, point, heart, shop bought, share, add, added
-    served, minimum, max, half an, big one, ones, sets, pieces, has one, stays, calls, brings, pop
-    rock, main, read, club, course, company, fair, ride, would, will, could, going out, feel, fun
-    lovely, beautiful, best of, six, seven, eight, nine, couple, teaspoon, tsp, pump, dash, spoon`,
+    fact, list, kind, sort, way, part, special, first, last, next, same, many, few, two, three
+    four, five, ten, twice, time, moment, life, mood, reason, word, people, person, someone
+    anyone, everyone, friend, family, sister, child, childhood, guy, man, woman, lady, home, house
+    flat, room, bed, sofa, couch, kitchen, balcony, desk, table, door, floor, wall, shelf, fridge
+    freezer, cupboard, drawer, car, bus, station, office, work, job, school, college, town, city
+    village, road, corner, downstairs, nearby, outside, inside, between, up, down, out, middle
+    end, together, alone, ear, head, hair, nail, body, taste, sound, look, sight, touch, sip, cup
+    bottle, can of, box, jar, tin, tube, pack, packet, bowl, plate, pot, bunch, pair, stall, stand
+    van, truck, counter, keep, know, let, taking, sitting, looking, sit, talk, open, close, early
+    late, high, low, hard, easy, free, right, sure, great, perfect, serious, mildly, severely
+    slightly, strict, completely, amount, label, water, air, phone, online, money, price, else
+    anywhere, everywhere, somewhere, including, contains, made with, made of, activity, beat, miss
+    cut, world, rest, brother, uncle, aunt, auntie, grandchildren, son, daughter, szn, edition
+    volume, page, episode, line, menu, bucks, rainy, terrace, porch, yard, talking, biggest
+    actual, total, absolute, major, massive, different, certain, particular, specific, anyway
+    quick, quickly, fast, strongly, highly, extremely, several, each, another, such, onto, upon
+    itself, anybody, case, story, subject, topic, seems, means, according, known, knew, seen
+    taken, coming, start, pull, throw, catch, wait, move, sell, touching, smelling, thinking
+    cooked, young, older, younger, teen, teenager, adult, gets, got, goes, makes, made, takes
+    took, keeps, puts, says, said, comes, came, use, try, drop, mix, cream of, windows, loud, lane
+    point, heart, shop bought, top, share, add, added, served, minimum, max, half an, big one
+    ones, sets, pieces, has one, stays, brings, pop, rock, main, read, club, course, company, fair
+    ride, would, will, could, feel, fun, lovely, beautiful, best of, six, seven, eight, nine
+    couple, teaspoon, tsp, pump, dash, spoon, i, im, ive, my, me, myself, bar, date, leave, turn
+    better, finish, cheer, sends, sent, showed, tagged, mile, front, ages, whole, supermarket
+    petrol, servo, aisle, lot, wherever, far, help, straight, stash, rewatches, kids, grandkids
+    girls, boys, cousins, others, sides, edge, crusts, bits, strip, cubes, wedge, sticks, slices
+    layers, range, collection, version, shaped, print, stripes, sleeve, neckline, impossible, uni
+    space, shades, deep, kept, asks, cloudy, key, dyed, stripy, glittery, sunshine`,
 };

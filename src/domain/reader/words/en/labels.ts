@@ -3,12 +3,12 @@ import type { TopicLists } from '../lists';
 /** Words for a whole topic, as in a title: "snack", "song". */
 export const labels: TopicLists = {
   dish: `
-    dish, meal, dinner, lunch, breakfast, supper, takeaway, takeout, take out, delivery, recipe
-    brekky, tiffin`,
+    dish, meal, dinner, lunch, breakfast, supper, takeaway, takeout, take out, recipe, brekky
+    tiffin`,
   food: `food, cuisine, side dish, condiment, starter, appetiser, appetizer`,
   restaurant: `
-    resto, eatery, place to eat, eating out, dinner spot, lunch spot, brunch spot, a restaurant
-    a diner, a bistro`,
+    resto, eatery, place to eat, dinner spot, lunch spot, brunch spot, a restaurant, a diner
+    a bistro`,
   treat: `
     bakes, dessert=dessert, pudding=dessert, pud=dessert, sweet treat=dessert, baked goods=bakery`,
   snack: `snack, nibbles, munchies`,
@@ -27,8 +27,8 @@ export const labels: TopicLists = {
   book: `author, writer, poem, poet, book series, a book, a novel`,
   gift: `accessory, keepsake, souvenir, stocking (filler|stuffer|idea), pressie, a gift, a present`,
   motif: `character`,
-  animal: `breed, animal=animal, pet=animal`,
-  trip: `trip, travel, holiday, vacation, destination, getaway, honeymoon`,
+  animal: `breed, animal, pet`,
+  trip: `trip, travel, vacation, destination, getaway, honeymoon`,
   place: `hangout, date spot, a place, a spot, a shop, a store`,
   activity: `
     hobby, pastime, free time, spare time, day off, downtime, for fun, sport=sport
@@ -38,4 +38,5 @@ export const labels: TopicLists = {
   style: `colour, color, scent, pattern, aesthetic, smell`,
   sport: `team`,
   ingredient: `(veg|veggie|vegetable|greens)=vegetable, sauce, dip`,
+  mealOut: `street food`,
 };

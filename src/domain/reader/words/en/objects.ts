@@ -2,59 +2,61 @@ import type { TopicLists } from '../lists';
 
 export const objects: TopicLists = {
   flower: `
-    a sunflower, a rose, a tulip, a peony, a lily, a daisy, a orchid, a hydrangea, a daffodil
-    a carnation, a chrysanthemum, a dahlia, a freesia, a gardenia, a gerbera, a iris, a lotus
-    a magnolia, a marigold, a poppy, a anemone, a camellia, a hyacinth, a bluebell, a snowdrop
-    a snapdragon, a sweet pea=sweetpea, a violet, a pansy, a wildflower, a forget me not
-    a touch me not, a bleeding heart, a love in a mist, a protea, a plumeria=frangipani
-    a hibiscus, a cornflower, a buttercup, a zinnia, a delphinium, a calla, a stargazer
-    a amaryllis, a bird of paradise=strelitzia, a foxglove, a aster, a geranium, a begonia
-    a petunia, a primrose, a crocus, a fuchsia, a azalea, a rhododendron, a lupin, a hollyhock
-    a cyclamen, a poinsettia, a narcissus, a alstroemeria, a allium, a hellebore, a nasturtium
-    a wallflower, a sweet william, a love lies bleeding, a black eyed susan, a red hot poker
-    a larkspur, a verbena, a anthurium, a tuberose, a edelweiss, a thistle, a gladiolus=gladioli
-    lavender, jasmine, lilac, wisteria, babys breath=gypsophila, gypsophila, eucalyptus, heather
-    honeysuckle, lily of the valley, ranunculus, lisianthus, frangipani, cosmos, gladioli, irises
-    lillies=lily, bougainvillea, clematis, wattle, a banksia, a waratah, kangaroo paw
-    a bluebonnet, a trillium, sampaguita=jasmine, daffs=daffodil`,
+    a sunflower, a tulip, a peony, a lily, a daisy, a orchid, a hydrangea, a daffodil, a carnation
+    a chrysanthemum, a dahlia, a freesia, a gardenia, a gerbera, a iris, a lotus, a magnolia
+    a marigold, a poppy, a anemone, a camellia, a hyacinth, a bluebell, a snowdrop, a snapdragon
+    a violet, a pansy, a wildflower, a forget me not, a touch me not, a bleeding heart
+    a love in a mist, a protea, a plumeria=frangipani, a hibiscus, a cornflower, a buttercup
+    a zinnia, a delphinium, a calla, a stargazer, a amaryllis, a bird of paradise<strelitzia
+    a foxglove, a aster, a geranium, a begonia, a petunia, a primrose, a crocus, a fuchsia
+    a azalea, a rhododendron, a lupin, a hollyhock, a cyclamen, a poinsettia, a narcissus
+    a alstroemeria, a allium, a hellebore, a nasturtium, a wallflower, a sweet william
+    a love lies bleeding, a black eyed susan, a red hot poker, a larkspur, a verbena, a anthurium
+    a tuberose, a edelweiss, a thistle, a gladiolus=gladioli, lavender, jasmine, lilac, wisteria
+    babys breath=gypsophila, gypsophila, eucalyptus, heather, honeysuckle, lily of the valley
+    ranunculus, lisianthus, frangipani, cosmos, gladioli, irises, lillies=lily, bougainvillea
+    clematis, wattle, a banksia, a waratah, kangaroo paw, a bluebonnet, a trillium
+    sampaguita<jasmine, daffs=daffodil, gladiolas=gladioli, malli poo<jasmine, mogra<jasmine
+    phlox, a sweet pea<sweetpea, a lupine, forsythia, a dogwood, a grevillea, a bottlebrush
+    a cowslip, a agapanthus, a moonflower, a rose`,
   plant: `
     a plant, a (houseplant|house plant|pot plant)=plant, a succulent, a cactus, cacti=cactus
-    a monstera, a fern, a bonsai, a pothos, a (snake|spider|air) plant=plant, a terrarium, herbs
-    a (hoya|philodendron|calathea|fiddle leaf|African violet|aloe)=plant`,
+    a monstera, a fern, a bonsai, a pothos, a (snake|spider|air) plant<plant, a terrarium, herbs
+    a (hoya|philodendron|calathea|fiddle leaf|African violet|aloe)<plant`,
   gift: `
-    Chanel No. 5=perfume, a candle, incense, a diffuser, essential oils, perfume
-    fragrance=perfume, cologne=perfume, bath bombs, bath salts=bath bombs
-    (hand|face|body|eye) cream=lotion, (shea|body|cocoa) butter=lotion, lotion, moisturiser, serum
+    Chanel No. 5<perfume, a candle, incense, a diffuser, essential oils, perfume
+    fragrance=perfume, cologne=perfume, bath bombs, bath salts<bath bombs
+    (hand|face|body|eye) cream<lotion, (shea|body|cocoa) butter<lotion, lotion, moisturiser, serum
     sunscreen, skincare, sheet masks, hair masks, a eye mask, makeup, make up=makeup, a lipstick
     a lip gloss, a lip tint, a lip oil, mascara, eyeliner, nail (polish|varnish), earrings, hoops
     studs, a anklet, a brooch, crystals, a scarf, scarves=scarf, socks, a beanie, a tote, a pouch
     (hair|claw) clips, hair ties, ribbons, a headband, a blanket, a pillowcase, a mug, teacups
     a teapot, a vase, ceramics, coasters, fairy lights, magnets, a keyring, a keychain=keyring
-    badges, stamps, coins, a letter, post its, stationery, stationary=stationery, a notebook
-    a journal, a planner, a sketchbook, a pen, pencils, markers, washi tape, watercolours, yarn
-    prints, posters, polaroids, a photo (album|book|frame), vinyl, a plushie, a plush=plushie
-    a (soft|cuddly) toy=plushie, a stuffed (animal|toy)=plushie, a teddy=plushie
-    a teddy bear=plushie, dolls, toys, figurines, miniatures, a blind box, snow globes=ornaments
-    ornaments, seashells, sea glass=seashells, balloons, glitter, Lego, Jellycat, Squishmallow
+    badges, stamps, coins, a card, a letter, post its, stationery, stationary=stationery
+    a notebook, a journal, a planner, a sketchbook, a pen, pencils, markers, washi tape
+    watercolours, yarn, posters, polaroids, a photo (album|book|frame), vinyl, a plushie
+    a plush=plushie, a (soft|cuddly) toy=plushie, a stuffed (animal|toy)=plushie, a teddy=plushie
+    a teddy bear=plushie, dolls, toys, figurines, miniatures, a blind box, snow globes<ornaments
+    ornaments, seashells, sea glass<seashells, balloons, glitter, Lego, Jellycat, Squishmallow
     Labubu, Sonny Angel, Pop Mart, Smiski, Funko, (photo|photobooth|photo booth) strips
-    Hypnotic Poison=perfume, Black Opium=perfume, Jo Malone=perfume, Diptyque=perfume, Aesop, Lush
+    Hypnotic Poison<perfume, Black Opium<perfume, Jo Malone<perfume, Diptyque<perfume, Aesop, Lush
     Pandora, a coffee table book, a colouring book, wax melts, a tea towel, a apron, trinkets
     a fountain pen, a music box, wind chimes, a suncatcher, a picture frame, a calendar, a shawl
     a watch strap, keycaps, trading cards, model kits, Gunpla, seeds, bulbs, talc, handkerchiefs
-    a reed diffuser=diffuser, a (room|pillow|body) (spray|mist)=perfume, a trinket dish, maps
+    a reed diffuser<diffuser, a (room|pillow|body) (spray|mist)<perfume, a trinket dish, maps
     fossils, beads, a lantern, a beret, ink
-    notes (in|on) (her|the) (lunchbox|lunch|bag|mirror|fridge|pillow|pocket)=note
-    (Poison by Dior|Dior Poison|Lost Cherry|Gucci Guilty|Chanel No 5|Chanel|Le Labo|Byredo)=perfume
-    a charm, a pin badge, enamel pins, fridge magnets=magnets, vinyl records=vinyl
-    lip balm=lipstick, a scratch card, scratchies=scratch card, a lottery ticket, a puzzle book
-    a face mask, a sticker, a postcard, a bookmark, a scrunchie, soap`,
+    notes (in|on) (her|the) (lunchbox|lunch|bag|mirror|fridge|pillow|pocket)<note
+    (Poison by Dior|Dior Poison|Lost Cherry|Gucci Guilty|Chanel No 5|Chanel|Le Labo|Byredo)<perfume
+    a charm, a pin badge, enamel pins, fridge magnets=magnets, vinyl records<vinyl
+    lip balm<lipstick, a scratch card, scratchies<scratch card, a lottery ticket, a puzzle book
+    a face mask, a sticker, a postcard, a bookmark, a scrunchie, soap, a balloon arch`,
   goods: `
     jewellery, jewelry=jewellery, a necklace, a pendant, a locket, a bracelet, a bangle, a ring
-    pearls, diamonds, nickel, latex, wool, cashmere, silk, linen, leather, suede=leather, fur
+    pearls, diamonds, nickel, latex, wool, cashmere, silk, linen, leather, suede<leather, fur
     feathers, slippers, pyjamas, (pajamas|pjs)=pyjamas, a robe, a hoodie, a jumper
     a sweater=jumper, a cardigan, a dress, a t shirt, clothes, gloves, mitts=gloves
-    mittens=gloves, shoes, trainers, (sneakers|runners)=trainers, boots, wellies=boots, Uggs=boots
-    Crocs=shoes, Birkenstocks=sandals, heels, sandals, sunglasses, glasses, a bag, a handbag
+    mittens=gloves, shoes, trainers, (sneakers|runners)=trainers, boots, wellies<boots, Uggs<boots
+    Crocs<shoes, Birkenstocks<sandals, heels, sandals, sunglasses, glasses, a bag, a handbag
     a backpack, a suitcase, a purse, a wallet, a umbrella, a weighted blanket, a electric blanket
     a pillow, a cushion, a lamp, a camera, a film camera, Instax, headphones, earbuds, AirPods
     a Kindle, a Kobo, a e reader, a iPad, a laptop, a Fitbit, a Garmin, a smartwatch
@@ -63,11 +65,11 @@ export const objects: TopicLists = {
     a fleece, a skirt, jeans, trousers, pants, shorts, a bra, tops, a swimsuit, leggings
     a keyboard, a yoga mat, a air fryer, a kettle, a toaster, a blender, a (mixer|stand mixer)
     KitchenAid, a dutch oven, Le Creuset, a (frying pan|skillet|wok), a knife
-    a (rice|slow) cooker=utensil, a (coffee|espresso|sewing) machine=utensil
-    a (pasta maker|coffee grinder|milk frother|moka pot)=utensil, a (hair dryer|hairdryer), Dyson
+    a (rice|slow) cooker<utensil, a (coffee|espresso|sewing) machine<utensil
+    a (pasta maker|coffee grinder|milk frother|moka pot)<utensil, a (hair dryer|hairdryer), Dyson
     straighteners, a dressing gown, a quilt, curtains, a rug, a chair, a bench, a mirror, a bike
     a helmet, a tent, binoculars, secateurs, a kneeler, a watering can, a bird feeder
-    a bird bath=utensil, a torch, a flask, a thermos, a water bottle, a tumbler, a Stanley cup
+    a bird bath<utensil, a torch, a flask, a thermos, a water bottle, a tumbler, a Stanley cup
     a clock, a easel, towels, a phone case, a hat`,
   motif: `
     Sanrio, Hello Kitty, Kuromi, Cinnamoroll, My Melody, Snoopy, Miffy, Moomin, Totoro, Pokemon
@@ -83,7 +85,7 @@ export const objects: TopicLists = {
     a pig=pork, a horse, a pony=horse, a donkey, a bird, a owl, a parrot, a penguin, a puffin
     a flamingo, a duckling, a dolphin, a whale, a seal, a turtle, a axolotl, a butterfly, a wombat
     a quokka, a kangaroo, a moose, a manatee, a highland cow, a goose, a robin, a hummingbird
-    a cardinal, a loon, a kookaburra, a (spaniel|collie|whippet|cockapoo|staffy|frenchie|lab)=dog
+    a cardinal, a loon, a kookaburra, a (spaniel|collie|whippet|cockapoo|staffy|frenchie|lab)<dog
     sheep, deer`,
   style: `
     sandalwood, cedar, bergamot, musk, oud, patchouli, neroli, vetiver, polka dots, gingham
@@ -94,9 +96,12 @@ export const objects: TopicLists = {
     a scorpion, a tick, a rat, a mouse, mice=mouse, a bat, a pigeon, a seagull, a magpie, geese
     a frog, a toad, a shark, jellyfish, clowns, needles, (injections|jabs|blood tests)=needles
     the dentist, thunder, (thunderstorms|storms|lightning|tornado)=thunder, heights
-    ladders=heights, the dark=darkness, darkness, crowds, crowded=crowds
+    ladders=heights, (of|in) the dark=darkness, darkness, crowds, crowded=crowds
     (loud noises|noise|noisy|bangs)=noise, (small|tight|enclosed|confined) spaces=small spaces
     lifts, elevators=lifts, escalators, tunnels, deep water, flying
     (planes|flights|turbulence)=flying, public speaking, pollen=flower, dust, mould, mold=mould
     smoke, penicillin, ibuprofen, aspirin, the sun`,
+  vice: `
+    a cigarette, a (ciggy|cig|smoke break)=cigarette, smoking=cigarette, a vape, vaping=vape, weed
+    sleeping pills, a cigar, shisha, hookah=shisha`,
 };

@@ -3,11 +3,13 @@ import type { GroupLists } from '../lists';
 export const otherGroups: GroupLists = {
   flower: `pollen=flower, florist, blossom, sakura`,
   lily: `stargazer, calla`,
-  perfume: `candle, incense, diffuser, essential oils, bath bombs, wax melts`,
+  perfume: `
+    candle, incense, diffuser, essential oils, bath bombs, wax melts, Yankee Candle
+    Bath and Body Works, Lush, air freshener`,
   jewellery: `
     earrings, hoops, studs, necklace, pendant, locket, bracelet, bangle, anklet, ring, brooch`,
   wool: `cashmere, merino, mohair, yarn`,
-  latex: `balloons`,
+  latex: `balloons, balloon arch, rubber gloves`,
   plushie: `Jellycat, Squishmallow`,
   plant: `succulent, cactus, monstera, fern, bonsai, pothos`,
   animal: `zoo, farm, safari`,
@@ -20,45 +22,80 @@ export const otherGroups: GroupLists = {
   heights: `
     high places=heights, rooftop, ferris wheel, cable car, roller coasters, hot air balloon
     observation deck, skywalk, skydiving, bungee, paragliding, ziplining, zipline, climbing, cliff
-    tower, lookout`,
+    tower, lookout, gondola, chairlift, London Eye, CN Tower, skydeck, glass floor
+    suspension bridge, abseiling, high ropes, Go Ape, via ferrata, treetop`,
   'deep water': `open water=deep water, swimming, diving, scuba, snorkelling, surfing, boat, pool`,
   boat: `cruise, ferry, sailing, kayaking, paddleboarding, yacht, canoeing, rowing, whale watching`,
   'car ride': `road trip`,
   flying: `helicopter, hot air balloon`,
-  crowds: `concert, festival, night market, nightclub, clubbing, party, stadium, Christmas market`,
-  noise: `fireworks, concert, nightclub`,
+  crowds: `
+    concert, festival, night market, nightclub, clubbing, party, stadium, Christmas market, rave
+    parade, mosh pit, state fair`,
+  noise: `
+    fireworks, concert, nightclub, rave, clubbing, live (music|bands), festival, drums, speedway
+    (loud music|loud places)=noise`,
   darkness: `caves, haunted house`,
   beach: `snorkelling, scuba, surfing, cruise`,
-  horror: `haunted house, zombie, Halloween, Conjuring`,
+  horror: `haunted house, zombie, Halloween, Conjuring, Stephen King, slasher, ghost tour`,
   stationery: `
     pen, pencils, markers, notebook, journal, planner, sketchbook, washi tape, stickers, post its`,
   sized: `
     ring, shoes, trainers, boots, heels, sandals, slippers, dress, shirt, t shirt, blouse, tops
     jumper, cardigan, hoodie, jacket, coat, skirt, jeans, trousers, pants, shorts, leggings, bra
     clothes, gloves, hat, pyjamas, swimsuit, wrist`,
-  sport: `high impact, leg exercise, arm exercise, swimming`,
+  sport: `high impact, swimming, arm exercise, cycling, hike`,
   exercise: `sport, gym, yoga, pilates`,
   'high impact': `
     running, tennis, badminton, padel, pickleball, squash, football, basketball, volleyball
     netball, softball, skiing, snowboarding, skating, skateboarding, rollerblading, climbing
     bouldering, trampolining, horse riding, CrossFit, weights, boxing, zumba, surfing, golf
-    bowling`,
+    bowling, jumping=high impact, (|heavy )lifting=weights, contact sport, impact=high impact`,
   'leg exercise': `
     high impact, hike, long walk, dancing, cycling, spin class, barre, snowshoeing, curling
     rambling, mountains`,
   'arm exercise': `
     tennis, badminton, padel, pickleball, squash, table tennis, volleyball, basketball, netball
     softball, golf, bowling, climbing, bouldering, boxing, weights, CrossFit, kayaking, canoeing
-    rowing, paddleboarding, surfing, swimming, archery, cycling, yoga, knitting, crochet, pottery`,
+    rowing, paddleboarding, surfing, swimming, archery, cycling, yoga`,
   running: `parkrun, marathon`,
   dancing: `zumba, tango, clubbing`,
   'hot soak': `sauna, onsen, hot springs, hot tub, hot yoga`,
   'thrill ride': `
     roller coasters, theme park, bungee, skydiving, ziplining, go karting, horse riding, skiing
-    scuba, diving, trampolining`,
+    scuba, diving, trampolining, motorbike, water slides, waltzers, funfair`,
   'small spaces': `caves, lifts, escape room, tunnels`,
-  gambling: `bingo, poker, scratch card, lottery ticket, races`,
-  sun: `sunbathing, beach`,
-  smoke: `bonfire, campfire, incense`,
-  swimming: `pool, lido`,
+  gambling: `
+    bingo, poker, scratch card, lottery ticket, races, betting, bookies, lotto, blackjack
+    roulette, Vegas`,
+  sun: `sunbathing, beach, tanning, sunbed`,
+  smoke: `bonfire, campfire, incense, cigarette, shisha, cigar`,
+  swimming: `pool, lido, diving, scuba, snorkelling, surfing, water park`,
+  'long walk': `(stairs|steps|climbing steps|climbing stairs|steep|uphill)=long walk, Camino`,
+  surprise: `turn up`,
+  'contact sport': `
+    football, basketball, netball, boxing, judo, karate, jiu jitsu, bjj, taekwondo, muay thai
+    roller derby, five a side, 5 a side, beer league, shinny, camogie, touch footy
+    playing (rugby|hockey|footy)`,
+  handicraft: `
+    knitting, crochet, pottery, sewing, embroidery, cross stitch, quilting, piano, guitar, ukulele
+    violin, woodworking`,
+  'eye makeup': `mascara, eyeliner, eyeshadow, lashes`,
+  singing: `karaoke, choir`,
+  'flashing lights': `
+    (strobe|strobe lights|lasers|laser show|light show)=flashing lights, nightclub, clubbing, rave
+    edm, concert, arcade`,
+  chlorine: `pool, lido, hot tub, water park, laps, aqua aerobics`,
+  screens: `video games, gaming, screen time=screens`,
+  shopping: `mall, thrifting, window shopping`,
+  nickel: `(costume|cheap) jewellery, earrings, hoops`,
+  dust: `plushie, thrifting`,
+  fire: `candle, bonfire, campfire, fireworks`,
+  horse: `horse riding, races, rodeo`,
+  red: `
+    merlot, malbec, pinot noir, rioja, shiraz, cabernet, chianti, beaujolais, zinfandel
+    tempranillo, glass of red, barolo, cab sav, mulled wine, sangria`,
+  white: `
+    chardonnay, riesling, sauvignon, sauvignon blanc, sauv blanc, sav blanc, pinot grigio
+    pinot gris, albarino, sancerre, chablis, picpoul, glass of white`,
+  gardening: `(kneeling|digging|weeding)=gardening, allotment`,
 };
