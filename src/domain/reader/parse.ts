@@ -1,6 +1,8 @@
 import { removeLinks } from '../text';
 import { memoizeByRecord } from './memoize';
 import type { ReadableNote } from './types';
+import { getConcept } from './words/concepts';
+import { FREE_FROM_GROUPS } from './words/conditions';
 import { getText, hasRole, includesRole, tokenize, type Role, type Token } from './words/tokens';
 import { getKey, joinKeys } from './words/units';
 
