@@ -28,7 +28,10 @@ function applyTopic(phrase: Phrase, announced: Topic | undefined): Phrase {
   if (announced === 'flower' && !includesRole(tokens, ['thing', 'label', 'unknown']))
     return { tokens, topic: 'style' };
   if (!announced || (topic && TOPIC_KINDS[topic] === TOPIC_KINDS[announced])) return phrase;
-  return !topic || ['flower', 'trip', 'style'].includes(announced)
+  const isFlavour =
+    announced === 'drink' && ['food', 'ingredient', 'fruit', 'flower'].includes(topic ?? '');
+  const isName = announced === 'restaurant' && hasInnerCapital(phrase);
+  return !topic || isFlavour || isName || ['flower', 'trip', 'style'].includes(announced)
     ? { tokens, topic: announced }
     : phrase;
 }
@@ -60,14 +63,17 @@ function findAnswers({ value, valueClauses }: ParsedNote, announced: Topic | und
 
 /** An unlisted or capitalised title is a name, and only the rest of the note can tell of what. */
 function readName(phrase: Phrase, { title, value }: ParsedNote, note: ReadableNote): Phrase {
-  const hint = value.find(({ topic }) => topic);
-  const workTopic = hint?.role === 'label' && isWork(hint.topic) ? hint.topic : undefined;
+  const hints = value.filter(({ topic }) => topic);
+  const workTopic = hints.every(({ role, topic }) => role === 'label' && isWork(topic))
+    ? hints[0]?.topic
+    : undefined;
   const tokens = includesRole(title, [...STANCE_ROLES, 'favourite', 'symbol'])
     ? phrase.tokens
     : title;
   if (phrase.topic) {
     const isCommonNoun = /^[a-z]+$/.test(phrase.head?.word?.spelling ?? '');
-    const isBorrowed = workTopic !== undefined || BORROWED_TOPICS.includes(phrase.topic);
+    const isBorrowed =
+      (workTopic && phrase.topic !== 'place') || BORROWED_TOPICS.includes(phrase.topic);
     return isCommonNoun && isBorrowed && hasInnerCapital({ tokens })
       ? { tokens, topic: workTopic }
       : phrase;
@@ -128,7 +134,7 @@ export const rankPhrases = memoizeByRecord((note: ReadableNote, personName): Phr
     const labels =
       question || includesRole(parsed.title, ['favourite'])
         ? []
-        : titles.filter(({ head }) => head);
+        : titles.filter(({ head }) => head ?? !answer);
     return answer && isRemark(answer) ? [...labels, ...answers] : [...answers, ...labels];
   }
   const named = announced ? applyTopic(title, announced) : readName(title, parsed, note);

@@ -41,7 +41,7 @@ export function getTextMentions(text: string): Mentions {
 /** Whether a word tells what the subject involves. Nobody eats "Watermelon Sugar". */
 function isRelevant(token: Token, subjectTopic: Topic, category: Category): boolean {
   const kind = TOPIC_KINDS[subjectTopic];
-  if (isEdible(token.topic) || token.word?.groups.includes('standalone')) {
+  if (isEdible(token.topic) || token.word?.groups.includes('taste')) {
     // A sweet sauce does not make a dessert of a dish.
     if (kind === 'dish' && getConcept(token) === 'sugar') return false;
     const isDrinking = kind === 'activity' && token.topic === 'alcohol';
@@ -49,7 +49,9 @@ function isRelevant(token: Token, subjectTopic: Topic, category: Category): bool
     return isFoodNote || isDrinking || ['place', 'gesture', 'gift'].includes(kind);
   }
   if (!token.topic || TOPIC_KINDS[token.topic] === kind) return true;
-  if (isEdible(subjectTopic) || isWork(subjectTopic)) return false;
+  // A flower can flavour a drink: rose tea.
+  if (isEdible(subjectTopic) || isWork(subjectTopic))
+    return kind === 'drink' && token.topic === 'flower';
   return kind === 'gift' || !['gift', 'gesture'].includes(TOPIC_KINDS[token.topic]);
 }
 
@@ -66,9 +68,11 @@ export const getMentions = memoizeByRecord((note: ReadableNote, personName): Men
   );
   // An unlisted flower is still a flower, and "two sugars" is still coffee.
   const group = topic === 'coffeeOrder' ? 'coffee' : TOPIC_GROUPS[topic];
-  // A vanilla candle has vanilla in it, but none of the groups of that food.
+  // A scent or a flavour brings none of its groups: jasmine tea has no pollen.
   const concepts = relevant.flatMap((token) =>
-    kind === 'gift' && isEdible(token.topic) ? getConcept(token) : getConcepts([token]),
+    (kind === 'gift' && isEdible(token.topic)) || (kind === 'drink' && token.topic === 'flower')
+      ? getConcept(token)
+      : getConcepts([token]),
   );
   // A name is searched for only where names stand, since any two remarks can share a word.
   const named = details.filter((token) => title.includes(token) || /^[A-Z]/.test(getText([token])));

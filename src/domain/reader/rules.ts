@@ -162,7 +162,7 @@ export const RULES = [
       const affirmed = [...titleClauses, ...valueClauses].flatMap(getAffirmedTokens);
       const wantsObject = includesRole(affirmed, ['want']) && OBJECT_TOPICS.includes(phrase?.topic);
       return (
-        (wantsObject || includesRole(affirmed, ['wish'])) &&
+        (wantsObject || (includesRole(affirmed, ['wish']) && !isEdible(phrase?.head?.topic))) &&
         !includesRole(tokens, [...WARNING_ROLES, 'self', 'mood'])
       );
     },
@@ -181,7 +181,8 @@ export const RULES = [
     name: 'listed-thing',
     meaning: 'like',
     matches: (input) =>
-      input.phrase?.head?.role === 'thing' &&
+      input.phrase !== undefined &&
+      includesRole(input.phrase.tokens, ['thing']) &&
       !AMBIGUOUS_TOPICS.includes(input.phrase.topic) &&
       !includesRole(input.tokens, ['unknown', 'self', 'bodyPart']) &&
       !includesRole(input.value, ['mood', 'time', 'when']) &&

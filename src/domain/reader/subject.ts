@@ -1,13 +1,13 @@
-import { comparable, isBlank, oneLine, removeLinks, shorten, TEXT_LIMITS } from '../text';
+import { comparable, isBlank, oneLine, shorten, TEXT_LIMITS } from '../text';
 import { rankPhrases } from './candidates';
 import { getQuestion, hasHeadingTitle, isHeading, isNonAnswer } from './headings';
 import { isWork, SUBJECT_KINDS, TOPIC_KINDS, type SubjectKind, type Topic } from './kinds';
 import { memoizeByRecord } from './memoize';
 import { parseNote } from './parse';
-import { findPhrases, toPhrase, trimPhrase, type Phrase } from './phrases';
+import { toPhrase, trimPhrase, type Phrase } from './phrases';
 import { isVice } from './rules';
 import type { ReadableNote } from './types';
-import { getText, hasRole, includesRole, tokenize } from './words/tokens';
+import { getText, includesRole, takeUntil, tokenize, type Role } from './words/tokens';
 
 export interface Subject {
   text: string;
@@ -23,6 +23,7 @@ export interface Subject {
 const MAX_SUBJECT_LENGTH = 60;
 const MAX_SUGGESTION_COUNT = 5;
 const QUOTED_TOPICS: readonly Topic[] = ['favour', 'comfort', 'pastime', 'coffeeOrder', 'style'];
+const GIFT_CUE_ROLES: readonly Role[] = ['want', 'wish', 'like'];
 const WRAPPABLE_TOPICS: readonly Topic[] = ['flower', 'plant', 'sweets', 'gift', 'goods', 'book'];
 
 /** Gives the first word the case that it has inside a sentence: "Tea" is tea, "japan" is Japan. */
@@ -41,7 +42,8 @@ function findPrefix({ tokens, head }: Phrase): string | undefined {
   if (includesRole(modifiers, ['article', 'number']) || /['’]s\b/.test(getText(modifiers)))
     return undefined;
   const isPlural = /s$/i.test(getText([head])) && !head.word?.spelling.endsWith('s');
-  return prefix === 'a' && isPlural ? undefined : prefix;
+  const isName = prefix === 'the' && includesRole(modifiers, ['unknown']);
+  return isPlural || isName ? undefined : prefix;
 }
 
 function toSubject(text: string, phrase: Phrase, topic: Topic): Subject {
@@ -105,17 +107,16 @@ export const isWrappable = (subject: Subject): boolean => WRAPPABLE_TOPICS.inclu
 /** The line for the gift list: the first words that name something, without "wants a". */
 export function getGiftText(note: ReadableNote, personName: string): string {
   const { title, titleClauses, valueClauses } = parseNote(note, personName);
-  const names = [...(isHeading(title) ? [] : titleClauses), ...valueClauses].flatMap(
-    ({ tokens }) => {
-      const cueIndex = tokens.findLastIndex((token) => hasRole(token, ['want', 'wish', 'like']));
-      return [tokens.slice(cueIndex + 1), tokens.slice(0, Math.max(cueIndex, 0))].map(trimPhrase);
-    },
-  );
-  const name =
-    names.find((tokens) => includesRole(tokens, ['thing', 'label', 'unknown', 'plain'])) ?? [];
-  const text = getText(/^(?:an?|some)$/.test(name[0]?.key ?? '') ? name.slice(1) : name);
-  return shorten(
-    oneLine(text || removeLinks(note.title).trim() || note.title || note.value),
-    TEXT_LIMITS.gift,
-  );
+  const segments = [...titleClauses, ...valueClauses].flatMap(({ tokens }) => {
+    const beforeCue = takeUntil(tokens, GIFT_CUE_ROLES);
+    return [takeUntil(tokens.slice(beforeCue.length + 1), GIFT_CUE_ROLES), beforeCue].map(
+      trimPhrase,
+    );
+  });
+  const isPlainTitle = !isHeading(title) && !includesRole(title, GIFT_CUE_ROLES);
+  const words = isPlainTitle
+    ? title
+    : (segments.find((tokens) => tokens.length > 0 && !isHeading(tokens)) ?? title);
+  const text = getText(/^(?:an?|some)$/.test(words[0]?.key ?? '') ? words.slice(1) : words);
+  return shorten(oneLine(text || note.title || note.value), TEXT_LIMITS.gift);
 }

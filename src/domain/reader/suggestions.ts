@@ -30,7 +30,8 @@ export function suggestCategory(note: ReadableNote, personName: string): Categor
   if (isClothingSize(parsed)) return 'sizes';
   const topic =
     rankPhrases(note, personName)[0]?.topic ?? parsed.tokens.find((token) => token.topic)?.topic;
-  if (!topic) return null;
+  if (!topic)
+    return parsed.tokens.some(({ word }) => word?.groups.includes('taste')) ? 'food' : null;
   if (topic === 'phobia') return includesRole(parsed.tokens, LIKING_ROLES) ? 'small' : 'fears';
   if (isEdible(topic)) return 'food';
   return HABIT_KINDS.includes(TOPIC_KINDS[topic]) ? 'habits' : 'small';

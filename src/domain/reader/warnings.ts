@@ -126,9 +126,7 @@ function findAllergens(token: Token): string[] {
 function findTerms(tokens: readonly Token[], isAllergy: boolean): Term[] {
   return splitCompounds(tokens).flatMap((compound) => {
     // A colour alone names nothing, while "spicy" and "sweet" have a group as their synonym.
-    if (
-      compound.every(({ role, word }) => role === 'variety' && !word?.groups.includes('standalone'))
-    )
+    if (compound.every(({ role, word }) => role === 'variety' && !word?.groups.includes('taste')))
       return [];
     const allergens = isAllergy ? compound.flatMap(findAllergens) : [];
     return [compound.map(getConcept), ...allergens.map((concept) => [concept])];

@@ -41,7 +41,7 @@ export const actions: IdeaWording['actions'] = {
   fruit: [
     'Pick up {subject} for {name} next time you shop',
     'Bring {name} {subject}, ready to eat',
-    { partnerOnly: 'Leave {subject} in the fridge with {name}’s name on a note' },
+    { partnerOnly: 'Leave {subject} in the kitchen with {name}’s name on a note' },
   ],
   drink: [
     'Bring {name} {subject} without being asked',
@@ -87,7 +87,7 @@ export const actions: IdeaWording['actions'] = {
     { partnerOnly: 'Leave {subject} somewhere for {name} to find' },
   ],
   goods: [
-    'Go browsing for {subject} with {name}, and note what gets a second look',
+    'Keep an eye out for {subject} in {name}’s style, and send a photo',
     'Ask {name} what to look for in {subject}, and save the answer as a gift idea',
   ],
   music: [

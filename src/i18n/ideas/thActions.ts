@@ -38,7 +38,7 @@ export const actions: IdeaWording['actions'] = {
   fruit: [
     'เลือก{subject}สวย ๆ ไปฝาก{name}',
     'จัด{subject}ใส่กล่องแบบพร้อมกินให้{name}',
-    { partnerOnly: 'แช่{subject}ไว้ในตู้เย็น แล้วแปะชื่อ{name}ไว้' },
+    { partnerOnly: 'ซื้อ{subject}มาวางไว้ แล้วแปะโน้ตว่าของ{name}' },
   ],
   drink: [
     'ซื้อ{subject}ไปให้ โดยที่{name}ไม่ต้องบอก',

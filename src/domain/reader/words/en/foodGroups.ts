@@ -180,7 +180,7 @@ export const foodGroups: GroupLists = {
     gherkin, olive, capers, anchovy, mushroom, pineapple, raisin, bean, bean sprouts, veg, cheese
     butter, mayo, ketchup, mustard, sauce, gravy, wasabi, jalapeno, lemon, lime, egg, rice, crust
     dressing, icing, frosting, sweetener`,
-  standalone: `
+  taste: `
     raw, uncooked, fried, deep fried, greasy, oily, battered, spicy, spice, sweet, sugary
     sweetened, salty, salted, sour, acidic, fatty, pickled, fermented, creamy, milky, cheesy
     buttery, nutty, garlicky, fizzy, scented, cured, crunchy, chewy, fiery, teekha, tangy

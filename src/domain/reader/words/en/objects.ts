@@ -18,7 +18,7 @@ export const objects: TopicLists = {
     clematis, wattle, a banksia, a waratah, kangaroo paw, a bluebonnet, a trillium
     sampaguita<jasmine, daffs=daffodil, gladiolas=gladioli, malli poo<jasmine, mogra<jasmine
     phlox, a sweet pea<sweetpea, a lupine, forsythia, a dogwood, a grevillea, a bottlebrush
-    a cowslip, a agapanthus, a moonflower, a rose`,
+    a cowslip, a agapanthus, a moonflower, a rose, rajnigandha<tuberose`,
   plant: `
     a plant, a (houseplant|house plant|pot plant)=plant, a succulent, a cactus, cacti=cactus
     a monstera, a fern, a bonsai, a pothos, a (snake|spider|air) plant<plant, a terrarium, herbs

@@ -90,7 +90,7 @@ export const pastimes: TopicLists = {
     train spotting, ukay ukay<thrifting, a tan<sunbathing, tanning<sunbathing
     (garba|bhangra|bharatanatyam|hula|flamenco|lindy hop|polka)<dancing
     (lash extensions|lash lift)<lashes, (gel nails|acrylics|shellac)<manicure, (henna|mehndi)
-    figure skating<skating, playing (rugby|hockey|footy), abseiling, betting`,
+    figure skating<skating, playing (rugby|hockey|footy), abseiling, betting, pitch and putt<golf`,
   hobby: `
     piano, guitar, ukulele, violin, painting, drawing, sketching, colouring, coloring
     watercolour painting, calligraphy, pottery, knitting, crochet, crocheting=crochet, sewing
@@ -143,7 +143,8 @@ export const pastimes: TopicLists = {
     a concert, a gig=concert, live (music|jazz|bands), a festival, stand up comedy, the theatre
     the theater=theatre, the ballet, a musical, a exhibition, a craft fair, a fete, a matinee
     the (pantomime|panto), a open mic, a comedy (club|night|show), a car boot sale, a rodeo
-    the state fair, a Christmas market, the races, fireworks, a rave, a parade, a ghost tour`,
+    the state fair, a Christmas market, the races, fireworks, a rave, a parade, a ghost tour
+    a trad session`,
   sight: `
     the sunset, the sunrise, golden hour, the moon, the full moon, stars, the sky, the night sky
     clouds, rainbows, the rain, the (smell|sound) of rain, snow, fireflies, city lights

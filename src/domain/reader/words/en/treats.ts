@@ -131,7 +131,8 @@ export const treats: TopicLists = {
     herbal tea<tisane, hot chocolate, hot choc=hot chocolate, cocoa=hot chocolate, Milo, Ovaltine
     Horlicks<Ovaltine, (lady grey|lapsang|Yorkshire Tea|PG Tips|Barrys|Tetley|Twinings)<tea
     darjeeling, assam, sencha, genmaicha<green tea, jasmine tea<tea, filter coffee<coffee
-    kopi<coffee, teh<milk tea, matcha=green tea`,
+    kopi<coffee, teh<milk tea, matcha=green tea, (warm|hot) milk<dairy`,
+  coffeeOrder: `(one|two|three|1|2|3) sugars<sugar`,
   alcohol: `
     alcohol, booze=alcohol, liquor=alcohol, spirits=alcohol, wine, prosecco, champagne, cava
     bubbly, merlot, malbec, pinot, pinot (noir|grigio), rioja, shiraz, cabernet, chardonnay
@@ -152,5 +153,6 @@ export const treats: TopicLists = {
     a mint julep<cocktail, a ranch water<cocktail, a michelada<cocktail, craft beer<beer
     grog=alcohol, a Bundy, a Buckfast, a WKD, a Babycham, a Dubonnet, a Campari, a Kahlua
     a Malibu, a Tia Maria, a Drambuie, a schnapps, a grappa, a cognac, barolo<wine, cab sav<wine
-    gamay<wine, grenache<wine, lambrusco<wine`,
+    gamay<wine, grenache<wine, lambrusco<wine
+    (Beamish|Murphys|Heineken|Corona|Budweiser|Molson|Coopers|Shiner)<beer`,
 };
