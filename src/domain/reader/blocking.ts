@@ -6,9 +6,11 @@ import { getMentions, getTextMentions, type Mentions } from './mentions';
 import { parseNote } from './parse';
 import { resolveMeaning } from './readNote';
 import { getSubject } from './subject';
+import type { Term } from './terms';
 import type { ReadableNote } from './types';
 import { getWarning, isHealthNote, type Warning } from './warnings';
-import { getConcept } from './words/concepts';
+import { getConcept, getImpliedConcepts } from './words/concepts';
+import { findWord } from './words/lexicon';
 
 export interface RankedNote<N> {
   note: N;
@@ -17,10 +19,26 @@ export interface RankedNote<N> {
 
 const containsKey = (textKey: string, key: string): boolean => ` ${textKey} `.includes(` ${key} `);
 
+/** "Seafood, but fish is fine" spares a liking whose only seafood is fish. */
+function isExempt(term: Term, { exemptions }: Warning, concepts: ReadonlySet<string>): boolean {
+  const allowed = exemptions
+    .filter((exemption) =>
+      exemption.every((concept) => concepts.has(concept) && !term.includes(concept)),
+    )
+    .flat()
+    .flatMap((concept) => getImpliedConcepts(concept));
+  if (!term.some((concept) => allowed.includes(concept))) return false;
+  const members = [...concepts].filter((concept) =>
+    findWord(concept)?.groups.some((group) => term.includes(group)),
+  );
+  return members.every((member) => allowed.includes(member));
+}
+
 function matchTerms(warning: Warning, { concepts, textKey, name }: Mentions): string[] {
   return [
     ...warning.terms
       .filter((term) => term.every((concept) => concepts.has(concept)))
+      .filter((term) => !isExempt(term, warning, concepts))
       .map((term) => term.join(' + ')),
     ...warning.names.filter((each) => containsKey(textKey, each)),
     ...(name && containsKey(warning.textKey, name) ? [name] : []),

@@ -4,7 +4,7 @@ import { memoizeByRecord } from './memoize';
 import { parseNote, STANCE_ROLES, type ParsedNote } from './parse';
 import { findPhrases, toPhrase, trimPhrase, type Phrase } from './phrases';
 import type { ReadableNote } from './types';
-import { getConcept, implies } from './words/concepts';
+import { getConcept, hasTag, implies } from './words/concepts';
 import { getText, includesRole, takeUntil } from './words/tokens';
 
 /** Bands and brands borrow these words: Blue Rodeo, Snow Patrol, Glass Animals. */
@@ -70,6 +70,8 @@ function readName(phrase: Phrase, { title, value }: ParsedNote, note: ReadableNo
   const tokens = includesRole(title, [...STANCE_ROLES, 'favourite', 'symbol'])
     ? phrase.tokens
     : title;
+  if (workTopic && hints.some((hint) => hasTag(hint, 'performer')) && isEdible(phrase.topic))
+    return { tokens, topic: workTopic };
   if (phrase.topic) {
     const isCommonNoun = /^[a-z]+$/.test(phrase.head?.word?.spelling ?? '');
     const isBorrowed =
@@ -104,7 +106,7 @@ function isBetterAnswer(
   return (
     title.head !== undefined &&
     title.tokens.length === 1 &&
-    answer.topic !== 'restaurant' &&
+    !['restaurant', 'activity'].includes(answer.topic) &&
     getConcept(answer.head) !== getConcept(title.head) &&
     implies(answer.head, getConcept(title.head))
   );

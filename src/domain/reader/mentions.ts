@@ -4,11 +4,11 @@ import { memoizeByRecord } from './memoize';
 import { getAffirmedTokens, NOUN_ROLES, parseNote } from './parse';
 import { getSubject } from './subject';
 import type { ReadableNote } from './types';
-import { getConcept, getImpliedConcepts, TOPIC_GROUPS } from './words/concepts';
+import { getConcept, getImpliedConcepts, hasTag, TOPIC_GROUPS } from './words/concepts';
 import { FREE_FROM_GROUPS } from './words/conditions';
 import { splitEntries } from './words/lists';
 import { getText, hasRole, includesRole, tokenize, type Token } from './words/tokens';
-import { joinKeys } from './words/units';
+import { isThai, joinKeys } from './words/units';
 
 /** What an idea would put in front of the person. */
 export interface Mentions {
@@ -19,12 +19,16 @@ export interface Mentions {
   name?: string;
 }
 
-const WATCHING_VERBS = ['watching', 'ดู'];
+const MEAT_CONCEPTS = ['meat', 'red meat', 'beef', 'pork', 'poultry', 'chicken'];
 
-const getConcepts = (tokens: readonly Token[]): string[] =>
-  tokens
-    .filter((token) => hasRole(token, [...NOUN_ROLES, 'variety', 'quality']))
-    .flatMap(({ key }) => getImpliedConcepts(key));
+function getConcepts(token: Token, index: number, tokens: readonly Token[]): string[] {
+  if (!hasRole(token, [...NOUN_ROLES, 'variety', 'quality'])) return [];
+  const concepts = getImpliedConcepts(token.key);
+  // A chicken sausage has no pork. English puts the modifier first, and Thai puts it last.
+  const modifier = tokens[isThai(token.key) ? index + 1 : index - 1];
+  const hasOwnProtein = modifier && hasTag(modifier, 'protein') && hasTag(token, 'cut');
+  return hasOwnProtein ? concepts.filter((concept) => !MEAT_CONCEPTS.includes(concept)) : concepts;
+}
 
 function removeAbsentConcepts(concepts: readonly string[]): Set<string> {
   const absentConcepts = Object.entries(FREE_FROM_GROUPS)
@@ -35,13 +39,13 @@ function removeAbsentConcepts(concepts: readonly string[]): Set<string> {
 
 export function getTextMentions(text: string): Mentions {
   const tokens = tokenize(text);
-  return { concepts: removeAbsentConcepts(getConcepts(tokens)), textKey: joinKeys(tokens) };
+  return { concepts: removeAbsentConcepts(tokens.flatMap(getConcepts)), textKey: joinKeys(tokens) };
 }
 
 /** Whether a word tells what the subject involves. Nobody eats "Watermelon Sugar". */
 function isRelevant(token: Token, subjectTopic: Topic, category: Category): boolean {
   const kind = TOPIC_KINDS[subjectTopic];
-  if (isEdible(token.topic) || token.word?.groups.includes('taste')) {
+  if (isEdible(token.topic) || hasTag(token, 'taste')) {
     // A sweet sauce does not make a dessert of a dish.
     if (kind === 'dish' && getConcept(token) === 'sugar') return false;
     const isDrinking = kind === 'activity' && token.topic === 'alcohol';
@@ -59,20 +63,24 @@ export const getMentions = memoizeByRecord((note: ReadableNote, personName): Men
   const { title, titleClauses, valueClauses } = parseNote(note, personName);
   const { text, topic, kind, isQuoted } = getSubject(note, personName);
   const subjectTokens = tokenize(text);
-  const details = [...titleClauses, ...valueClauses].flatMap(getAffirmedTokens);
+  const clauses = [...titleClauses, ...valueClauses].map(getAffirmedTokens);
+  const details = clauses.flat();
   // Watching a sport is no exercise.
-  const isWatching = WATCHING_VERBS.includes(subjectTokens[0]?.key ?? '');
-  const relevant = [...subjectTokens, ...details].filter(
-    (token) =>
-      isRelevant(token, topic, note.category) && !(isWatching && token.topic === 'activity'),
+  const isWatching = (topic === 'sport' ? details : subjectTokens.slice(0, 1)).some((token) =>
+    hasTag(token, 'spectating'),
   );
   // An unlisted flower is still a flower, and "two sugars" is still coffee.
   const group = topic === 'coffeeOrder' ? 'coffee' : TOPIC_GROUPS[topic];
-  // A scent or a flavour brings none of its groups: jasmine tea has no pollen.
-  const concepts = relevant.flatMap((token) =>
-    (kind === 'gift' && isEdible(token.topic)) || (kind === 'drink' && token.topic === 'flower')
-      ? getConcept(token)
-      : getConcepts([token]),
+  const getRelevantConcepts = (token: Token, index: number, tokens: Token[]): string[] => {
+    const isWatched = isWatching && (token.topic === 'activity' || token.topic === 'sport');
+    if (isWatched || !isRelevant(token, topic, note.category)) return [];
+    // A scent or a flavour brings none of its groups: jasmine tea has no pollen.
+    const isAroma =
+      kind === 'gift' ? isEdible(token.topic) : kind === 'drink' && token.topic === 'flower';
+    return isAroma ? [getConcept(token)] : getConcepts(token, index, tokens);
+  };
+  const concepts = [subjectTokens, ...clauses].flatMap((tokens) =>
+    tokens.flatMap(getRelevantConcepts),
   );
   // A name is searched for only where names stand, since any two remarks can share a word.
   const named = details.filter((token) => title.includes(token) || /^[A-Z]/.test(getText([token])));

@@ -10,7 +10,7 @@ import {
 } from './parse';
 import type { Phrase } from './phrases';
 import type { MeaningChoice } from './types';
-import { implies } from './words/concepts';
+import { hasTag } from './words/concepts';
 import { getText, hasRole, includesRole, type Role, type Token } from './words/tokens';
 
 export interface RuleInput extends ParsedNote {
@@ -69,7 +69,7 @@ function hasObjection(
   return tokens.some((token, index) => {
     const isOrder = question === 'coffee_sweetness' || index > headIndex;
     const isOmission =
-      token.role === 'negation' && isOrder && tokens[index + 1]?.word?.groups.includes('omissible');
+      token.role === 'negation' && isOrder && hasTag(tokens[index + 1], 'omissible');
     const isPartOfQuestion = question !== null && token.role === 'doubt' && title.includes(token);
     return (
       hasRole(token, OBJECTION_ROLES) &&
@@ -96,7 +96,7 @@ export const isVice = ({
 
 export const isClothingSize = (parsed: ParsedNote): boolean =>
   statesSize(parsed) &&
-  (includesRole(parsed.title, ['size']) || parsed.title.some((token) => implies(token, 'sized')));
+  (includesRole(parsed.title, ['size']) || parsed.title.some((token) => hasTag(token, 'sized')));
 
 /** The first rule that matches decides. A null meaning leaves the choice to the user. */
 export const RULES = [
@@ -129,6 +129,7 @@ export const RULES = [
     matches: ({ title }) => isHeading(title) && includesRole(title, ['wish']),
   },
   {
+    // A title can hold any cue, as in "Don't Stop Me Now", so only a remark about her counts.
     name: 'favourite-work',
     meaning: 'like',
     matches: (input) =>
@@ -138,11 +139,7 @@ export const RULES = [
       !input.value.some(({ key }) => key === 'she' || key === 'her') &&
       !hasObjection(input, input.phrase?.tokens),
   },
-  {
-    name: 'vice',
-    meaning: null,
-    matches: isVice,
-  },
+  { name: 'vice', meaning: null, matches: isVice },
   {
     name: 'favourite-answer',
     meaning: 'like',
@@ -178,6 +175,7 @@ export const RULES = [
       !hasObjection(input),
   },
   {
+    // With no cue, the note may only name and describe. A time or a remark can mean anything.
     name: 'listed-thing',
     meaning: 'like',
     matches: (input) =>

@@ -5,6 +5,7 @@ import { isEdible, TOPIC_KINDS, type SubjectKind } from './kinds';
 import { LIKING_ROLES, parseNote } from './parse';
 import { isClothingSize } from './rules';
 import type { ReadableNote } from './types';
+import { hasTag } from './words/concepts';
 import { includesRole } from './words/tokens';
 
 const HABIT_KINDS: readonly SubjectKind[] = ['activity', 'gesture', 'rest'];
@@ -30,8 +31,7 @@ export function suggestCategory(note: ReadableNote, personName: string): Categor
   if (isClothingSize(parsed)) return 'sizes';
   const topic =
     rankPhrases(note, personName)[0]?.topic ?? parsed.tokens.find((token) => token.topic)?.topic;
-  if (!topic)
-    return parsed.tokens.some(({ word }) => word?.groups.includes('taste')) ? 'food' : null;
+  if (!topic) return parsed.tokens.some((token) => hasTag(token, 'taste')) ? 'food' : null;
   if (topic === 'phobia') return includesRole(parsed.tokens, LIKING_ROLES) ? 'small' : 'fears';
   if (isEdible(topic)) return 'food';
   return HABIT_KINDS.includes(TOPIC_KINDS[topic]) ? 'habits' : 'small';

@@ -18,6 +18,11 @@ export const TOPIC_GROUPS: Partial<Record<Topic, string>> = {
 /** One key for all the names of a thing: shrimp, prawns and กุ้ง. */
 export const getConcept = (token: Token): string => token.word?.synonym ?? token.key;
 
+/** Whether the word or its synonym is listed directly in `group`. */
+export const hasTag = (token: Token | undefined, group: string): boolean =>
+  token !== undefined &&
+  [token.word, findWord(getConcept(token))].some((word) => word?.groups.includes(group));
+
 /** A word's listed parents, or else the words inside it, such as the mango in "mango sticky rice". */
 function getPartKeys(key: string): string[] {
   const word = findWord(key);

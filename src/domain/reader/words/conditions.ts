@@ -1,6 +1,6 @@
 import type { WordList } from './lists';
 
-/** The groups that each condition rules out. The `condition` and `bodyPart` cues name the keys. */
+/** The groups that each condition rules out. Each language lists its names for the keys. */
 export const CONDITION_GROUPS: Readonly<Record<string, WordList>> = {
   diabetic: 'sugar',
   cholesterol: 'fatty',
@@ -20,6 +20,8 @@ export const CONDITION_GROUPS: Readonly<Record<string, WordList>> = {
   warfarin: 'leafy greens, cranberry, grapefruit',
   immunosuppressed: 'raw, soft cheese, crowds',
   parasite: 'raw',
+  haemochromatosis: 'red meat, offal',
+  'sensitive teeth': 'ice cream, sour',
   denture: 'hard food',
   slimming: 'dessert, fried, sweet drink',
   pregnant: 'alcohol, raw, soft cheese, pate, cured meat, hot soak, thrill ride',
@@ -30,7 +32,8 @@ export const CONDITION_GROUPS: Readonly<Record<string, WordList>> = {
   'arm injury': 'arm exercise',
   'hand injury': 'arm exercise, handicraft',
   'back injury': 'high impact, thrill ride',
-  concussion: 'contact sport, thrill ride, noise',
+  osteoporosis: 'fall risk, thrill ride',
+  concussion: 'fall risk, thrill ride, noise',
   'eye surgery': 'swimming, eye makeup, hot soak',
   'ear injury': 'swimming',
   'voice injury': 'singing',

@@ -11,7 +11,7 @@ import {
 import * as th from './th';
 import { getKey } from './units';
 
-export type ListedRole = keyof CueLists | keyof GrammarLists | 'label' | 'thing';
+export type ListedRole = keyof CueLists | keyof GrammarLists | 'condition' | 'label' | 'thing';
 
 export interface Word {
   /** As its list spells it. */
@@ -33,6 +33,7 @@ interface Source {
   role: ListedRole;
   topic?: Topic;
   group?: string;
+  condition?: string;
 }
 
 interface Entry {
@@ -55,7 +56,12 @@ const getTopicSources = (lists: TopicLists, role: ListedRole): Source[] =>
 
 /** Both languages share one lexicon, since a note can mix them. A word keeps its first role. */
 function getSources(): Source[] {
-  return [en, th].flatMap(({ cues, grammar, labels, things, groups }) => [
+  return [en, th].flatMap(({ conditions, cues, grammar, labels, things, groups }) => [
+    ...Object.entries(conditions).map(([condition, list]): Source => ({
+      list,
+      role: 'condition',
+      condition,
+    })),
     ...Object.entries({ ...cues, ...grammar }).map(([role, list]) => ({
       list,
       role: role as ListedRole,
@@ -96,10 +102,10 @@ const buildBucket = memoize((id): Bucket => {
   index ??= buildIndex();
   const bucket: Bucket = { words: new Map(), partialKeys: new Set() };
   for (const { text, prefix, source } of index.get(id) ?? []) {
-    const { role, topic, group } = source;
+    const { role, topic, group, condition } = source;
     const [spelling = '', target = ''] = text.split(/[=<]/);
     const key = getKey(spelling);
-    const synonym = text.includes('=') ? getKey(target) : undefined;
+    const synonym = text.includes('=') ? getKey(target) : condition;
     const parents = text.includes('<') ? target.split('+').map(getKey) : undefined;
     const word = bucket.words.get(key) ?? {
       spelling,

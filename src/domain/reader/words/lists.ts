@@ -14,13 +14,12 @@ export type WordList = string;
 /** Words that tell what a note means. */
 export interface CueLists {
   allergy: WordList;
-  /** A diagnosis, diet or observance. Its synonym is a key of `CONDITION_GROUPS`. */
-  condition: WordList;
+
   /** A symptom or an injury. */
   health: WordList;
   /** States a health limit only beside a negation or a limit: "doctor". */
   medical: WordList;
-  /** Counts as a condition only in a warning about it: "knee". */
+  /** Names a condition, given as its synonym, only in a warning about it: "knee". */
   bodyPart: WordList;
   /** Forbids what it stands beside: "avoid", "gave up". */
   limit: WordList;
@@ -81,10 +80,21 @@ export interface GrammarLists {
 
 export type TopicLists = Partial<Record<Topic, WordList>>;
 
-/** What a warning about the key also rules out. Keys are English in every language. */
+/** The names of each diagnosis, diet or observance, by its key in `CONDITION_GROUPS`. */
+export type ConditionLists = Record<string, WordList>;
+
+/**
+ * What a warning about the key also rules out. Keys are English in every language. A few groups
+ * only tag words for the reader:
+ *
+ * - `taste`: a variety that names something by itself, as in "nothing spicy".
+ * - `omissible`: what an order can leave out, as in "no sugar".
+ * - `cut` and `protein`: a protein replaces the usual meat of a cut, as in "chicken sausage".
+ * - `sized`, `performer`, `spectating`: clothes, makers of music, and words for watching a sport.
+ */
 export type GroupLists = Record<string, WordList>;
 
-export const splitEntries = (list: WordList): string[] => list.trim().split(/\s*[,\n]\s*/);
+export const splitEntries = (list: WordList): string[] => list.split(/[,\n] */).filter(Boolean);
 
 /** Expands the alternatives in brackets. */
 export function expandEntry(entry: string): string[] {

@@ -51,6 +51,10 @@ const UNSTEMMED_WORDS = [
   'truffles',
   ,
   'shorts',
+  'watches',
+  'lambs',
+  'ducks',
+  'chickens',
 ];
 
 /** The stem need not be a word, as long as it is the same for "cookie" and "cookies". */

@@ -4,54 +4,6 @@ export const cues: CueLists = {
   allergy: `
     allergy, allergic, allergen, allergist, intolerant, intolerance, anaphylaxis, epipen, epi pen
     sensitive to, sensitivity, reacts to, reaction`,
-  condition: `
-    (diabetes|diabetic|prediabetes|prediabetic|pre diabetic|pre diabetes|type 2|type two|t 2|a 1 c|hba 1 c|insulin|metformin|glucose|blood sugar|high sugar|sugar levels)=diabetic
-    (sugar|sugars) (is|are|was|were|came back) (|too |a bit |way )(high|up)=diabetic
-    (cholesterol|statins|ldl|triglycerides|fatty liver|gallbladder|gall bladder|gallstones|pancreatitis|heart attack|stent|bypass|low fat)=cholesterol
-    blood pressure=hypertension, bp=hypertension, hypertension=hypertension
-    low sodium=hypertension, low salt=hypertension, heart failure=hypertension
-    (gout|uric acid)=gout
-    (ulcer|reflux|acid reflux|gerd|gord|heartburn|gastritis|gastric|hyperacidity|acidity|hiatus hernia)=ulcer
-    (pregnant|pregnancy|preggo|expecting|trimester|weeks along|weeks gone|baby due|baby comes|baby arrives|baby on the way|midwife)=pregnant
-    (coeliac|celiac|is gluten free|gone gluten free)=coeliac
-    (lactose|lactaid|is dairy free|gone dairy free)=lactose, (hay fever|hayfever)=hayfever
-    (sober|sobriety|teetotal|alcoholic|aa|in recovery|on the wagon|dry january|dry july|off the drink|off the booze|off the grog|doesnt drink anymore)=sober
-    (quit|stopped|gave up|given up|no|not) drinking=sober
-    (dentures|false teeth|braces|new teeth|tmj)=denture
-    (acl|meniscus|achilles|plantar fasciitis|shin splints|crutches|moon boot|hip replacement|knee replacement|new hip|new knee)=leg injury
-    rotator cuff=arm injury, frozen shoulder=arm injury, tennis elbow=arm injury
-    (bad back|back pain|back injury|back surgery|lower back|slipped disc|herniated disc|bulging disc|sciatica|back went|did her back|put her back out)=back injury
-    (seasick|sea sick|seasickness)=seasick, (carsick|car sick)=carsick
-    (motion|travel) (sick|sickness)=motion sick, (halal|haram|muslim)=halal
-    (hindu|guan yin)=hindu, (pescatarian|pescetarian)=pescatarian, vegetarian=vegetarian
-    is veggie=vegetarian, went veggie=vegetarian, gone veggie=vegetarian, pure veg=vegetarian
-    (vegan|plant based)=vegan, alpha gal, (keto|low carb)=keto, vertigo, asthma
-    (cant|cannot) swim=nonswimmer, (claustrophobic|claustrophobia)=claustrophobic
-    (warfarin|blood thinners)=warfarin, (keeps|is|eats|strictly|only) kosher=kosher, kosher
-    (ibs|fodmap)=ibs, cirrhosis=liver disease, hepatitis=liver disease
-    liver disease=liver disease, liver results=liver disease, liver enzymes=liver disease
-    her liver=liver disease, (kidneys|kidney disease|ckd|dialysis|egfr)=kidney disease
-    (melanoma|skin cancer|lupus)=skin cancer, tinnitus, (mormon|lds)=mormon, jain
-    (pressure is high|pressure is up|pressure was)=hypertension, (gestational)=diabetic
-    (bub arrives|bub comes|bub is due|the baby is born|wks pregnant)=pregnant
-    (bunion|sprained ankle|broken ankle|broken foot|broken leg|bad knee|bad hip)=leg injury
-    (back is out|backs gone|back spasms|back op|spinal|whiplash|l 4|l 5)=back injury
-    (diverticulitis|diverticulosis)=diverticulitis, (g 6 pd|favism)=favism, kidney stone
-    (arrhythmia|afib|a fib|atrial fibrillation|svt)=arrhythmia
-    (chemo|chemotherapy|immunocompromised|immunosuppressed|transplant|neutropenic)=immunosuppressed
-    (wisdom teeth|root canal|veneers|new crown|cracked tooth|jaw surgery|invisalign)=denture
-    (slimming|slimming world|weight watchers|losing weight|lose weight|ozempic|wegovy|mounjaro|gastric sleeve)=slimming
-    breastfeeding, (ivf|trying for a baby)=sober
-    (carpal tunnel|rsi|trigger finger|de quervains)=hand injury
-    (hernia|c section|scoliosis|osteoporosis|pelvic floor)=back injury
-    (concussion|concussed)=concussion
-    (lasik|laser eye|cataract|eye surgery|detached retina)=eye surgery
-    (eardrum|ear drum|ear infection|grommets|surfers ear)=ear injury
-    (nodules|vocal cords|vocal rest|voice rest|laryngitis)=voice injury
-    (epilepsy|epileptic|seizure|photosensitive)=epilepsy, (copd|emphysema)=asthma
-    (coumadin)=warfarin, (stress fracture|runners knee|walking frame|zimmer)=leg injury
-    (bcc|accutane|roaccutane)=skin cancer, (lpr|barretts|h pylori)=ulcer
-    (angina|heart disease)=cholesterol`,
   health: `
     nurse says, nurse said, diagnosed, diagnosis, surgery, operation, post op, a&e, er, ambulance
     antihistamine, inhaler, crohns, eczema, rosacea, arthritis, migraine, headache, rash, hives
@@ -72,20 +24,36 @@ export const cues: CueLists = {
     surgeon, ortho, ob, obgyn, nurse, pharmacist, chiro, dentist (says|said), (in|to|at) hospital
     bloods, bloodwork, meds, medication, tablets, pill`,
   bodyPart: `
-    (knee|hip|ankle|foot|feet|leg|toe|hamstring|calf)=leg injury, shoulder=arm injury
-    elbow=arm injury, arm=arm injury, collarbone=arm injury, (back|spine|disc|neck)=back injury
-    (wrist|thumb|hand|finger)=hand injury, (tooth|teeth|jaw)=denture`,
+    (knee|hip|ankle|foot|feet|leg|toe|hamstring|calf|shin|groin)=leg injury
+    (shoulder|elbow|arm|collarbone)=arm injury, (back|spine|disc|neck)=back injury
+    (wrist|thumb|hand|finger)=hand injury, (tooth|teeth|jaw)=denture, bones=osteoporosis
+    (lungs|chest)=asthma, heart=cholesterol, hearing=tinnitus, voice=voice injury`,
   limit: `
-    avoid, avoiding
-    (cant|cannot|can not|can no longer|shouldnt|mustnt|must not) (eat|have|drink|do|wear|use|take|go near|be near|be around|tolerate|manage|chew|touch)
+    avoid, avoiding, cant eat, cant have, cant drink, cant do, cant wear, cant use, cant take
+    cant go near, cant be near, cant be around, cant tolerate, cant manage, cant touch, cannot eat
+    cannot have, cannot drink, cannot do, cannot wear, cannot use, cannot take, cannot go near
+    cannot be near, cannot be around, cannot tolerate, cannot manage, cannot chew, cannot touch
+    can not eat, can not have, can not drink, can not do, can not wear, can not use, can not take
+    can not go near, can not be near, can not be around, can not tolerate, can not manage
+    can not chew, can not touch, can no longer eat, can no longer have, can no longer drink
+    can no longer do, can no longer wear, can no longer use, can no longer take
+    can no longer go near, can no longer be near, can no longer be around, can no longer tolerate
+    can no longer manage, can no longer chew, can no longer touch, shouldnt eat, shouldnt have
+    shouldnt drink, shouldnt do, shouldnt wear, shouldnt use, shouldnt take, shouldnt go near
+    shouldnt be near, shouldnt be around, shouldnt tolerate, shouldnt manage, shouldnt chew
+    shouldnt touch, mustnt eat, mustnt have, mustnt drink, mustnt do, mustnt wear, mustnt use
+    mustnt take, mustnt go near, mustnt be near, mustnt be around, mustnt tolerate, mustnt manage
+    mustnt chew, mustnt touch, must not eat, must not have, must not drink, must not do
+    must not wear, must not use, must not take, must not go near, must not be near
+    must not be around, must not tolerate, must not manage, must not chew, must not touch
     not allowed, not supposed to, off limits, forbidden, banned, ban, bawal, ruled out
     (is|are|all) out, off the (menu|table|list), (stay|keep) (away|off), steer clear, go easy on
     lay off, (cut|cutting|cuts) (out|down|back), cutting, quit, quitting
     (gave|given|giving) (|it |them )up, stopped, no more, no longer, anymore, any more
     never again, watch (out|for), beware
-    (dont|do not|never) (buy|get|give|bring|order|mention|suggest|book|take|offer|show|send|serve|cook|play|plan)
-    diet, boycott, (cant|cannot) (go|get) on, also cannot, no no
-    (has|have) to (skip|stop|avoid|give up|stay off)
+    (dont|do not|never) (buy|get|give|bring|order|mention|suggest|book|take|offer|show|send)
+    (dont|do not|never) (serve|cook|play|plan), diet, boycott, (cant|cannot) (go|get) on
+    also cannot, no no, (has|have) to (skip|stop|avoid|give up|stay off)
     (told|meant|supposed) to (stop|avoid|cut|stay off), (months|years|yrs|days|weeks) (dry|clean)
     off (it|them), keep it away, (dont|do not|never) (ever|even), ease off
     (shes|hes|gone|went|sworn) off`,
@@ -144,9 +112,9 @@ export const cues: CueLists = {
     sets (her|it) off, finds, thinks, left, broke, broken, lost, ruined, medicine, prescription
     vitamins, appointment, appt, meeting, bill, rent, password, due, name, named, snores, bites
     complains, moans, limit, only if, maybe, might, check, ?, 🙄, 🙃, 😬, 💀, 😭, 😢, 😱, ⚠, 🤧, 💔, lips
-    tongue, mouth, skin, face, eyes, nose, chest, severe, trace, off, away, stop, done, gone, bin
-    toilet, loo, bathroom, calories, weight, fasting, lent, kill, hell, ugh, within
-    dont go near enough, calls (it|them), is off`,
+    tongue, mouth, skin, face, eyes, nose, severe, trace, off, away, stop, done, gone, bin, toilet
+    loo, bathroom, calories, weight, fasting, lent, kill, hell, ugh, within, dont go near enough
+    calls (it|them), is off`,
   nonAnswer: `
     none, nil, n/a, na, tbd, tbc, todo, idk, dunno, unknown, unsure
     no (idea|clue|preference|favourite|favorite|allergies|known allergies)
@@ -182,14 +150,16 @@ export const cues: CueLists = {
     always (up for|orders|gets|buys|picks|asks for|goes for|wants|stops), could live on, would eat
     would live on, would watch, would spend, on repeat, knows every word, her (jam|thing)
     had seconds, fixes everything
-    never (says no|said no|fails|misses|turns down|refuses|tires of|gets tired of|gets bored of|gets sick of|gets old|enough|too many|have too many|without)
-    wont say no, wont miss, doesnt say no, doesnt shut up about, doesnt stop talking about
-    doesnt miss, wouldnt say no, wouldnt shut up about, wouldnt stop talking about, wouldnt miss
-    nothing beats, ❤, ♥, 🧡, 💛, 💚, 💙, 💜, 💕, 💖, 💗, 😍, 🥰, 😋, 🤤, 🤩, 😊, 👍, 👌, 🫶, 💯, 🔥
-    (cant|cannot|can never) (resist|get enough|say no|live without|go wrong|stop eating|stop watching|stop playing|have too many|wait|pass up|refuse)
-    cure, melts, raving, grinned, beamed, smiling, laughing, giddy, buzzing, stoked
-    obsessing over, nerd, junkie, fiend, geek, fanatic, worships, treasures, devours, inhales
-    demolishes, polishes off, (goes|went) back for, (asks|asked) for seconds, begs for
+    never (says no|said no|fails|misses|turns down|refuses|tires of|gets tired of|gets bored of)
+    never (gets sick of|gets old|enough|too many|have too many|without), wont say no, wont miss
+    doesnt say no, doesnt shut up about, doesnt stop talking about, doesnt miss, wouldnt say no
+    wouldnt shut up about, wouldnt stop talking about, wouldnt miss, nothing beats, ❤, ♥, 🧡, 💛, 💚
+    💙, 💜, 💕, 💖, 💗, 😍, 🥰, 😋, 🤤, 🤩, 😊, 👍, 👌, 🫶, 💯, 🔥
+    (cant|cannot|can never) (resist|get enough|say no|live without|go wrong|stop eating)
+    (cant|cannot|can never) (stop watching|stop playing|have too many|wait|pass up|refuse), cure
+    melts, raving, grinned, beamed, smiling, laughing, giddy, buzzing, stoked, obsessing over
+    nerd, junkie, fiend, geek, fanatic, worships, treasures, devours, inhales, demolishes
+    polishes off, (goes|went) back for, (asks|asked) for seconds, begs for
     would (kill|die|sell me|do anything) for, (could|can) (spend|watch|eat|listen|sit)
     (cries|cried) laughing, laughs (until|till) she cries, in her element, highlight, a hit
     winner, safe bet, always a (yes|win|hit), instant yes, heart eyes, eyes light up, lifts her
@@ -207,7 +177,7 @@ export const cues: CueLists = {
     any excuse, (cant|cannot) have enough, never seen her (so happy|happier), die hard
     (itching|dying) to, asks for it, (cant|cannot) go a (day|week) without, little dance
     like a kid, could do it all day, knows by heart, steals mine
-    (goes|went) (feral|mental|gaga|weak) for, still talks about`,
+    (goes|went) (feral|mental|gaga|weak) for, still talks about, helps`,
   favourite: `
     favourite, favorite, fav, fave, favorit, go to, goto, usual, regular, order, signature
     top pick, best, number (one|1), #1, comfort, all time, of choice, preferred, dream, dreams of

@@ -3,9 +3,11 @@ import type { GrammarLists } from '../lists';
 export const grammar: GrammarLists = {
   contrast: `but, though, tho, although, however, yet, unless, whereas, unfortunately, sadly`,
   person: `
-    (her|his|my|their) (mum|mom|mam|mother|dad|father|gran|granny|grandma|nan|nana|grandad|grandpa|sister|brother|aunt|uncle|husband|wife|friend|best friend|parents|son|daughter|kids|family|mate|bestie|dog|cat)
-    niece, nephew, boss, colleague, coworker, roommate, flatmate, housemate, neighbour, neighbor
-    in law, someone else, everyone else, mine, i (love|like|prefer|adore|want)
+    (her|his|my|their) (mum|mom|mam|mother|dad|father|gran|granny|grandma|nan|nana|grandad)
+    (her|his|my|their) (grandpa|sister|brother|aunt|uncle|husband|wife|friend|best friend)
+    (her|his|my|their) (parents|son|daughter|kids|family|mate|bestie|dog|cat), niece, nephew, boss
+    colleague, coworker, roommate, flatmate, housemate, neighbour, neighbor, in law, someone else
+    everyone else, mine, i (love|like|prefer|adore|want)
     my (fav|fave|favourite|favorite|own|go to|order)`,
   self: `(when|if|whenever) (i|we), me to, us to, it when (i|we), that i`,
   when: `
@@ -17,9 +19,8 @@ export const grammar: GrammarLists = {
     hour, minute, min, daily, weekly, monthly, nightly, am, pm, oclock, summer, winter, autumn
     in the fall, season, january, february, march, april, june, july, august, september, october
     november, december, birthday, bday, anniversary, xmas, valentines, nite, arvo, wknd, lunchtime
-    teatime, (day|week|month|year|hour) later, christmas, easter, payday, (|at) bedtime
-    first thing, (most|some) (days|nights|mornings), all day, all year, sunday, night, morning
-    evening`,
+    teatime, christmas, easter, payday, (|at) bedtime, first thing
+    (most|some) (days|nights|mornings), all day, all year, sunday, night, morning, evening`,
   article: `a, an, the, those, these, some, any, our, that, this, your`,
   preposition: `
     to, of, for, from, with, w, w/, in, on, at, by, near, about, around, round, along, through
@@ -36,7 +37,9 @@ export const grammar: GrammarLists = {
     leave her, give her space, make her a, read to, cook for, babysit, listen, to listen
     just listen, sit with, being (|left), to be (|left), having her, getting her, to vent, to rant
     to talk, talk it, take the kids, take over, help (with|her)
-    (picking|dropping|driving|walking|meeting|calling|ringing|texting|telling|letting|holding|rubbing|brushing|braiding|stroking|scratching|warming|filling|washing|doing|painting|drying|packing|charging|carrying|playing with) her
+    (picking|dropping|driving|walking|meeting|calling|ringing|texting|telling|letting) her
+    (holding|rubbing|brushing|braiding|stroking|scratching|warming|filling|washing|doing) her
+    (painting|drying|packing|charging|carrying|playing with) her
     doing the (dishes|washing up|laundry|chores|school run|bins|ironing)
     me (cooking|doing|making|reading|playing|singing|bringing|taking|driving), ring her`,
   lightVerb: ``,
@@ -54,28 +57,26 @@ export const grammar: GrammarLists = {
     note to self, for no reason, no reason, just because, without (asking|being asked|her asking)
     unprompted, eating, drinking, buying, get her, bringing, take her, give her, send her
     receiving, going on, go (for|on), visit, see, wears, wearing, feeling, mom, u, ur, lowkey
-    highkey, legit, deffo, defo, prob, kinda, sorta, rlly, v, af, fr, big time, of course
-    of all time, by far, for sure, as well, at all, than ever, every (|single) time, for hours
-    one day, dad, father, mother, amma, mama, gran, granny, grandma, nan, bro, sis, wifey, babe
-    bae, soon, thoroughly, genuinely, actively, simply, above all, best of all, most of all
+    prob, kinda, sorta, v, big time, of course, of all time, by far, for sure, as well, at all
+    than ever, every (|single) time, for hours, one day, dad, father, mother, amma, mama, gran
+    granny, grandma, nan, bro, sis, soon, genuinely, simply, above all, best of all, most of all
     in particular, on top, papa, mummy, mommy, daddy, generally, very much, go, going, trying, own
-    heaps, exactly, precisely, pretty much, no joke, not kidding, no lie, no doubt, no surprise
-    direct quote, constantly, regularly, easily, clearly, properly, officially
-    (shed|hed|would) (pick|choose|go for), (has|got) to be, mam, mammy, nana, then, eats, drinks
-    buys, watches, listens to, plays, to play, to eat, to go to, to go, to see, to have, having
-    getting, a trip to, trip to, the odd, a good, a bit of, a nice, a cup of, cup of, a mug of
-    mug of, a pot of, mum, (she|he) (gets|says|said|has|picks|wears), going to watch, to watch
-    anything (by|with|from|about)`,
+    heaps, exactly, pretty much, constantly, regularly, easily
+    (shed|hed|would) (pick|choose|go for), (has|got) to be, mam, mammy, nana, then, eats, buys
+    listens to, plays, to play, to eat, to go to, to go, to see, to have, having, getting
+    a trip to, trip to, the odd, a good, a bit of, a nice, a cup of, cup of, a mug of, mug of
+    a pot of, mum, (she|he) (gets|says|said|has|picks|wears), going to watch, to watch
+    anything (by|with|from|about), (she|he|only|always|usually|to) drinks, watches`,
   particle: ``,
   variety: `
-    red, pink, blue, green, yellow, purple, white, black, brown, dark, gold, silver, raw, rare=raw
-    uncooked=raw, fried, deep fried=fried, greasy=fried, oily=fried, battered=fried, spicy
-    spice=spicy, sweet=sugar, sugary=sugar, sweetened=sugar, salty=salt, salted=salt, sour
-    acidic=sour, fatty, pickled=fermented, fermented, smoked, creamy=dairy, milky=dairy
-    cheesy=cheese, buttery=butter, nutty=nut, garlicky=garlic, fizzy=soda, scented=perfume
-    instant, Thai, Japanese, Korean, Chinese, Indian, Italian, French, Mexican, Vietnamese, Greek
-    Spanish, Turkish, Lebanese, Sichuan, Ethiopian, cured=cured meat, (crunchy|chewy)=hard food
-    (fiery|teekha)=spicy, tangy=sour, carbonated=soda, caffeinated=caffeine, boozy=alcohol`,
+    red, pink, blue, green, yellow, purple, white, black, brown, dark, gold, silver, raw
+    (rare|uncooked)=raw, fried, (deep fried|greasy|oily|battered)=fried, spicy
+    (spice|fiery|teekha)=spicy, (sweet|sugary|sweetened)=sugar, (salty|salted)=salt, sour
+    (acidic|tangy)=sour, fatty, pickled=fermented, fermented, smoked, (creamy|milky)=dairy
+    cheesy=cheese, buttery=butter, nutty=nut, garlicky=garlic, (fizzy|carbonated)=soda
+    scented=perfume, instant, Thai, Japanese, Korean, Chinese, Indian, Italian, French, Mexican
+    Vietnamese, Greek, Spanish, Turkish, Lebanese, Sichuan, Ethiopian, cured=cured meat
+    (crunchy|chewy)=hard food, caffeinated=caffeine, boozy=alcohol`,
   quality: `
     grey, gray, beige, navy, teal, turquoise, maroon, burgundy, emerald, sage, coral, nude, pastel
     neon, golden, rose gold=gold, light, pale, bright, colourful, colorful, sparkly, shiny, matte
@@ -89,25 +90,24 @@ export const grammar: GrammarLists = {
     crispy, gooey, runny, sticky, smooth, juicy, ripe, dry, well done, stir fried, grilled
     roasted, baked, steamed, boiled, poached, scrambled, toasted, glazed, stuffed, dipped, mixed
     loaded, skinny, shot, splash, scoop, flavour, flavor, flavoured, topping, style, brand
-    English, Belgian, Swiss, Isaan, Asian, Portuguese, Taiwanese, xtra, no bake, no alcoholic
-    glass of, bottle of, slice of, bowl of, box of, bunch of, bag of, pint of, plate of, bar of
-    tub of, jar of, pair of, piece of, (drowning|drowned|smothered|swimming|covered) in, corned
-    Cornish, Scottish, Irish, Welsh, German, Polish, Swedish, Dutch, Persian, Moroccan, Malaysian
-    Filipino, Indonesian, Jamaican, Cajun, Cantonese, Neapolitan, Sicilian, Basque, Peruvian
-    Brazilian, Burmese, Nepali, Sri Lankan, American, British, cryptic, enamel, wooden, knitted
-    woven, embroidered, pressed, beaded, velvet, cotton, satin, brass, copper, ivory, indigo
-    mauve, spiced, seared, braised, charred, caramelised, caramelized, candied, smashed, pulled
-    melty, flaky, fudgy, zesty, smoky, silky, frothy, filled, buttered, marinated, pocket, wide
-    round ones, square, oval, slim, hardcover, dotted, lined, unscented, lightly, splash of, wonky
-    dangly, dusted, melting, whipped, (iced|ice|cold|frozen|blended|chilled)=iced, steeped, skim
-    skimmed, semi skimmed, oven, pan fried, slow cooked, wood fired, thin crust, deep dish
-    sweet and sour, sweet and salty, proper, fat, burnt, builders, loose leaf, silly, scenic
-    country, coastal, early morning, late night, sunny, baby, lace, knit, woolly, wooly, folding
-    electric, wireless, portable, heated, printed, framed, personalised, paper, glass, cast iron
-    stainless, decent, spare, replacement, second, sheepskin, home grown, backyard, street
+    English, Belgian, Swiss, Isaan, Asian, Portuguese, Taiwanese, xtra, no bake, glass of
+    bottle of, slice of, bowl of, box of, bunch of, bag of, pint of, plate of, bar of, tub of
+    jar of, pair of, piece of, covered in, corned, Cornish, Scottish, Irish, Welsh, German, Polish
+    Swedish, Dutch, Persian, Moroccan, Malaysian, Filipino, Indonesian, Jamaican, Cajun, Cantonese
+    Neapolitan, Sicilian, Basque, Peruvian, Brazilian, Burmese, Nepali, Sri Lankan, American
+    British, cryptic, enamel, wooden, knitted, woven, embroidered, pressed, beaded, velvet, cotton
+    satin, brass, copper, ivory, indigo, mauve, spiced, seared, braised, charred, caramelised
+    caramelized, candied, smashed, pulled, melty, flaky, fudgy, zesty, smoky, silky, frothy
+    filled, buttered, marinated, pocket, wide, square, oval, slim, hardcover, dotted, lined
+    unscented, lightly, splash of, wonky, dangly, dusted, melting, whipped
+    (iced|ice|cold|frozen|blended|chilled)=iced, steeped, skim, skimmed, semi skimmed, oven
+    pan fried, slow cooked, wood fired, thin crust, deep dish, sweet and sour, sweet and salty
+    proper, fat, burnt, builders, loose leaf, silly, scenic, country, coastal, early morning
+    late night, sunny, baby, lace, knit, woolly, wooly, folding, electric, wireless, portable
+    heated, printed, framed, personalised, paper, glass, cast iron, stainless, decent, spare
+    replacement, second, sheepskin, home grown, backyard, street
     (gluten free|gf|wheat free|flourless)=gluten free
-    (dairy free|lactose free|non dairy|df)=dairy free, meat free=meat free, meatless=meat free
-    mock=meat free, Quorn=meat free
+    (dairy free|lactose free|non dairy|df)=dairy free, (meat free|meatless|mock|Quorn)=meat free
     (sugar free|sugarless|unsweetened|unsweet|no added sugar|zero sugar)=sugar free
     (alcohol free|non alcoholic|non alc|virgin|0.0|zero alcohol)=alcohol free
     (decaf|caffeine free)=decaf, sparkling, wedding, matching, hanging, trailing, spring, string
@@ -127,24 +127,22 @@ export const grammar: GrammarLists = {
     end, together, alone, ear, head, hair, nail, body, taste, sound, look, sight, touch, sip, cup
     bottle, can of, box, jar, tin, tube, pack, packet, bowl, plate, pot, bunch, pair, stall, stand
     van, truck, counter, keep, know, let, taking, sitting, looking, sit, talk, open, close, early
-    late, high, low, hard, easy, free, right, sure, great, perfect, serious, mildly, severely
-    slightly, strict, completely, amount, label, water, air, phone, online, money, price, else
-    anywhere, everywhere, somewhere, including, contains, made with, made of, activity, beat, miss
-    cut, world, rest, brother, uncle, aunt, auntie, grandchildren, son, daughter, szn, edition
-    volume, page, episode, line, menu, bucks, rainy, terrace, porch, yard, talking, biggest
-    actual, total, absolute, major, massive, different, certain, particular, specific, anyway
-    quick, quickly, fast, strongly, highly, extremely, several, each, another, such, onto, upon
-    itself, anybody, case, story, subject, topic, seems, means, according, known, knew, seen
-    taken, coming, start, pull, throw, catch, wait, move, sell, touching, smelling, thinking
-    cooked, young, older, younger, teen, teenager, adult, gets, got, goes, makes, made, takes
-    took, keeps, puts, says, said, comes, came, use, try, drop, mix, cream of, windows, loud, lane
-    point, heart, shop bought, top, share, add, added, served, minimum, max, half an, big one
-    ones, sets, pieces, has one, stays, brings, pop, rock, main, read, club, course, company, fair
-    ride, would, will, could, feel, fun, lovely, beautiful, best of, six, seven, eight, nine
-    couple, teaspoon, tsp, pump, dash, spoon, i, im, ive, my, me, myself, bar, date, leave, turn
-    better, finish, cheer, sends, sent, showed, tagged, mile, front, ages, whole, supermarket
-    petrol, servo, aisle, lot, wherever, far, help, straight, stash, rewatches, kids, grandkids
-    girls, boys, cousins, others, sides, edge, crusts, bits, strip, cubes, wedge, sticks, slices
-    layers, range, collection, version, shaped, print, stripes, sleeve, neckline, impossible, uni
-    space, shades, deep, kept, asks, cloudy, key, dyed, stripy, glittery, sunshine`,
+    late, high, low, hard, easy, free, right, sure, great, perfect, slightly, completely, amount
+    label, water, air, phone, online, money, price, else, anywhere, everywhere, somewhere
+    including, made with, made of, activity, beat, miss, cut, world, rest, brother, uncle, aunt
+    auntie, grandchildren, son, daughter, edition, page, episode, line, menu, rainy, terrace
+    porch, yard, talking, biggest, total, absolute, major, massive, different, certain, particular
+    specific, anyway, quick, quickly, fast, extremely, several, each, another, such, case, story
+    means, known, seen, taken, coming, start, pull, throw, catch, wait, move, sell, cooked, young
+    older, younger, gets, got, goes, makes, made, takes, took, keeps, puts, says, said, comes
+    came, use, try, drop, mix, cream of, windows, loud, lane, point, shop bought, top, share, add
+    added, served, minimum, max, half an, big one, ones, sets, pieces, has one, stays, brings, pop
+    rock, main, read, club, course, company, fair, ride, would, will, could, feel, fun, lovely
+    beautiful, best of, six, seven, eight, nine, couple, teaspoon, tsp, pump, dash, spoon, i, im
+    ive, my, me, myself, bar, date, leave, turn, better, finish, cheer, sends, sent, showed
+    tagged, mile, front, ages, whole, supermarket, petrol, servo, aisle, lot, wherever, far
+    straight, stash, rewatches, kids, grandkids, girls, boys, cousins, others, sides, edge, crusts
+    bits, strip, cubes, wedge, sticks, slices, layers, range, collection, version, shaped, print
+    stripes, sleeve, neckline, impossible, uni, space, shades, deep, kept, asks, cloudy, key, dyed
+    stripy, glittery, sunshine`,
 };

@@ -9,21 +9,18 @@ export const labels: TopicLists = {
   restaurant: `
     resto, eatery, place to eat, dinner spot, lunch spot, brunch spot, a restaurant, a diner
     a bistro`,
-  treat: `
-    bakes, dessert=dessert, pudding=dessert, pud=dessert, sweet treat=dessert, baked goods=bakery`,
+  treat: `bakes, (dessert|pudding|pud|sweet treat)=dessert, baked goods=bakery`,
   snack: `snack, nibbles, munchies`,
   fruit: `fruit=fruit`,
-  drink: `beverage, brew, bar order, cafe order, fizz`,
-  alcohol: `tipple=alcohol, nightcap=alcohol`,
-  flower: `bloom=flower, bouquet=flower, flower=flower`,
+  drink: `beverage, brew, fizz, drink`,
+  alcohol: `(tipple|nightcap)=alcohol`,
+  flower: `(bloom|bouquet|flower)=flower`,
   music: `
     wedding dance, song, tune, music, album, band, singer, artist, playlist, anthem, karaoke song
-    first dance, musician, rapper, composer, singalong, earworm, ringtone, karaoke (pick|number)
-    (shower|hype|gym|car|road trip|kitchen|driving|running|party) (song|anthem|playlist), track
-    our song`,
+    first dance, musician, rapper, composer, singalong, track, our song`,
   screen: `
     film, movie, tv, series, programme, drama, channel, youtuber, Netflix, telly, soap opera
-    box set, comfort watch, boxset, flick, tv show, show`,
+    box set, boxset, flick, tv show, show`,
   book: `author, writer, poem, poet, book series, a book, a novel`,
   gift: `accessory, keepsake, souvenir, stocking (filler|stuffer|idea), pressie, a gift, a present`,
   motif: `character`,
@@ -34,7 +31,7 @@ export const labels: TopicLists = {
     hobby, pastime, free time, spare time, day off, downtime, for fun, sport=sport
     exercise=exercise, a workout=exercise, a class, a workshop, a lesson`,
   game: `game`,
-  sweets: `sweets=dessert, sweeties=dessert, lollies=candy`,
+  sweets: `(sweets|sweeties)=dessert, lollies=candy`,
   style: `colour, color, scent, pattern, aesthetic, smell`,
   sport: `team`,
   ingredient: `(veg|veggie|vegetable|greens)=vegetable, sauce, dip`,

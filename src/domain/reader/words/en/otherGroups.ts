@@ -5,7 +5,8 @@ export const otherGroups: GroupLists = {
   lily: `stargazer, calla`,
   perfume: `
     candle, incense, diffuser, essential oils, bath bombs, wax melts, Yankee Candle
-    Bath and Body Works, Lush, air freshener`,
+    Bath and Body Works, Lush, air freshener
+    (strong smells|strong scents|anything scented|fragranced|perfumed)=perfume`,
   jewellery: `
     earrings, hoops, studs, necklace, pendant, locket, bracelet, bangle, anklet, ring, brooch`,
   wool: `cashmere, merino, mohair, yarn`,
@@ -25,7 +26,9 @@ export const otherGroups: GroupLists = {
     tower, lookout, gondola, chairlift, London Eye, CN Tower, skydeck, glass floor
     suspension bridge, abseiling, high ropes, Go Ape, via ferrata, treetop`,
   'deep water': `open water=deep water, swimming, diving, scuba, snorkelling, surfing, boat, pool`,
-  boat: `cruise, ferry, sailing, kayaking, paddleboarding, yacht, canoeing, rowing, whale watching`,
+  boat: `
+    cruise, ferry, sailing, kayaking, paddleboarding, yacht, canoeing, rowing, whale watching
+    paddle boarding`,
   'car ride': `road trip`,
   flying: `helicopter, hot air balloon`,
   crowds: `
@@ -33,7 +36,8 @@ export const otherGroups: GroupLists = {
     parade, mosh pit, state fair`,
   noise: `
     fireworks, concert, nightclub, rave, clubbing, live (music|bands), festival, drums, speedway
-    (loud music|loud places)=noise`,
+    (loud music|loud places)=noise, (anywhere|anything|somewhere|too|nothing|nowhere) loud=noise
+    mosh pit, stadium, loud`,
   darkness: `caves, haunted house`,
   beach: `snorkelling, scuba, surfing, cruise`,
   horror: `haunted house, zombie, Halloween, Conjuring, Stephen King, slasher, ghost tour`,
@@ -49,14 +53,15 @@ export const otherGroups: GroupLists = {
     running, tennis, badminton, padel, pickleball, squash, football, basketball, volleyball
     netball, softball, skiing, snowboarding, skating, skateboarding, rollerblading, climbing
     bouldering, trampolining, horse riding, CrossFit, weights, boxing, zumba, surfing, golf
-    bowling, jumping=high impact, (|heavy )lifting=weights, contact sport, impact=high impact`,
+    bowling, (jumping|impact)=high impact, (|heavy )lifting=weights, contact sport`,
   'leg exercise': `
     high impact, hike, long walk, dancing, cycling, spin class, barre, snowshoeing, curling
     rambling, mountains`,
   'arm exercise': `
     tennis, badminton, padel, pickleball, squash, table tennis, volleyball, basketball, netball
     softball, golf, bowling, climbing, bouldering, boxing, weights, CrossFit, kayaking, canoeing
-    rowing, paddleboarding, surfing, swimming, archery, cycling, yoga`,
+    rowing, paddleboarding, surfing, swimming, archery, cycling, yoga, axe throwing
+    paddle boarding, darts`,
   running: `parkrun, marathon`,
   dancing: `zumba, tango, clubbing`,
   'hot soak': `sauna, onsen, hot springs, hot tub, hot yoga`,
@@ -70,12 +75,13 @@ export const otherGroups: GroupLists = {
   sun: `sunbathing, beach, tanning, sunbed`,
   smoke: `bonfire, campfire, incense, cigarette, shisha, cigar`,
   swimming: `pool, lido, diving, scuba, snorkelling, surfing, water park`,
-  'long walk': `(stairs|steps|climbing steps|climbing stairs|steep|uphill)=long walk, Camino`,
+  'long walk': `
+    (stairs|steps|climbing steps|climbing stairs|steep|uphill)=long walk, Camino, sightseeing`,
   surprise: `turn up`,
   'contact sport': `
     football, basketball, netball, boxing, judo, karate, jiu jitsu, bjj, taekwondo, muay thai
     roller derby, five a side, 5 a side, beer league, shinny, camogie, touch footy
-    playing (rugby|hockey|footy)`,
+    playing (rugby|hockey|footy), contact sport`,
   handicraft: `
     knitting, crochet, pottery, sewing, embroidery, cross stitch, quilting, piano, guitar, ukulele
     violin, woodworking`,
@@ -84,12 +90,12 @@ export const otherGroups: GroupLists = {
   'flashing lights': `
     (strobe|strobe lights|lasers|laser show|light show)=flashing lights, nightclub, clubbing, rave
     edm, concert, arcade`,
-  chlorine: `pool, lido, hot tub, water park, laps, aqua aerobics`,
-  screens: `video games, gaming, screen time=screens`,
+  chlorine: `pool, lido, hot tub, water park, laps, aqua aerobics, chlorine`,
+  screens: `video games, gaming, screen time=screens, screens`,
   shopping: `mall, thrifting, window shopping`,
   nickel: `(costume|cheap) jewellery, earrings, hoops`,
   dust: `plushie, thrifting`,
-  fire: `candle, bonfire, campfire, fireworks`,
+  fire: `candle, bonfire, campfire, fireworks, fire, (flames|open flame)=fire`,
   horse: `horse riding, races, rodeo`,
   red: `
     merlot, malbec, pinot noir, rioja, shiraz, cabernet, chianti, beaujolais, zinfandel
@@ -97,5 +103,16 @@ export const otherGroups: GroupLists = {
   white: `
     chardonnay, riesling, sauvignon, sauvignon blanc, sauv blanc, sav blanc, pinot grigio
     pinot gris, albarino, sancerre, chablis, picpoul, glass of white`,
-  gardening: `(kneeling|digging|weeding)=gardening, allotment`,
+  gardening: `(kneeling|digging|weeding|bending)=gardening, allotment`,
+  spectating: `
+    watching, watch, watches, to watch, telly, tv, radio, fan, supports, follows, season ticket
+    final`,
+  'fall risk': `
+    contact sport, horse riding, skiing, snowboarding, skating, rollerblading, skateboarding
+    climbing, bouldering, trampolining, cycling, motorbike, surfing, sledging`,
+  zoo: `aquarium, petting zoo, SeaWorld, circus`,
+  grass: `picnic, grass`,
+  feathers: `down (pillow|duvet|jacket)`,
+  performer: `band, singer, artist, musician, rapper, composer, album`,
+  bee: `beekeeping`,
 };

@@ -5,92 +5,104 @@ export const pastimes: TopicLists = {
     jazz, blues music, soul music, indie, kpop, k pop=kpop, jpop, city pop, hip hop, rap, r&b, rnb
     reggae, techno, edm, disco, death metal<metal, punk, country music, classical, opera, lofi
     lo fi, bossa nova, motown, ballads, showtunes, soundtrack, Taylor Swift, Beyonce, Adele
-    Coldplay, BTS, GOT7, AC/DC, Panic! At The Disco, Blackpink, ABBA, Beatles, Ed Sheeran
-    Harry Styles, Bruno Mars, Billie Eilish, Fleetwood Mac, Lana Del Rey, Arctic Monkeys, Hozier
-    SZA, Laufey, (rock|pop|folk|gospel|trad|worship) music, classic rock, heavy metal, bluegrass
-    gospel, hymns, oldies, northern soul, afrobeats, reggaeton, ghazals, Elvis, Dolly Parton
-    Shania Twain, Celine Dion, Whitney Houston, Elton John, Rod Stewart, Neil Diamond
-    Cliff Richard, Tom Jones, Frank Sinatra, Michael Buble, Andre Rieu, Andrea Bocelli
-    Bruce Springsteen, Springsteen, Bob Dylan, Joni Mitchell, Leonard Cohen, Stevie Wonder
-    Stevie Nicks, David Bowie, Bee Gees, Take That, Westlife, Oasis, Spice Girls, Kylie
-    Robbie Williams, Tragically Hip, George Strait, Johnny Cash, Zach Bryan, Chris Stapleton
-    Kacey Musgraves, Noah Kahan, Olivia Rodrigo, Sabrina Carpenter, Chappell Roan, Dua Lipa
-    Lady Gaga, Rihanna, Bad Bunny, Frank Ocean, Amy Winehouse, Lewis Capaldi, Sam Fender
-    Crowded House, Cold Chisel, Jay Chou`,
+    Coldplay, BTS, GOT7, AC/DC, Blackpink, ABBA, Beatles, Ed Sheeran, Harry Styles, Bruno Mars
+    Billie Eilish, Fleetwood Mac, Lana Del Rey, Arctic Monkeys, Hozier, SZA, Laufey
+    (rock|pop|folk|gospel|trad|worship) music, classic rock, heavy metal, bluegrass, gospel, hymns
+    oldies, northern soul, afrobeats, reggaeton, ghazals, Elvis, Dolly Parton, Shania Twain
+    Celine Dion, Whitney Houston, Elton John, Rod Stewart, Neil Diamond, Cliff Richard, Tom Jones
+    Frank Sinatra, Michael Buble, Andre Rieu, Andrea Bocelli, Bruce Springsteen, Springsteen
+    Bob Dylan, Joni Mitchell, Leonard Cohen, Stevie Wonder, Stevie Nicks, David Bowie, Bee Gees
+    Take That, Westlife, Oasis, Spice Girls, Kylie, Robbie Williams, Tragically Hip, George Strait
+    Johnny Cash, Zach Bryan, Chris Stapleton, Kacey Musgraves, Noah Kahan, Olivia Rodrigo
+    Sabrina Carpenter, Chappell Roan, Dua Lipa, Lady Gaga, Rihanna, Bad Bunny, Frank Ocean
+    Amy Winehouse, Lewis Capaldi, Sam Fender, Crowded House, Cold Chisel, Jay Chou
+    (drum and bass|dnb|dubstep|trance|house music)<edm`,
   audio: `
     a podcast, a audiobook, true crime podcasts, the Archers, Desert Island Discs, Radio (2|4)
     NPR`,
   screen: `
     anime, kdrama, k drama=kdrama, cdrama, romcom, rom com=romcom, comedy, sitcom, cartoon
-    documentary, horror, slasher<horror, gore<horror, zombie, ghost<horror, thriller, true crime
-    sci fi, period drama, reality (tv|show), (trash|rubbish) (tv|telly), Ghibli, Studio Ghibli
-    Pixar, Marvel, Star Wars, Les Miserables, Despicable Me, Horrible Histories, Harry Potter
-    Bake Off, Gilmore Girls, Bridgerton, Breaking Bad, Walking Dead, Killing Eve, Stranger Things
-    Love Island, Love Actually, Spirited Away, videos, vlogs, bloopers
-    crime (drama|show|series|documentary|podcast), Strictly, (Corrie|Coronation Street)
-    EastEnders, Emmerdale, Call the Midwife, Downton Abbey, Antiques Roadshow, Gardeners World
-    Midsomer Murders, Gogglebox, Taskmaster, The Traitors, The Chase, Jeopardy, Wheel of Fortune
-    Survivor, MasterChef, MAFS, The Bachelor, Real Housewives, Drag Race, Greys Anatomy
-    Schitts Creek, Derry Girls, Ted Lasso, Outlander, Doctor Who, Bluey, Mamma Mia, Dirty Dancing
-    Lord of the Rings, Hallmark movies, Bollywood, telenovelas, quiz shows
-    (scary|horror) (films|movies)=horror`,
+    documentary, horror, (slasher|gore|ghost)<horror, zombie, thriller, true crime, sci fi
+    period drama, reality (tv|show), (trash|rubbish) (tv|telly), Ghibli, Studio Ghibli, Pixar
+    Marvel, Star Wars, Les Miserables, Harry Potter, Bake Off, Gilmore Girls, Bridgerton
+    Breaking Bad, Walking Dead, Stranger Things, Love Island, Love Actually, Spirited Away, videos
+    vlogs, bloopers, crime (drama|show|series|documentary|podcast), Strictly
+    (Corrie|Coronation Street), EastEnders, Emmerdale, Call the Midwife, Downton Abbey
+    Antiques Roadshow, Gardeners World, Midsomer Murders, Gogglebox, Taskmaster, The Traitors
+    The Chase, Jeopardy, Wheel of Fortune, Survivor, MasterChef, MAFS, The Bachelor
+    Real Housewives, Drag Race, Greys Anatomy, Schitts Creek, Derry Girls, Ted Lasso, Outlander
+    Doctor Who, Bluey, Mamma Mia, Dirty Dancing, Lord of the Rings, Hallmark movies, Bollywood
+    telenovelas, quiz shows, (scary|horror) (films|movies)=horror`,
   sport: `
     Arsenal, Liverpool, Man (United|Utd|City), Chelsea, Spurs, Celtic
-    the (Leafs|Habs|Oilers|Canucks|Jays|Raptors|Yankees|Red Sox|Cubs|Dodgers|Astros|Braves|Packers|Steelers|Chiefs|Lakers|Matildas)
-    F 1, Formula 1, the footy=football, rugby, cricket, hockey, baseball, AFL, NRL, NFL, GAA
-    hurling, Wimbledon, wrestling
-    a (hockey|football|baseball|basketball|rugby|cricket|footy|ball) (game|match)`,
+    the (Leafs|Habs|Oilers|Canucks|Jays|Raptors|Yankees|Red Sox|Cubs|Dodgers|Astros|Braves)
+    the (Packers|Steelers|Chiefs|Lakers|Matildas), F 1, Formula 1, the footy=football, AFL, NRL
+    NFL, GAA, Wimbledon, wrestling, (rugby|cricket|hockey|hurling)<contact sport
+    baseball<high impact
+    a (hockey|football|baseball|basketball|rugby|cricket|footy|ball) (game|match)<stadium`,
   book: `
     poetry, manga, comics, webtoon, fiction, non fiction, nonfiction, fantasy, romantasy
     murder mystery, whodunnit, memoir, biography, cookbook, paperback, hardback, magazine
     Murakami, Jane Austen, Agatha Christie, Pride and Prejudice, (cosy|cozy) crime
     crime (novels|fiction)`,
   activity: `
-    a walk, walking=walk, a stroll<walk, strolling<walk, wandering, browsing, exploring, a hike
-    hiking=hike, trekking=hike, camping, glamping<camping, a picnic, running, jogging=running
-    parkrun, a marathon, cycling, biking=cycling, a bike ride=cycling, swimming, a swim=swimming
-    surfing, kayaking, paddleboarding, paddle boarding, sailing, boat, a boat (trip|ride), a ferry
-    fishing, climbing, rock climbing=climbing, bouldering, ziplining, skating
-    (ice|roller) skating, horse riding, yoga, pilates, zumba, barre, boxing, tennis, badminton
-    padel, pickleball, golf, (mini|crazy) golf, football, soccer=football, basketball, volleyball
-    netball, bowling, dancing, singing, karaoke, taking (photos|pictures), shopping
+    a walk, walking=walk, a (stroll|wander|ramble)<walk, strolling<walk, wandering, browsing
+    exploring, a hike, (hiking|trekking|bushwalking)=hike, camping, glamping<camping, a picnic
+    running, jogging=running, parkrun, a marathon, cycling, biking=cycling, a bike ride=cycling
+    swimming, a swim=swimming, surfing, kayaking, paddleboarding, paddle boarding, sailing, boat
+    a boat (trip|ride), a ferry, fishing, climbing, rock climbing=climbing, bouldering, ziplining
+    skating, (ice|roller) skating, horse riding, yoga, pilates, zumba, barre, boxing, tennis
+    badminton, padel, pickleball, golf, (mini|crazy) golf, football, soccer=football, basketball
+    volleyball, netball, bowling, dancing, singing, karaoke, taking (photos|pictures), shopping
     window shopping, thrifting, antiquing, cafe hopping, people watching, bird watching
     birdwatching, stargazing, star gazing, sunbathing, (strawberry|apple|berry|fruit) picking
     wine tasting, feeding the ducks<bird, a drive=car ride, driving=car ride, a car ride
-    a motorbike, a motorcycle=motorbike, a movie night, a film night, a game night, a quiz night
-    a pizza night, a taco night, a movie marathon<movie night, a pub quiz, trivia, a spa day
-    a day trip, a bonfire, a campfire, party, clubbing, a manicure, a pedicure, a mani pedi
-    a facial, a blanket fort, a pillow fort, a date nite<date night, a sleepover, a staycation
-    salsa dancing<dancing, line dancing<dancing, archery, go karting, axe throwing, trampolining
-    foraging, beachcombing, rock pooling, geocaching, decorating, tie dye, candle making
-    wild swimming, a dog walk, dog spotting, rollerblading, skateboarding, spin class, reformer
-    sightseeing, house hunting, charity shopping, tufting, linocut, collage, upcycling, tai chi
-    rowing, canoeing, rambling, pottering, tango, swing dancing<dancing, slow dancing<dancing
-    sledging, kite flying, unboxing, a run=running, a jog=running, a spin<car ride, a wander<walk
-    a ramble<walk, a bushwalk=hike, bushwalking=hike, hillwalking<hike, hill walking<hike
-    fell walking<hike, a trail<hike, trail running<running
-    a (sea|ocean|cold water) (swim|dip)<swimming, (sea|ocean|open water) swimming<swimming
-    laps<swimming, aqua aerobics<swimming, (set|ballroom|ceilidh|square|tap) dancing<dancing
-    a (ceili|ceilidh)<dancing, (two stepping|ballroom|bachata|jiving)<dancing, a dance=dancing
-    CrossFit, weights, weightlifting<weights, kickboxing<boxing, hot yoga, squash, lawn bowls
-    curling, snowshoeing, (cross country skiing)<skiing, skiing, snowboarding
-    tobogganing<sledging, tubing, softball, frisbee, horseback riding=horse riding
-    op shopping<thrifting, (garage|yard|estate) sales, crabbing, whale watching
-    a (bbq|fire) in the garden<bonfire, a fire pit<bonfire, a book club, a quiz, a trivia night
-    a (foot|fish) spa<spa, a blow dry, a paint and sip, a Sunday drive<car ride, a chat
-    a catch up, a phone call, a video call, FaceTime, quality time, gambling, the pokies<gambling
-    the slots<gambling, snorkelling, snorkeling=snorkelling, videoke=karaoke, a date night
-    a long walk
-    (quad biking|atv|dirt biking|snowmobiling|jet skiing|white water rafting|rafting|mountain biking|wakeboarding|water skiing)<thrill ride+high impact
-    (five a side|5 a side|touch footy|beer league|shinny|ultimate frisbee|camogie|hiit|boot camp|bootcamp|step class|jazzercise|aerobics|roller derby|judo|karate|jiu jitsu|bjj|taekwondo|muay thai|gymnastics)<high impact
-    a (5 k|10 k|half marathon|fun run|triathlon)<running
-    (munro bagging|munros|backpacking|tramping)<hike, (peloton|spinning)<cycling
-    island hopping<boat, a (pub|bar) crawl<pub, (beer|whisky|gin) tasting<alcohol
-    ice fishing<fishing, fly fishing<fishing, hunting, metal detecting, mudlarking, plane spotting
-    train spotting, ukay ukay<thrifting, a tan<sunbathing, tanning<sunbathing
-    (garba|bhangra|bharatanatyam|hula|flamenco|lindy hop|polka)<dancing
-    (lash extensions|lash lift)<lashes, (gel nails|acrylics|shellac)<manicure, (henna|mehndi)
-    figure skating<skating, playing (rugby|hockey|footy), abseiling, betting, pitch and putt<golf`,
+    a motorbike, a (motorcycle|scooter|moped|two wheeler)=motorbike, a movie night, a film night
+    a game night, a quiz night, a pizza night, a taco night, a movie marathon<movie night
+    a pub quiz, trivia, a spa day, a day trip, a bonfire, a campfire, party, clubbing, a manicure
+    a pedicure, a mani pedi, a facial, a blanket fort, a pillow fort, a sleepover, a staycation
+    (salsa dancing|line dancing|swing dancing|slow dancing|two stepping|ballroom)<dancing
+    (bachata|jiving|garba|bhangra|bharatanatyam|hula|flamenco|lindy hop|polka)<dancing, archery
+    go karting, axe throwing, trampolining, foraging, beachcombing, rock pooling, geocaching
+    decorating, tie dye, candle making, wild swimming, a dog walk, rollerblading, skateboarding
+    spin class, reformer, sightseeing, charity shopping, tufting, linocut, collage, upcycling
+    tai chi, rowing, canoeing, rambling, pottering, tango, sledging, kite flying
+    a (run|jog)=running, a (spin|Sunday drive)<car ride, a bushwalk=hike
+    (hillwalking|hill walking|fell walking|munro bagging|munros|backpacking|tramping)<hike
+    a trail<hike, trail running<running, a (sea|ocean|cold water) (swim|dip)<swimming
+    (sea|ocean|open water) swimming<swimming
+    (laps|aqua aerobics|cold plunge|ice bath|polar dip|front crawl|lengths|aquafit)<swimming
+    (water aerobics|lane swim|water slides)<swimming
+    (set|ballroom|ceilidh|square|tap) dancing<dancing, a (ceili|ceilidh)<dancing, a dance=dancing
+    CrossFit, weights, (weightlifting|deadlifts|kettlebells|powerlifting|squats)<weights
+    kickboxing<boxing, hot yoga, squash, lawn bowls, curling, snowshoeing
+    cross country skiing<skiing, skiing, snowboarding, tobogganing<sledging, tubing, softball
+    frisbee, horseback riding=horse riding, (op shopping|ukay ukay)<thrifting
+    (garage|yard|estate) sales, crabbing, whale watching, a fire pit<bonfire, a book club, a quiz
+    a trivia night, a (foot|fish) spa<spa, a blow dry, a paint and sip, a chat, a catch up
+    a phone call, a video call, FaceTime, quality time, gambling, the (pokies|slots)<gambling
+    snorkelling, snorkeling=snorkelling, videoke=karaoke, a date night, a long walk
+    (quad biking|atv|dirt biking|snowmobiling|jet skiing)<thrill ride+high impact
+    (white water rafting|rafting|mountain biking|wakeboarding)<thrill ride+high impact
+    water skiing<thrill ride+high impact
+    (five a side|5 a side|touch footy|beer league|shinny|ultimate frisbee|camogie)<high impact
+    (hiit|boot camp|bootcamp|step class|jazzercise|aerobics|roller derby|judo)<high impact
+    (karate|jiu jitsu|bjj|taekwondo|muay thai|gymnastics)<high impact
+    a (5 k|10 k|half marathon|fun run|triathlon)<running, (peloton|spinning)<cycling
+    (island hopping|deep sea fishing|punting|pontoon|boating|narrowboat)<boat
+    a (pub|bar) crawl<pub, (beer|whisky|gin) tasting<alcohol, (ice fishing|fly fishing)<fishing
+    hunting, metal detecting, mudlarking, plane spotting, train spotting, a tan<sunbathing
+    tanning<sunbathing, (lash extensions|lash lift)<lashes, (gel nails|acrylics|shellac)<manicure
+    (henna|mehndi), figure skating<skating, playing (rugby|hockey|footy), abseiling, betting
+    pitch and putt<golf, (box|backyard|club) cricket<high impact
+    (pickup|ball|pond|rec) (hockey|basketball|soccer)<contact sport
+    (Harley|Vespa|Enfield|Ducati|pillion)<motorbike, a trail ride<horse riding
+    (riding lessons|dressage|show jumping|barrel racing|pony trekking|mucking out)<horse riding
+    (clay|skeet|target) shooting<noise, (club nights|dj sets)<clubbing
+    (aerial silks|aerial hoop|pole fitness|dragon boat)<arm exercise
+    motocross<motorbike+high impact
+    (hot air ballooning|zip line|zip wire|ski lift|parasailing|gliding)<heights
+    aromatherapy<perfume`,
   hobby: `
     piano, guitar, ukulele, violin, painting, drawing, sketching, colouring, coloring
     watercolour painting, calligraphy, pottery, knitting, crochet, crocheting=crochet, sewing
@@ -111,18 +123,18 @@ export const pastimes: TopicLists = {
     a jigsaw, a puzzle, a jigsaw puzzle=jigsaw, the crossword, sudoku, Wordle, a word search
     Spelling Bee`,
   place: `
-    the beach, the sea=beach, the seaside=beach, the ocean=beach, the coast=beach, the lake
-    the river, the waterfall, the mountains, the forest, the woods=forest, the countryside
-    the park, the garden, the (botanical|botanic) garden, the zoo, the aquarium, a farm, a museum
-    a gallery, the planetarium, a bookshop, a bookstore=bookshop, a book (shop|store)=bookshop
-    the market, the (farmers|night|flea|flower|floating) market, the mall, a thrift shop
-    a thrift store, a charity store, a antique shop, a antique store, a record shop
-    a record store, a vintage shop, a vintage store, the garden (centre|center), IKEA, Muji, Daiso
-    Target, Costco, Sephora, a cafe, a coffee shop=cafe, the pub, a rooftop, a rooftop bar
-    a nightclub, a vineyard, a winery, a brewery, the cinema, a (theme|amusement) park
-    a water park, the funfair, roller coasters, rollercoasters=roller coasters, the ferris wheel
-    a cable car, the arcade, a escape room, a haunted house, a spa, a sauna, a onsen, hot springs
-    the pool, the gym, the temple, church, caves, a photo booth, a observation deck, the pier
+    the beach, the (sea|seaside|ocean|coast)=beach, the lake, the river, the waterfall
+    the mountains, the forest, the woods=forest, the countryside, the park, the garden
+    the (botanical|botanic) garden, the zoo, the aquarium, a farm, a museum, a gallery
+    the planetarium, a bookshop, a bookstore=bookshop, a book (shop|store)=bookshop, the market
+    the (farmers|night|flea|flower|floating) market, the mall, a thrift shop, a thrift store
+    a charity store, a antique shop, a antique store, a record shop, a record store
+    a vintage shop, a vintage store, the garden (centre|center), IKEA, Muji, Daiso, Target, Costco
+    Sephora, a cafe, a coffee shop=cafe, the pub, a rooftop, a rooftop bar, a nightclub
+    a vineyard, a winery, a brewery, the cinema, a (theme|amusement) park, a water park
+    the funfair, roller coasters, rollercoasters=roller coasters, the ferris wheel, a cable car
+    the arcade, a escape room, a haunted house, a spa, a sauna, a onsen, hot springs, the pool
+    the gym, the temple, church, caves, a photo booth, a observation deck, the pier
     a (steam|heritage) railway, a stately home, a castle, a lighthouse, a cathedral, the allotment
     the harbour, the canal, a orchard, a meadow, a nature reserve, a tea room, a tearoom
     a drive in, the stadium, the ice rink, the bowling alley, the lido, a food (court|hall)
@@ -132,24 +144,26 @@ export const pastimes: TopicLists = {
     the library, a cat cafe, Bunnings, Kmart, TK Maxx, TJ Maxx, HomeGoods, HomeSense, Trader Joes
     Hobby Lobby, Waterstones, John Lewis, National Trust, Kew, a hot tub, a jacuzzi=hot tub
     a steam room<sauna, a lookout, the cliffs, the old town
-    a (wine|cocktail|dive|jazz|whisky) bar<pub, a hill<long walk, the moors<hike, the fells<hike
-    the ocean baths<swimming, the hot pools<hot springs, the gorge, the glen, the trailhead<hike
-    the summit<hike, a driving range<golf, the golf course<golf, the rink<skating
+    a (wine|cocktail|dive|jazz|whisky) bar<pub, a hill<long walk
+    the (moors|fells|trailhead|summit)<hike, the ocean baths<swimming, the hot pools<hot springs
+    the gorge, the glen, a driving range<golf, the golf course<golf, the rink<skating
     the climbing (gym|wall)<climbing, the (ski hill|slopes)<skiing, a distillery<alcohol
     a cellar door<wine, a beer garden<beer
-    (Alton Towers|Thorpe Park|Six Flags|Cedar Point|Wonderland|Luna Park|Universal Studios)<theme park
-    mass<church`,
+    (Alton Towers|Thorpe Park|Six Flags|Cedar Point|Wonderland|Luna Park)<theme park
+    Universal Studios<theme park, mass<church, a trampoline park<trampolining
+    the thermal (pools|baths)<hot springs
+    (The Shard|Sky Garden|Space Needle|Eiffel Tower)<heights, (Napa|Barossa|Hunter Valley)<wine`,
   event: `
     a concert, a gig=concert, live (music|jazz|bands), a festival, stand up comedy, the theatre
     the theater=theatre, the ballet, a musical, a exhibition, a craft fair, a fete, a matinee
     the (pantomime|panto), a open mic, a comedy (club|night|show), a car boot sale, a rodeo
     the state fair, a Christmas market, the races, fireworks, a rave, a parade, a ghost tour
-    a trad session`,
+    a trad session, (monster trucks|NASCAR|speedway|drag racing|air show)<noise
+    the (Melbourne Cup|Grand National|Kentucky Derby)<races`,
   sight: `
     the sunset, the sunrise, golden hour, the moon, the full moon, stars, the sky, the night sky
     clouds, rainbows, the rain, the (smell|sound) of rain, snow, fireflies, city lights
-    Christmas lights, autumn leaves, cherry blossom=sakura, sakura, waves, views, nature
-    crashing waves<waves`,
+    Christmas lights, autumn leaves, cherry blossom=sakura, sakura, waves, views, nature`,
   trip: `
     Japan, Tokyo, Kyoto, Osaka, Hokkaido, Fuji, Korea, Seoul, Jeju, Taiwan, China, Hong Kong
     Singapore, Vietnam, Laos, Bali, Maldives, India, Nepal, Bhutan, Sri Lanka, Thailand, Bangkok
@@ -170,13 +184,13 @@ export const pastimes: TopicLists = {
     PEI, the Yukon, Yellowstone, Yosemite, the Grand Canyon, Nashville, New Orleans, Vegas
     Graceland, Disney World, Route 66, the Camino, the Orient Express, the fjords, the pyramids`,
   gesture: `
-    a hug, a bear hug<hug, snuggles<hug, a kiss, a forehead kiss, a massage
+    a hug, a (bear hug|cwtch)<hug, snuggles<hug, a kiss, a forehead kiss, a massage
     a (back|foot|head|shoulder|neck|belly) rub<massage, a backrub<massage
     (back|head) (scratches|scritches|pats), tickles, reassurance, encouragement, a pep talk
     a goodnight call, (breakfast|coffee|tea) in bed, a packed lunch, a lift home, a bedtime story
     picking (her|him) up, a (hand|leg|scalp) (rub|massage)<massage
-    a (back|foot|head|shoulder|neck) massage<massage, a cuddle=hug, a cwtch<hug, a lift to work
-    a hot water bottle, a good laugh`,
+    a (back|foot|head|shoulder|neck) massage<massage, a cuddle=hug, a lift to work
+    a hot water bottle`,
   message: `
     memes, puns, (dad|bad|silly|stupid|terrible) (jokes|puns), jokes
     a good (morning|night) (text|message), a goodnight (text|message), a voice (note|message)
@@ -185,10 +199,10 @@ export const pastimes: TopicLists = {
     (cat|dog|funny|animal|baby) (videos|clips|reels), TikToks`,
   favour: `
     holding hands, hand holding, a (clean|tidy) (house|kitchen|flat), surprise, surprised=surprise
-    (fresh|clean) sheets, hugging=hug, cuddling=hug, spooning, cleaning, tidying`,
+    (fresh|clean) sheets, (hugging|cuddling)=hug, spooning, cleaning, tidying`,
   rest: `
     alone time, time alone, me time, quiet time, quiet, peace and quiet, silence, a nap, napping
     a lie in, sleeping in, a early night, a sleep in<lie in, a lie down, sleep, sleeping
     some space`,
-  bath: `a bath, a bubble bath<bath, a soak<bath, a hot shower`,
+  bath: `a bath, a (bubble bath|soak)<bath, a hot shower`,
 };

@@ -5,6 +5,7 @@ import { otherGroups } from './otherGroups';
 import { pastimes } from './pastimes';
 import { treats } from './treats';
 
+export { conditions } from './conditions';
 export { cues } from './cues';
 export { grammar } from './grammar';
 export { labels } from './labels';

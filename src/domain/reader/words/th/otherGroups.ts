@@ -1,11 +1,13 @@
 import type { GroupLists } from '../lists';
 
 export const otherGroups: GroupLists = {
-  flower: `เกสร=flower, ละอองเกสร=flower`,
+  flower: `(เกสร|ละอองเกสร)=flower`,
   dog: `ปอม, ชิวาวา`,
   heights: `
     (ความสูง|ที่สูง)=heights, ตึกสูง, จุดชมวิว, สะพานแขวน, หน้าผา, ปีนเขา, ปีนผา, ยอดดอย, ชิงช้า, พารามอเตอร์`,
   'deep water': `น้ำลึก=deep water, ล่องแก่ง`,
+  crowds: `จตุจักร, เยาวราช, งานวัด, งานกาชาด, เคาท์ดาวน์`,
+  noise: `รถแห่, หน้าฮ้าน, หมอลำซิ่ง, บั้งไฟ`,
   plant: `บอนสี, พลูด่าง`,
   sized: `ข้อมือ, ชุด`,
   'long walk': `เดิน(ตลาด|ห้าง|ตลาดนัด|จตุจักร|งาน), ถนนคนเดิน, ภูกระดึง`,
@@ -14,8 +16,10 @@ export const otherGroups: GroupLists = {
   massage: `thai massage`,
   'flashing lights': `(แสงแฟลช|แฟลช|ไฟกระพริบ|ไฟกะพริบ|แสงกระพริบ|เลเซอร์)=flashing lights`,
   chlorine: `คลอรีน=chlorine, ว่ายน้ำ`,
-  gambling: `หวย=gambling, ลอตเตอรี่, การพนัน=gambling, ไพ่`,
+  gambling: `(หวย|การพนัน)=gambling, ลอตเตอรี่, ไพ่`,
   sun: `ทะเล, ตากแดด=sun`,
   dust: `มือสอง`,
-  perfume: `(กลิ่นฉุน|กลิ่นแรง|ของหอม)=perfume, อโรม่า`,
+  perfume: `(กลิ่นฉุน|กลิ่นแรง|ของหอม|กลิ่นหอม|ของมีกลิ่น|เครื่องหอม|กลิ่นน้ำหอม)=perfume, อโรม่า`,
+  spectating: `ดู, เชียร์, เบิ่ง`,
+  performer: `วง, วงดนตรี, นักร้อง, ศิลปิน, อัลบั้ม`,
 };
