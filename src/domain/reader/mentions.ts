@@ -73,7 +73,9 @@ export const getMentions = memoizeByRecord((note: ReadableNote, personName): Men
   const group = topic === 'coffeeOrder' ? 'coffee' : TOPIC_GROUPS[topic];
   const getRelevantConcepts = (token: Token, index: number, tokens: Token[]): string[] => {
     const isWatched = isWatching && (token.topic === 'activity' || token.topic === 'sport');
-    if (isWatched || !isRelevant(token, topic, note.category)) return [];
+    const isObjectInSubject =
+      token.topic === 'gift' && tokens === subjectTokens && kind === 'other';
+    if (isWatched || !(isObjectInSubject || isRelevant(token, topic, note.category))) return [];
     // A scent or a flavour brings none of its groups: jasmine tea has no pollen.
     const isAroma =
       kind === 'gift' ? isEdible(token.topic) : kind === 'drink' && token.topic === 'flower';

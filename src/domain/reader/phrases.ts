@@ -68,8 +68,9 @@ function findTopic(tokens: readonly Token[], head: Token | undefined): Topic | u
   const isGerund = /^\S{3,}ing$/.test(first?.key ?? '') && !hasRole(first, ['quality', 'time']);
   if (isGerund && first !== head && !isEdible(head?.topic)) return first?.topic ?? 'activity';
   if (head?.topic === 'ingredient' && tokens.length > 1) return 'food';
-  if (head?.topic === 'hotDrink' && tokens.some(({ word }) => word?.synonym === 'iced'))
-    return 'drink';
+  // "A cup of" fits neither "iced tea" nor "a coffee".
+  const isOrder = tokens.some(({ role, word }) => role === 'article' || word?.synonym === 'iced');
+  if (head?.topic === 'hotDrink' && isOrder) return 'drink';
   // "Merewether baths" is not a bath.
   const isName = head?.topic && TOPIC_KINDS[head.topic] === 'rest' && first?.role === 'unknown';
   return isName ? undefined : head?.topic;

@@ -2,7 +2,13 @@ import { rankPhrases } from './candidates';
 import { getQuestion } from './headings';
 import { memoizeByRecord } from './memoize';
 import { parseNote, WARNING_ROLES } from './parse';
-import { isWarningQuestion, RULES, type RuleInput, type RuleName } from './rules';
+import {
+  isWarningQuestion,
+  RULES,
+  statesMedicalLimit,
+  type RuleInput,
+  type RuleName,
+} from './rules';
 import type { Meaning, MeaningChoice, ReadableNote } from './types';
 import { hasRole } from './words/tokens';
 
@@ -34,9 +40,11 @@ export function resolveMeaning(note: ReadableNote, personName: string): Meaning 
 }
 
 function listWarningSigns(note: ReadableNote, personName: string): string[] {
-  const cues = parseNote(note, personName).tokens.filter((token) => hasRole(token, WARNING_ROLES));
+  const { tokens } = parseNote(note, personName);
+  const cues = tokens.filter((token) => hasRole(token, WARNING_ROLES));
   const signs = cues.map(({ key }) => `cue:${key}`);
   if (isWarningQuestion(note.questionKey)) signs.push(`question:${note.questionKey}`);
+  if (statesMedicalLimit(tokens)) signs.push('cue:medical');
   if (note.category === 'fears') signs.push('category:fears');
   if (readNote(note, personName).meaning === 'avoid') signs.push('meaning:avoid');
   return signs;

@@ -89,7 +89,9 @@ export const getSubject = memoizeByRecord((note: ReadableNote, personName): Subj
     shorten(oneLine(`${note.title}\n${note.value}`), MAX_SUBJECT_LENGTH);
   const topic = getSafeTopic(note, personName, phrase);
   const kind = SUBJECT_KINDS.find((each) => each === note.subjectKind);
-  return toSubject(text, phrase, kind && kind !== TOPIC_KINDS[topic] ? kind : topic);
+  if (!kind || kind === TOPIC_KINDS[topic]) return toSubject(text, phrase, topic);
+  // An unlisted gesture can be a noun or a verb, so it is quoted.
+  return toSubject(text, phrase, kind === 'gesture' ? 'favour' : kind);
 });
 
 /** Phrases from the note for the editor's Change, best first. */

@@ -6,7 +6,7 @@ import { CONDITION_GROUPS, FREE_FROM_GROUPS } from './words/conditions';
 import { findWord } from './words/lexicon';
 import { splitEntries } from './words/lists';
 import { getText, hasRole, includesRole, type Token } from './words/tokens';
-import { getKey, joinKeys } from './words/units';
+import { getKey, isThai, joinKeys } from './words/units';
 
 /** The concepts that a liking must all have to be ruled out: pineapple and pizza. */
 export type Term = readonly string[];
@@ -18,7 +18,17 @@ export const isTermWord = (token: Token): boolean =>
   hasRole(token, ['thing', 'variety']) ||
   (token.role === 'label' && token.word?.synonym !== undefined);
 
-/** Groups the words that name one thing. Neighbours of one topic are a list: "prawn crab squid". */
+const isFlavour = ({ topic }: Token): boolean => topic === 'ingredient' || topic === 'fruit';
+
+/** Whether two neighbours are a list without commas: "prawn crab squid", ของทอดของหวาน. */
+function areListItems(left: Token, right: Token): boolean {
+  if (!left.topic || !right.topic)
+    return hasTag(left, 'taste') && (isThai(left.key) || hasTag(right, 'taste'));
+  if (left.topic === right.topic || (isFlavour(left) && isFlavour(right))) return true;
+  return isThai(left.key) && isEdible(left.topic) && !isFlavour(right);
+}
+
+/** Groups the words that name one thing: "white chocolate", "pineapple on pizza". */
 function splitCompounds(tokens: readonly Token[]): Token[][] {
   let compound: Token[] = [];
   const compounds = [compound];
@@ -26,11 +36,7 @@ function splitCompounds(tokens: readonly Token[]): Token[][] {
     const isFoodLink =
       COMPOUND_LINKS.includes(getText([token]).toLowerCase()) && isEdible(compound.at(-1)?.topic);
     if (isFoodLink || hasRole(token, ['quality', 'article'])) continue;
-    // Thai lists tastes without spaces: หวานเค็มเผ็ด.
-    const isListItem = compound.some((other) =>
-      token.topic ? other.topic === token.topic : hasTag(other, 'taste') && hasTag(token, 'taste'),
-    );
-    if (!isTermWord(token) || isListItem) {
+    if (!isTermWord(token) || compound.some((other) => areListItems(other, token))) {
       compound = [];
       compounds.push(compound);
     }

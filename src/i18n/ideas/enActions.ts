@@ -4,7 +4,7 @@ import type { IdeaWording } from '../../domain/ideas/sentences';
 export const actions: IdeaWording['actions'] = {
   dish: [
     'Treat {name} to {subject} one day this week',
-    'Pick up {subject} and eat with {name}',
+    'Pick up {subject} to share with {name}',
     'Make or order {subject} for {name} on a busy day',
     { partnerOnly: 'Have {subject} ready before {name} has to think about food' },
   ],
@@ -19,8 +19,8 @@ export const actions: IdeaWording['actions'] = {
   ],
   treat: [
     'Pick up {subject} for {name}, just because',
-    'Turn up with {subject} and stay to share with {name}',
-    'Find a good place for {subject} and take {name} there',
+    'Bring {name} {subject} and stay for a chat',
+    'Take {name} out for {subject} when you are both free',
     { partnerOnly: 'Bring {subject} home for {name} after a long day' },
   ],
   sweets: [
@@ -92,7 +92,7 @@ export const actions: IdeaWording['actions'] = {
   ],
   music: [
     'Put on {subject} next time you are with {name}',
-    'Send {name} a link to {subject} with “this made me think of you”',
+    'Send {name} a link to {subject} in the middle of the day',
     'Make {name} a short playlist that starts with {subject}',
     { partnerOnly: 'Have {subject} playing when {name} gets in' },
   ],
@@ -158,8 +158,8 @@ export const actions: IdeaWording['actions'] = {
   ],
   gesture: [
     'Offer {name} {subject} this week, without being asked',
-    'Pick {name}’s longest day this week and offer {subject}',
-    { partnerOnly: 'Put your phone away one evening and offer {name} {subject}' },
+    'Pick an ordinary day and treat {name} to {subject}',
+    { partnerOnly: 'Treat {name} to {subject} at the weekend, with no rush' },
   ],
   message: [
     'Send {name} {subject} in the middle of an ordinary day',
@@ -198,8 +198,8 @@ export const actions: IdeaWording['actions'] = {
   ],
   other: [
     'Ask {name} about {subject} this week, and note one new detail',
-    'You noted {subject}. Find a moment for it with {name} this week',
-    'Send {name} a message to say that you remembered {subject}',
+    'Plan one small thing around {subject} for {name} this week',
+    'Look out for something about {subject} to send to {name}',
   ],
   phobia: ['Ask {name} about {subject} this week, and note one new detail'],
   memory: ['If the moment feels right, let {name} talk about {subject}, and just listen'],

@@ -17,7 +17,7 @@ export const actions: IdeaWording['actions'] = {
   treat: [
     'ซื้อ{subject}ไปฝาก{name} ไม่ต้องรอโอกาสพิเศษ',
     'หิ้ว{subject}ไปนั่งแบ่งกันกินกับ{name}',
-    'หา{subject}เจ้าอร่อย แล้วพา{name}ไปลอง',
+    'ว่างตรงกันเมื่อไหร่ ชวน{name}ออกไปกิน{subject}',
     { partnerOnly: 'วันไหน{name}เหนื่อย ซื้อ{subject}ติดมือไปให้' },
   ],
   sweets: [

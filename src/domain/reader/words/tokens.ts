@@ -71,7 +71,8 @@ function findCheapestSteps(units: readonly Unit[], excludedKey: string | undefin
 
 function getUnlistedRole(key: string): Role {
   if (startsWithLetter(key)) return MISSPELT_ALLERGY.test(key) ? 'allergy' : 'unknown';
-  if (/^\d/.test(key)) return 'number';
+  // A percentage is part of an order and never of a name, so it ends a phrase as a symbol does.
+  if (/^\d[^%]*$/.test(key)) return 'number';
   if (PAUSE.test(key)) return 'pause';
   return STOP.test(key) ? 'stop' : 'symbol';
 }

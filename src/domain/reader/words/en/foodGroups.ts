@@ -259,4 +259,5 @@ export const foodGroups: GroupLists = {
   mercury: `swordfish, tuna`,
   iodine: `seaweed`,
   tyramine: `blue cheese, cured meat, fermented, Marmite, soy sauce`,
+  eggplant: `ratatouille, moussaka, parmigiana`,
 };

@@ -19,8 +19,8 @@ export const labels: TopicLists = {
     wedding dance, song, tune, music, album, band, singer, artist, playlist, anthem, karaoke song
     first dance, musician, rapper, composer, singalong, track, our song`,
   screen: `
-    film, movie, tv, series, programme, drama, channel, youtuber, Netflix, telly, soap opera
-    box set, boxset, flick, tv show, show`,
+    tv, series, programme, drama, channel, youtuber, Netflix, telly, soap opera, box set, boxset
+    flick, tv show, show, a film, a movie`,
   book: `author, writer, poem, poet, book series, a book, a novel`,
   gift: `accessory, keepsake, souvenir, stocking (filler|stuffer|idea), pressie, a gift, a present`,
   motif: `character`,

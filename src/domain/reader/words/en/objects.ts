@@ -10,14 +10,14 @@ export const objects: TopicLists = {
     a bird of paradise<strelitzia, a foxglove, a aster, a geranium, a begonia, a petunia
     a primrose, a crocus, a fuchsia, a azalea, a rhododendron, a lupin, a hollyhock, a cyclamen
     a poinsettia, a narcissus, a alstroemeria, a allium, a hellebore, a nasturtium, a wallflower
-    a sweet william, a black eyed susan, a larkspur, a verbena, a anthurium, a tuberose
-    a edelweiss, a thistle, a gladiolus=gladioli, lavender, jasmine, lilac, wisteria
-    babys breath=gypsophila, gypsophila, eucalyptus, heather, honeysuckle, lily of the valley
-    ranunculus, lisianthus, frangipani, cosmos, gladioli, irises, lillies=lily, bougainvillea
-    clematis, wattle, a banksia, a waratah, kangaroo paw, a bluebonnet, a trillium
-    (sampaguita|malli poo|mogra)<jasmine, daffs=daffodil, gladiolas=gladioli, phlox
-    a sweet pea<sweetpea, a lupine, forsythia, a dogwood, a grevillea, a bottlebrush, a cowslip
-    a agapanthus, a moonflower, a rose, rajnigandha<tuberose`,
+    a black eyed susan, a larkspur, a verbena, a anthurium, a tuberose, a edelweiss, a thistle
+    a gladiolus=gladioli, lavender, jasmine, lilac, wisteria, babys breath=gypsophila, gypsophila
+    eucalyptus, heather, honeysuckle, lily of the valley, ranunculus, lisianthus, frangipani
+    cosmos, gladioli, irises, lillies=lily, bougainvillea, clematis, wattle, a banksia, a waratah
+    kangaroo paw, a bluebonnet, a trillium, (sampaguita|malli poo|mogra)<jasmine, daffs=daffodil
+    gladiolas=gladioli, phlox, a lupine, forsythia, a dogwood, a grevillea, a bottlebrush
+    a cowslip, a agapanthus, a moonflower, a rose, rajnigandha<tuberose, sweet pea<sweetpea
+    sweet william`,
   plant: `
     a plant, a (houseplant|house plant|pot plant)=plant, a succulent, a cactus, cacti=cactus
     a monstera, a fern, a bonsai, a pothos, a (snake|spider|air) plant<plant, a terrarium, herbs

@@ -21,18 +21,18 @@ export const pastimes: TopicLists = {
     a podcast, a audiobook, true crime podcasts, the Archers, Desert Island Discs, Radio (2|4)
     NPR`,
   screen: `
-    anime, kdrama, k drama=kdrama, cdrama, romcom, rom com=romcom, comedy, sitcom, cartoon
-    documentary, horror, (slasher|gore|ghost)<horror, zombie, thriller, true crime, sci fi
-    period drama, reality (tv|show), (trash|rubbish) (tv|telly), Ghibli, Studio Ghibli, Pixar
-    Marvel, Star Wars, Les Miserables, Harry Potter, Bake Off, Gilmore Girls, Bridgerton
-    Breaking Bad, Walking Dead, Stranger Things, Love Island, Love Actually, Spirited Away, videos
-    vlogs, bloopers, crime (drama|show|series|documentary|podcast), Strictly
-    (Corrie|Coronation Street), EastEnders, Emmerdale, Call the Midwife, Downton Abbey
-    Antiques Roadshow, Gardeners World, Midsomer Murders, Gogglebox, Taskmaster, The Traitors
-    The Chase, Jeopardy, Wheel of Fortune, Survivor, MasterChef, MAFS, The Bachelor
-    Real Housewives, Drag Race, Greys Anatomy, Schitts Creek, Derry Girls, Ted Lasso, Outlander
-    Doctor Who, Bluey, Mamma Mia, Dirty Dancing, Lord of the Rings, Hallmark movies, Bollywood
-    telenovelas, quiz shows, (scary|horror) (films|movies)=horror`,
+    anime, cdrama, horror, (slasher|gore|ghost)<horror, zombie, true crime, sci fi
+    reality (tv|show), (trash|rubbish) (tv|telly), Ghibli, Studio Ghibli, Pixar, Marvel, Star Wars
+    Les Miserables, Harry Potter, Bake Off, Gilmore Girls, Bridgerton, Breaking Bad, Walking Dead
+    Stranger Things, Love Island, Love Actually, Spirited Away, videos, vlogs, bloopers
+    crime (drama|show|series|documentary|podcast), Strictly, (Corrie|Coronation Street)
+    EastEnders, Emmerdale, Call the Midwife, Downton Abbey, Antiques Roadshow, Gardeners World
+    Midsomer Murders, Gogglebox, Taskmaster, The Traitors, The Chase, Jeopardy, Wheel of Fortune
+    Survivor, MasterChef, MAFS, The Bachelor, Real Housewives, Drag Race, Greys Anatomy
+    Schitts Creek, Derry Girls, Ted Lasso, Outlander, Doctor Who, Bluey, Mamma Mia, Dirty Dancing
+    Lord of the Rings, Hallmark movies, Bollywood, telenovelas, quiz shows
+    (scary|horror) (films|movies)=horror, a kdrama, a k drama=kdrama, a romcom, a rom com=romcom
+    a documentary, a thriller, a comedy, a sitcom, a cartoon, a period drama`,
   sport: `
     Arsenal, Liverpool, Man (United|Utd|City), Chelsea, Spurs, Celtic
     the (Leafs|Habs|Oilers|Canucks|Jays|Raptors|Yankees|Red Sox|Cubs|Dodgers|Astros|Braves)
@@ -159,7 +159,8 @@ export const pastimes: TopicLists = {
     the (pantomime|panto), a open mic, a comedy (club|night|show), a car boot sale, a rodeo
     the state fair, a Christmas market, the races, fireworks, a rave, a parade, a ghost tour
     a trad session, (monster trucks|NASCAR|speedway|drag racing|air show)<noise
-    the (Melbourne Cup|Grand National|Kentucky Derby)<races`,
+    the (Melbourne Cup|Grand National|Kentucky Derby)<races
+    a (metal|punk|rock) (show|gig)<concert`,
   sight: `
     the sunset, the sunrise, golden hour, the moon, the full moon, stars, the sky, the night sky
     clouds, rainbows, the rain, the (smell|sound) of rain, snow, fireflies, city lights

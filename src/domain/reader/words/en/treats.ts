@@ -27,36 +27,37 @@ export const treats: TopicLists = {
     (cendol|lod chong|bua loy|khanom krok|chendol|ondeh ondeh)<coconut, hotteok, daifuku<mochi
     honeycomb, teacake<bun, a cupcake, a brownie, a blondie, a cookie, a macaron, a waffle
     a pancake, a crepe, a pastry, a Nanaimo bar<chocolate, a (beaver tail|cruller)<doughnut
-    a fritter, a date square
-    a (lamington|Victoria sponge|swiss roll|whoopie pie|lemon bar|fondant fancy|fairy cake)<cake
-    a (tray bake|traybake|bundt cake|pound cake|sheet cake|king cake|hummingbird cake)<cake
-    a (caramel slice|eccles cake)<pastry, (Anzac biscuits|fifteens|alfajores)<biscuit
-    a (hot cross bun|pineapple bun)<bun, a (iced|chelsea|sticky|cardamom) bun<bun, a bakewell
+    a fritter, a date square, a (caramel slice|eccles cake)<pastry
+    (Anzac biscuits|fifteens|alfajores)<biscuit, a (hot cross bun|pineapple bun)<bun
+    a (iced|chelsea|sticky|cardamom) bun<bun, a bakewell
+    a (Victoria sponge|swiss roll|whoopie pie|fondant fancy|fairy cake|tray bake|traybake)<cake
+    a (bundt cake|pound cake|sheet cake|king cake|hummingbird cake)<cake
     millionaires shortbread<shortbread, bread and butter pudding
     (key lime|pumpkin|pecan|apple|lemon meringue) pie, banana pudding, tres leches, biscotti
     a financier, taho<soy, leche flan<flan, turon<banana, kueh, ice kacang, tang yuan, halwa
     mithai, a (portuguese tart|neenish tart)<tart, (Christmas|figgy) pudding<cake
-    (jam roly poly|basbousa|maamoul)<gluten, a (jelly|hedgehog|lemon) slice<biscuit
-    a melting moment<biscuit, sugar pie<pie, buckeyes<peanut+chocolate
-    (sopapillas|koeksisters|puff puff)<fried, brigadeiro<chocolate, stollen<marzipan+bread
-    (puto|suman|biko|kutsinta)<rice, buko pie<coconut+pie, a butter tart<tart+butter
-    a (vanilla|custard) slice<pastry+custard, a pav=pavlova, Cinnabon<cinnamon roll`,
+    (jam roly poly|basbousa|maamoul)<gluten, a (jelly slice|hedgehog slice|melting moment)<biscuit
+    sugar pie<pie, buckeyes<peanut+chocolate, (sopapillas|koeksisters|puff puff)<fried
+    brigadeiro<chocolate, stollen<marzipan+bread, (puto|suman|biko|kutsinta)<rice
+    buko pie<coconut+pie, a butter tart<tart+butter, a (vanilla|custard) slice<pastry+custard
+    a pav=pavlova, Cinnabon<cinnamon roll, a lemon (bar|slice)<cake+lemon
+    a lamington<cake+coconut+chocolate`,
   sweets: `
     chocolate, (choc|choco|choccy|chocolat|choclate)=chocolate, milk chocolate
     a (chocolate bar|chocolate orange|Mars bar|Kinder egg|Flake bar|Milky Way)<chocolate
     Dubai chocolate
     (truffles|Lindt|Lindor|Cadbury|M&Ms|Galaxy|Minstrels|Twirl|Wispa|Aero)<chocolate
     (Coffee Crisp|Smarties|Caramilk|Cherry Ripe|Freddo|Whittakers|Tonys)<chocolate
-    (Quality Street|After Eights|Milk Tray|Hersheys|Godiva|Purdys|Haighs)<chocolate, praline
-    fudge, toffee, caramel, nougat, brittle, candy, gummy, gummy bears<gummy
-    jelly (beans|babies)<candy, marshmallow, turkish delight, biscuit, shortbread, gingerbread
-    Oreo, a KitKat, a Kit Kat, Snickers, Reeses, Maltesers, Ferrero, Ferrero Rocher<Ferrero
-    a Kinder Bueno, Haribo, Pocky, Biscoff, a Toblerone, a Twix, Skittles, Tim Tams
+    (Quality Street|Milk Tray|Hersheys|Godiva|Purdys|Haighs)<chocolate, praline, fudge, toffee
+    caramel, nougat, brittle, candy, gummy, gummy bears<gummy, jelly (beans|babies)<candy
+    marshmallow, turkish delight, biscuit, shortbread, gingerbread, Oreo, a KitKat, a Kit Kat
+    Snickers, Reeses, Maltesers, Ferrero, Ferrero Rocher<Ferrero, a Kinder Bueno, Haribo, Pocky
+    Biscoff, a Toblerone, a Twix, Skittles, Tim Tams
     (Sour Patch Kids|Percy Pigs|Twizzlers|Swedish Fish|Werthers|wine gums|humbugs)<candy
     (allsorts|sherbet lemons|taffy|bonbons)<candy, pick (n|and) mix<candy
     (mini|creme) eggs<chocolate, (jaffa cakes|Hobnobs|digestives|custard creams|Tunnocks)<biscuit
     peanut butter cups<Reeses, stroopwafel, Dairy Milk<milk chocolate, a Bounty<chocolate+coconut
-    (ginger nuts|gingernuts)<biscuit+ginger+hard food`,
+    (ginger nuts|gingernuts)<biscuit+ginger+hard food, After Eights<chocolate+mint`,
   iceCream: `
     ice cream, icecream=ice cream
     (gelato|soft serve|kulfi|frozen custard|Ben and Jerrys|Ben & Jerrys|Haagen Dazs)<ice cream
@@ -77,14 +78,14 @@ export const treats: TopicLists = {
     naan, roti, pita, tortilla, a pasty, a scotch egg<egg, Pringles, Doritos, Cheetos, Takis
     (shio pan|salt bread|bannock|damper)<bread, garlic bread
     (Monster Munch|Tayto|Walkers|Lays|Hula Hoops|Quavers|Wotsits|Twisties|Cheezies)<crisps
-    (Ruffles|scampi fries|Nik Naks|Twiglets|Mini Cheddars|Cheezels)<crisps, arancini, croquettes
-    bruschetta, pork rinds, cheese straws
+    (Ruffles|ketchup chips|ketchup crisps|all dressed chips|all dressed crisps)<crisps
+    (kettle chips|kettle crisps|scampi fries|Nik Naks|Twiglets|Mini Cheddars|Cheezels)<crisps
+    arancini, croquettes, bruschetta, pork rinds, cheese straws
     (pakora|pakoda|poppadoms|murukku|bhajji|bonda|vada|medu vada|kachori|bhujia|namkeen)<fried
     (chin chin|plantain chips|hush puppies)<fried, pani puri, chaat, vada pav
     a (granola|protein|cereal) bar<granola, patatas bravas<potato, croquetas<croquettes
-    padron peppers, (ketchup|all dressed|salt and vinegar|kettle) (chips|crisps)<crisps
-    (Cheez Its|Goldfish crackers)<cracker, a pork pie, soda bread, brown bread, cornbread
-    mixed nuts, boiled peanuts, dim sims<dumplings, a charcuterie board<charcuterie
+    padron peppers, (Cheez Its|Goldfish crackers)<cracker, a pork pie, soda bread, brown bread
+    cornbread, mixed nuts, boiled peanuts, dim sims<dumplings, a charcuterie board<charcuterie
     chips and (queso|salsa|guac), mozzarella sticks, a onion bhaji, chicharron<pork rinds
     a pretzel, a samosa, a crumpet, (kosher dills|dill pickles)<pickle+fermented
     a (cheese|vegemite) scroll<bread+cheese, sundal<chickpea, dhokla, (bhel|sev) puri<chaat
@@ -95,7 +96,7 @@ export const treats: TopicLists = {
     (golgappe|gol gappa|puchka)=pani puri, (aloo tikki|mirchi bajji|misal pav|dabeli)<spicy+fried
     Hot Cheetos<spicy+salt, (pork scratchings|scratchings)=pork rinds
     prawn toast<shrimp+sesame+bread, simit<bread+sesame
-    (Fritos|tortilla chips|corn chips)<corn+salt`,
+    (Fritos|tortilla chips|corn chips)<corn+salt, salt and vinegar (chips|crisps)<crisps+vinegar`,
   fruit: `
     nectarine, plum, apricot, cherry, grape, berry, strawberry, strawbs=strawberry, raspberry
     blueberry, blackberry, cranberry, blackcurrant, mango, pineapple, papaya, melon, watermelon

@@ -49,7 +49,9 @@ export const meals: TopicLists = {
     ตับหวาน<liver+spicy, ผัดเปรี้ยวหวาน<vegetable, (แกงขนุน|ตำขนุน)<spicy, ไข่มดแดง=ant eggs
     (ยำ|ต้มยำ|ผัดฉ่า|กะเพรา|กระเพรา|ตำ|ขี้เมา|ห่อหมก)ทะเล<seafood+spicy
     (สุกี้|ราดหน้า|ข้าวผัด|ข้าวต้ม|พิซซ่า|รวมมิตร|วุ้นเส้น|ผัดไทย|แห้ง)ทะเล<seafood, เกี๊ยวกุ้ง<shrimp+wonton
-    ต้มแซ่บเนื้อ<beef+spicy, ตำมะม่วง<spicy+sour+mango`,
+    ต้มแซ่บเนื้อ<beef+spicy, ตำมะม่วง<spicy+sour+mango, (ปูม้าดอง|หอยดอง|กั้งดอง)<shellfish+raw+fermented
+    ส้มตำปู<som tam+crab+raw, ออมเล็ต=omelette, (ก๋วยเตี๋ยวสุโขทัย|ก๋วยเตี๋ยวต้มยำ|แหนมคลุก)<peanut+pork+spicy
+    เนื้อเค็ม<beef+salt+hard food, ยำแมงกะพรุน<sealife+spicy`,
   ingredient: `
     (สัตว์|อาหารทะเล)(มีเปลือก|เปลือกแข็ง)=shellfish, (กุ้ง|กุ้งแห้ง)=shrimp, กั้ง=crayfish
     (ล็อบสเตอร์|ลอบสเตอร์)=lobster, (ปู|ปูม้า|เนื้อปู)=crab, หอย=mollusc, หอยนางรม=oyster, หอยแครง=cockle
@@ -61,7 +63,7 @@ export const meals: TopicLists = {
     เครื่องใน=offal, ตับ=liver, (ไข่|ไข่ไก่|ไข่เป็ด|ไข่แดง|ไข่ขาว)=egg, ไข่เค็ม, ไข่มุก=tapioca, เนย=butter
     เนยถั่ว<peanut, (ครีม|ครีมสด)=cream, (วิปครีม|วิป)=whipped cream, (กลูเตน|กลูเต็น|แป้งสาลี|ข้าวสาลี)=gluten
     (แป้ง|คาร์บ)=carbs, ข้าวเหนียว=sticky rice, (ข้าว|)โอ๊ต=oat, ถั่วเหลือง=soy, เต้าหู้=tofu, เต้าเจี้ยว
-    มิโซะ=miso, นัตโตะ=natto, ซีอิ๊ว, งา=sesame, (มายองเนส|มายอง)=mayo, วาซาบิ=wasabi, กิมจิ=kimchi
+    มิโซะ=miso, นัตโตะ=natto, ซีอิ๊ว, งา=sesame, (มายองเนส|มายอง|น้ำสลัด)=mayo, วาซาบิ=wasabi, กิมจิ=kimchi
     (ผงชูรส|ชูรส)=msg, (เกลือ|โซเดียม)=salt, (น้ำเชื่อม|ไซรัป)=syrup, น้ำผึ้ง=honey, แยม=jam
     น้ำส้มสายชู=vinegar, (วานิลลา|วนิลา|วานิลา|วนิลลา)=vanilla, (อบเชย|ซินนามอน)=cinnamon
     (มิ้นต์|มิ้นท์|มินต์|มิ้น|สะระแหน่)=mint, โหระพา=basil, ผักชี=coriander, (ขึ้นฉ่าย|คื่นช่าย|คื่นฉ่าย)=celery
@@ -74,15 +76,17 @@ export const meals: TopicLists = {
     มะระ=karela, หน่อไม้=bamboo shoots, หน่อไม้ฝรั่ง=asparagus, ถั่วงอก=beansprouts, (ถั่วฝักยาว|ถั่วพู)<bean
     ข้าวโพด=corn, เห็ด=mushroom, (ทรัฟเฟิล|ทรัฟเฟิ้ล)=truffle, มะกอก=olive
     (คาเฟอีน|กาเฟอีน|คาแฟอีน)=caffeine, ตีนไก่, ปูอัด<crab, หมูหยอง, ถั่ว(แดง|เขียว|ดำ)<bean, ถั่วลันเตา=pea
-    (ถั่วเปลือกแข็ง|ถั่ว)=nut, (เห็ดเข็มทอง|เห็ดหอม|เห็ดนางรม|เห็ดหูหนู)<mushroom, รังนก=swiftlet nest, ดักแด้
+    (ถั่วเปลือกแข็ง|ถั่ว)=nut, (เห็ดเข็มทอง|เห็ดหอม|เห็ดนางรม|เห็ดหูหนู)<mushroom, รังนก=swiftlet nest
     ดอกกะหล่ำ=cauliflower, ผักกาด, ตำลึง, กระเจี๊ยบ, มะตูม, สมุนไพร, ไข่เยี่ยวม้า<egg, เนยน้ำตาล<butter
     หอยขม<mollusc, ผักเหลียง, สะเดา, หัวปลี, น้ำตาล=sugar, ถั่วลิสง=peanut, (นม|นมวัว|นมข้น)=dairy
     นม(|ข้าว)โอ๊ต<oat, น้ำมันหอย=oyster sauce, น้ำปลา=fish sauce, (ของมัน|อาหารมัน|หนังสัตว์|มันสัตว์)=fatty
-    (ของแข็ง|ของเหนียว)=hard food, ยอดผัก<purine, ของเย็น=iced, (ปลานิล|ปลาช่อน)<fish, บูดู<fish sauce
-    ผักดอง<fermented, แมลงทอด<insect, เนื้อแพะ=goat, ผักหวาน<vegetable
+    (ของแข็ง|ของเหนียว)=hard food, (ยอดผัก|ยอดฟักแม้ว|ยอดมะระ)<purine, ของเย็น=iced, (ปลานิล|ปลาช่อน)<fish
+    บูดู<fish sauce, ผักดอง<fermented, แมลงทอด<insect, เนื้อแพะ=goat, ผักหวาน<vegetable
     (|ปลา)หมึกแห้ง<squid+salt+hard food, ปลาแห้ง<fish+salt, (เอ็นไก่|ข้อไก่|เอ็นข้อไก่)<chicken+hard food
     กระดูกอ่อน<pork+hard food, ถั่วปากอ้า<fava bean, ผักใบเขียว=leafy greens
-    (โพแทสเซียม|โปแตสเซียม)=potassium, (อาหารแปรรูป|ของแปรรูป)=cured meat, กะทิ=coconut milk`,
+    (โพแทสเซียม|โปแตสเซียม)=potassium, (อาหารแปรรูป|ของแปรรูป)=cured meat, กะทิ=coconut milk
+    (หนังหมู|คอหมู)<pork+fatty, ปีกบน<chicken, (ผักกาดดอง|หนำเลี้ยบ|เต้าหู้ยี้|ไชโป๊ว)<salt+fermented
+    แมงดาทะเล<shellfish, ทาโกะ=octopus`,
   food: `
     ของทอด=fried, ของเผ็ด=spicy, ของเปรี้ยว=sour, ของเค็ม=salt, (ของดอง|ของหมักดอง)=fermented
     ของดิบ=raw, (อาหารทะเล|ซีฟู้ด|ซีฟู๊ด|ซีฟูด|ของทะเล)=sealife`,

@@ -22,4 +22,6 @@ export const otherGroups: GroupLists = {
   perfume: `(กลิ่นฉุน|กลิ่นแรง|ของหอม|กลิ่นหอม|ของมีกลิ่น|เครื่องหอม|กลิ่นน้ำหอม)=perfume, อโรม่า`,
   spectating: `ดู, เชียร์, เบิ่ง`,
   performer: `วง, วงดนตรี, นักร้อง, ศิลปิน, อัลบั้ม`,
+  insect: `ไข่มดแดง`,
+  fishing: `ฆ่าสัตว์=fishing, ตกกุ้ง, ตกหมึก`,
 };
