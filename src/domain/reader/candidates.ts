@@ -25,8 +25,9 @@ const hasInnerCapital = ({ tokens }: Phrase): boolean =>
 function applyTopic(phrase: Phrase, announced: Topic | undefined): Phrase {
   const { tokens, topic } = phrase;
   if (announced === 'comfort' && topic === 'favour') return { tokens, topic: announced };
-  if (announced === 'flower' && !includesRole(tokens, ['thing', 'label', 'unknown']))
+  if (announced === 'flower' && !includesRole(tokens, ['thing', 'label', 'unknown'])) {
     return { tokens, topic: 'style' };
+  }
   if (!announced || (topic && TOPIC_KINDS[topic] === TOPIC_KINDS[announced])) return phrase;
   const isFlavour =
     announced === 'drink' && ['food', 'ingredient', 'fruit', 'flower'].includes(topic ?? '');
@@ -70,8 +71,9 @@ function readName(phrase: Phrase, { title, value }: ParsedNote, note: ReadableNo
   const tokens = includesRole(title, [...STANCE_ROLES, 'favourite', 'symbol'])
     ? phrase.tokens
     : title;
-  if (workTopic && hints.some((hint) => hasTag(hint, 'performer')) && isEdible(phrase.topic))
+  if (workTopic && hints.some((hint) => hasTag(hint, 'performer')) && isEdible(phrase.topic)) {
     return { tokens, topic: workTopic };
+  }
   if (phrase.topic) {
     const isCommonNoun = /^[a-z]+$/.test(phrase.head?.word?.spelling ?? '');
     const isBorrowed =
@@ -94,9 +96,12 @@ function isBetterAnswer(
 ): boolean {
   if (note.questionKey && !title.head) return true;
   if (!answer.topic || answer.head?.role === 'label') return false;
-  if (!title.topic)
-    return !includesRole(title.tokens, ['unknown', 'number']) && !hasInnerCapital(title);
-  if (!answer.head || !parsed.valueClauses[0]?.tokens.includes(answer.head)) return false;
+  if (!parsed.valueClauses[0]?.tokens.some((token) => answer.tokens.includes(token))) return false;
+  // A title of common words alone names nothing: "secret stash".
+  if (!title.topic) {
+    return !includesRole(title.tokens, ['thing', 'unknown', 'number']) && !hasInnerCapital(title);
+  }
+  if (!answer.head) return false;
   const isSetting = note.category === 'food' && !isEdible(title.topic);
   const isOrder =
     title.topic === 'restaurant' &&

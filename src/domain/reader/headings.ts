@@ -63,13 +63,14 @@ export function findTitleQuestion(parsed: ParsedNote): QuestionKey | null {
 export const getQuestion = (note: ReadableNote, parsed: ParsedNote): QuestionKey | null =>
   note.questionKey ?? findTitleQuestion(parsed);
 
-/** Whether the words announce a subject without naming one: "Favourite drink", "after a bad day". */
+/** Whether the words announce a subject without naming one: "Favourite drink", "after work". */
 export function isHeading(tokens: readonly Token[]): boolean {
   const [first, second] = tokens;
   if (first?.role === 'when' && !includesRole(tokens, ['self', 'like', 'want'])) return true;
   // A label with a relative clause: "band she worships", ละครที่ติด.
-  if (first?.role === 'label' && (second?.role === 'filler' || second?.key === 'ที่'))
+  if (first?.role === 'label' && (second?.role === 'filler' || second?.key === 'ที่')) {
     return !includesRole(tokens, ['thing']);
+  }
   // A question, or the start of a sentence that the value ends: "hunts for".
   const isLeadIn =
     tokens.at(-1)?.role === 'preposition' || (tokens.at(-1)?.key === '?' && tokens.length > 3);

@@ -54,8 +54,9 @@ function isRelevant(token: Token, subjectTopic: Topic, category: Category): bool
   }
   if (!token.topic || TOPIC_KINDS[token.topic] === kind) return true;
   // A flower can flavour a drink: rose tea.
-  if (isEdible(subjectTopic) || isWork(subjectTopic))
+  if (isEdible(subjectTopic) || isWork(subjectTopic)) {
     return kind === 'drink' && token.topic === 'flower';
+  }
   return kind === 'gift' || !['gift', 'gesture'].includes(TOPIC_KINDS[token.topic]);
 }
 

@@ -111,7 +111,7 @@ export const parseNote = memoizeByRecord((note: ReadableNote, personName): Parse
   };
 });
 
-/** The part of a clause that no negation or warning covers: "iced latte" in "iced latte no sugar". */
+/** The part of a clause that no negation or warning covers: "latte" in "latte no sugar". */
 export function getAffirmedTokens({ tokens }: Clause): Token[] {
   const cueIndex = tokens.findIndex((token) => hasRole(token, NEGATIVE_ROLES));
   if (cueIndex < 0) return tokens;

@@ -64,10 +64,16 @@ function findHead(tokens: readonly Token[]): Token | undefined {
 function findTopic(tokens: readonly Token[], head: Token | undefined): Topic | undefined {
   const [first] = tokens;
   if (first?.role === 'favourVerb') return isThai(first.key) ? 'gesture' : 'favour';
-  if (hasRole(first, VERB_ROLES)) return tokens.length > 1 ? 'activity' : undefined;
+  const hasVerb =
+    hasRole(first, VERB_ROLES) || (tokens.at(-1)?.role === 'verb' && !isThai(first?.key ?? ''));
+  if (hasVerb) return tokens.length > 1 ? 'activity' : undefined;
   const isGerund = /^\S{3,}ing$/.test(first?.key ?? '') && !hasRole(first, ['quality', 'time']);
   if (isGerund && first !== head && !isEdible(head?.topic)) return first?.topic ?? 'activity';
+  // "Steamed fish" and "cranberry loaf" are no longer an ingredient and a fruit.
   if (head?.topic === 'ingredient' && tokens.length > 1) return 'food';
+  if (head?.topic === 'fruit' && !isThai(head.key) && tokens.at(-1)?.role === 'unknown') {
+    return 'food';
+  }
   // "A cup of" fits neither "iced tea" nor "a coffee".
   const isOrder = tokens.some(({ role, word }) => role === 'article' || word?.synonym === 'iced');
   if (head?.topic === 'hotDrink' && isOrder) return 'drink';
@@ -80,8 +86,9 @@ export function toPhrase(tokens: Token[]): Phrase {
   const head = findHead(tokens);
   const topic = findTopic(tokens, head);
   // The actions of an activity add "with" and the person's name.
-  if (topic === 'activity' && tokens.some(({ key }) => key === 'with'))
+  if (topic === 'activity' && tokens.some(({ key }) => key === 'with')) {
     return { tokens, topic: 'pastime' };
+  }
   return { tokens, topic, head: topic === head?.topic || isEdible(topic) ? head : undefined };
 }
 
@@ -116,6 +123,9 @@ function readRun(run: readonly Token[]): Phrase[] {
     firstHalf.topic !== start.topic &&
     !FLAVOUR_TOPICS.includes(firstHalf.head.topic);
   if (isMixed) return [firstHalf, ...readRun(tokens.slice(firstHalf.tokens.length + 1))];
+  if (start.head?.topic === 'hotDrink' && includesRole(start.tokens, ['preposition'])) {
+    return [thing, { tokens }];
+  }
   if (isShort && start.topic) return [start, thing, { tokens }];
   const isName =
     isShort && start.tokens.length === tokens.length && !includesRole(tokens, ['time', 'heading']);

@@ -1,6 +1,12 @@
 import { comparable, isBlank, oneLine, shorten, TEXT_LIMITS } from '../text';
 import { rankPhrases } from './candidates';
-import { getQuestion, hasHeadingTitle, isHeading, isNonAnswer } from './headings';
+import {
+  getAnnouncedTopic,
+  getQuestion,
+  hasHeadingTitle,
+  isHeading,
+  isNonAnswer,
+} from './headings';
 import { isWork, SUBJECT_KINDS, TOPIC_KINDS, type SubjectKind, type Topic } from './kinds';
 import { memoizeByRecord } from './memoize';
 import { parseNote } from './parse';
@@ -30,7 +36,8 @@ const WRAPPABLE_TOPICS: readonly Topic[] = ['flower', 'plant', 'sweets', 'gift',
 function formatPhrase({ tokens, topic, head }: Phrase): string {
   const text = shorten(oneLine(getText(tokens)), MAX_SUBJECT_LENGTH);
   const isName =
-    (!head && topic !== 'activity' && topic !== 'favour') || /^.(?:[A-Z]|\S* [A-Z])/.test(text);
+    (!head && topic !== 'activity' && topic !== 'favour') ||
+    (tokens[0]?.role !== 'verb' && /^.(?:[A-Z]|\S* [A-Z])/.test(text));
   const spelling = tokens[0]?.word?.spelling ?? (head ? text : text.toLowerCase());
   return isName || !/^[a-z]/i.test(text) ? text : spelling.charAt(0) + text.slice(1);
 }
@@ -39,8 +46,9 @@ function findPrefix({ tokens, head }: Phrase): string | undefined {
   const prefix = head?.word?.prefix;
   if (!head || !prefix) return undefined;
   const modifiers = tokens.slice(0, tokens.indexOf(head));
-  if (includesRole(modifiers, ['article', 'number']) || /['’]s\b/.test(getText(modifiers)))
+  if (includesRole(modifiers, ['article', 'number']) || /['’]s\b/.test(getText(modifiers))) {
     return undefined;
+  }
   const isPlural = /s$/i.test(getText([head])) && !head.word?.spelling.endsWith('s');
   const isName = prefix === 'the' && includesRole(modifiers, ['unknown']);
   return isPlural || isName ? undefined : prefix;
@@ -71,9 +79,10 @@ function suggestPhrase(note: ReadableNote, personName: string): Phrase {
   if (isHeadingTitle && (isNonAnswer(parsed) || (!best && parsed.value.length === 0))) {
     return { tokens: parsed.title, topic: 'unanswered' };
   }
-  return (
-    best ?? { tokens: isHeadingTitle || parsed.title.length === 0 ? parsed.value : parsed.title }
-  );
+  if (best) return best;
+  const topic = getAnnouncedTopic(parsed.title, getQuestion(note, parsed));
+  const tokens = isHeadingTitle || parsed.title.length === 0 ? parsed.value : parsed.title;
+  return { tokens, topic: topic === 'comfort' ? topic : undefined };
 }
 
 /** The user's correction, or else the suggestion. */
@@ -116,9 +125,9 @@ export function getGiftText(note: ReadableNote, personName: string): string {
     );
   });
   const isPlainTitle = !isHeading(title) && !includesRole(title, GIFT_CUE_ROLES);
-  const words = isPlainTitle
-    ? title
-    : (segments.find((tokens) => tokens.length > 0 && !isHeading(tokens)) ?? title);
+  const name = segments.find((tokens) => tokens.length > 0 && !isHeading(tokens));
+  const label = segments.find((tokens) => includesRole(tokens, ['label']));
+  const words = isPlainTitle && title.length > 0 ? title : (name ?? label ?? title);
   const text = getText(/^(?:an?|some)$/.test(words[0]?.key ?? '') ? words.slice(1) : words);
   return shorten(oneLine(text || note.title || note.value), TEXT_LIMITS.gift);
 }

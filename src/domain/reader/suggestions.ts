@@ -29,8 +29,8 @@ export function suggestCategory(note: ReadableNote, personName: string): Categor
   const question = suggestQuestion(note, personName);
   if (question) return QUESTION_CATEGORY[question];
   if (isClothingSize(parsed)) return 'sizes';
-  const topic =
-    rankPhrases(note, personName)[0]?.topic ?? parsed.tokens.find((token) => token.topic)?.topic;
+  const [phrase] = rankPhrases({ ...note, category: 'small', questionKey: null }, personName);
+  const topic = phrase?.topic ?? parsed.tokens.find((token) => token.topic)?.topic;
   if (!topic) return parsed.tokens.some((token) => hasTag(token, 'taste')) ? 'food' : null;
   if (topic === 'phobia') return includesRole(parsed.tokens, LIKING_ROLES) ? 'small' : 'fears';
   if (isEdible(topic)) return 'food';

@@ -22,8 +22,9 @@ const isFlavour = ({ topic }: Token): boolean => topic === 'ingredient' || topic
 
 /** Whether two neighbours are a list without commas: "prawn crab squid", ของทอดของหวาน. */
 function areListItems(left: Token, right: Token): boolean {
-  if (!left.topic || !right.topic)
+  if (!left.topic || !right.topic) {
     return hasTag(left, 'taste') && (isThai(left.key) || hasTag(right, 'taste'));
+  }
   if (left.topic === right.topic || (isFlavour(left) && isFlavour(right))) return true;
   return isThai(left.key) && isEdible(left.topic) && !isFlavour(right);
 }

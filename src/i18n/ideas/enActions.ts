@@ -167,7 +167,7 @@ export const actions: IdeaWording['actions'] = {
   ],
   favour: [
     'Do this for {name} once this week, without being asked: {subject}',
-    'Save this for {name}’s longest day of the week: {subject}',
+    'Make {name}’s busiest day a little better with this: {subject}',
   ],
   comfort: [
     'Next time {name} has a hard day, remember what helps: {subject}',

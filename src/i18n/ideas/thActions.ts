@@ -71,7 +71,7 @@ export const actions: IdeaWording['actions'] = {
     'หา{subject}ให้{name} พร้อมข้อความสั้น ๆ ที่เขียนเอง',
     { partnerOnly: 'แอบวาง{subject}ไว้บนโต๊ะให้{name}มาเจอเอง' },
   ],
-  plant: ['เลือก{subject}กระถางเล็ก ๆ ไปฝาก{name}', 'ชวน{name}ไปเลือก{subject}ด้วยกันที่ร้าน'],
+  plant: ['เลือก{subject}ไปฝาก{name}สักกระถาง', 'ชวน{name}ไปเลือก{subject}ด้วยกันที่ร้าน'],
   gift: [
     'เลือก{subject}ไปฝาก{name} ไม่ต้องรอโอกาสพิเศษ',
     'ห่อ{subject}ให้{name} แล้วแนบโน้ตสั้น ๆ ไปด้วย',

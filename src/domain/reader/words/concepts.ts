@@ -23,7 +23,7 @@ export const hasTag = (token: Token | undefined, group: string): boolean =>
   token !== undefined &&
   [token.word, findWord(getConcept(token))].some((word) => word?.groups.includes(group));
 
-/** A word's listed parents, or else the words inside it, such as the mango in "mango sticky rice". */
+/** A word's listed parents, or else the words inside it: the mango in "mango sticky rice". */
 function getPartKeys(key: string): string[] {
   const word = findWord(key);
   if (word?.parents) return word.parents;

@@ -2,7 +2,8 @@ import type { Topic } from '../kinds';
 import { memoize } from '../memoize';
 import * as en from './en';
 import {
-  expandList,
+  expandEntry,
+  splitEntries,
   type CueLists,
   type GrammarLists,
   type TopicLists,
@@ -82,52 +83,65 @@ function getBucketId(text: string): string {
 
 function buildIndex(): Map<string, Entry[]> {
   const entriesByBucket = new Map<string, Entry[]>();
+  const addEntry = (entry: Entry): void => {
+    const id = getBucketId(entry.text);
+    const entries = entriesByBucket.get(id);
+    if (entries) entries.push(entry);
+    else entriesByBucket.set(id, [entry]);
+  };
   for (const source of getSources()) {
-    for (const phrase of expandList(source.list)) {
-      const prefix = source.topic && PREFIX.exec(phrase)?.[0];
-      const text = prefix ? phrase.slice(prefix.length + 1).trim() : phrase;
-      const id = getBucketId(text);
-      const entries = entriesByBucket.get(id);
-      if (entries) entries.push({ text, prefix, source });
-      else entriesByBucket.set(id, [{ text, prefix, source }]);
+    for (const entry of splitEntries(source.list)) {
+      const prefix = source.topic && PREFIX.exec(entry)?.[0];
+      const text = prefix ? entry.slice(prefix.length + 1) : entry;
+      // Only alternatives among the first letters need expanding to select a bucket.
+      if (text.lastIndexOf('(', 2) < 0) addEntry({ text, prefix, source });
+      else for (const phrase of expandEntry(text)) addEntry({ text: phrase, prefix, source });
     }
   }
   return entriesByBucket;
 }
 
+const getConceptKey = memoize(getKey);
+
+function addWord(bucket: Bucket, phrase: string, { prefix, source }: Entry): void {
+  const { role, topic, group, condition } = source;
+  const [spelling = '', target = ''] = phrase.split(/[=<]/);
+  const key = getKey(spelling);
+  const synonym = phrase.includes('=') ? getConceptKey(target) : condition;
+  const parents = phrase.includes('<')
+    ? target.split('+').map((parent) => getConceptKey(parent))
+    : undefined;
+  const word = bucket.words.get(key) ?? {
+    spelling,
+    role,
+    topic,
+    prefix,
+    synonym,
+    parents,
+    groups: [],
+  };
+  bucket.words.set(key, word);
+  if (group) word.groups.push(getConceptKey(group));
+  for (let end = key.indexOf(' '); end > 0; end = key.indexOf(' ', end + 1)) {
+    bucket.partialKeys.add(key.slice(0, end));
+  }
+}
+
 let index: Map<string, Entry[]> | undefined;
 
 /** Computing keys is the costly step, so it is done per bucket and on first use. */
-const buildBucket = memoize((id): Bucket => {
+const getBucket = memoize((id): Bucket => {
   index ??= buildIndex();
   const bucket: Bucket = { words: new Map(), partialKeys: new Set() };
-  for (const { text, prefix, source } of index.get(id) ?? []) {
-    const { role, topic, group, condition } = source;
-    const [spelling = '', target = ''] = text.split(/[=<]/);
-    const key = getKey(spelling);
-    const synonym = text.includes('=') ? getKey(target) : condition;
-    const parents = text.includes('<') ? target.split('+').map(getKey) : undefined;
-    const word = bucket.words.get(key) ?? {
-      spelling,
-      role,
-      topic,
-      prefix,
-      synonym,
-      parents,
-      groups: [],
-    };
-    bucket.words.set(key, word);
-    if (group) word.groups.push(getKey(group));
-    for (let end = key.indexOf(' '); end > 0; end = key.indexOf(' ', end + 1)) {
-      bucket.partialKeys.add(key.slice(0, end));
-    }
+  for (const entry of index.get(id) ?? []) {
+    for (const phrase of expandEntry(entry.text)) addWord(bucket, phrase, entry);
   }
   return bucket;
 });
 
 export const findWord = (key: string): Word | undefined =>
-  buildBucket(getBucketId(key)).words.get(key);
+  getBucket(getBucketId(key)).words.get(key);
 
 /** Whether a longer word can start with `key`. One letter is too short to select a bucket. */
 export const isPartialKey = (key: string): boolean =>
-  key.length === 1 || buildBucket(getBucketId(key)).partialKeys.has(key);
+  key.length === 1 || getBucket(getBucketId(key)).partialKeys.has(key);

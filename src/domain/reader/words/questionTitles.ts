@@ -24,7 +24,7 @@ export const QUESTION_TITLES: Partial<Record<QuestionKey, WordList>> = {
   mood_booster: `
     mood (booster|lifter), (|what )cheers (her|him) up, pick me up, (|สิ่งที่)ทำให้อารมณ์ดี`,
   favourite_flower: `${FAVOURITE} flower, ดอกไม้${THAI_FAVOURITE}`,
-  favourite_song: `${FAVOURITE} song, เพลง${THAI_FAVOURITE}`,
+  favourite_song: `${FAVOURITE} song, our song, เพลง${THAI_FAVOURITE}`,
   dream_trip: `
     dream (trip|holiday|vacation|destination), (ทริป|ที่เที่ยว|ประเทศ)ในฝัน, (ที่|ประเทศ)ที่อยากไป`,
   biggest_fear: '(biggest|worst|greatest) fear, most (afraid|scared) of, (|สิ่งที่)กลัวที่สุด',

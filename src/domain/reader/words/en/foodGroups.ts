@@ -183,18 +183,6 @@ export const foodGroups: GroupLists = {
     courgette, eggplant, okra`,
   corn: `popcorn, polenta, nachos, taco, tamales, arepa, grits, cornbread, Doritos`,
   biscuit: `shortbread, gingerbread, Oreo, Biscoff, Tim Tams`,
-  omissible: `
-    sugar, sweet, syrup, honey, ice, milk, cream, whipped cream, whip, foam, topping, pearls, boba
-    cinnamon, spicy, spice, chilli, chili, hot, strong, salt, pepper, msg, onion, spring onion
-    garlic, ginger, coriander, cilantro, parsley, mint, celery, cucumber, tomato, lettuce, pickle
-    gherkin, olive, capers, anchovy, mushroom, pineapple, raisin, bean, bean sprouts, veg, cheese
-    butter, mayo, ketchup, mustard, sauce, gravy, wasabi, jalapeno, lemon, lime, egg, rice, crust
-    dressing, icing, frosting, sweetener`,
-  taste: `
-    raw, uncooked, fried, deep fried, greasy, oily, battered, spicy, spice, sweet, sugary
-    sweetened, salty, salted, sour, acidic, fatty, pickled, fermented, creamy, milky, cheesy
-    buttery, nutty, garlicky, fizzy, scented, cured, crunchy, chewy, fiery, teekha, tangy
-    carbonated, caffeinated, boozy`,
   'tree nuts': `
     almond, cashew, walnut, pecan, pistachio, hazelnut, macadamia, pine nut, brazil nut
     mixed nuts, nougat, trail mix, marzipan, praline, pesto, Nanaimo bar`,
@@ -249,12 +237,6 @@ export const foodGroups: GroupLists = {
   lentil: `dal, dosa, khichdi`,
   buckwheat: `soba`,
   mustard: `piccalilli`,
-  cut: `
-    burger, sausage, steak, ribs, meatballs, satay, bacon, wings, nuggets, lasagne, bolognese
-    kebab, katsu, larb, gyoza, jerky, mince, pho, rendang, biryani, fajita, sausage roll, hot dog`,
-  protein: `
-    chicken, turkey, duck, beef, pork, lamb, venison, fish, salmon, tuna, swordfish, shrimp, tofu
-    halloumi, paneer, mushroom, cauliflower, bean, lentil, vegetable, falafel`,
   'dried fruit': `raisin, prune, dates`,
   mercury: `swordfish, tuna`,
   iodine: `seaweed`,

@@ -144,5 +144,5 @@ export const grammar: GrammarLists = {
     straight, stash, rewatches, kids, grandkids, girls, boys, cousins, others, sides, edge, crusts
     bits, strip, cubes, wedge, sticks, slices, layers, range, collection, version, shaped, print
     stripes, sleeve, neckline, impossible, uni, space, shades, deep, kept, asks, cloudy, key, dyed
-    stripy, glittery, sunshine`,
+    stripy, glittery, sunshine, bench, chair`,
 };

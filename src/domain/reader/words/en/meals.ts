@@ -162,7 +162,7 @@ export const meals: TopicLists = {
     a carvery<meat, teppanyaki
     (Thai|Indian|Chinese|Italian|Mexican|Japanese|Korean|Vietnamese|Greek|Turkish|Lebanese) food
     Ethiopian food, Tex Mex, soul food, a pub (lunch|meal|dinner), a counter meal, a fish fry<fish
-    a cream tea<scone, a sushi train<sushi, a (seafood|breakfast|hotel) buffet
+    a (cream tea|Devonshire tea)<scone, a sushi train<sushi, a (seafood|breakfast|hotel) buffet
     all you can eat<buffet, steamboat<hot pot, zi char, a braai<bbq, a meal out, dinner out
     (lunch|breakfast) out`,
   restaurant: `

@@ -68,10 +68,9 @@ export const objects: TopicLists = {
     a (coffee|espresso|sewing) machine<utensil
     a (pasta maker|coffee grinder|milk frother|moka pot|bird bath)<utensil
     a (hair dryer|hairdryer), Dyson, straighteners, a dressing gown, a quilt, curtains, a rug
-    a chair, a bench, a mirror, a bike, a helmet, a tent, binoculars, secateurs, a kneeler
-    a watering can, a bird feeder, a torch, a flask, a thermos, a water bottle, a tumbler
-    a Stanley cup, a clock, a easel, towels, a phone case, a hat, heels, a watch, tweed<wool
-    a Aran (jumper|sweater)<wool`,
+    a mirror, a bike, a helmet, a tent, binoculars, secateurs, a kneeler, a watering can
+    a bird feeder, a torch, a flask, a thermos, a water bottle, a tumbler, a Stanley cup, a clock
+    a easel, towels, a phone case, a hat, heels, a watch, tweed<wool, a Aran (jumper|sweater)<wool`,
   motif: `
     Sanrio, Hello Kitty, Kuromi, Cinnamoroll, My Melody, Snoopy, Miffy, Moomin, Totoro, Pokemon
     Pikachu, Disney, Pooh, Pusheen, Chiikawa, Doraemon, dinosaurs, unicorns, dragons, astrology

@@ -47,6 +47,18 @@ export const otherGroups: GroupLists = {
     ring, shoes, trainers, boots, heels, sandals, slippers, dress, shirt, t shirt, blouse, tops
     jumper, cardigan, hoodie, jacket, coat, skirt, jeans, trousers, pants, shorts, leggings, bra
     clothes, gloves, hat, pyjamas, swimsuit, wrist`,
+  omissible: `
+    sugar, sweet, syrup, honey, ice, milk, cream, whipped cream, whip, foam, topping, pearls, boba
+    cinnamon, spicy, spice, chilli, chili, hot, strong, salt, pepper, msg, onion, spring onion
+    garlic, ginger, coriander, cilantro, parsley, mint, celery, cucumber, tomato, lettuce, pickle
+    gherkin, olive, capers, anchovy, mushroom, pineapple, raisin, bean, bean sprouts, veg, cheese
+    butter, mayo, ketchup, mustard, sauce, gravy, wasabi, jalapeno, lemon, lime, egg, rice, crust
+    dressing, icing, frosting, sweetener`,
+  taste: `
+    raw, uncooked, fried, deep fried, greasy, oily, battered, spicy, spice, sweet, sugary
+    sweetened, salty, salted, sour, acidic, fatty, pickled, fermented, creamy, milky, cheesy
+    buttery, nutty, garlicky, fizzy, scented, cured, crunchy, chewy, fiery, teekha, tangy
+    carbonated, caffeinated, boozy`,
   sport: `high impact, swimming, arm exercise, cycling, hike`,
   exercise: `sport, gym, yoga, pilates`,
   'high impact': `
@@ -113,6 +125,12 @@ export const otherGroups: GroupLists = {
   zoo: `aquarium, petting zoo, SeaWorld, circus`,
   grass: `picnic, grass`,
   feathers: `down (pillow|duvet|jacket)`,
+  cut: `
+    burger, sausage, steak, ribs, meatballs, satay, bacon, wings, nuggets, lasagne, bolognese
+    kebab, katsu, larb, gyoza, jerky, mince, pho, rendang, biryani, fajita, sausage roll, hot dog`,
+  protein: `
+    chicken, turkey, duck, beef, pork, lamb, venison, fish, salmon, tuna, swordfish, shrimp, tofu
+    halloumi, paneer, mushroom, cauliflower, bean, lentil, vegetable, falafel`,
   performer: `band, singer, artist, musician, rapper, composer, album`,
   bee: `beekeeping`,
 };

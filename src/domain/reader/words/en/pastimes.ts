@@ -204,6 +204,6 @@ export const pastimes: TopicLists = {
   rest: `
     alone time, time alone, me time, quiet time, quiet, peace and quiet, silence, a nap, napping
     a lie in, sleeping in, a early night, a sleep in<lie in, a lie down, sleep, sleeping
-    some space`,
+    some space, lie ins<lie in`,
   bath: `a bath, a (bubble bath|soak)<bath, a hot shower`,
 };

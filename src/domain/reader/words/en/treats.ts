@@ -6,14 +6,13 @@ export const treats: TopicLists = {
     gateau, lemon drizzle, lava cake, (devils food|sachertorte)<chocolate cake, death by chocolate
     flapjack, macaroon, meringue, pavlova, eton mess, tiramisu, panna cotta, creme brulee, flan
     custard, mousse, souffle, trifle, crumble, cobbler, pie, banoffee, a tart, a egg tart
-    pastel de nata, pasteis de nata, a croissant, a pain au chocolat, a danish, a eclair
-    profiteroles, choux, cream puffs, cannoli, canele, madeleine, baklava, strudel
-    a cinnamon (roll|bun), a bun, a scone, a muffin, a doughnut, a donut=doughnut, churros
-    french toast, banana bread, sticky toffee pudding, (rice|bread|chocolate) pudding, mochi
-    dorayaki, taiyaki, mango sticky rice, gulab jamun, mooncake, (choc|chocolate) chip<chocolate
-    halva, candy floss, (cotton candy|maple taffy)<candy, jelly, lollipop, smores, rocky road
-    Nutella, a acai bowl, (Krispy Kreme|beignet|Timbits|funnel cake|loukoumades|paczki)<doughnut
-    cookie dough
+    pasteis de nata, a croissant, a pain au chocolat, a danish, a eclair, profiteroles, choux
+    cream puffs, cannoli, canele, madeleine, baklava, strudel, a cinnamon (roll|bun), a bun
+    a scone, a muffin, a doughnut, a donut=doughnut, churros, french toast, banana bread
+    sticky toffee pudding, (rice|bread|chocolate) pudding, mochi, dorayaki, taiyaki
+    mango sticky rice, gulab jamun, mooncake, (choc|chocolate) chip<chocolate, halva, candy floss
+    (cotton candy|maple taffy)<candy, jelly, lollipop, smores, rocky road, Nutella, a acai bowl
+    (Krispy Kreme|beignet|Timbits|funnel cake|loukoumades|paczki)<doughnut, cookie dough
     (mille feuille|knafeh|tarte tatin|galette|kunafa|rugelach|kouign amann|palmier)<pastry
     (turnover|bear claw|cronut|sfogliatelle)<pastry
     (babka|panettone|fairy bread|conchas|pan dulce|ensaymada)<bread, mince pies
@@ -41,7 +40,7 @@ export const treats: TopicLists = {
     brigadeiro<chocolate, stollen<marzipan+bread, (puto|suman|biko|kutsinta)<rice
     buko pie<coconut+pie, a butter tart<tart+butter, a (vanilla|custard) slice<pastry+custard
     a pav=pavlova, Cinnabon<cinnamon roll, a lemon (bar|slice)<cake+lemon
-    a lamington<cake+coconut+chocolate`,
+    a lamington<cake+coconut+chocolate, a pastel de nata`,
   sweets: `
     chocolate, (choc|choco|choccy|chocolat|choclate)=chocolate, milk chocolate
     a (chocolate bar|chocolate orange|Mars bar|Kinder egg|Flake bar|Milky Way)<chocolate
