@@ -1,0 +1,191 @@
+import {
+  findBlockers,
+  findConflictTerms,
+  isTextRuledOut,
+  rankLikings,
+  rankWarnings,
+} from '../../../src/domain/reader/blocking';
+import { createLiking, createNote, createWarning, NAME } from './notes';
+
+const isBlocked = (liking, warning, name = NAME) =>
+  findBlockers(liking, [warning, liking], name).length > 0;
+const summarize = (rows) => rows.map(({ note, isRuledOut }) => [note.title, isRuledOut]);
+
+describe.each([
+  // The warning, a liking that it rules out, and one that it does not.
+  ['allergic to prawns', 'ต้มยำกุ้ง', 'grilled fish'],
+  ['แพ้กุ้ง', 'pad thai', 'ข้าวมันไก่'],
+  ['แพ้นม', 'ชานม', 'ขนมจีนน้ำยา'],
+  ['eggs', 'omelette', 'eggplant'],
+  ['hates kippers', 'kippers', 'salmon'],
+  ['pineapple on pizza', 'Hawaiian pizza', 'pizza'],
+  ['pizza: no pineapple', 'pizza: ham and pineapple', 'pineapple'],
+  ['chocolate: hates white', 'white chocolate', 'dark chocolate'],
+  ['Thunder: wants a hug', 'thunderstorms', 'hugs'],
+  ['ฟ้าร้อง: อยากให้กอด', 'พายุ', 'กอด'],
+  ['dogs: bitten in the park as a kid', 'puppies', 'the park'],
+  ['nuts: almonds are fine', 'pecan pie', 'almond croissant'],
+  ['Allergies: prawns, crab is fine', 'prawn curry', 'crab cakes'],
+  ['loves prawns but allergic', 'prawn curry', 'chicken curry'],
+  ['หมอสั่งงดของทอดของหวาน', 'บัวลอย', 'ปลาเผา'],
+  ['Tofino: where she got engaged to her ex', 'surfing in Tofino', 'surfing'],
+  ['diabetes', 'durian', 'Phoebe Bridgers: such a sweet voice'],
+  ['diabetes', 'Coke', 'Favourite song: Watermelon Sugar'],
+  ['เบาหวาน', 'ลำไย', 'ลำไย ไหทองคำ: นักร้องคนโปรด'],
+  ['high cholesterol', 'pork belly', 'grilled fish'],
+  ['blood pressure', 'crisps', 'mango'],
+  ['gout', 'beer', 'cherries'],
+  ['ulcer', 'som tam', 'congee'],
+  ['pregnant', 'sashimi', 'pad see ew'],
+  ['coeliac', 'brownies', 'gluten free brownies'],
+  ['lactose intolerant', 'latte', 'latte: oat milk'],
+  ['sprained ankle', 'tennis', 'watching tennis'],
+  ['Wrist: in a cast', 'knitting', 'a walk'],
+  ['halal', 'sausages', 'chicken sausages'],
+  ['vegan', 'brownies', 'vegan brownies'],
+])('the warning "%s"', (warningText, blockedText, allowedText) => {
+  const warning = createWarning(...warningText.split(': '));
+
+  test(`rules out "${blockedText}"`, () => {
+    expect(isBlocked(createLiking(...blockedText.split(': ')), warning)).toBe(true);
+  });
+
+  test(`does not rule out "${allowedText}"`, () => {
+    expect(isBlocked(createLiking(...allowedText.split(': ')), warning)).toBe(false);
+  });
+});
+
+describe('which notes warn', () => {
+  const satay = createLiking('satay');
+
+  test.each([null, 'fact'])('a stated allergy blocks when its meaning is %s', (meaning) => {
+    expect(isBlocked(satay, createNote('loves peanuts', 'but allergic', { meaning }))).toBe(true);
+  });
+
+  test('a condition blocks when it is just a note', () => {
+    expect(isBlocked(createLiking('durian'), createNote('diabetes', '', { meaning: 'fact' }))).toBe(
+      true,
+    );
+  });
+
+  test('another fact blocks nothing', () => {
+    expect(isBlocked(satay, createNote('peanuts', 'top shelf', { meaning: 'fact' }))).toBe(false);
+  });
+
+  test('a liking blocks the allergen in its negated clause', () => {
+    expect(isBlocked(satay, createLiking('pad thai', 'no peanuts (allergic)'))).toBe(true);
+  });
+
+  test('a liking never blocks itself', () => {
+    const liking = createLiking('pad thai', 'no peanuts (allergic)');
+    expect(findBlockers({ ...liking }, [liking], NAME)).toEqual([]);
+  });
+
+  test('an unclear note blocks an unsorted liking of the same thing', () => {
+    expect(isBlocked(createNote('loves oysters'), createNote('oysters', 'we left early'))).toBe(
+      true,
+    );
+  });
+
+  test('an unclear note does not block a sorted liking', () => {
+    expect(isBlocked(createLiking('oysters'), createNote('oysters', 'we left early'))).toBe(false);
+  });
+
+  test('a name that is also a thing is not ruled out', () => {
+    expect(isBlocked(createLiking('ต้มยำกุ้ง'), createWarning('กุ้งแพ้นม'), 'กุ้ง')).toBe(false);
+  });
+
+  test('a person can be allergic to the thing that she is named after', () => {
+    expect(isBlocked(createLiking('ต้มยำกุ้ง'), createWarning('กุ้งแพ้กุ้ง'), 'กุ้ง')).toBe(true);
+  });
+});
+
+describe('rulings', () => {
+  const durian = createLiking('durian');
+
+  test('an untick overrides the suggestion', () => {
+    expect(
+      isBlocked(durian, createWarning('diabetes', '', { rulings: { [durian.id]: false } })),
+    ).toBe(false);
+  });
+
+  test('a tick blocks what no word list would', () => {
+    expect(
+      isBlocked(durian, createWarning('the smell', '', { rulings: { [durian.id]: true } })),
+    ).toBe(true);
+  });
+
+  test('a tick has no effect once its note is no warning', () => {
+    const note = createNote('the smell', '', { meaning: 'fact', rulings: { [durian.id]: true } });
+    expect(isBlocked(durian, note)).toBe(false);
+  });
+
+  test('findConflictTerms ignores them', () => {
+    const warning = createWarning('diabetes', 'no durian', { rulings: { [durian.id]: false } });
+    expect(findConflictTerms(warning, durian, NAME)).toEqual(['durian', 'sugar']);
+  });
+});
+
+describe('rankLikings', () => {
+  const titles = [
+    'tulips',
+    'grilled fish',
+    'durian',
+    'som tam',
+    'sticky toffee pudding',
+    'iced cocoa',
+  ];
+  const likings = titles.map((title, index) =>
+    createLiking(title, '', { category: index > 0 ? 'food' : 'small' }),
+  );
+  const checkUp = createWarning(
+    'check-up',
+    'sugar is high, doctor says go easy on anything sweet',
+    { category: 'food' },
+  );
+
+  test('puts the ruled-out likings first, then the related ones', () => {
+    expect(summarize(rankLikings(checkUp, [...likings, checkUp], NAME))).toEqual([
+      ['durian', true],
+      ['sticky toffee pudding', true],
+      ['iced cocoa', true],
+      ['grilled fish', false],
+      ['som tam', false],
+      ['tulips', false],
+    ]);
+  });
+
+  test('keeps its order when chips are tapped', () => {
+    const getOrder = (warning) => rankLikings(warning, likings, NAME).map(({ note }) => note.id);
+    const rulings = { [likings[0].id]: true, [likings[2].id]: false };
+    expect(getOrder({ ...checkUp, rulings })).toEqual(getOrder(checkUp));
+  });
+
+  test('leaves out notes that cannot give an idea', () => {
+    const notes = [createLiking('cake', '', { category: 'sizes' }), createWarning('fudge')];
+    expect(rankLikings(checkUp, notes, NAME)).toEqual([]);
+  });
+});
+
+test('rankWarnings lists suggested blockers, then other health notes', () => {
+  const durian = createLiking('durian');
+  const notes = [
+    createWarning('allergic to prawns'),
+    createWarning('hates lilies'),
+    createWarning('diabetes', '', { rulings: { [durian.id]: false } }),
+    createWarning('no durian'),
+    durian,
+  ];
+  expect(summarize(rankWarnings(durian, notes, NAME))).toEqual([
+    ['diabetes', false],
+    ['no durian', true],
+    ['allergic to prawns', false],
+  ]);
+});
+
+test.each([
+  ['a box of chocolates', true],
+  ['linen scarf', false],
+])('with diabetes, isTextRuledOut for "%s" is %s', (text, expected) => {
+  expect(isTextRuledOut(text, [createWarning('diabetes')], NAME)).toBe(expected);
+});
