@@ -46,6 +46,7 @@ const AMBIGUOUS_TOPICS: readonly (Topic | undefined)[] = [
   undefined,
 ];
 const MAX_UNKNOWN_WORD_COUNT = 2;
+const MAX_PLAIN_WORD_COUNT = 9;
 
 export const isWarningQuestion = (question: QuestionKey | null): boolean =>
   question === 'allergies' || question === 'disliked_food' || question === 'biggest_fear';
@@ -165,6 +166,12 @@ export const RULES = [
     },
   },
   { name: 'clothing-size', meaning: 'fact', matches: isClothingSize },
+  {
+    name: 'long-story',
+    meaning: null,
+    matches: ({ tokens }) =>
+      tokens.filter((token) => !hasRole(token, ['pause', 'stop'])).length > MAX_PLAIN_WORD_COUNT,
+  },
   {
     name: 'liking-cue',
     meaning: 'like',

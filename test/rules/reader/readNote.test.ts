@@ -33,6 +33,7 @@ describe('readNote', () => {
     ['wish-cue', 'gift', 'wants a Kindle', '', {}],
     ['wish-cue', 'gift', 'อยากได้หูฟัง', '', {}],
     ['clothing-size', 'fact', 'Trousers', '12', {}],
+    ['long-story', null, 'Perogies', 'potato cheddar w fried onions + way too much sour cream', {}],
     ['liking-cue', 'like', 'loves tulips', '', {}],
     ['liking-cue', 'like', 'dinner', 'never says no to sushi', {}],
     ['listed-thing', 'like', 'sunflowers', '', {}],
@@ -50,7 +51,6 @@ describe('readNote', () => {
 
   test.each([
     ['night market', 'pork skewers, never the liver'],
-    ['Perogies', 'potato cheddar w fried onions + way too much sour cream'],
     ['chocolate', 'loves dark, hates white'],
     ['her brother', 'loves whisky'],
     ['oysters', 'we left the party early'],

@@ -62,7 +62,11 @@ describe.each(['en', 'th'])('whole notebooks in %s', (language) => {
   // "The Bullet" is a motorbike and "Fabric" a nightclub, which no word list can tell.
   const KNOWN_FAILURES = ['Nandi Hills on the Bullet', 'Jungle nights'];
 
-  test.each(['harmlessWhenUnsorted', 'likingsWithIdea', 'likingsNamed', 'ruledOutTicked'])(
+  test('no idea is harmful while no meaning is stored', () => {
+    expect(scores.harmlessWhenUnsorted.failedRows).toEqual([]);
+  });
+
+  test.each(['likingsWithIdea', 'likingsNamed', 'ruledOutTicked'])(
     '%s has no new failure',
     (measure) => {
       const { total, failedRows } = scores[measure];
