@@ -4,14 +4,11 @@ const {
   AndroidConfig,
   withDangerousMod,
   withEntitlementsPlist,
-  withGradleProperties,
   withPlugins,
 } = require('expo/config-plugins');
 
 const INTERNET = 'android.permission.INTERNET';
 const DEBUG_BUILD_TYPES = ['debug', 'debugOptimized'];
-// Android's default is 6 MB. Six full collections take 9 MB, and kept text needs room beside them.
-const STORE_SIZE_MB = '64';
 
 /** expo-notifications always adds it. Mods run in reverse, so list this plugin before that one. */
 const withoutPushEntitlement = (config) =>
@@ -25,31 +22,21 @@ const withInternetInDebugBuilds = (config) =>
   withDangerousMod(config, [
     'android',
     async (mod) => {
-      const sources = path.join(mod.modRequest.platformProjectRoot, 'app/src');
-      const files = DEBUG_BUILD_TYPES.map((type) =>
-        path.join(sources, type, 'AndroidManifest.xml'),
+      const sourceRoot = path.join(mod.modRequest.platformProjectRoot, 'app/src');
+      const manifestPaths = DEBUG_BUILD_TYPES.map((buildType) =>
+        path.join(sourceRoot, buildType, 'AndroidManifest.xml'),
       );
-      for (const file of files.filter(fs.existsSync)) {
-        const xml = await AndroidConfig.Manifest.readAndroidManifestAsync(file);
+      for (const manifestPath of manifestPaths.filter(fs.existsSync)) {
+        const xml = await AndroidConfig.Manifest.readAndroidManifestAsync(manifestPath);
         AndroidConfig.Permissions.removePermissions(xml, [INTERNET]);
         xml.manifest['uses-permission'].push({
           $: { 'android:name': INTERNET, 'tools:node': 'replace' },
         });
-        await AndroidConfig.Manifest.writeAndroidManifestAsync(file, xml);
+        await AndroidConfig.Manifest.writeAndroidManifestAsync(manifestPath, xml);
       }
       return mod;
     },
   ]);
 
-const withRoomyStore = (config) =>
-  withGradleProperties(config, (mod) => {
-    AndroidConfig.BuildProperties.updateAndroidBuildProperty(
-      mod.modResults,
-      'AsyncStorage_db_size_in_MB',
-      STORE_SIZE_MB,
-    );
-    return mod;
-  });
-
 module.exports = (config) =>
-  withPlugins(config, [withoutPushEntitlement, withInternetInDebugBuilds, withRoomyStore]);
+  withPlugins(config, [withoutPushEntitlement, withInternetInDebugBuilds]);
