@@ -16,7 +16,7 @@ function AndroidPicker({ mode, value, onPick, onDismiss }: PickerProps): ReactNo
       mode,
       value,
       is24Hour: uses24HourClock,
-      onValueChange: (_event, picked) => onPick(picked),
+      onValueChange: (_event, pickedValue) => onPick(pickedValue),
       onDismiss,
       onError: onDismiss,
     }),
@@ -28,25 +28,25 @@ function AndroidPicker({ mode, value, onPick, onDismiss }: PickerProps): ReactNo
   return null;
 }
 
-/** The wheels report every turn, so the value counts only once it is confirmed. */
+/** The spinner emits every intermediate value, so `onPick` waits for confirmation. */
 function IosPicker({ mode, title, value, onPick, onDismiss }: PickerProps): ReactNode {
   const { t } = useTranslator();
   const { scheme } = useAppTheme();
-  const [shown, setShown] = useState(value);
+  const [draftValue, setDraftValue] = useState(value);
   return (
     <AppDialog
       placement="bottom"
       title={title}
       onClose={onDismiss}
-      confirm={{ label: t('common.ok'), onPress: () => onPick(shown) }}
+      confirm={{ label: t('common.ok'), onPress: () => onPick(draftValue) }}
     >
       <DateTimePicker
         mode={mode}
         display="spinner"
         themeVariant={scheme}
-        value={shown}
-        onValueChange={(_event, turned) => setShown(turned)}
-        style={styles.wheels}
+        value={draftValue}
+        onValueChange={(_event, nextValue) => setDraftValue(nextValue)}
+        style={styles.spinner}
       />
     </AppDialog>
   );
@@ -54,4 +54,4 @@ function IosPicker({ mode, title, value, onPick, onDismiss }: PickerProps): Reac
 
 export const SystemPicker = Platform.OS === 'android' ? AndroidPicker : IosPicker;
 
-const styles = StyleSheet.create({ wheels: { alignSelf: 'center' } });
+const styles = StyleSheet.create({ spinner: { alignSelf: 'center' } });

@@ -3,26 +3,26 @@ import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import type { Files } from '../services';
 
-const outbox = (): Directory => new Directory(Paths.cache, 'backups');
+const getBackupDirectory = (): Directory => new Directory(Paths.cache, 'backups');
 
 function clearCache(): void {
-  const folder = outbox();
-  if (folder.exists) folder.delete();
+  const directory = getBackupDirectory();
+  if (directory.exists) directory.delete();
 }
 
 export const deviceFiles: Files = {
   clearCache,
 
-  // The file outlives the share sheet, because the receiving app may read it later.
+  // The file is kept after the share sheet closes, because the receiving app may read it later.
   async share(name, text) {
     clearCache();
-    const file = new File(outbox(), name);
+    const file = new File(getBackupDirectory(), name);
     file.create({ intermediates: true });
     file.write(text);
     await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
   },
 
-  // Any type: chat and drive apps often relabel a JSON file.
+  // Accepts every MIME type, because chat and drive apps often change that of a JSON file.
   async pick() {
     const { result: file } = await File.pickFileAsync({ mimeTypes: '*/*' });
     if (!file) return null;
@@ -30,7 +30,7 @@ export const deviceFiles: Files = {
       bytes: file.size,
       text: () => file.text(),
       release() {
-        // iOS hands over a temporary copy. Android hands over his own file.
+        // iOS returns a temporary copy. Android returns the user's original file.
         if (Platform.OS === 'ios') file.delete();
       },
     };

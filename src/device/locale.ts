@@ -2,11 +2,18 @@ import { getCalendars, getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 import type { DeviceLocale } from '../services';
 
-/** These differ from the Gregorian calendar in their years alone. */
-const GREGORIAN_MONTHS = ['gregory', 'gregorian', 'iso8601', 'buddhist', 'japanese', 'roc'];
+/** These differ from the Gregorian calendar only in how they number years. */
+const CALENDARS_WITH_GREGORIAN_MONTHS = [
+  'gregory',
+  'gregorian',
+  'iso8601',
+  'buddhist',
+  'japanese',
+  'roc',
+];
 
 export function hasGregorianMonths(): boolean {
-  return GREGORIAN_MONTHS.includes(getCalendars()[0].calendar ?? 'gregory');
+  return CALENDARS_WITH_GREGORIAN_MONTHS.includes(getCalendars()[0].calendar ?? 'gregory');
 }
 
 export function readDeviceLocale(): DeviceLocale {

@@ -12,7 +12,7 @@ import type {
 import { hasGregorianMonths, readDeviceLocale } from './locale';
 
 const CHANNEL_ID = 'reminders';
-/** iOS silently keeps the last 64 added. Android throws at 500. */
+/** iOS silently keeps the last 64 requests added. Android throws at 500 alarms. */
 const CAPACITY = { ios: 64, android: 400 };
 
 const INEXACT_ALARM_DELAY_MINUTES = 60;
@@ -25,16 +25,20 @@ function createTrigger({
   repeat,
 }: ReminderRequest): Notifications.SchedulableNotificationTriggerInput {
   const { DATE, WEEKLY, YEARLY } = Notifications.SchedulableTriggerInputTypes;
-  const at = { channelId: CHANNEL_ID, hour: fireAt.getHours(), minute: fireAt.getMinutes() };
+  const commonFields = {
+    channelId: CHANNEL_ID,
+    hour: fireAt.getHours(),
+    minute: fireAt.getMinutes(),
+  };
   switch (repeat) {
     case 'yearly':
       // Months count from 0, as in `Date`.
-      return { ...at, type: YEARLY, month: fireAt.getMonth(), day: fireAt.getDate() };
+      return { ...commonFields, type: YEARLY, month: fireAt.getMonth(), day: fireAt.getDate() };
     case 'weekly':
       // Sunday is 1.
-      return { ...at, type: WEEKLY, weekday: fireAt.getDay() + 1 };
+      return { ...commonFields, type: WEEKLY, weekday: fireAt.getDay() + 1 };
     case null:
-      // Android would answer with an id and schedule nothing.
+      // Android would return an id and schedule nothing.
       if (fireAt.getTime() <= Date.now()) {
         throw new RangeError(`fireAt must be in the future, got ${fireAt.toISOString()}`);
       }
@@ -55,27 +59,31 @@ function toHeldReminder(request: Notifications.NotificationRequest): HeldReminde
   return { ...toReminderEvent(request), title: title ?? '', body: body ?? '' };
 }
 
-/** Android shows no prompt until a channel exists. Creating it again keeps his own changes. */
-async function isChannelOpen(): Promise<boolean> {
-  if (!isAndroid) return true;
+/** Android shows no prompt until a channel exists. Creating it again keeps the user's changes. */
+async function createChannel(): Promise<void> {
+  if (!isAndroid) return;
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: getTranslator(EMPTY_DATA.settings, readDeviceLocale()).t('reminders.heading'),
     importance: Notifications.AndroidImportance.HIGH,
   });
+}
+
+async function isChannelEnabled(): Promise<boolean> {
+  if (!isAndroid) return true;
   const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
   return channel?.importance !== Notifications.AndroidImportance.NONE;
 }
 
 async function getPermissionState(): Promise<PermissionState> {
-  const channelOpen = await isChannelOpen();
+  await createChannel();
   const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-  if (granted) return channelOpen ? 'granted' : 'denied';
+  if (granted) return (await isChannelEnabled()) ? 'granted' : 'denied';
   // A fresh Android 13 install reports "denied" before it has ever asked.
   return canAskAgain ? 'undetermined' : 'denied';
 }
 
 export function createNotificationScheduler(): ReminderScheduler {
-  let lastTap: string | undefined;
+  let lastTapKey: string | undefined;
 
   // Without a handler, a reminder that arrives while the app is open is dropped.
   Notifications.setNotificationHandler({
@@ -91,13 +99,13 @@ export function createNotificationScheduler(): ReminderScheduler {
     permissionState: getPermissionState,
 
     async requestPermission() {
-      await isChannelOpen();
+      await createChannel();
       await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
       return getPermissionState();
     },
 
     async schedule(request) {
-      // Android schedules without checking.
+      // Android's scheduler does not check the permission.
       if (!(await Notifications.getPermissionsAsync()).granted) return null;
       const { id, title, body, dateId } = request;
       return Notifications.scheduleNotificationAsync({
@@ -130,16 +138,16 @@ export function createNotificationScheduler(): ReminderScheduler {
 
     onTap(handler) {
       // The tap that launches the app is both stored and emitted.
-      const report = (response: Notifications.NotificationResponse | null): void => {
+      const reportTap = (response: Notifications.NotificationResponse | null): void => {
         if (!response) return;
         Notifications.clearLastNotificationResponse();
         const { notification } = response;
-        const tap = `${notification.request.identifier} ${notification.date}`;
-        if (tap !== lastTap) handler(toReminderEvent(notification.request));
-        lastTap = tap;
+        const tapKey = `${notification.request.identifier} ${notification.date}`;
+        if (tapKey !== lastTapKey) handler(toReminderEvent(notification.request));
+        lastTapKey = tapKey;
       };
-      const subscription = Notifications.addNotificationResponseReceivedListener(report);
-      report(Notifications.getLastNotificationResponse());
+      const subscription = Notifications.addNotificationResponseReceivedListener(reportTap);
+      reportTap(Notifications.getLastNotificationResponse());
       return () => subscription.remove();
     },
 
