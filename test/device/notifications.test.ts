@@ -1,133 +1,129 @@
-// The library's own JavaScript checks and converts each trigger. Only its native side is replaced.
-import { getCalendars } from 'expo-localization';
-import * as Notifications from 'expo-notifications';
-import nativeScheduler from 'expo-notifications/build/NotificationScheduler';
+import { notifications, system } from './native';
+import { AndroidImportance } from 'expo-notifications';
 import { Platform } from 'react-native';
 import { createNotificationScheduler } from '../../src/device/notifications';
 import { parseLocalTime } from '../support/phone';
 
-jest.mock('expo-localization', () => ({
-  getLocales: () => [{ languageCode: 'en', regionCode: 'GB' }],
-  getCalendars: jest.fn(() => [{ calendar: 'gregory' }]),
-}));
-jest.mock('expo-notifications/build/DevicePushTokenAutoRegistration.fx', () => ({}));
-jest.mock('expo-notifications/build/NotificationChannelManager', () => ({}));
-jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({}));
-jest.mock('expo-notifications/build/NotificationScheduler', () => ({
-  scheduleNotificationAsync: jest.fn(async (id) => id),
-}));
-jest.mock('expo-notifications', () => ({
-  ...jest.createMockFromModule('expo-notifications'),
-  ...jest.requireActual('expo-notifications/build/scheduleNotificationAsync'),
-}));
-
 const isAndroid = Platform.OS === 'android';
-const request = (fields) => ({
-  id: 'slot',
-  dateId: 'birthday',
-  title: 'Title',
-  body: 'Body',
-  fireAt: parseLocalTime('2027-02-14 09:30'),
-  repeat: null,
-  ...fields,
-});
-const notification = (identifier, dateId, date = 1) => ({
-  date,
-  request: { identifier, content: { data: { dateId } } },
-});
+const HELD_REMINDER = { id: 'reminder', dateId: 'birthday', title: 'วันเกิดนิ่ม', body: 'Earrings' };
+const FIRE_AT = parseLocalTime('2027-02-14 09:30');
 let scheduler;
 
+const scheduleReminder = (fields) =>
+  scheduler.schedule({ ...HELD_REMINDER, fireAt: new Date(FIRE_AT), repeat: null, ...fields });
+
 beforeEach(() => {
-  jest.clearAllMocks();
-  jest.useFakeTimers({ now: parseLocalTime('2027-01-07 10:00') });
-  Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
-  Notifications.getNotificationChannelAsync.mockResolvedValue({
-    importance: Notifications.AndroidImportance.HIGH,
-  });
+  system.appState = 'background';
+  notifications.permission = 'granted';
   scheduler = createNotificationScheduler();
 });
 
 test.each([
   ['yearly', { type: 'yearly', month: 1, day: 14, hour: 9, minute: 30 }],
   ['weekly', { type: 'weekly', weekday: 1, hour: 9, minute: 30 }],
-  [null, { type: 'date', timestamp: parseLocalTime('2027-02-14 09:30').getTime() }],
-])('Sunday 14 February, repeating %s, reaches the phone as %j', async (repeat, trigger) => {
-  expect(await scheduler.schedule(request({ repeat }))).toBe('slot');
-  expect(nativeScheduler.scheduleNotificationAsync).toHaveBeenCalledWith(
-    'slot',
-    { title: 'Title', body: 'Body', sound: true, data: { dateId: 'birthday' } },
-    { ...trigger, channelId: 'reminders' },
-  );
+  [null, { type: 'date', timestamp: FIRE_AT.getTime() }],
+])('Sunday 14 February with repeat %s becomes the trigger %j', async (repeat, trigger) => {
+  await scheduleReminder({ repeat });
+  expect(notifications.listPending()[0].trigger).toEqual({ ...trigger, channelId: 'reminders' });
 });
 
-test('nothing is sent in the past or without permission', async () => {
-  await expect(
-    scheduler.schedule(request({ fireAt: parseLocalTime('2027-01-07 09:00') })),
-  ).rejects.toThrow('passed');
-  Notifications.getPermissionsAsync.mockResolvedValue({ granted: false });
-  expect(await scheduler.schedule(request())).toBeNull();
-  expect(nativeScheduler.scheduleNotificationAsync).not.toHaveBeenCalled();
+test('a one-shot in the past is rejected', async () => {
+  const fireAt = parseLocalTime('2027-01-07 09:00');
+  await expect(scheduleReminder({ fireAt })).rejects.toThrow('fireAt must be in the future');
 });
 
-test.each([
-  [{ granted: true }, 'granted'],
-  [{ granted: false, status: 'denied', canAskAgain: true }, 'undetermined'],
-  [{ granted: false, status: 'denied', canAskAgain: false }, 'denied'],
-])('the permission %j is %s', async (answer, state) => {
-  Notifications.getPermissionsAsync.mockResolvedValue(answer);
+test('nothing is scheduled without permission', async () => {
+  notifications.permission = 'denied';
+  expect(await scheduleReminder()).toBeNull();
+  expect(notifications.scheduleCalls).toEqual([]);
+});
+
+test.each(['birthday', null])('getPending returns the text and the dateId %s', async (dateId) => {
+  await scheduleReminder({ dateId });
+  expect(await scheduler.getPending()).toEqual([{ ...HELD_REMINDER, dateId }]);
+});
+
+test('getDelivered returns the text, the dateId and the delivery time', async () => {
+  await scheduleReminder();
+  jest.setSystemTime(FIRE_AT);
+  notifications.deliverRequest('reminder');
+  expect(await scheduler.getDelivered()).toEqual([{ ...HELD_REMINDER, deliveredAt: FIRE_AT }]);
+});
+
+test('dismiss removes one delivered notification and keeps its yearly trigger', async () => {
+  for (const id of ['first', 'second']) {
+    await scheduleReminder({ id, repeat: 'yearly' });
+    notifications.deliverRequest(id);
+  }
+  await scheduler.dismiss('first');
+  expect([...notifications.delivered.keys()]).toEqual(['second']);
+  expect(notifications.pending.size).toBe(2);
+});
+
+test('cancelAll removes pending and delivered notifications', async () => {
+  await scheduleReminder({ repeat: 'yearly' });
+  notifications.deliverRequest('reminder');
+  await scheduler.cancelAll();
+  expect(notifications.pending.size).toBe(0);
+  expect(notifications.delivered.size).toBe(0);
+});
+
+test.each(['granted', 'undetermined', 'denied'])('permissionState reports %s', async (state) => {
+  notifications.permission = state;
   expect(await scheduler.permissionState()).toBe(state);
 });
 
-test('on Android a loud channel exists before the prompt, and a blocked one counts as denied', async () => {
-  let channelsAtPrompt;
-  Notifications.requestPermissionsAsync.mockImplementation(async () => {
-    channelsAtPrompt = Notifications.setNotificationChannelAsync.mock.calls.map(
-      ([, channel]) => channel,
-    );
-  });
-  Notifications.getNotificationChannelAsync.mockResolvedValue({
-    importance: Notifications.AndroidImportance.NONE,
-  });
-  expect(await scheduler.requestPermission()).toBe(isAndroid ? 'denied' : 'granted');
-  const loud = { name: 'Reminders', importance: Notifications.AndroidImportance.HIGH };
-  expect(channelsAtPrompt).toEqual(isAndroid ? [loud] : []);
+test('requestPermission prompts on a fresh install', async () => {
+  notifications.permission = 'undetermined';
+  expect(await scheduler.requestPermission()).toBe('granted');
 });
 
-test('a reminder is shown while the app is open', async () => {
-  const [[{ handleNotification }]] = Notifications.setNotificationHandler.mock.calls;
-  expect(await handleNotification()).toMatchObject({
-    shouldShowBanner: true,
-    shouldShowList: true,
+test('only Android gets a channel, of high importance', async () => {
+  await scheduler.permissionState();
+  const channel = { id: 'reminders', name: 'Reminders', importance: AndroidImportance.HIGH };
+  expect([...notifications.channels.values()]).toEqual(isAndroid ? [channel] : []);
+});
+
+test('a blocked channel counts as denied on Android', async () => {
+  notifications.channels.set('reminders', { importance: AndroidImportance.NONE });
+  expect(await scheduler.permissionState()).toBe(isAndroid ? 'denied' : 'granted');
+});
+
+describe('after a launch from a tap', () => {
+  const handleTap = jest.fn();
+  let launchResponse;
+  let unsubscribe;
+
+  beforeEach(async () => {
+    await scheduleReminder({ repeat: 'yearly' });
+    notifications.deliverRequest('reminder');
+    launchResponse = notifications.tapNotification('reminder');
+    unsubscribe = scheduler.onTap(handleTap.mockClear());
   });
-});
 
-test('the launching tap is reported once, and next year’s tap on the same slot again', () => {
-  const launchTap = { notification: notification('slot', 'birthday') };
-  Notifications.getLastNotificationResponse.mockReturnValueOnce(launchTap);
-  const handler = jest.fn();
-  scheduler.onTap(handler);
-  const [[emit]] = Notifications.addNotificationResponseReceivedListener.mock.calls;
-  emit(launchTap);
-  expect(handler.mock.calls).toEqual([[{ id: 'slot', dateId: 'birthday' }]]);
-  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
-  emit({ notification: notification('slot', 'birthday', 2) });
-  expect(handler).toHaveBeenCalledTimes(2);
-});
+  afterEach(() => unsubscribe());
 
-test('only a deleted date’s delivered notifications are dismissed', async () => {
-  Notifications.getPresentedNotificationsAsync.mockResolvedValue([
-    notification('a', 'gone'),
-    notification('b', 'kept'),
-    notification('c'),
-  ]);
-  await scheduler.clearDelivered(['gone']);
-  expect(Notifications.dismissNotificationAsync.mock.calls).toEqual([['a']]);
+  test('the stored response and its late event are reported once', () => {
+    notifications.emitResponse(launchResponse);
+    expect(handleTap.mock.calls).toEqual([[{ id: 'reminder', dateId: 'birthday' }]]);
+  });
+
+  test('next year’s tap on the same id is reported', () => {
+    jest.setSystemTime(parseLocalTime('2028-02-14 09:30'));
+    notifications.deliverRequest('reminder');
+    notifications.tapNotification('reminder');
+    expect(handleTap).toHaveBeenCalledTimes(2);
+  });
 });
 
 test.each([
   ['buddhist', true],
   ['islamic', isAndroid],
-])('the limits of a phone on the %s calendar', (calendar, repeatsYearly) => {
-  getCalendars.mockReturnValue([{ calendar }]);
-  expect(scheduler.limits()).toEqual({ capacity: isAndroid ? 400 : 64, repeatsYearly });
+])('on the %s calendar, repeatsYearly is %s', (calendar, repeatsYearly) => {
+  system.calendar = { calendar };
+  const platformLimits = Platform.select({
+    ios: { capacity: 64, maxDelayMinutes: 0 },
+    android: { capacity: 400, maxDelayMinutes: 60 },
+  });
+  expect(scheduler.getLimits()).toEqual({ ...platformLimits, repeatsYearly });
 });
