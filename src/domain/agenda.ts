@@ -1,9 +1,9 @@
 import { shiftDay, type Day } from './day';
-import { grouped, sortedBy } from './lists';
+import { groupByKey, sortByKey } from './lists';
 import { getComingDay, getOccurrence, listUpcoming, type Occurrence } from './occurrence';
 import type { ImportantDate } from './records';
 import { isComingUp } from './reminders/firings';
-import { comparable } from './text';
+import { normalizeText } from './text';
 
 const RECENT_DAY_COUNT = 3;
 
@@ -13,8 +13,8 @@ export type AgendaItem = [Occurrence, ...Occurrence[]];
 export const getOccurrenceKey = ({ date, day }: Occurrence): string => `${date.id}@${day}`;
 
 function groupSharedOccasions(occurrences: readonly Occurrence[]): AgendaItem[] {
-  const groups = grouped(occurrences, ({ date, day }) =>
-    date.kind === 'other' ? `${day} ${comparable(date.title)}` : date.id,
+  const groups = groupByKey(occurrences, ({ date, day }) =>
+    date.kind === 'other' ? `${day} ${normalizeText(date.title)}` : date.id,
   );
   return [...groups.values()];
 }
@@ -31,5 +31,5 @@ export function listRecentlyPassed(dates: readonly ImportantDate[], today: Day):
     const day = getComingDay(date, earliestDay);
     return day >= earliestDay && day < today ? getOccurrence(date, today, day) : [];
   });
-  return groupSharedOccasions(sortedBy(occurrences, ({ daysLeft }) => -daysLeft));
+  return groupSharedOccasions(sortByKey(occurrences, ({ daysLeft }) => -daysLeft));
 }

@@ -17,7 +17,7 @@ import {
   type WeeklyIdea,
 } from './records';
 import { settingsSchema, type Settings } from './settings';
-import { comparable } from './text';
+import { normalizeText } from './text';
 
 export interface Records {
   notebooks: Notebook;
@@ -55,7 +55,7 @@ const ON_DATE = { field: 'dateId', parent: 'dates' } as const;
 
 function getDateKeys(date: ImportantDate, today: Day): string[] {
   const day = getComingDay(date, today);
-  const title = comparable(date.title);
+  const title = normalizeText(date.title);
   if (date.kind !== 'other')
     return [`${day} ${title}`, `${day} #${date.kind}`, `#${date.kind} ${title}`];
   return date.occasion ? [`${day} ${title}`, `#${date.occasion}`] : [`${day} ${title}`];
@@ -68,7 +68,7 @@ export const COLLECTIONS: { [Name in ListName]: Collection<Records[Name]> } = {
     labelField: 'name',
     foreignKeys: [],
     bookkeepingFields: ['createdAt', 'sortIndex', 'recovered'],
-    getNaturalKeys: ({ name, recovered }) => (recovered ? [] : [comparable(name)]),
+    getNaturalKeys: ({ name, recovered }) => (recovered ? [] : [normalizeText(name)]),
   },
   dates: {
     schema: importantDateSchema,
@@ -82,7 +82,7 @@ export const COLLECTIONS: { [Name in ListName]: Collection<Records[Name]> } = {
     labelField: 'title',
     foreignKeys: [IN_NOTEBOOK],
     bookkeepingFields: ['updatedAt', 'rulings'],
-    getNaturalKeys: ({ title, value }) => [`${comparable(title)}\n${comparable(value)}`],
+    getNaturalKeys: ({ title, value }) => [`${normalizeText(title)}\n${normalizeText(value)}`],
   },
   gifts: {
     schema: giftIdeaSchema,
@@ -90,7 +90,7 @@ export const COLLECTIONS: { [Name in ListName]: Collection<Records[Name]> } = {
     foreignKeys: [IN_NOTEBOOK, ON_DATE],
     bookkeepingFields: ['createdAt', 'bought'],
     getNaturalKeys: (gift, today) => [
-      `${isGiven(gift, today) ? gift.boughtFor : ''} ${comparable(gift.text)}`,
+      `${isGiven(gift, today) ? gift.boughtFor : ''} ${normalizeText(gift.text)}`,
     ],
   },
   steps: {
@@ -98,7 +98,7 @@ export const COLLECTIONS: { [Name in ListName]: Collection<Records[Name]> } = {
     labelField: 'text',
     foreignKeys: [ON_DATE],
     bookkeepingFields: ['order', 'done'],
-    getNaturalKeys: ({ text }) => [comparable(text)],
+    getNaturalKeys: ({ text }) => [normalizeText(text)],
   },
   ideas: {
     schema: weeklyIdeaSchema,

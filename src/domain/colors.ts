@@ -1,4 +1,4 @@
-import { grouped, sortedBy } from './lists';
+import { groupByKey, sortByKey } from './lists';
 
 /** `ink` is for text and marks, and `tint` for their background. */
 export interface Tone {
@@ -49,8 +49,8 @@ export function findPaletteColor(storedInk: string): NotebookColor {
 
 /** The palette's light-theme inks, least used first. */
 export function rankColorsByUse(notebooks: readonly { color: string }[]): string[] {
-  const users = grouped(notebooks, (notebook) => findPaletteColor(notebook.color));
-  return sortedBy(NOTEBOOK_COLORS, (color) => users.get(color)?.length ?? 0).map(
+  const users = groupByKey(notebooks, (notebook) => findPaletteColor(notebook.color));
+  return sortByKey(NOTEBOOK_COLORS, (color) => users.get(color)?.length ?? 0).map(
     (color) => color.light.ink,
   );
 }

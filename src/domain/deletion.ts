@@ -1,5 +1,5 @@
 import { buildLists, COLLECTIONS, type ListName, type Lists, type Records } from './collections';
-import { idsOf, missingFrom } from './lists';
+import { collectIds, excludeById } from './lists';
 
 /** Removes a record and every record that refers to it. Unchanged lists keep their identity. */
 export function deleteRecord(lists: Lists, listName: ListName, id: string): Lists {
@@ -14,7 +14,7 @@ export function deleteRecord(lists: Lists, listName: ListName, id: string): List
           deletedIds.get(parent)?.has(record[field]),
         ),
     );
-    deletedIds.set(name, idsOf(deleted));
-    return deleted.length === 0 ? records : missingFrom(deleted, records);
+    deletedIds.set(name, collectIds(deleted));
+    return deleted.length === 0 ? records : excludeById(deleted, records);
   });
 }

@@ -1,10 +1,10 @@
 import { isBought } from './gifts';
-import { idsOf, missingFrom } from './lists';
+import { collectIds, excludeById } from './lists';
 import { isLiking } from './notes';
 import { findBlockers, isTextRuledOut } from './reader/blocking';
 import { getSubject, isWrappable } from './reader/subject';
 import type { GiftIdea, ImportantDate, Note } from './records';
-import { comparable, containsPhrase } from './text';
+import { containsPhrase, normalizeText } from './text';
 
 const MAX_SUGGESTIONS_PER_SOURCE = 3;
 
@@ -36,9 +36,9 @@ export function suggestGifts(
   input: SuggestionInput,
 ): GiftSuggestion[] {
   const { notes, gifts, personName } = input;
-  const otherDateIds = idsOf(dates.filter(({ id }) => id !== date.id));
+  const otherDateIds = collectIds(dates.filter(({ id }) => id !== date.id));
   const movable = gifts.filter((gift) => !isBought(gift) && otherDateIds.has(gift.dateId ?? ''));
-  const usedTexts = new Set(missingFrom(movable, gifts).map(({ text }) => comparable(text)));
+  const usedTexts = new Set(excludeById(movable, gifts).map(({ text }) => normalizeText(text)));
 
   // Stops early, so that a large notebook is not read in full.
   const takeSuggestions = <Item>(
@@ -48,8 +48,8 @@ export function suggestGifts(
     const suggestions: GiftSuggestion[] = [];
     for (const item of items) {
       const suggestion = suggest(item);
-      if (!suggestion || usedTexts.has(comparable(suggestion.text))) continue;
-      usedTexts.add(comparable(suggestion.text));
+      if (!suggestion || usedTexts.has(normalizeText(suggestion.text))) continue;
+      usedTexts.add(normalizeText(suggestion.text));
       if (suggestions.push(suggestion) === MAX_SUGGESTIONS_PER_SOURCE) break;
     }
     return suggestions;

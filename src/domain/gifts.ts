@@ -1,7 +1,7 @@
 import type { Lists } from './collections';
 import type { Day } from './day';
 import { selectByDate, selectByNotebook } from './indexes';
-import { idsOf, mapChanged, sortedBy } from './lists';
+import { collectIds, mapChanged, sortByKey } from './lists';
 import { getComingDay } from './occurrence';
 import type { GiftIdea, ImportantDate } from './records';
 import { setBoughtFor } from './ticks';
@@ -21,7 +21,7 @@ export const isGiven = ({ boughtFor }: GiftIdea, today: Day): boolean =>
 /** Latest first. */
 export function listGivenGifts(gifts: readonly GiftIdea[], today: Day): GiftIdea[] {
   const given = gifts.filter((gift) => isGiven(gift, today));
-  return sortedBy(given, (gift) => gift.boughtFor ?? '').reverse();
+  return sortByKey(given, (gift) => gift.boughtFor ?? '').reverse();
 }
 
 /** Includes gifts whose date is unreadable. They keep their `dateId`, which a restore can resolve. */
@@ -29,7 +29,7 @@ export function listAnyOccasionGifts(
   gifts: readonly GiftIdea[],
   dates: readonly ImportantDate[],
 ): GiftIdea[] {
-  const dateIds = idsOf(dates);
+  const dateIds = collectIds(dates);
   return gifts.filter(({ dateId }) => dateId === null || !dateIds.has(dateId));
 }
 

@@ -1,4 +1,4 @@
-import { grouped } from './lists';
+import { groupByKey } from './lists';
 import { memoizeByIdentity } from './memoize';
 
 const NO_RECORDS: readonly never[] = [];
@@ -7,7 +7,7 @@ const NO_RECORDS: readonly never[] = [];
 function createSelector<Field extends string>(field: Field) {
   type Child = Record<Field, string | null>;
   const getIndex = memoizeByIdentity((list: readonly Child[]) =>
-    grouped(list, (record): string | null => record[field]),
+    groupByKey(list, (record): string | null => record[field]),
   );
   return <Item extends Child>(list: readonly Item[], parentId: string): readonly Item[] =>
     (getIndex(list).get(parentId) as Item[] | undefined) ?? NO_RECORDS;

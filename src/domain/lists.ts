@@ -2,7 +2,7 @@ export interface Identified {
   id: string;
 }
 
-export const idsOf = (records: readonly Identified[]): Set<string> =>
+export const collectIds = (records: readonly Identified[]): Set<string> =>
   new Set(records.map((record) => record.id));
 
 export function findById<Item extends Identified>(
@@ -23,7 +23,7 @@ export function hasSameFields<Fields extends object>(first: Fields, second: Fiel
 }
 
 /** Replaces the record that has the same id, or appends it. Returns `records` if nothing differs. */
-export function upsert<Item extends Identified>(
+export function upsertRecord<Item extends Identified>(
   records: readonly Item[],
   record: Item,
 ): readonly Item[] {
@@ -34,35 +34,35 @@ export function upsert<Item extends Identified>(
     : records.map((each) => (each === existing ? record : each));
 }
 
-export function missingFrom<Item extends Identified>(
-  present: readonly Identified[],
+export function excludeById<Item extends Identified>(
+  excluded: readonly Identified[],
   records: readonly Item[],
 ): Item[] {
-  const presentIds = idsOf(present);
-  return records.filter((record) => !presentIds.has(record.id));
+  const excludedIds = collectIds(excluded);
+  return records.filter((record) => !excludedIds.has(record.id));
 }
 
-export function sameItems<Item>(a: readonly Item[], b: readonly Item[]): boolean {
+export function hasSameItems<Item>(a: readonly Item[], b: readonly Item[]): boolean {
   return a.length === b.length && a.every((item, index) => item === b[index]);
 }
 
-export function sortedBy<Item>(
+export function sortByKey<Item>(
   items: readonly Item[],
-  keyOf: (item: Item) => string | number,
+  getKey: (item: Item) => string | number,
 ): Item[] {
   return items
-    .map((item) => ({ item, key: keyOf(item) }))
+    .map((item) => ({ item, key: getKey(item) }))
     .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
     .map(({ item }) => item);
 }
 
-export function grouped<Item, Key>(
+export function groupByKey<Item, Key>(
   items: readonly Item[],
-  keyOf: (item: Item) => Key,
+  getKey: (item: Item) => Key,
 ): Map<Key, [Item, ...Item[]]> {
   const groups = new Map<Key, [Item, ...Item[]]>();
   for (const item of items) {
-    const key = keyOf(item);
+    const key = getKey(item);
     const group = groups.get(key);
     if (group) group.push(item);
     else groups.set(key, [item]);
@@ -76,10 +76,10 @@ export function mapChanged<Item>(
   update: (item: Item) => Item,
 ): readonly Item[] {
   const updated = items.map(update);
-  return sameItems(items, updated) ? items : updated;
+  return hasSameItems(items, updated) ? items : updated;
 }
 
 /** One more than the highest position, for a record that goes last. */
-export function nextPosition(positions: readonly number[]): number {
-  return positions.reduce((next, position) => Math.max(next, position + 1), 0);
+export function getNextIndex(indexes: readonly number[]): number {
+  return indexes.reduce((next, index) => Math.max(next, index + 1), 0);
 }

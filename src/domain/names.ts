@@ -1,14 +1,14 @@
 import { findById } from './lists';
 import type { ImportantDate, Notebook } from './records';
-import { comparable, shorten, TEXT_LIMITS } from './text';
+import { normalizeText, TEXT_LIMITS, truncateText } from './text';
 
 const WORD_BOUNDARY = /^$|[\s!-/:-@[-`{-~“”·–—…]/;
 /** Thai has no spaces between words, so a name is recognised only after one of these. */
 const THAI_WORD_BEFORE_NAME = /(?:วันเกิด|ครบรอบ|ของ|กับ|เจอ)$/;
 
 export function isNameTaken(name: string, notebooks: readonly Notebook[]): boolean {
-  const key = comparable(name);
-  return notebooks.some((notebook) => comparable(notebook.name) === key);
+  const key = normalizeText(name);
+  return notebooks.some((notebook) => normalizeText(notebook.name) === key);
 }
 
 /** Returns a function that reserves "Nim", or "Nim (2)" if that is taken, in constant time. */
@@ -17,22 +17,22 @@ export function createNameAllocator(): (name: string) => string {
   const lastSuffixes = new Map<string, number>();
 
   return (name) => {
-    let suffixNumber = lastSuffixes.get(comparable(name)) ?? 1;
+    let suffixNumber = lastSuffixes.get(normalizeText(name)) ?? 1;
     let candidate = name;
-    while (takenKeys.has(comparable(candidate))) {
+    while (takenKeys.has(normalizeText(candidate))) {
       suffixNumber += 1;
       const suffix = ` (${suffixNumber})`;
-      candidate = shorten(name, TEXT_LIMITS.name - suffix.length) + suffix;
+      candidate = truncateText(name, TEXT_LIMITS.name - suffix.length) + suffix;
     }
-    lastSuffixes.set(comparable(name), suffixNumber);
-    takenKeys.add(comparable(candidate));
+    lastSuffixes.set(normalizeText(name), suffixNumber);
+    takenKeys.add(normalizeText(candidate));
     return candidate;
   };
 }
 
 /** "Ann’s birthday" mentions Ann, but "Anniversary" does not, and "ปีใหม่" does not mention ใหม่. */
 function mentionsName(text: string, name: string): boolean {
-  const parts = comparable(text).split(comparable(name));
+  const parts = normalizeText(text).split(normalizeText(name));
   return parts.slice(1).some((after, index) => {
     const before = parts[index] ?? '';
     const startsWord = WORD_BOUNDARY.test(before.slice(-1)) || THAI_WORD_BEFORE_NAME.test(before);

@@ -2,7 +2,7 @@ import type { GiftValues } from './forms/giftForm';
 import { canGiveIdeas } from './reader/kinds';
 import { resolveMeaning } from './reader/readNote';
 import type { Note } from './records';
-import { capitalize, comparable, fitsIn, isBlank, oneLine, TEXT_LIMITS } from './text';
+import { capitalize, fitsLimit, isBlank, normalizeText, TEXT_LIMITS, toSingleLine } from './text';
 
 /** "tea: jasmine, in the big green mug" */
 export function quoteNote({ title, value }: Pick<Note, 'title' | 'value'>): string {
@@ -23,8 +23,8 @@ export function listUnsortedNotes(notes: readonly Note[], personName: string): N
 
 /** A gift idea named `label` that keeps all of the note's text. */
 export function convertNoteToGift(note: Note, label: string): GiftValues {
-  const text = capitalize(oneLine(label));
-  const details = comparable(text) === comparable(note.title) ? note.value : quoteNote(note);
-  const fits = fitsIn(text, TEXT_LIMITS.gift) && fitsIn(details, TEXT_LIMITS.giftDetails);
+  const text = capitalize(toSingleLine(label));
+  const details = normalizeText(text) === normalizeText(note.title) ? note.value : quoteNote(note);
+  const fits = fitsLimit(text, TEXT_LIMITS.gift) && fitsLimit(details, TEXT_LIMITS.giftDetails);
   return fits && !isBlank(text) ? { text, details } : { text: note.title, details: note.value };
 }

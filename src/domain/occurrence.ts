@@ -1,6 +1,6 @@
 import { countDaysBetween, countDaysInMonth, getYear, makeDay, type Day } from './day';
 import { resolveDayRule } from './dayRules';
-import { sortedBy } from './lists';
+import { sortByKey } from './lists';
 import type { ImportantDate } from './records';
 
 export type Recurrence = Pick<ImportantDate, 'day' | 'month' | 'year' | 'repeatsYearly' | 'rule'>;
@@ -60,11 +60,11 @@ export const isPast = (occurrence: Occurrence): boolean => occurrence.daysLeft <
 
 /** Soonest first, then past dates from the most recent. */
 export function listOccurrences(dates: readonly ImportantDate[], today: Day): Occurrence[] {
-  const nearestFirst = sortedBy(
+  const nearestFirst = sortByKey(
     dates.map((date) => getOccurrence(date, today)),
     (occurrence) => Math.abs(occurrence.daysLeft),
   );
-  return sortedBy(nearestFirst, (occurrence) => Number(isPast(occurrence)));
+  return sortByKey(nearestFirst, (occurrence) => Number(isPast(occurrence)));
 }
 
 export function listUpcoming(dates: readonly ImportantDate[], today: Day): Occurrence[] {

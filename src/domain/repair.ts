@@ -1,7 +1,7 @@
 import type { Data, Lists } from './collections';
 import { rankColorsByUse } from './colors';
 import { getLocalDay, type Day } from './day';
-import { idsOf, indexById, mapChanged, nextPosition } from './lists';
+import { collectIds, getNextIndex, indexById, mapChanged } from './lists';
 import { createNameAllocator } from './names';
 import { getComingDay } from './occurrence';
 import type { Notebook } from './records';
@@ -19,14 +19,14 @@ function addLostNotebooks(
   { notebooks, dates, notes, gifts }: Lists,
   context: RepairContext,
 ): readonly Notebook[] {
-  const knownIds = idsOf(notebooks);
+  const knownIds = collectIds(notebooks);
   const orphans = [...dates, ...notes, ...gifts].filter(
     ({ notebookId }) => !knownIds.has(notebookId),
   );
   if (orphans.length === 0) return notebooks;
 
   const colors = rankColorsByUse(notebooks);
-  const firstSortIndex = nextPosition(notebooks.map((notebook) => notebook.sortIndex));
+  const firstSortIndex = getNextIndex(notebooks.map((notebook) => notebook.sortIndex));
   const lostIds = new Set(orphans.map(({ notebookId }) => notebookId));
   const recovered = [...lostIds].map((id, index): Notebook => ({
     id,

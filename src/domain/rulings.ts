@@ -1,5 +1,5 @@
 import type { Lists } from './collections';
-import { findById, hasSameFields, indexById, mapChanged, upsert } from './lists';
+import { findById, hasSameFields, indexById, mapChanged, upsertRecord } from './lists';
 import { findConflictTerms } from './reader/blocking';
 import type { Note, Notebook } from './records';
 
@@ -59,7 +59,7 @@ export function applyNoteEdit(
   edited: Note,
   { likingRulings, warningRulings }: RulingChanges,
 ): readonly Note[] {
-  return mapChanged(dropStaleUnticks(upsert(notes, edited), notes, notebooks), (note) => {
+  return mapChanged(dropStaleUnticks(upsertRecord(notes, edited), notes, notebooks), (note) => {
     if (note.id === edited.id) return setRulings(note, { ...note.rulings, ...likingRulings });
     const isRuledOut = warningRulings?.[note.id];
     return isRuledOut === undefined

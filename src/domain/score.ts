@@ -1,4 +1,4 @@
-import { sortedBy } from './lists';
+import { sortByKey } from './lists';
 import { isDateQuestion, QUESTION_KEYS, type QuestionKey } from './questions';
 import { CERTAINTIES, type Certainty, type ImportantDate, type Note } from './records';
 
@@ -24,7 +24,7 @@ const IDEA_QUESTIONS: readonly QuestionKey[] = [
 /** The surest first, which is the one that counts. */
 export function findLinkedNotes(key: QuestionKey, notes: readonly Note[]): Note[] {
   const linked = notes.filter((note) => note.questionKey === key);
-  return sortedBy(linked, (note) => CERTAINTIES.indexOf(note.certainty));
+  return sortByKey(linked, (note) => CERTAINTIES.indexOf(note.certainty));
 }
 
 export function getAnswer(

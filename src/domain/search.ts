@@ -1,7 +1,7 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { memoizeByIdentity } from './memoize';
 import type { GiftIdea, ImportantDate, Note } from './records';
-import { comparable } from './text';
+import { normalizeText } from './text';
 
 const ACCENTED_LETTERS = /[\u00C0-\u04FF\u1E00-\u1FFF]+/g;
 const COMBINING_ACCENTS = /[\u0300-\u036F]/g;
@@ -17,7 +17,7 @@ export interface MatchParts {
 
 /** Ignores case and accents. Thai vowels and tone marks distinguish words, so they stay. */
 function foldText(text: string): string {
-  return comparable(text).replace(ACCENTED_LETTERS, (letters) =>
+  return normalizeText(text).replace(ACCENTED_LETTERS, (letters) =>
     letters.normalize('NFD').replace(COMBINING_ACCENTS, ''),
   );
 }

@@ -1,5 +1,5 @@
 import { shiftDay, type Day } from './day';
-import { sortedBy } from './lists';
+import { sortByKey } from './lists';
 import { getComingDay, type Recurrence } from './occurrence';
 import type { PlanStep } from './records';
 
@@ -24,7 +24,7 @@ export function buildSurprisePlan(
   today: Day,
 ): SurprisePlan {
   const day = getComingDay(date, today);
-  const steps = sortedBy(planSteps, (step) => step.order).map((step): StepStatus => {
+  const steps = sortByKey(planSteps, (step) => step.order).map((step): StepStatus => {
     const done = step.doneFor === day;
     const dueDay = step.daysBefore === null ? null : shiftDay(day, -step.daysBefore);
     const overdue = !done && dueDay !== null && dueDay < today && today <= day;

@@ -27,7 +27,7 @@ const WHOLE_LINK = new RegExp(`${LINK_START.source}\\S*`, 'gi');
 const THAI_ZERO = 0x0e50;
 
 /** Stops early, so a huge paste costs no more than a short one. */
-function firstCharacters(text: string, count: number): string[] {
+function takeGraphemes(text: string, count: number): string[] {
   const characters: string[] = [];
   for (const character of splitGraphemes(text)) {
     if (characters.push(character) === count) break;
@@ -36,17 +36,17 @@ function firstCharacters(text: string, count: number): string[] {
 }
 
 /** An emoji, or a Thai letter with its marks, is one character. */
-export function fitsIn(text: string, limit: number): boolean {
-  return text.length <= limit || firstCharacters(text, limit + 1).length <= limit;
+export function fitsLimit(text: string, limit: number): boolean {
+  return text.length <= limit || takeGraphemes(text, limit + 1).length <= limit;
 }
 
-export function shorten(text: string, limit: number): string {
-  if (fitsIn(text, limit)) return text;
-  const kept = firstCharacters(text, limit - 1).join('');
+export function truncateText(text: string, limit: number): string {
+  if (fitsLimit(text, limit)) return text;
+  const kept = takeGraphemes(text, limit - 1).join('');
   return `${kept.trimEnd()}…`;
 }
 
-export function tidyLines(text: string): string {
+export function normalizeLines(text: string): string {
   return removeDirectionControls(text)
     .replace(/\r\n?|[\u2028\u2029]/g, '\n')
     .trim();
@@ -60,7 +60,10 @@ export function removeDirectionControls(text: string): string {
 export const capitalize = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
 export function splitLinks(text: string): { prose: string; links: string[] } {
-  return { prose: oneLine(text.replace(WHOLE_LINK, '\n')), links: text.match(WHOLE_LINK) ?? [] };
+  return {
+    prose: toSingleLine(text.replace(WHOLE_LINK, '\n')),
+    links: text.match(WHOLE_LINK) ?? [],
+  };
 }
 
 /** Replaces each URL in `text` with a line break, so that the words around it stay apart. */
@@ -68,8 +71,8 @@ export function removeLinks(text: string): string {
   return text.replace(ASCII_LINK, '\n');
 }
 
-export function oneLine(text: string): string {
-  const lines = tidyLines(text).split(/[\n\t]/);
+export function toSingleLine(text: string): string {
+  const lines = normalizeLines(text).split(/[\n\t]/);
   return lines
     .map((line) => line.trim())
     .filter(Boolean)
@@ -77,7 +80,7 @@ export function oneLine(text: string): string {
 }
 
 /** For comparing only. NFKC, unlike NFC, unifies the two ways to type sara am. */
-export function comparable(text: string): string {
+export function normalizeText(text: string): string {
   return text
     .normalize('NFKC')
     .replace(INVISIBLE, '')
@@ -91,7 +94,7 @@ export function comparable(text: string): string {
 
 /** Whether `phrase` occurs in `text`, other than inside a Latin word. A plural "s" is ignored. */
 export function containsPhrase(text: string, phrase: string): boolean {
-  const parts = comparable(text).split(comparable(phrase).replace(/s$/, ''));
+  const parts = normalizeText(text).split(normalizeText(phrase).replace(/s$/, ''));
   return parts.slice(1).some((after, index) => {
     const neighbors = (parts[index] ?? '').slice(-1) + after.replace(/^s/, '').charAt(0);
     return !LATIN_LETTER.test(neighbors);
@@ -111,8 +114,8 @@ export function isBlank(text: string): boolean {
 }
 
 /** A Thai name's initial is its first consonant, without vowels or tone marks. */
-export function initialOf(name: string): string {
+export function getInitial(name: string): string {
   const rest = name.trim().replace(THAI_LEADING_VOWEL, '');
-  const initial = /^[ก-ฮ]/.exec(rest)?.[0] ?? firstCharacters(rest, 1).join('');
+  const initial = /^[ก-ฮ]/.exec(rest)?.[0] ?? takeGraphemes(rest, 1).join('');
   return initial.toUpperCase();
 }

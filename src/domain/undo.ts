@@ -1,5 +1,5 @@
 import { buildLists, type Lists, type Records } from './collections';
-import { idsOf, indexById, type Identified } from './lists';
+import { collectIds, indexById, type Identified } from './lists';
 
 function revertList<Item extends Identified>(
   current: readonly Item[],
@@ -13,7 +13,7 @@ function revertList<Item extends Identified>(
     unchangedSince.has(record) ? (previousById.get(record.id) ?? []) : record,
   );
 
-  const survivingIds = idsOf([...after, ...current]);
+  const survivingIds = collectIds([...after, ...current]);
   before.forEach((record, index) => {
     if (!survivingIds.has(record.id)) records.splice(index, 0, record);
   });

@@ -2,7 +2,7 @@ import { useShallow } from 'zustand/react/shallow';
 import type { ListName, Lists, Records } from '../domain/collections';
 import { summarizeGifts, type GiftSummary } from '../domain/gifts';
 import { selectByDate, selectByNotebook } from '../domain/indexes';
-import { findById, sortedBy } from '../domain/lists';
+import { findById, sortByKey } from '../domain/lists';
 import type { ImportantDate, Notebook } from '../domain/records';
 import { listAnswers, type Answer } from '../domain/score';
 import type { Settings } from '../domain/settings';
@@ -37,7 +37,7 @@ export function useNotebookRecords<Name extends 'dates' | 'notes' | 'gifts' | 'i
 
 export function useNotebooks(): Notebook[] {
   const notebooks = useAppState((state) => state.data.notebooks);
-  return sortedBy(notebooks, (notebook) => notebook.sortIndex);
+  return sortByKey(notebooks, (notebook) => notebook.sortIndex);
 }
 
 export function useSetting<Name extends keyof Settings>(name: Name): Settings[Name] {

@@ -7,7 +7,7 @@ import {
   type Notebook,
   type Relation,
 } from '../domain/records';
-import { fill } from './fill';
+import { fillTemplate } from './fill';
 import { TRANSLATIONS, type Translator } from './translator';
 
 type DateType = Pick<ImportantDate, 'kind' | 'occasion'>;
@@ -31,7 +31,7 @@ export function suggestDateTitle(
   const texts = TRANSLATIONS[language];
   const key = getWordingKey(kind, relation);
   if (occasion) return texts.occasions[occasion];
-  return key === 'other' ? '' : fill(texts.dateEditor.titles[key], { name });
+  return key === 'other' ? '' : fillTemplate(texts.dateEditor.titles[key], { name });
 }
 
 /** Whether the title of `date` is the one that the app suggests, in either language. */

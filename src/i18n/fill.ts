@@ -11,7 +11,7 @@ export function joinText(pieces: readonly string[]): string {
 }
 
 /** Fills `%{slots}` in one pass, so a value that looks like a slot or a pattern stays text. */
-export function fill(template: string, values: TextValues): string {
+export function fillTemplate(template: string, values: TextValues): string {
   const pieces = template.split(/%\{(\w+)\}/);
   return joinText(pieces.map((piece, index) => (index % 2 ? String(values[piece] ?? '') : piece)));
 }

@@ -5,7 +5,7 @@ import { quoteNote } from '../domain/notes';
 import type { Occurrence } from '../domain/occurrence';
 import { NOTE_QUESTIONS } from '../domain/questions';
 import { LANGUAGES, type Note } from '../domain/records';
-import { comparable } from '../domain/text';
+import { normalizeText } from '../domain/text';
 import type { DayStyle } from './formats';
 import { isolateText } from './isolate';
 import { QUESTION_TEXTS } from './questions';
@@ -111,6 +111,6 @@ export function formatFieldError({ t, format }: Translator, error: FieldError): 
 
 /** Accepts either language's word, since the keyboard may not match the app. */
 export function isEraseWord(typed: string): boolean {
-  const word = comparable(typed.replace(/["“”]/g, ''));
-  return LANGUAGES.some((language) => comparable(TRANSLATIONS[language].erase.word) === word);
+  const word = normalizeText(typed.replace(/["“”]/g, ''));
+  return LANGUAGES.some((language) => normalizeText(TRANSLATIONS[language].erase.word) === word);
 }

@@ -4,7 +4,7 @@ import { isFamily, type Language, type Notebook } from '../domain/records';
 import type { Preferences } from '../domain/settings';
 import type { DeviceLocale } from '../services';
 import { en, type TextKey, type Translation } from './en';
-import { fill, type TextValues } from './fill';
+import { fillTemplate, type TextValues } from './fill';
 import { createFormats, type Conventions, type Formats } from './formats';
 import { isolateText } from './isolate';
 import { QUESTION_TEXTS, SPECIAL_DAY_TEXTS, type QuestionText } from './questions';
@@ -38,7 +38,7 @@ function resolveConventions(
 
 function fillIsolated(template: string, values: TextValues): string {
   const entries = Object.entries(values).map(([slot, value]) => [slot, isolateText(String(value))]);
-  return fill(template, Object.fromEntries(entries));
+  return fillTemplate(template, Object.fromEntries(entries));
 }
 
 function createTranslator(conventions: Conventions): Translator {

@@ -6,7 +6,7 @@ import { DateRow } from '../components/dates/DateRow';
 import { GroupedList } from '../components/screen/GroupedList';
 import { Screen } from '../components/screen/Screen';
 import { getMonthStart } from '../domain/day';
-import { grouped } from '../domain/lists';
+import { groupByKey } from '../domain/lists';
 import { isPast, listOccurrences } from '../domain/occurrence';
 import { useAppState, useToday } from '../hooks/runtime';
 import { useTranslator } from '../hooks/translator';
@@ -20,7 +20,7 @@ export function AllDatesScreen(): ReactNode {
   const dates = useAppState((state) => state.data.dates);
   const notebookId = useAppState(selectLastNotebook)?.id;
 
-  const months = grouped(listOccurrences(dates, useToday()), (occurrence) =>
+  const months = groupByKey(listOccurrences(dates, useToday()), (occurrence) =>
     isPast(occurrence) ? PAST_KEY : getMonthStart(occurrence.day),
   );
   const groups = [...months].map(([key, items]) => ({

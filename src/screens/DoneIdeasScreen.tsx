@@ -8,7 +8,7 @@ import { withNotebook, type ParamsOf } from '../components/screen/recordScreens'
 import { Screen } from '../components/screen/Screen';
 import { getMonthStart } from '../domain/day';
 import { getDoneDay, listDoneIdeas } from '../domain/ideas/history';
-import { grouped } from '../domain/lists';
+import { groupByKey } from '../domain/lists';
 import type { Notebook } from '../domain/records';
 import { useNotebookRecords } from '../hooks/records';
 import { useAppTheme } from '../hooks/theme';
@@ -19,7 +19,7 @@ function DoneIdeas({ notebook }: { notebook: Notebook }): ReactNode {
   const { t, format } = useTranslator();
   const { colors } = useAppTheme();
   const ideas = listDoneIdeas(useNotebookRecords('ideas', notebook.id));
-  const months = grouped(ideas, (idea) => getMonthStart(getDoneDay(idea)));
+  const months = groupByKey(ideas, (idea) => getMonthStart(getDoneDay(idea)));
 
   return (
     <Screen title={t('doneIdeas.title')}>

@@ -10,7 +10,7 @@ import { withNotebook, type ParamsOf } from '../components/screen/recordScreens'
 import { Screen } from '../components/screen/Screen';
 import { SCROLL_PROPS } from '../components/screen/scrolling';
 import { LEAP_YEAR } from '../domain/day';
-import { grouped } from '../domain/lists';
+import { groupByKey } from '../domain/lists';
 import { getDayInYear } from '../domain/occurrence';
 import { QUESTION_CATEGORY } from '../domain/questions';
 import type { Notebook } from '../domain/records';
@@ -23,7 +23,7 @@ import { formatAnswer, joinWithDots } from '../i18n/phrases';
 function Questions({ notebook }: { notebook: Notebook }): ReactNode {
   const { t, getQuestion, format } = useTranslator();
   const openQuestion = useOpenQuestion(notebook.id);
-  const groups = grouped(useAnswers(notebook.id), (answer) => QUESTION_CATEGORY[answer.key]);
+  const groups = groupByKey(useAnswers(notebook.id), (answer) => QUESTION_CATEGORY[answer.key]);
 
   const formatSubtitle = ({ notes, date }: Answer): string =>
     date ? format.day(getDayInYear(date, LEAP_YEAR), 'dayAndMonth') : formatAnswer(notes);

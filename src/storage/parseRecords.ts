@@ -1,7 +1,7 @@
 import { COLLECTIONS, type ListName, type Records } from '../domain/collections';
-import { idsOf, type Identified } from '../domain/lists';
+import { collectIds, type Identified } from '../domain/lists';
 import { settingsSchema, type Settings } from '../domain/settings';
-import { comparable, hashText } from '../domain/text';
+import { hashText, normalizeText } from '../domain/text';
 import { isFields, type Fields } from './json';
 
 const ENUM_FIELD_NAMES = [
@@ -25,7 +25,8 @@ export interface Parsed<Value> {
 }
 
 /** Undoes what editing a backup by hand does to a value: spaces, capitals and a full stop. */
-export const normalizeEnumValue = (value: string): string => comparable(value).replace(/\.$/, '');
+export const normalizeEnumValue = (value: string): string =>
+  normalizeText(value).replace(/\.$/, '');
 
 function normalizeEnumFields(input: Fields): Fields {
   const fields = { ...input };
@@ -38,7 +39,7 @@ function normalizeEnumFields(input: Fields): Fields {
 
 /** Drops an exact copy. A different record under a used id gets an id of its own. */
 function makeIdsUnique<Item extends Identified>(records: Item[]): Item[] {
-  const usedIds = idsOf(records);
+  const usedIds = collectIds(records);
   if (usedIds.size === records.length) return records;
   const distinct = new Map(records.map((record) => [JSON.stringify(record), record]));
   const seenIds = new Set<string>();

@@ -1,5 +1,5 @@
 import { LIST_NAMES, type CollectionName, type Data, type ListName } from '../domain/collections';
-import { missingFrom, type Identified } from '../domain/lists';
+import { excludeById, type Identified } from '../domain/lists';
 import type { Settings } from '../domain/settings';
 import type { KeyValueStore } from '../services';
 import { encodeCollection } from './format';
@@ -33,7 +33,7 @@ export async function saveChanges(
   for (const name of LIST_NAMES) {
     if (saved[name] === data[name]) continue;
     const stored = saved[name] ?? [];
-    const removed = missingFrom(data[name], stored);
+    const removed = excludeById(data[name], stored);
     const hasAdditions = data[name].length + removed.length > stored.length;
     if (removed.length === 0) await writeCollection(name, data[name]);
     else if (hasAdditions) await writeCollection(name, [...data[name], ...removed]);

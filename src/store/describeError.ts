@@ -1,5 +1,5 @@
 import type { Lists } from '../domain/collections';
-import { sortedBy } from '../domain/lists';
+import { sortByKey } from '../domain/lists';
 import { getSearchFields } from '../domain/search';
 import { isFields, type Fields } from '../storage/json';
 
@@ -25,7 +25,7 @@ export function describeError(error: unknown, lists: Lists): string {
   const leakedTexts = listUserTexts(lists).filter(
     (text) => text.length >= MIN_REDACTED_LENGTH && rawMessage.includes(text),
   );
-  const safeMessage = sortedBy(leakedTexts, (text) => -text.length)
+  const safeMessage = sortByKey(leakedTexts, (text) => -text.length)
     .reduce((result, text) => result.replaceAll(text, REDACTED), rawMessage)
     .replace(QUOTED_TEXT_OR_URI, REDACTED);
   const frames = String(stack)

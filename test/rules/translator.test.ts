@@ -1,4 +1,4 @@
-import { fitsIn, TEXT_LIMITS } from '../../src/domain/text';
+import { fitsLimit, TEXT_LIMITS } from '../../src/domain/text';
 import { suggestDateTitle } from '../../src/i18n/dateTitles';
 import { en } from '../../src/i18n/en';
 import { createFormats } from '../../src/i18n/formats';
@@ -72,7 +72,7 @@ test('the longest name fits the longest suggested title', () => {
     buildDate({ kind: 'anniversary' }),
     buildNotebook({ name: 'x'.repeat(TEXT_LIMITS.name) }),
   );
-  expect(fitsIn(title, TEXT_LIMITS.dateTitle)).toBe(true);
+  expect(fitsLimit(title, TEXT_LIMITS.dateTitle)).toBe(true);
 });
 
 test('every Thai text has the same slots as the English', () => {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Tone } from '../../domain/colors';
-import { initialOf } from '../../domain/text';
+import { getInitial } from '../../domain/text';
 import { radius } from '../../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -17,7 +17,7 @@ interface Props {
 
 /** A tinted circle around a person's initial or an icon. */
 export function Disc({ size, tone, icon = 'account', name = '', style }: Props): ReactNode {
-  const initial = initialOf(name);
+  const initial = getInitial(name);
   const circle = { width: size, height: size, backgroundColor: tone.tint };
   return (
     <View aria-hidden style={[styles.disc, circle, style]}>

@@ -4,9 +4,11 @@ import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
-import { TOUCH_TARGET } from '../../theme/tokens';
 import { FooterHeightContext } from './Screen';
 import { SCROLL_PROPS } from './scrolling';
+
+/** Leaves room for a message between the keyboard and the line being typed. */
+const MESSAGE_CLEARANCE = 80;
 
 interface Props extends ScrollViewProps {
   ref?: Ref<ScrollView | null>;
@@ -23,7 +25,7 @@ export function FormScrollView({ ref, onContentSizeChange, ...scrollView }: Prop
       {...SCROLL_PROPS}
       {...scrollView}
       ref={awareView}
-      bottomOffset={footerHeight + TOUCH_TARGET}
+      bottomOffset={footerHeight + MESSAGE_CLEARANCE}
       onContentSizeChange={(width, height) => {
         onContentSizeChange?.(width, height);
         awareView.current?.assureFocusedInputVisible();

@@ -19,7 +19,7 @@ interface ListEntry<Item> {
 
 interface Props<Item> extends Pick<
   FlatListProps<unknown>,
-  'ListEmptyComponent' | 'ListFooterComponent' | 'renderScrollComponent' | 'keyboardDismissMode'
+  'ListEmptyComponent' | 'ListFooterComponent' | 'renderScrollComponent'
 > {
   groups: readonly ListGroup<Item>[];
   getKey: (item: Item) => string;
@@ -39,6 +39,9 @@ export function GroupedList<Item>({ groups, getKey, renderRow, ...list }: Props<
     <FlatList
       {...LIST_PROPS}
       {...list}
+      // Scrolling mounts and detaches rows, which must not happen to a focused field.
+      keyboardDismissMode="on-drag"
+      removeClippedSubviews={false}
       data={entries}
       keyExtractor={({ group, item }) =>
         item === undefined ? `heading ${group.key}` : getKey(item)

@@ -2,7 +2,7 @@ import { countDaysInMonth, getDayOfMonth, getMonth, getYear, LEAP_YEAR, type Day
 import { resolveDayRule } from '../dayRules';
 import { getComingDay, getComingYear, type Recurrence } from '../occurrence';
 import type { ImportantDate } from '../records';
-import { comparable, TEXT_LIMITS } from '../text';
+import { normalizeText, TEXT_LIMITS } from '../text';
 import { parseRequiredLine, parseWholeNumber, type Field, type ParsedForm } from './fields';
 import { parseYear } from './year';
 
@@ -81,7 +81,7 @@ function isSameDate(first: DateValues, second: DateValues, today: Day): boolean 
   return (
     first.notebookId === second.notebookId &&
     getComingDay(first, today) === getComingDay(second, today) &&
-    (areBirthdays || comparable(first.title) === comparable(second.title))
+    (areBirthdays || normalizeText(first.title) === normalizeText(second.title))
   );
 }
 

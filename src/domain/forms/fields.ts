@@ -1,4 +1,4 @@
-import { comparable, fitsIn, isBlank, oneLine, tidyLines } from '../text';
+import { fitsLimit, isBlank, normalizeLines, normalizeText, toSingleLine } from '../text';
 
 export type FieldError =
   | { code: 'tooLong' | 'daysBeforeRange' | 'yearTooFar'; limit: number }
@@ -32,7 +32,7 @@ export interface ParsedForm<Values> {
 }
 
 function checkLength(text: string, limit: number): Field<string> {
-  return fitsIn(text, limit) ? { value: text } : { error: { code: 'tooLong', limit } };
+  return fitsLimit(text, limit) ? { value: text } : { error: { code: 'tooLong', limit } };
 }
 
 export function parseRequiredLine(
@@ -40,15 +40,15 @@ export function parseRequiredLine(
   limit: number,
   missing: FieldError,
 ): Field<string> {
-  return isBlank(typed) ? { error: missing } : checkLength(oneLine(typed), limit);
+  return isBlank(typed) ? { error: missing } : checkLength(toSingleLine(typed), limit);
 }
 
 export function parseOptionalLines(typed: string, limit: number): Field<string> {
-  return checkLength(tidyLines(typed), limit);
+  return checkLength(normalizeLines(typed), limit);
 }
 
 /** Reads Arabic or Thai digits. Anything else is NaN, which fails every range check. */
 export function parseWholeNumber(typed: string): number {
-  const digits = comparable(typed);
+  const digits = normalizeText(typed);
   return /^\d+$/.test(digits) ? Number(digits) : NaN;
 }

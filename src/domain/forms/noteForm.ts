@@ -6,7 +6,7 @@ import { suggestCategory } from '../reader/suggestions';
 import type { Meaning, MeaningChoice, ReadableNote } from '../reader/types';
 import type { Note } from '../records';
 import type { RulingChanges } from '../rulings';
-import { containsPhrase, isBlank, oneLine, TEXT_LIMITS } from '../text';
+import { containsPhrase, isBlank, TEXT_LIMITS, toSingleLine } from '../text';
 import { parseOptionalLines, parseRequiredLine, type ParsedForm } from './fields';
 
 export interface NoteValues extends Omit<Note, 'meaning' | 'updatedAt'>, RulingChanges {
@@ -52,7 +52,8 @@ export function createNoteDraft(
 
 export function toReadableNote(draft: NoteDraft, meaning: Meaning | null = null): ReadableNote {
   const { id, category, title, value, questionKey, subjectKind, rulings } = draft;
-  const subject = draft.subject === null || isBlank(draft.subject) ? null : oneLine(draft.subject);
+  const subject =
+    draft.subject === null || isBlank(draft.subject) ? null : toSingleLine(draft.subject);
   return { id, category, title, value, questionKey, meaning, subject, subjectKind, rulings };
 }
 
@@ -107,7 +108,7 @@ export function parseNoteForm(
   const { choice, isCategorySuggested, ...fields } = draft;
   const title = parseRequiredLine(draft.title, TEXT_LIMITS.noteTitle, { code: 'titleMissing' });
   const value = parseOptionalLines(draft.value, TEXT_LIMITS.noteValue);
-  const subject = parseOptionalLines(oneLine(draft.subject ?? ''), TEXT_LIMITS.subject);
+  const subject = parseOptionalLines(toSingleLine(draft.subject ?? ''), TEXT_LIMITS.subject);
   if (title.error || value.error || subject.error) {
     return { errors: { title: title.error, value: value.error, subject: subject.error } };
   }

@@ -1,5 +1,5 @@
 import type { Era } from '../settings';
-import { comparable } from '../text';
+import { normalizeText } from '../text';
 import type { Field } from './fields';
 
 export const ERA_OFFSET: Record<Era, number> = { gregorian: 0, buddhist: 543 };
@@ -12,7 +12,7 @@ const ERA_MARKS: Record<Era, RegExp> = { buddhist: /พศ|be/, gregorian: /ค�
 
 /** The Gregorian year meant by "2018", "2561", "๒๕๖๑" or "พ.ศ. 2561". */
 export function parseYear(typed: string): Field<number | null> {
-  const text = comparable(typed).replace(/^ปี|[ .]/g, '');
+  const text = normalizeText(typed).replace(/^ปี|[ .]/g, '');
   if (text === '') return { value: null };
 
   for (const era of ['gregorian', 'buddhist'] as const) {

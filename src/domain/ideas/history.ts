@@ -1,5 +1,5 @@
 import type { Day } from '../day';
-import { missingFrom, sortedBy } from '../lists';
+import { excludeById, sortByKey } from '../lists';
 import type { WeeklyIdea } from '../records';
 
 const DROPPED_FRACTION = 0.05;
@@ -10,14 +10,14 @@ export const getDoneDay = (idea: WeeklyIdea): Day => idea.doneOn ?? idea.weekSta
 /** Latest first. */
 export function listDoneIdeas(ideas: readonly WeeklyIdea[]): WeeklyIdea[] {
   const doneIdeas = ideas.filter((idea) => idea.done);
-  return sortedBy(doneIdeas, getDoneDay).reverse();
+  return sortByKey(doneIdeas, getDoneDay).reverse();
 }
 
 /** Drops the oldest twentieth. Ideas of `weekStart` sort last, even if the clock is in the past. */
 export function dropOldestIdeas(ideas: readonly WeeklyIdea[], weekStart: Day): WeeklyIdea[] {
-  const oldestFirst = sortedBy(
+  const oldestFirst = sortByKey(
     ideas,
     (idea) => `${Number(idea.weekStart === weekStart)} ${idea.weekStart}`,
   );
-  return missingFrom(oldestFirst.slice(0, Math.ceil(ideas.length * DROPPED_FRACTION)), ideas);
+  return excludeById(oldestFirst.slice(0, Math.ceil(ideas.length * DROPPED_FRACTION)), ideas);
 }

@@ -1,4 +1,4 @@
-import { indexById, sortedBy } from '../lists';
+import { indexById, sortByKey } from '../lists';
 import { isLiking } from '../notes';
 import { findBlockers } from '../reader/blocking';
 import { getSubject } from '../reader/subject';
@@ -26,8 +26,8 @@ function shuffleNotes(notes: readonly Note[], random: () => number): Note[] {
     note,
     rank: -Math.log(1 - random()) / (note.certainty === 'certain' ? CERTAIN_WEIGHT : 1),
   }));
-  const shuffled = sortedBy(ranked, ({ rank }) => rank).map(({ note }) => note);
-  return sortedBy(shuffled, (note) => Number(note.certainty === 'ask_again'));
+  const shuffled = sortByKey(ranked, ({ rank }) => rank).map(({ note }) => note);
+  return sortByKey(shuffled, (note) => Number(note.certainty === 'ask_again'));
 }
 
 export function isUsable(note: Note, notes: readonly Note[], personName: string): boolean {

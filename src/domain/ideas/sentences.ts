@@ -3,7 +3,7 @@ import type { SubjectKind, Topic } from '../reader/kinds';
 import { getSubject, type Subject } from '../reader/subject';
 import type { ReadableNote } from '../reader/types';
 import type { Relation } from '../records';
-import { oneLine } from '../text';
+import { toSingleLine } from '../text';
 
 /** A template with one `{subject}` slot and any number of `{name}` slots. */
 export type Action = string | { partnerOnly: string };
@@ -51,7 +51,7 @@ function fillTemplate(
     .map((half) =>
       half
         .split(/(\{name\})/)
-        .map((piece) => (piece === '{name}' ? oneLine(notebook.name) : piece)),
+        .map((piece) => (piece === '{name}' ? toSingleLine(notebook.name) : piece)),
     );
   const [opening, closing] = subject.isQuoted ? ['“', '”'] : [subject.prefix ?? '', ''];
   const start = wording.join([...before, opening, subject.text]);

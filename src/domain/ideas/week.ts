@@ -1,5 +1,5 @@
 import { countDaysBetween, type Day } from '../day';
-import { findById, grouped, sameItems, sortedBy, upsert } from '../lists';
+import { findById, groupByKey, hasSameItems, sortByKey, upsertRecord } from '../lists';
 import type { Note, Notebook, WeeklyIdea } from '../records';
 import { isUsable, pickNote, pickSentence } from './pick';
 import { buildSentences, type IdeaWording } from './sentences';
@@ -24,7 +24,7 @@ export function findWeekIdea(ideas: readonly WeeklyIdea[], weekStart: Day): Week
 /** The other weeks' ideas, nearest first. The distance is absolute, as the clock can move back. */
 function listHistory({ ideas, weekStart }: WeekInput): WeeklyIdea[] {
   const others = ideas.filter((idea) => idea.weekStart !== weekStart);
-  return sortedBy(others, (idea) => Math.abs(countDaysBetween(idea.weekStart, weekStart)));
+  return sortByKey(others, (idea) => Math.abs(countDaysBetween(idea.weekStart, weekStart)));
 }
 
 /** The same idea with its text brought up to date, or undefined if its note is no longer usable. */
@@ -74,13 +74,13 @@ function pickIdea(
 
 /** Keeps `current`, every done idea, and the last use of each note, which the rotation needs. */
 function replaceWeekIdea(current: WeeklyIdea | undefined, input: WeekInput): readonly WeeklyIdea[] {
-  const usesByNoteId = grouped(listHistory(input), (idea) => idea.sourceNoteId);
+  const usesByNoteId = groupByKey(listHistory(input), (idea) => idea.sourceNoteId);
   const lastUses = new Set(input.notes.map(({ id }) => usesByNoteId.get(id)?.[0]));
   const kept = input.ideas.filter(
     (idea) => idea.done || lastUses.has(idea) || idea.id === current?.id,
   );
-  const ideas = current ? upsert(kept, current) : kept;
-  return sameItems(ideas, input.ideas) ? input.ideas : ideas;
+  const ideas = current ? upsertRecord(kept, current) : kept;
+  return hasSameItems(ideas, input.ideas) ? input.ideas : ideas;
 }
 
 /** Makes this week's idea consistent with the notes. Returns `input.ideas` if it already is. */

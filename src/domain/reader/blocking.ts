@@ -1,4 +1,4 @@
-import { sortedBy } from '../lists';
+import { sortByKey } from '../lists';
 import { removeLinks } from '../text';
 import { canGiveIdeas, isEdible } from './kinds';
 import { memoizeByRecord } from './memoize';
@@ -100,7 +100,7 @@ export function rankLikings<N extends ReadableNote>(
         resolveMeaning(note, personName) === 'like',
     )
     .map((note) => ({ note, distance: getDistance(warning, note, personName) }));
-  return sortedBy(rows, ({ distance }) => distance).map(({ note }) => ({
+  return sortByKey(rows, ({ distance }) => distance).map(({ note }) => ({
     note,
     isRuledOut: isRuledOutBy(warning, note, personName),
   }));

@@ -1,4 +1,4 @@
-import { comparable, isBlank, oneLine, shorten, TEXT_LIMITS } from '../text';
+import { normalizeText, isBlank, toSingleLine, truncateText, TEXT_LIMITS } from '../text';
 import { rankPhrases } from './candidates';
 import {
   getAnnouncedTopic,
@@ -34,7 +34,7 @@ const WRAPPABLE_TOPICS: readonly Topic[] = ['flower', 'plant', 'sweets', 'gift',
 
 /** Gives the first word the case that it has inside a sentence: "Tea" is tea, "japan" is Japan. */
 function formatPhrase({ tokens, topic, head }: Phrase): string {
-  const text = shorten(oneLine(getText(tokens)), MAX_SUBJECT_LENGTH);
+  const text = truncateText(toSingleLine(getText(tokens)), MAX_SUBJECT_LENGTH);
   const isName =
     (!head && topic !== 'activity' && topic !== 'favour') ||
     (tokens[0]?.role !== 'verb' && /^.(?:[A-Z]|\S* [A-Z])/.test(text));
@@ -87,7 +87,7 @@ function suggestPhrase(note: ReadableNote, personName: string): Phrase {
 
 /** The user's correction, or else the suggestion. */
 export const getSubject = memoizeByRecord((note: ReadableNote, personName): Subject => {
-  const correction = isBlank(note.subject ?? '') ? '' : oneLine(note.subject ?? '');
+  const correction = isBlank(note.subject ?? '') ? '' : toSingleLine(note.subject ?? '');
   const phrase = correction
     ? (rankPhrases(note, personName).find((each) => formatPhrase(each) === correction) ??
       toPhrase(tokenize(correction)))
@@ -95,7 +95,7 @@ export const getSubject = memoizeByRecord((note: ReadableNote, personName): Subj
   const text =
     correction ||
     formatPhrase(phrase) ||
-    shorten(oneLine(`${note.title}\n${note.value}`), MAX_SUBJECT_LENGTH);
+    truncateText(toSingleLine(`${note.title}\n${note.value}`), MAX_SUBJECT_LENGTH);
   const topic = getSafeTopic(note, personName, phrase);
   const kind = SUBJECT_KINDS.find((each) => each === note.subjectKind);
   if (!kind || kind === TOPIC_KINDS[topic]) return toSubject(text, phrase, topic);
@@ -107,9 +107,9 @@ export const getSubject = memoizeByRecord((note: ReadableNote, personName): Subj
 export function suggestSubjects(note: ReadableNote, personName: string): string[] {
   const phrases = rankPhrases(note, personName).filter(({ tokens }) => !isHeading(tokens));
   const texts = [suggestPhrase(note, personName), ...phrases].map(formatPhrase).filter(Boolean);
-  const keys = texts.map(comparable);
+  const keys = texts.map(normalizeText);
   return texts
-    .filter((text, index) => keys.indexOf(comparable(text)) === index)
+    .filter((text, index) => keys.indexOf(normalizeText(text)) === index)
     .slice(0, MAX_SUGGESTION_COUNT);
 }
 
@@ -129,5 +129,5 @@ export function getGiftText(note: ReadableNote, personName: string): string {
   const label = segments.find((tokens) => includesRole(tokens, ['label']));
   const words = isPlainTitle && title.length > 0 ? title : (name ?? label ?? title);
   const text = getText(/^(?:an?|some)$/.test(words[0]?.key ?? '') ? words.slice(1) : words);
-  return shorten(oneLine(text || note.title || note.value), TEXT_LIMITS.gift);
+  return truncateText(toSingleLine(text || note.title || note.value), TEXT_LIMITS.gift);
 }

@@ -1,5 +1,5 @@
 import { getInstant, getLocalDay, getLocalTime, LEAP_YEAR, shiftDay, type Day } from '../day';
-import { sortedBy } from '../lists';
+import { sortByKey } from '../lists';
 import {
   getComingDay,
   getComingYear,
@@ -81,7 +81,7 @@ export function listFirings(
 }
 
 export function sortByTime<Item extends { fireAt: Date }>(items: readonly Item[]): Item[] {
-  return sortedBy(items, (item) => item.fireAt.getTime());
+  return sortByKey(items, (item) => item.fireAt.getTime());
 }
 
 /** The next firing of each lead, soonest first. */

@@ -4,7 +4,7 @@ import type { Data } from '../collections';
 import { getInstant, getLocalDay, getWeekStart, shiftDay, type Time } from '../day';
 import { summarizeGifts } from '../gifts';
 import { selectByDate } from '../indexes';
-import { grouped } from '../lists';
+import { groupByKey } from '../lists';
 import { getNamePrefix } from '../names';
 import type { ImportantDate } from '../records';
 import { buildSurprisePlan } from '../surprisePlan';
@@ -141,7 +141,9 @@ export function planReminders(input: PlanInput): PlannedReminder[] {
   const { kept, firstOmitted } = assignSlots(firings, slotCount - nudges.length);
 
   const reminders = [
-    ...[...grouped(kept, ({ date }) => date)].flatMap(([date, own]) => planLeads(date, own, input)),
+    ...[...groupByKey(kept, ({ date }) => date)].flatMap(([date, own]) =>
+      planLeads(date, own, input),
+    ),
     ...nudges,
     ...(firstOmitted ? planOpenAppNotice(firstOmitted.fireAt, now) : []),
   ];

@@ -1,6 +1,13 @@
 import type { Collection } from '../collections';
 import type { Day } from '../day';
-import { grouped, idsOf, indexById, missingFrom, sortedBy, type Identified } from '../lists';
+import {
+  collectIds,
+  excludeById,
+  groupByKey,
+  indexById,
+  sortByKey,
+  type Identified,
+} from '../lists';
 
 /**
  * Pairs each of `fileRecords` with at most one of `phoneRecords`: by id, and otherwise by a natural
@@ -12,9 +19,9 @@ export function matchRecords<Item extends Identified>(
   { foreignKeys, getNaturalKeys }: Collection<Item>,
   today: Day,
 ): Map<string, Item> {
-  const fileIds = idsOf(fileRecords);
+  const fileIds = collectIds(fileRecords);
   const matches = indexById(phoneRecords.filter(({ id }) => fileIds.has(id)));
-  const candidates = new Set(missingFrom(fileRecords, phoneRecords));
+  const candidates = new Set(excludeById(fileRecords, phoneRecords));
   if (candidates.size === 0) return matches;
 
   const listKeys = (record: Item): { record: Item; key: string; rank: number }[] => {
@@ -25,10 +32,10 @@ export function matchRecords<Item extends Identified>(
       rank,
     }));
   };
-  const stacksByKey = grouped([...candidates].reverse().flatMap(listKeys), ({ key }) => key);
-  const fileKeys = missingFrom(phoneRecords, fileRecords).flatMap(listKeys);
+  const stacksByKey = groupByKey([...candidates].reverse().flatMap(listKeys), ({ key }) => key);
+  const fileKeys = excludeById(phoneRecords, fileRecords).flatMap(listKeys);
 
-  for (const { record, key } of sortedBy(fileKeys, ({ rank }) => rank)) {
+  for (const { record, key } of sortByKey(fileKeys, ({ rank }) => rank)) {
     const stack = stacksByKey.get(key) ?? [];
     while (!matches.has(record.id) && stack.length > 0) {
       const candidate = stack.pop()?.record;

@@ -1,6 +1,6 @@
 import { buildLists, COLLECTIONS, type ListName, type Lists, type Records } from '../collections';
 import type { Day } from '../day';
-import { idsOf, indexById, mapChanged, type Identified } from '../lists';
+import { collectIds, indexById, mapChanged, type Identified } from '../lists';
 import type { ImportantDate, Note, Notebook } from '../records';
 import { listDifferingFields, matchRecords } from './matchRecords';
 
@@ -33,7 +33,7 @@ export interface MergeResult {
 function matchNotebooks(phone: Lists, file: Lists, today: Day): Map<string, Notebook> {
   const matches = matchRecords(phone.notebooks, file.notebooks, COLLECTIONS.notebooks, today);
   const notebooksById = indexById(phone.notebooks);
-  const fileNotebookIds = idsOf(file.notebooks);
+  const fileNotebookIds = collectIds(file.notebooks);
   for (const name of ['dates', 'notes'] as const) {
     const phoneRecords = indexById<ImportantDate | Note>(phone[name]);
     for (const { id, notebookId, title } of file[name]) {

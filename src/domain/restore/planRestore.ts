@@ -1,6 +1,6 @@
 import { EMPTY_DATA, LIST_NAMES, type Data, type ListName, type Lists } from '../collections';
 import { getLocalDay } from '../day';
-import { hasSameFields, idsOf, indexById, mapChanged, nextPosition } from '../lists';
+import { collectIds, getNextIndex, hasSameFields, indexById, mapChanged } from '../lists';
 import { repairData, repairTicks, type RepairContext } from '../repair';
 import { dropStaleUnticks } from '../rulings';
 import { PREFERENCE_NAMES, type Preferences, type Settings } from '../settings';
@@ -38,7 +38,7 @@ function mergeNoteReferences(
     ),
   }));
   const [phoneNotesById, fileNotesById] = [indexById(phone.notes), indexById(fileNotes)];
-  const phoneIdeaIds = idsOf(phone.ideas);
+  const phoneIdeaIds = collectIds(phone.ideas);
 
   const notes = mapChanged(lists.notes, (note) => {
     const phoneNote = phoneNotesById.get(note.id);
@@ -63,8 +63,8 @@ function mergeNoteReferences(
 /** Sorts added notebooks and steps after the phone's, and keeps the phone's order. */
 function appendToOrder(merged: Lists, phone: Lists): Pick<Lists, 'notebooks' | 'steps'> {
   const [notebooksById, stepsById] = [indexById(phone.notebooks), indexById(phone.steps)];
-  const notebookOffset = nextPosition(phone.notebooks.map(({ sortIndex }) => sortIndex));
-  const stepOffset = nextPosition(phone.steps.map(({ order }) => order));
+  const notebookOffset = getNextIndex(phone.notebooks.map(({ sortIndex }) => sortIndex));
+  const stepOffset = getNextIndex(phone.steps.map(({ order }) => order));
   return {
     notebooks: mapChanged(merged.notebooks, (notebook) => {
       const sortIndex =
@@ -91,7 +91,7 @@ function listRestoredPreferences(
 
 /** Steps without a date and ideas that are not done are stored, but no screen lists them. */
 function selectVisibleRecords(lists: Lists): Lists {
-  const [notebookIds, dateIds] = [idsOf(lists.notebooks), idsOf(lists.dates)];
+  const [notebookIds, dateIds] = [collectIds(lists.notebooks), collectIds(lists.dates)];
   return {
     ...lists,
     notebooks: lists.notebooks.filter(({ recovered }) => !recovered),

@@ -11,7 +11,7 @@ import {
   type ImportantDate,
   type Occasion,
 } from '../../domain/records';
-import { comparable } from '../../domain/text';
+import { normalizeText } from '../../domain/text';
 import { useNotebookRecords } from '../../hooks/records';
 import { useTranslator } from '../../hooks/translator';
 import { formatDateKind } from '../../i18n/dateTitles';
@@ -30,7 +30,7 @@ function isOccasionDate(date: ImportantDate, occasion: Occasion): boolean {
   return (
     date.occasion === occasion ||
     Object.values(TRANSLATIONS).some(
-      ({ occasions }) => comparable(occasions[occasion]) === comparable(date.title),
+      ({ occasions }) => normalizeText(occasions[occasion]) === normalizeText(date.title),
     )
   );
 }

@@ -8,7 +8,7 @@ import { canGiveIdeas } from '../../domain/reader/kinds';
 import { getSubject } from '../../domain/reader/subject';
 import { UNKNOWN_INSTANT, type Note, type Notebook } from '../../domain/records';
 import { applyNoteEdit } from '../../domain/rulings';
-import { isBlank, oneLine } from '../../domain/text';
+import { isBlank, toSingleLine } from '../../domain/text';
 import { useNotebookRecords } from '../../hooks/records';
 import { useTranslator } from '../../hooks/translator';
 import type { NoteEditor } from '../../hooks/useNoteEditor';
@@ -40,7 +40,7 @@ function LikingEffects({ editor, note, notes }: EffectsProps): ReactNode {
       <RulingChips
         title={t('noteEditor.blockedBy')}
         items={rankWarnings(note, notes, name)}
-        getLabel={(warning) => oneLine(quoteNote(warning))}
+        getLabel={(warning) => toSingleLine(quoteNote(warning))}
         onChange={(id, isRuledOut) =>
           change({ warningRulings: { ...draft.warningRulings, [id]: isRuledOut } })
         }

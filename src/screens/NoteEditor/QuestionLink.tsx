@@ -3,7 +3,7 @@ import { ValueSheet } from '../../components/controls/OptionsSheet';
 import { RowGroup } from '../../components/controls/Panel';
 import { Row } from '../../components/controls/Row';
 import { toReadableNote } from '../../domain/forms/noteForm';
-import { sortedBy } from '../../domain/lists';
+import { sortByKey } from '../../domain/lists';
 import { NOTE_QUESTIONS, QUESTION_CATEGORY, type QuestionKey } from '../../domain/questions';
 import { suggestQuestion } from '../../domain/reader/suggestions';
 import { isBlank } from '../../domain/text';
@@ -23,7 +23,7 @@ export function QuestionLink({
   const suggestedKey = draft.questionKey
     ? null
     : suggestQuestion(toReadableNote(draft), notebook.name);
-  const ownCategoryFirst = sortedBy(NOTE_QUESTIONS, (key) =>
+  const ownCategoryFirst = sortByKey(NOTE_QUESTIONS, (key) =>
     Number(QUESTION_CATEGORY[key] !== draft.category),
   );
 

@@ -10,7 +10,7 @@ import { CATEGORY_ICONS } from '../../components/notes/categoryIcons';
 import { listOccurrences } from '../../domain/occurrence';
 import { CATEGORIES, type Category } from '../../domain/questions';
 import type { Note, Notebook } from '../../domain/records';
-import { oneLine } from '../../domain/text';
+import { toSingleLine } from '../../domain/text';
 import { useNotebookRecords } from '../../hooks/records';
 import { useToday } from '../../hooks/runtime';
 import { useAppTheme, useNotebookTone } from '../../hooks/theme';
@@ -22,8 +22,8 @@ const PREVIEW_COUNT = 3;
 const MIN_TILE_WIDTH = 112;
 
 function previewNote(note: Note): string {
-  if (note.category === 'sizes') return oneLine(`${note.title} ${note.value}`);
-  return hasOfferedTitle(note) ? oneLine(note.value) : note.title;
+  if (note.category === 'sizes') return toSingleLine(`${note.title} ${note.value}`);
+  return hasOfferedTitle(note) ? toSingleLine(note.value) : note.title;
 }
 
 function Tile({ notebook, category }: { notebook: Notebook; category: Category }): ReactNode {

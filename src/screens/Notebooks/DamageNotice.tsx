@@ -3,7 +3,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { AppDialog } from '../../components/controls/AppDialog';
 import { Notice } from '../../components/controls/Notice';
 import { Row } from '../../components/controls/Row';
-import { grouped } from '../../domain/lists';
+import { groupByKey } from '../../domain/lists';
 import { useSetting } from '../../hooks/records';
 import { useActions, useAppState } from '../../hooks/runtime';
 import { useTranslator } from '../../hooks/translator';
@@ -21,7 +21,7 @@ function CancelRemindersDialog({
 }): ReactNode {
   const { t } = useTranslator();
   const { dismissDamage } = useActions();
-  const remindersByDate = [...grouped(orphans, ({ dateId }) => dateId).values()];
+  const remindersByDate = [...groupByKey(orphans, ({ dateId }) => dateId).values()];
   return (
     <AppDialog
       title={t('storage.cancelTitle')}

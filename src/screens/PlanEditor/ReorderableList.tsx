@@ -1,6 +1,6 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
-import DraggableFlatList from 'react-native-draggable-flatlist';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import DraggableFlatList, { type DraggableFlatListProps } from 'react-native-draggable-flatlist';
 import { GestureHandlerRootView, type FlatList } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { Icon } from '../../components/controls/Icon';
@@ -9,6 +9,8 @@ import { FLOATING_SHADOW, TOUCH_TARGET } from '../../theme/tokens';
 
 /** Above the native scroll threshold of 8 to 10 points, or the list's pan gesture blocks scrolling. */
 const DRAG_ACTIVATION_DISTANCE = 20;
+
+type DragValues = Parameters<NonNullable<DraggableFlatListProps<unknown>['onAnimValInit']>>[0];
 
 interface Props<Item> {
   items: Item[];
@@ -26,9 +28,21 @@ export function ReorderableList<Item>(props: Props<Item>): ReactNode {
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const list = useRef<FlatList<Item>>(null);
 
-  // The library owns its scroll view, so KeyboardAwareScrollView cannot replace it.
+  const dragValues = useRef<DragValues>(null);
+
+  // The library owns its scroll view, so KeyboardAwareScrollView cannot replace it. FlatList's own
+  // `scrollToEnd` only estimates the end, and does nothing for an empty list.
   const revealFocusedFooter = (): void => {
-    if (isKeyboardVisible) list.current?.scrollToEnd({ animated: false });
+    if (!isKeyboardVisible) return;
+    const scrollView = list.current?.getNativeScrollRef() as ScrollView | undefined;
+    scrollView?.scrollToEnd({ animated: false });
+  };
+
+  // The library resets these two values only when the order of the keys changes.
+  const handleDragBegin = (): void => dragValues.current?.touchTranslate.set(0);
+  const handleDragEnd = ({ from, to }: { from: number; to: number }): void => {
+    if (from === to) dragValues.current?.activeIndexAnim.set(-1);
+    else onMove(from, to);
   };
 
   return (
@@ -42,7 +56,9 @@ export function ReorderableList<Item>(props: Props<Item>): ReactNode {
           data={items}
           keyExtractor={getKey}
           activationDistance={DRAG_ACTIVATION_DISTANCE}
-          onDragEnd={({ from, to }) => onMove(from, to)}
+          onAnimValInit={(values) => (dragValues.current = values)}
+          onDragBegin={handleDragBegin}
+          onDragEnd={handleDragEnd}
           onContentSizeChange={revealFocusedFooter}
           ListHeaderComponent={header}
           ListFooterComponent={footer}

@@ -5,7 +5,7 @@ import { SwitchRow } from '../../components/controls/SwitchRow';
 import { getTimestampDay } from '../../domain/records';
 import type { RestoreChoices } from '../../domain/restore/mergeLists';
 import { DEFAULT_CHOICES } from '../../domain/restore/planRestore';
-import { shorten, TEXT_LIMITS } from '../../domain/text';
+import { TEXT_LIMITS, truncateText } from '../../domain/text';
 import { useActions, useAppState } from '../../hooks/runtime';
 import { useTranslator } from '../../hooks/translator';
 import { useTruncatedList } from '../../hooks/useTruncatedList';
@@ -39,7 +39,7 @@ function RestoreConfirmation({ backup }: { backup: Backup }): ReactNode {
 
   const { t, format } = translator;
   const savedDay = backup.savedAt && getTimestampDay(backup.savedAt);
-  const names = backup.contents.notebooks.map(({ name }) => shorten(name, TEXT_LIMITS.name));
+  const names = backup.contents.notebooks.map(({ name }) => truncateText(name, TEXT_LIMITS.name));
   const description = joinWithDots(
     savedDay && t('backup.savedOn', { day: format.fullDay(savedDay) }),
     joinList(translator, [

@@ -60,7 +60,8 @@ function useResultDescription(record: SearchableRecord): ResultDescription {
   };
 
   if ('text' in record) {
-    const open = (): void => navigation.navigate('GiftEditor', { giftId: record.id });
+    const open = (): void =>
+      navigation.navigate('GiftEditor', { giftId: record.id }, { pop: true });
     return {
       icon: 'gift-outline',
       kindLabel: t('gifts.field'),

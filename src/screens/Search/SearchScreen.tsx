@@ -11,7 +11,7 @@ import { Screen } from '../../components/screen/Screen';
 import { selectByNotebook } from '../../domain/indexes';
 import type { Notebook } from '../../domain/records';
 import { searchRecords } from '../../domain/search';
-import { isBlank, shorten, TEXT_LIMITS } from '../../domain/text';
+import { isBlank, TEXT_LIMITS, truncateText } from '../../domain/text';
 import { useNotebooks, useRecord } from '../../hooks/records';
 import { useTranslator } from '../../hooks/translator';
 import { radius, space } from '../../theme/tokens';
@@ -41,14 +41,14 @@ function SearchResults({ query, scope, onClearScope }: ResultsProps): ReactNode 
       groups={groups}
       getKey={({ id }) => id}
       renderRow={(record) => <ResultRow record={record} query={query} />}
-      keyboardDismissMode="on-drag"
+
       ListEmptyComponent={
         isBlank(query) ? (
           <EmptyState icon="magnify" title={t('search.start')} body={t('search.startBody')} />
         ) : (
           <EmptyState
             icon="magnify"
-            title={t('search.none', { query: shorten(query.trim(), TEXT_LIMITS.name) })}
+            title={t('search.none', { query: truncateText(query.trim(), TEXT_LIMITS.name) })}
             body={t('search.noneBody')}
           >
             {scope && <Button filled label={t('search.everyone')} onPress={onClearScope} />}

@@ -2,7 +2,7 @@ import { getOccurrenceKey } from '../../domain/agenda';
 import { deleteRecord } from '../../domain/deletion';
 import type { DateValues } from '../../domain/forms/dateForm';
 import { releaseGifts } from '../../domain/gifts';
-import { findById, upsert } from '../../domain/lists';
+import { findById, upsertRecord } from '../../domain/lists';
 import type { Occurrence } from '../../domain/occurrence';
 import { moveComingTicks } from '../../domain/ticks';
 import type { Core } from '../core';
@@ -35,7 +35,11 @@ export function createDateActions(core: Core, reminders: ReminderActions): DateA
       const date = { ...(before ?? { id: services.newId(), scheduledIds: [] }), ...values };
       const { gifts, steps } = moveComingTicks(data, before ?? date, date, today);
       const isSaved = update({
-        lists: { dates: upsert(data.dates, date), gifts: releaseGifts(gifts, date, today), steps },
+        lists: {
+          dates: upsertRecord(data.dates, date),
+          gifts: releaseGifts(gifts, date, today),
+          steps,
+        },
         settings: { lastNotebookId: date.notebookId },
       });
       if (isSaved) void checkReminders();

@@ -3,7 +3,7 @@ import type { Day } from '../../domain/day';
 import { deleteRecord } from '../../domain/deletion';
 import type { GiftValues } from '../../domain/forms/giftForm';
 import { assignGift } from '../../domain/gifts';
-import { findById, upsert } from '../../domain/lists';
+import { findById, upsertRecord } from '../../domain/lists';
 import { getComingDay } from '../../domain/occurrence';
 import type { GiftIdea, ImportantDate } from '../../domain/records';
 import { getTickDay, GRACE_DAYS, setBoughtFor } from '../../domain/ticks';
@@ -52,7 +52,7 @@ export function offerDiscreetOnce({ getState, update }: Core): void {
 export function createGiftActions(core: Core): GiftActions {
   const { services, getState, update, updateWithUndo, showMessage } = core;
   const upsertGift = (gift: GiftIdea): Partial<Lists> => ({
-    gifts: upsert(getState().data.gifts, gift),
+    gifts: upsertRecord(getState().data.gifts, gift),
   });
   const formatDay = (day: Day): string => getState().translator.format.fullDay(day);
 

@@ -1,5 +1,5 @@
 import { pickAnotherIdea } from '../../domain/ideas/week';
-import { upsert } from '../../domain/lists';
+import { upsertRecord } from '../../domain/lists';
 import { convertNoteToGift } from '../../domain/notes';
 import type { Note, Notebook, WeeklyIdea } from '../../domain/records';
 import type { Core } from '../core';
@@ -26,7 +26,7 @@ export function createIdeaActions(core: Core): IdeaActions {
         doneOn: done ? today : null,
         dismissed: status === 'skipped',
       };
-      update({ lists: { ideas: upsert(data.ideas, marked) } });
+      update({ lists: { ideas: upsertRecord(data.ideas, marked) } });
     },
 
     showAnotherIdea(notebook) {
@@ -37,7 +37,7 @@ export function createIdeaActions(core: Core): IdeaActions {
     },
 
     stopUsingNote(note) {
-      const notes = upsert(getState().data.notes, { ...note, givesIdeas: false });
+      const notes = upsertRecord(getState().data.notes, { ...note, givesIdeas: false });
       updateWithUndo({ notes }, 'idea.stopped', { title: note.title });
     },
 

@@ -1,6 +1,6 @@
 import { deleteRecord } from '../../domain/deletion';
 import type { NotebookValues } from '../../domain/forms/notebookForm';
-import { findById, nextPosition, upsert } from '../../domain/lists';
+import { findById, getNextIndex, upsertRecord } from '../../domain/lists';
 import type { Core } from '../core';
 
 export interface NotebookActions {
@@ -15,11 +15,17 @@ export function createNotebookActions({ services, getState, update }: Core): Not
       const notebook = findById(notebooks, id) ?? {
         id: services.newId(),
         createdAt: services.now().toISOString(),
-        sortIndex: nextPosition(notebooks.map((each) => each.sortIndex)),
+        sortIndex: getNextIndex(notebooks.map((each) => each.sortIndex)),
       };
       return update({
         lists: {
-          notebooks: upsert(notebooks, { ...notebook, name, relation, color, recovered: false }),
+          notebooks: upsertRecord(notebooks, {
+            ...notebook,
+            name,
+            relation,
+            color,
+            recovered: false,
+          }),
         },
         settings: { lastNotebookId: notebook.id },
       });

@@ -2,7 +2,7 @@ import type { Day } from '../../domain/day';
 import { deleteRecord } from '../../domain/deletion';
 import type { StepValues } from '../../domain/forms/stepForm';
 import { selectByDate } from '../../domain/indexes';
-import { findById, mapChanged, nextPosition, sortedBy, upsert } from '../../domain/lists';
+import { findById, getNextIndex, mapChanged, sortByKey, upsertRecord } from '../../domain/lists';
 import { getComingDay } from '../../domain/occurrence';
 import type { ImportantDate } from '../../domain/records';
 import { getTickDay, GRACE_DAYS, setDoneFor } from '../../domain/ticks';
@@ -39,11 +39,11 @@ export function createStepActions({
       const step = findById(steps, id) ?? {
         id: services.newId(),
         dateId,
-        order: nextPosition(selectByDate(steps, dateId).map((each) => each.order)),
+        order: getNextIndex(selectByDate(steps, dateId).map((each) => each.order)),
         done: false,
         doneFor: null,
       };
-      return update({ lists: { steps: upsert(steps, { ...step, ...values }) } });
+      return update({ lists: { steps: upsertRecord(steps, { ...step, ...values }) } });
     },
 
     setStepDone(id, done, date) {
@@ -66,7 +66,7 @@ export function createStepActions({
 
     moveStep(dateId, fromIndex, toIndex) {
       const { data } = getState();
-      const plan = sortedBy(selectByDate(data.steps, dateId), (step) => step.order);
+      const plan = sortByKey(selectByDate(data.steps, dateId), (step) => step.order);
       plan.splice(toIndex, 0, ...plan.splice(fromIndex, 1));
       const steps = mapChanged(data.steps, (step) => {
         const order = step.dateId === dateId ? plan.indexOf(step) : step.order;

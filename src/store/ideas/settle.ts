@@ -4,7 +4,7 @@ import { getWeekStart, type Day } from '../../domain/day';
 import { dropOldestIdeas } from '../../domain/ideas/history';
 import { settleWeek, type WeekInput } from '../../domain/ideas/week';
 import { selectByNotebook } from '../../domain/indexes';
-import { idsOf, missingFrom, sameItems } from '../../domain/lists';
+import { collectIds, excludeById, hasSameItems } from '../../domain/lists';
 import type { Note, Notebook, WeeklyIdea } from '../../domain/records';
 import { hashText } from '../../domain/text';
 import { getIdeaWording } from '../../i18n/ideas/wording';
@@ -69,7 +69,7 @@ export function applyWeekRule(
     ideas:
       after === before
         ? data.ideas
-        : trimIdeas([...missingFrom(before, data.ideas), ...after], today),
+        : trimIdeas([...excludeById(before, data.ideas), ...after], today),
   };
   const fingerprint = computeFingerprint(applyChange(state, { lists }), notebook);
   return {
@@ -101,10 +101,10 @@ export function settleEditedNotebook(
     changedLists.some((name) => {
       const selectRecords = (lists: Lists): readonly unknown[] =>
         selectByNotebook<Note | WeeklyIdea>(lists[name], notebook.id);
-      return !sameItems(selectRecords(data), selectRecords(previous.data));
+      return !hasSameItems(selectRecords(data), selectRecords(previous.data));
     });
   const edited = data.notebooks.filter(isEdited);
-  const settledIds = idsOf(missingFrom(edited, data.notebooks));
+  const settledIds = collectIds(excludeById(edited, data.notebooks));
   const invalidation: Change = {
     lists: { ideas: trimIdeas(data.ideas, next.today) },
     settings: {

@@ -1,4 +1,4 @@
-import { sameItems } from '../../domain/lists';
+import { hasSameItems } from '../../domain/lists';
 import { isDiscreetText } from '../../i18n/reminderText';
 import type { ReminderEvent } from '../../services/reminderScheduler';
 import { combineSubscriptions, type Unsubscribe } from '../../services/subscription';
@@ -93,7 +93,7 @@ export function createReconciler(core: Core): Reconciler {
 
     handleChange(next, previous) {
       if (next.data.settings.discreet && !previous.data.settings.discreet) mayHoldNames = true;
-      if (!sameItems(listPlanInputs(next), listPlanInputs(previous))) void reconcile();
+      if (!hasSameItems(listPlanInputs(next), listPlanInputs(previous))) void reconcile();
     },
 
     listen: () =>

@@ -1,5 +1,5 @@
 import { selectByDate } from '../../domain/indexes';
-import { findById, idsOf, mapChanged, sameItems } from '../../domain/lists';
+import { collectIds, findById, hasSameItems, mapChanged } from '../../domain/lists';
 import type { ImportantDate } from '../../domain/records';
 import { sortByTime } from '../../domain/reminders/firings';
 import { parseLeadId, TEST_REMINDER_ID } from '../../domain/reminders/ids';
@@ -59,7 +59,7 @@ function setScheduledIds(
 ): readonly ImportantDate[] {
   return mapChanged(dates, (date) => {
     const scheduledIds = selectByDate(scheduled, date.id).map(({ id }) => id);
-    return sameItems(date.scheduledIds, scheduledIds) ? date : { ...date, scheduledIds };
+    return hasSameItems(date.scheduledIds, scheduledIds) ? date : { ...date, scheduledIds };
   });
 }
 
@@ -90,7 +90,7 @@ export async function runRound(
       ...delivered.map(({ id, deliveredAt }) => [id, deliveredAt] as const),
     ]);
     const plan = [
-      ...planOverdueReminders(input, { pendingIds: idsOf(pending), deliveryTimes }),
+      ...planOverdueReminders(input, { pendingIds: collectIds(pending), deliveryTimes }),
       ...planReminders(input),
     ];
     const freeSlotCount = Math.max(
@@ -114,7 +114,7 @@ export async function runRound(
       rearmsAll,
       onError,
     });
-    const heldIds = idsOf(result.held);
+    const heldIds = collectIds(result.held);
     const scheduled = plan.filter(({ id }) => heldIds.has(id));
     update({
       lists: { dates: setScheduledIds(getState().data.dates, scheduled) },

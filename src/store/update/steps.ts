@@ -1,5 +1,5 @@
 import { LIST_NAMES } from '../../domain/collections';
-import { idsOf, indexById, mapChanged, missingFrom } from '../../domain/lists';
+import { collectIds, excludeById, indexById, mapChanged } from '../../domain/lists';
 import { hasSuggestedTitle, suggestDateTitle } from '../../i18n/dateTitles';
 import type { Services } from '../../services';
 import { settleEditedNotebook } from '../ideas/settle';
@@ -35,8 +35,8 @@ function retitleDates({ data, translator }: AppState, previous: AppState): Chang
 
 const trackDeletedDates: UpdateStep = ({ data, deletedDateIds }, previous) => {
   if (data.dates === previous.data.dates) return null;
-  const deleted = missingFrom(data.dates, previous.data.dates);
-  return { session: { deletedDateIds: [...deletedDateIds, ...idsOf(deleted)] } };
+  const deleted = excludeById(data.dates, previous.data.dates);
+  return { session: { deletedDateIds: [...deletedDateIds, ...collectIds(deleted)] } };
 };
 
 const markChangesSinceBackup: UpdateStep = ({ data }, previous) => {

@@ -1,4 +1,4 @@
-import { comparable } from '../../text';
+import { normalizeText } from '../../text';
 import { memoize } from '../memoize';
 
 /** The smallest piece of text that a word never starts or ends inside. */
@@ -71,7 +71,7 @@ const normalizeUnit = memoize((text): string => {
   if (isThai(text)) {
     const corrected = unstretched.replace('เเ', 'แ').replace(/[ ๆ]/g, '').replace('าา', 'า');
     // `comparable` decomposes sara am, but a key must start with the letters of its spelling.
-    return comparable(corrected).replace('\u0E4Dา', 'ำ');
+    return normalizeText(corrected).replace('\u0E4Dา', 'ำ');
   }
   if (!startsWithLetter(text)) return text;
   const decomposed = unstretched.toLowerCase().normalize('NFD');
