@@ -27,7 +27,8 @@ function keepFocusOnSubmit(): void {
         target.enterKeyHint !== 'done'
       )
         return;
-      target.addEventListener('blur', () => setTimeout(() => target.focus(), 0), { once: true });
+      // Shadows the prototype's method for one call.
+      target.blur = () => void Reflect.deleteProperty(target, 'blur');
     },
     true,
   );

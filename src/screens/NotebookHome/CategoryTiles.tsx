@@ -49,25 +49,28 @@ function Tile({ notebook, category }: { notebook: Notebook; category: Category }
     ...notes.slice(-PREVIEW_COUNT).reverse().map(previewNote),
   ]);
 
+  const spokenSummary = joinForSpeech(
+    t('home.tile', { category: name, count }),
+    askAgainCount > 0 && t('home.toAskAgain', { count: askAgainCount }),
+  );
+
   return (
     <Panel style={styles.grow}>
       <Touchable
-        aria-label={joinForSpeech(
-          t('home.tile', { category: name, count }),
-          askAgainCount > 0 && t('home.toAskAgain', { count: askAgainCount }),
-        )}
         onPress={() => navigation.navigate('CategoryList', { notebookId: notebook.id, category })}
         style={[styles.grow, styles.tile]}
       >
-        <View aria-hidden style={styles.top}>
-          <View style={styles.grow}>
-            <Icon name={CATEGORY_ICONS[category]} color={ink} />
+        <View role="img" aria-label={spokenSummary}>
+          <View style={styles.top}>
+            <View style={styles.grow}>
+              <Icon name={CATEGORY_ICONS[category]} color={ink} />
+            </View>
+            {askAgainCount > 0 && <Disc size={22} tone={tones.soon} icon="help" />}
+            <Text muted>{count}</Text>
           </View>
-          {askAgainCount > 0 && <Disc size={22} tone={tones.soon} icon="help" />}
-          <Text muted>{count}</Text>
+          <Text variant="labelSmall">{name}</Text>
         </View>
-        <Text variant="labelSmall">{name}</Text>
-        <Text aria-hidden variant="caption" muted numberOfLines={1}>
+        <Text variant="caption" muted numberOfLines={1}>
           {preview || t('home.emptyTile')}
         </Text>
       </Touchable>
