@@ -49,6 +49,11 @@ export function getWeekStart(day: Day): Day {
 
 export const getMonthStart = (day: Day): Day => makeDay(getYear(day), getMonth(day), 1);
 
+/** The first test avoids building a `Date` for most stored dates at launch. */
+export function isDayInMonth(dayOfMonth: number, month: number, year: number = LEAP_YEAR): boolean {
+  return dayOfMonth <= 28 || dayOfMonth <= countDaysInMonth(month, year);
+}
+
 export function countDaysInMonth(month: number, year: number = LEAP_YEAR): number {
   return getDaysInMonth(new Date(year, month - 1, 15));
 }

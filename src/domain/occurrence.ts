@@ -1,4 +1,4 @@
-import { countDaysBetween, countDaysInMonth, getYear, makeDay, type Day } from './day';
+import { countDaysBetween, getYear, isDayInMonth, makeDay, type Day } from './day';
 import { resolveDayRule } from './dayRules';
 import { sortByKey } from './lists';
 import type { ImportantDate } from './records';
@@ -17,7 +17,7 @@ export interface Occurrence {
 /** 29 February falls on the 28th outside leap years. */
 export function getDayInYear(date: Recurrence, year: number): Day {
   if (date.rule) return resolveDayRule(date.rule, year);
-  return makeDay(year, date.month, Math.min(date.day, countDaysInMonth(date.month, year)));
+  return makeDay(year, date.month, isDayInMonth(date.day, date.month, year) ? date.day : 28);
 }
 
 /** Today or later, except for a one-off date that has passed. */

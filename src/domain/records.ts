@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { countDaysInMonth, getLocalDay, type Day } from './day';
+import { getLocalDay, isDayInMonth, type Day } from './day';
 import { DAY_RULES } from './dayRules';
 import { CATEGORIES, QUESTION_KEYS } from './questions';
 
@@ -103,7 +103,7 @@ export const importantDateSchema = z
     remindTime: timeSchema,
     scheduledIds: z.array(z.string()).catch([]),
   })
-  .refine((date) => date.day <= countDaysInMonth(date.month));
+  .refine((date) => isDayInMonth(date.day, date.month));
 
 export const giftIdeaSchema = z.object({
   id,

@@ -1,7 +1,7 @@
 import type { Identified } from '../domain/lists';
 import { memoizeByIdentity } from '../domain/memoize';
+import type { Note } from '../domain/records';
 import type { Settings } from '../domain/settings';
-import type { Fields } from './json';
 
 export const FORMAT_VERSION = 2;
 
@@ -9,24 +9,21 @@ export const FORMAT_VERSION = 2;
 const COLLECTION_LIMIT_BYTES = 1_500_000;
 const MAX_BYTES_PER_CODE_UNIT = 3;
 
-/** Omitted when written, so that migrating a full version 1 collection does not enlarge it. */
-const OMITTED_DEFAULTS = {
-  subject: 'null',
-  subjectKind: 'null',
-  rulings: '{}',
-  givesIdeas: 'true',
-};
-
-/** `id` comes first, since it marks the start of a record in damaged text. */
-export function toStoredRecord({ id, ...otherFields }: Identified): Fields {
-  const fields: Fields = { id, ...otherFields };
-  for (const [name, json] of Object.entries(OMITTED_DEFAULTS)) {
-    if (JSON.stringify(fields[name]) === json) fields[name] = undefined;
-  }
-  return fields;
+/**
+ * Puts `id` first, which marks the start of a record in damaged text. Omits a note's unset
+ * corrections, so that migrating a full version 1 collection does not enlarge it.
+ */
+export function toStoredRecord(record: Identified & Partial<Note>): object {
+  const { id, subject, subjectKind, rulings = {}, givesIdeas } = record;
+  return Object.assign({ id }, record, {
+    subject: subject ?? undefined,
+    subjectKind: subjectKind ?? undefined,
+    rulings: Object.keys(rulings).length > 0 ? rulings : undefined,
+    givesIdeas: givesIdeas === false ? false : undefined,
+  });
 }
 
-// Cached per record, so that saving one note does not serialise the others again.
+// Cached, so that saving one note does not serialise the others again.
 const encodeRecord = memoizeByIdentity((record: Identified) =>
   JSON.stringify(toStoredRecord(record)),
 );
@@ -36,12 +33,7 @@ export function encodeCollection(data: Settings | readonly Identified[]): string
   return `{"version":${FORMAT_VERSION},"data":${json}}`;
 }
 
-const countRecordBytes = memoizeByIdentity(
-  (record: Identified) => new TextEncoder().encode(encodeRecord(record)).length + 1,
-);
-
-const countBytes = (records: readonly Identified[]): number =>
-  records.reduce((sum, record) => sum + countRecordBytes(record), 0);
+const countBytes = (text: string): number => new TextEncoder().encode(text).length;
 
 /** Whether `after` is over the limit and larger than `before`. An oversized list may still shrink. */
 export function exceedsSizeLimit(
@@ -49,8 +41,8 @@ export function exceedsSizeLimit(
   before: readonly Identified[] = [],
 ): boolean {
   if (after === before) return false;
-  const codeUnitCount = after.reduce((sum, record) => sum + encodeRecord(record).length + 1, 0);
-  if (codeUnitCount * MAX_BYTES_PER_CODE_UNIT <= COLLECTION_LIMIT_BYTES) return false;
-  const byteCount = countBytes(after);
-  return byteCount > COLLECTION_LIMIT_BYTES && byteCount > countBytes(before);
+  const text = encodeCollection(after);
+  if (text.length * MAX_BYTES_PER_CODE_UNIT <= COLLECTION_LIMIT_BYTES) return false;
+  const byteCount = countBytes(text);
+  return byteCount > COLLECTION_LIMIT_BYTES && byteCount > countBytes(encodeCollection(before));
 }

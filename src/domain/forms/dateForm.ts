@@ -1,4 +1,12 @@
-import { countDaysInMonth, getDayOfMonth, getMonth, getYear, LEAP_YEAR, type Day } from '../day';
+import {
+  countDaysInMonth,
+  getDayOfMonth,
+  getMonth,
+  getYear,
+  isDayInMonth,
+  LEAP_YEAR,
+  type Day,
+} from '../day';
 import { resolveDayRule } from '../dayRules';
 import { getComingDay, getComingYear, type Recurrence } from '../occurrence';
 import type { ImportantDate } from '../records';
@@ -25,8 +33,7 @@ function parseDay(typed: string, month: number | null, year: number | null): Fie
   if (month === null) return { value: day };
   const limit = countDaysInMonth(month);
   if (day > limit) return { error: { code: 'dayNotInMonth', month, limit } };
-  if (year !== null && day > countDaysInMonth(month, year))
-    return { error: { code: 'notLeapYear' } };
+  if (year !== null && !isDayInMonth(day, month, year)) return { error: { code: 'notLeapYear' } };
   return { value: day };
 }
 
@@ -47,7 +54,7 @@ function parseDraftYear(
 /** The first year from `today` on that has this day. For 29 February that is a leap year. */
 export function findNextYearWithDay(day: number, month: number, today: Day): number {
   let year = getComingYear({ day, month, year: null, repeatsYearly: true, rule: null }, today);
-  while (day > countDaysInMonth(month, year)) year += 1;
+  while (!isDayInMonth(day, month, year)) year += 1;
   return year;
 }
 

@@ -106,7 +106,7 @@ export function settleEditedNotebook(
   const edited = data.notebooks.filter(isEdited);
   const settledIds = collectIds(excludeById(edited, data.notebooks));
   const invalidation: Change = {
-    lists: { ideas: trimIdeas(data.ideas, next.today) },
+    lists: changedLists.includes('ideas') ? { ideas: trimIdeas(data.ideas, next.today) } : {},
     settings: {
       ideaFingerprints: Object.fromEntries(
         Object.entries(data.settings.ideaFingerprints).filter(([id]) => settledIds.has(id)),
