@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { EMPTY_DATA, type Data } from '../src/domain/collections';
 import { NOTEBOOK_COLORS } from '../src/domain/colors';
 import {
@@ -67,7 +68,7 @@ function createSampleDates(
 
   return [...personalDates, ...occasionDates].map((fields, index) => {
     const notebook = findById(notebooks, fields.notebookId);
-    return importantDateSchema.parse({
+    return v.parse(importantDateSchema, {
       ...fields,
       id: `date-${index}`,
       title: notebook && suggestDateTitle(language, fields, notebook),
@@ -86,7 +87,7 @@ export function createSampleData(language: Language, now: Date): Data {
   const createdAt = getInstant(shiftDay(today, -60)).toISOString();
   const birthday = shiftDay(today, 5);
   const notebooks = PEOPLE.map(([id, name, relation], sortIndex) =>
-    notebookSchema.parse({
+    v.parse(notebookSchema, {
       id,
       name: pickText(name),
       relation,
@@ -107,7 +108,7 @@ export function createSampleData(language: Language, now: Date): Data {
     dates: createSampleDates(language, notebooks, today),
     notes: NOTES.map(
       ([notebookId, category, title, value, meaning, certainty, questionKey = null], index) =>
-        noteSchema.parse({
+        v.parse(noteSchema, {
           id: `note-${index}`,
           notebookId,
           category,
@@ -141,7 +142,7 @@ export function createSampleData(language: Language, now: Date): Data {
     ideas: DONE_IDEAS.map(([text, subject], index) => {
       const doneOn = shiftDay(today, -7 * (index + 1));
       const texts = { text: pickText(text), subject: pickText(subject) };
-      return weeklyIdeaSchema.parse({
+      return v.parse(weeklyIdeaSchema, {
         ...texts,
         id: `idea-${index}`,
         notebookId: 'nim',

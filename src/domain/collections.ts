@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { Day } from './day';
 import { isGiven } from './gifts';
 import { getComingDay } from './occurrence';
@@ -39,7 +39,7 @@ export interface Data extends Lists {
 export type CollectionName = keyof Data;
 
 export interface Collection<Item> {
-  schema: z.ZodType<Item, z.ZodTypeDef, unknown>;
+  schema: v.GenericSchema<unknown, Item>;
   /** The required text that names a record. */
   labelField: keyof Item & string;
   /** Deleting a parent deletes the records that refer to it. */
@@ -105,7 +105,7 @@ export const COLLECTIONS: { [Name in ListName]: Collection<Records[Name]> } = {
     labelField: 'text',
     foreignKeys: [IN_NOTEBOOK],
     // The app writes ideas, so the user is never asked to choose between two versions.
-    bookkeepingFields: weeklyIdeaSchema.keyof().options,
+    bookkeepingFields: v.keyof(weeklyIdeaSchema).options,
     getNaturalKeys: ({ weekStart, done, text }) => [`${weekStart} ${done} ${text}`],
   },
 };
@@ -120,4 +120,4 @@ export function buildLists(
   return Object.fromEntries(LIST_NAMES.map((name) => [name, buildList(name)])) as Lists;
 }
 
-export const EMPTY_DATA: Data = { ...buildLists(() => []), settings: settingsSchema.parse({}) };
+export const EMPTY_DATA: Data = { ...buildLists(() => []), settings: v.parse(settingsSchema, {}) };

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { getLocalDay, isDayInMonth, type Day } from './day';
 import { DAY_RULES } from './dayRules';
 import { CATEGORIES, QUESTION_KEYS } from './questions';
@@ -37,122 +37,131 @@ export function getTimestampDay(timestamp: string): Day | null {
   return timestamp === UNKNOWN_INSTANT ? null : getLocalDay(new Date(timestamp));
 }
 
-export const instantSchema = z.string().refine((text) => !Number.isNaN(Date.parse(text)));
-export const timeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
-export const daySchema = z.string().date();
+export const instantSchema = v.pipe(
+  v.string(),
+  v.check((text) => !Number.isNaN(Date.parse(text))),
+);
+export const timeSchema = v.pipe(v.string(), v.isoTime());
+export const daySchema = v.pipe(v.string(), v.isoDate());
 
-// Text limits belong to the forms, and bookkeeping fields use `catch`, so that neither a long text
-// nor an invalid bookkeeping value invalidates a record.
-const id = z.string().min(1);
-const notebookId = id.catch(UNKNOWN_NOTEBOOK_ID);
-const requiredText = z.string().min(1);
-const timestamp = instantSchema.catch(UNKNOWN_INSTANT);
-const index = z.number().int().catch(0);
-const optionalDay = daySchema.nullable().default(null).catch(null);
+const createIntegerSchema = (min: number, max: number): v.GenericSchema<number> =>
+  v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
 
-export const notebookSchema = z.object({
+// Text limits belong to the forms, and bookkeeping fields have a fallback, so that neither a long
+// text nor an invalid bookkeeping value invalidates a record.
+const requiredText = v.pipe(v.string(), v.nonEmpty());
+const id = requiredText;
+const notebookId = v.fallback(id, UNKNOWN_NOTEBOOK_ID);
+const timestamp = v.fallback(instantSchema, UNKNOWN_INSTANT);
+const index = v.fallback(v.pipe(v.number(), v.integer()), 0);
+const optionalDay = v.fallback(v.nullable(daySchema), null);
+const derivedText = v.fallback(v.string(), '');
+export const idListSchema = v.fallback(v.array(v.string()), () => []);
+
+export const notebookSchema = v.object({
   id,
   name: requiredText,
-  relation: z.enum(RELATIONS),
-  color: z.string().catch(''),
+  relation: v.picklist(RELATIONS),
+  color: v.fallback(v.string(), ''),
   createdAt: timestamp,
   sortIndex: index,
   /** Created by the app for records whose own notebook was lost. */
-  recovered: z.boolean().catch(false),
+  recovered: v.fallback(v.boolean(), false),
 });
 
-export const noteSchema = z.object({
+export const noteSchema = v.object({
   id,
   notebookId,
-  category: z.enum(CATEGORIES),
+  category: v.picklist(CATEGORIES),
   title: requiredText,
-  value: z.string(),
-  certainty: z.enum(CERTAINTIES),
-  questionKey: z.enum(QUESTION_KEYS).nullable(),
+  value: v.string(),
+  certainty: v.picklist(CERTAINTIES),
+  questionKey: v.nullable(v.picklist(QUESTION_KEYS)),
   /** Null until the note is sorted. */
-  meaning: z.enum(['like', 'avoid', 'fact']).nullable().default(null),
+  meaning: v.nullish(v.picklist(['like', 'avoid', 'fact']), null),
   /** The user's corrections. Null leaves each to the reader. */
-  subject: z.string().nullable().default(null),
-  subjectKind: z.string().nullable().default(null),
+  subject: v.nullish(v.string(), null),
+  subjectKind: v.nullish(v.string(), null),
   /** On a warning, by liking id: whether the user ticked or unticked that liking. */
-  rulings: z.record(z.boolean()).default({}),
+  rulings: v.optional(v.record(v.string(), v.boolean()), {}),
   /** False after "Don't use this note". */
-  givesIdeas: z.boolean().default(true),
+  givesIdeas: v.optional(v.boolean(), true),
   updatedAt: timestamp,
 });
 
-export const importantDateSchema = z
-  .object({
+export const importantDateSchema = v.pipe(
+  v.object({
     id,
     notebookId,
     title: requiredText,
-    kind: z.enum(DATE_KINDS),
-    occasion: z.enum(OCCASIONS).nullable().default(null),
+    kind: v.picklist(DATE_KINDS),
+    occasion: v.nullish(v.picklist(OCCASIONS), null),
     /** Overrides `month` and `day` for a day that moves each year. */
-    rule: z.enum(DAY_RULES).nullable().default(null),
-    month: z.number().int().min(1).max(12),
-    day: z.number().int().min(1).max(31),
-    year: z.number().int().min(1000).max(9000).nullable(),
+    rule: v.nullish(v.picklist(DAY_RULES), null),
+    month: createIntegerSchema(1, 12),
+    day: createIntegerSchema(1, 31),
+    year: v.nullable(createIntegerSchema(1000, 9000)),
     /** False when `year` only fixes the first occurrence, so that no age follows from it. */
-    countsYears: z.boolean().default(true),
-    repeatsYearly: z.boolean(),
-    isGiftDay: z.boolean().default(true),
-    advanceDays: z.custom<AdvanceDays>((value) => ADVANCE_DAYS.some((days) => days === value)),
-    remindDayBefore: z.boolean(),
-    remindOnDay: z.boolean(),
+    countsYears: v.optional(v.boolean(), true),
+    repeatsYearly: v.boolean(),
+    isGiftDay: v.optional(v.boolean(), true),
+    advanceDays: v.picklist(ADVANCE_DAYS),
+    remindDayBefore: v.boolean(),
+    remindOnDay: v.boolean(),
     remindTime: timeSchema,
-    scheduledIds: z.array(z.string()).catch([]),
-  })
-  .refine((date) => isDayInMonth(date.day, date.month));
+    scheduledIds: idListSchema,
+  }),
+  v.check((date) => isDayInMonth(date.day, date.month)),
+);
 
-export const giftIdeaSchema = z.object({
+export const giftIdeaSchema = v.object({
   id,
   notebookId,
   /** Null for any occasion. */
-  dateId: id.nullable().catch(null),
+  dateId: v.fallback(v.nullable(id), null),
   text: requiredText,
-  details: z.string().default(''),
+  details: v.nullish(v.string(), ''),
   /** Mirrors `boughtFor`, which is the source of truth. */
-  bought: z.boolean(),
+  bought: v.boolean(),
   /** The occurrence that it was bought for, or the day of the tick if it has no date. */
   boughtFor: optionalDay,
   createdAt: timestamp,
 });
 
-export const planStepSchema = z.object({
+export const planStepSchema = v.object({
   id,
   dateId: id,
   order: index,
   text: requiredText,
-  daysBefore: z.number().int().min(0).max(9999).nullable(),
+  daysBefore: v.nullable(createIntegerSchema(0, 9999)),
   /** Mirrors `doneFor`, which is the source of truth. */
-  done: z.boolean(),
+  done: v.boolean(),
   /** The occurrence that it was done for. */
   doneFor: optionalDay,
 });
 
-export const weeklyIdeaSchema = z.object({
+export const weeklyIdeaSchema = v.object({
   id,
   notebookId: id,
   weekStart: daySchema,
-  sourceNoteId: z.string().catch(''),
+  sourceNoteId: derivedText,
   /** Never rewritten while `done` is true. */
   text: requiredText,
-  subject: z.string().catch(''),
+  subject: derivedText,
   /** The user skipped this week. */
-  dismissed: z.boolean(),
-  done: z.boolean().default(false),
+  dismissed: v.boolean(),
+  done: v.optional(v.boolean(), false),
   doneOn: optionalDay,
   /** The subject's kind and the index of its sentence, so that later weeks can differ. */
-  kind: z.string().catch(''),
+  kind: derivedText,
   action: index,
   /** Notes that "Another idea" has already shown in this week. */
-  passedNoteIds: z.array(id).catch([]),
+  passedNoteIds: idListSchema,
 });
 
-export type Notebook = z.infer<typeof notebookSchema>;
-export type Note = z.infer<typeof noteSchema>;
-export type ImportantDate = z.infer<typeof importantDateSchema>;
-export type GiftIdea = z.infer<typeof giftIdeaSchema>;
-export type PlanStep = z.infer<typeof planStepSchema>;
-export type WeeklyIdea = z.infer<typeof weeklyIdeaSchema>;
+export type Notebook = v.InferOutput<typeof notebookSchema>;
+export type Note = v.InferOutput<typeof noteSchema>;
+export type ImportantDate = v.InferOutput<typeof importantDateSchema>;
+export type GiftIdea = v.InferOutput<typeof giftIdeaSchema>;
+export type PlanStep = v.InferOutput<typeof planStepSchema>;
+export type WeeklyIdea = v.InferOutput<typeof weeklyIdeaSchema>;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { COLLECTION_NAMES, EMPTY_DATA, LIST_NAMES, type Data } from '../domain/collections';
 import { getLocalDay } from '../domain/day';
 import { instantSchema } from '../domain/records';
@@ -24,13 +24,10 @@ export interface Backup {
   invalidCount: number;
 }
 
-const headerSchema = z
-  .object({
-    app: z.literal(APP_MARK),
-    version: z.number().min(1),
-    savedAt: instantSchema.nullable().catch(null),
-  })
-  .passthrough();
+const headerSchema = v.looseObject({
+  app: v.literal(APP_MARK),
+  version: v.pipe(v.number(), v.minValue(1)),
+});
 
 export const getBackupFileName = (now: Date): string => `saijai-backup-${getLocalDay(now)}.json`;
 
@@ -44,22 +41,21 @@ export function encodeBackup(data: Data, now: Date): string {
     version: FORMAT_VERSION,
     savedAt: now.toISOString(),
     ...Object.fromEntries(LIST_NAMES.map((name) => [name, lists[name].map(toStoredRecord)])),
-    settings: preferencesSchema.parse(data.settings),
+    settings: v.parse(preferencesSchema, data.settings),
   };
   // Tabs keep the backup of a full store under the limit that a restore accepts.
   return `${JSON.stringify(file, null, '\t')}\n`;
 }
 
 export function decodeBackup(text: string): Backup | BackupProblem {
-  const json = parseJson(text);
-  if (json === undefined) {
+  const file = parseJson(text);
+  if (file === undefined) {
     const firstCharacter = text.trimStart().charAt(0);
     if (firstCharacter === '') return 'empty';
     return firstCharacter === '{' ? 'cutOff' : 'foreign';
   }
-  const file = headerSchema.safeParse(json).data;
-  if (!file) return 'foreign';
-  const { version, savedAt } = file;
+  if (!v.is(headerSchema, file)) return 'foreign';
+  const { version } = file;
   if (version > FORMAT_VERSION) return 'newer';
   const listLengths = LIST_NAMES.map((name) => (Array.isArray(file[name]) ? file[name].length : 0));
   if (listLengths.reduce((sum, length) => sum + length) > MAX_RECORD_COUNT) return 'tooManyRecords';
@@ -70,12 +66,12 @@ export function decodeBackup(text: string): Backup | BackupProblem {
     ),
   );
   return {
-    savedAt,
+    savedAt: v.is(instantSchema, file.savedAt) ? file.savedAt : null,
     invalidCount: [...invalidCounts.values()].reduce((sum, count) => sum + count, 0),
     contents: {
       ...data,
       dates: data.dates.map((date) => ({ ...date, scheduledIds: [] })),
-      settings: preferencesSchema.parse(data.settings),
+      settings: v.parse(preferencesSchema, data.settings),
     },
   };
 }

@@ -1,5 +1,5 @@
 import { jsonrepair } from 'jsonrepair';
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { CollectionName } from '../domain/collections';
 import { parseJson } from './json';
 
@@ -11,10 +11,10 @@ export interface Envelope {
   isRepaired?: boolean;
 }
 
-const envelopeSchema = z.object({
-  version: z.number().min(1),
-  data: z.custom((data) => data !== undefined),
-});
+const envelopeSchema = v.object({ version: v.pipe(v.number(), v.minValue(1)), data: v.unknown() });
+
+const parseEnvelope = (json: unknown): Envelope | undefined =>
+  v.is(envelopeSchema, json) ? { version: json.version, data: json.data } : undefined;
 
 /** `{"id":` starts every record, and is matched also with one of its marks missing. */
 const RECORD_START = /(?=\{"?id"?:?"|(?<=\},)"id":)/;
@@ -49,12 +49,12 @@ function recoverRecords(text: string): unknown[] {
 
 function recoverSettings(text: string): unknown {
   const withoutTruncatedField = text.replace(/,[^,}]*$/, '');
-  return envelopeSchema.safeParse(repairJson(withoutTruncatedField)).data?.data;
+  return parseEnvelope(repairJson(withoutTruncatedField))?.data;
 }
 
 export function decodeEnvelope(name: CollectionName, text: string): Envelope {
-  const envelope = envelopeSchema.safeParse(parseJson(text)).data;
-  if (envelope) return { version: envelope.version, data: envelope.data };
+  const envelope = parseEnvelope(parseJson(text));
+  if (envelope) return envelope;
 
   return {
     // Migrations leave newer records unchanged, so version 1 is a safe assumption.

@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { COLLECTIONS, type ListName, type Records } from '../domain/collections';
 import { collectIds, type Identified } from '../domain/lists';
 import { settingsSchema, type Settings } from '../domain/settings';
@@ -60,10 +61,11 @@ export function parseList<Name extends ListName>(
   const { schema, labelField } = COLLECTIONS[name];
   const records: Records[Name][] = [];
   for (const item of input) {
-    // Zod is slow to fail, so an item without its label is rejected first.
+    // Normalising is slow, so an item without its label is rejected first.
     if (!isFields(item) || typeof item[labelField] !== 'string') continue;
-    const record = schema.safeParse(item).data ?? schema.safeParse(normalizeRecord(item)).data;
-    if (record) records.push(record);
+    const firstResult = v.safeParse(schema, item);
+    const result = firstResult.success ? firstResult : v.safeParse(schema, normalizeRecord(item));
+    if (result.success) records.push(result.output);
   }
   return { value: makeIdsUnique(records), invalidCount: input.length - records.length };
 }
@@ -79,9 +81,10 @@ function normalizeRecord(item: Fields): Fields {
 /** An invalid setting takes its default, except `discreet`, which is then assumed to be on. */
 export function parseSettings(input: unknown, isRepaired = false): Parsed<Settings> {
   const fields = isFields(input) ? normalizeEnumFields(input) : {};
-  const issues = settingsSchema.safeParse(fields).error?.issues ?? [];
-  const invalidNames = new Set(issues.map((issue) => issue.path[0]));
-  const settings = settingsSchema.parse(
+  const issues = v.safeParse(settingsSchema, fields).issues ?? [];
+  const invalidNames = new Set(issues.map((issue) => issue.path?.[0].key));
+  const settings = v.parse(
+    settingsSchema,
     Object.fromEntries(Object.entries(fields).filter(([name]) => !invalidNames.has(name))),
   );
 

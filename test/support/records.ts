@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { EMPTY_DATA } from '../../src/domain/collections';
 import {
   giftIdeaSchema,
@@ -12,7 +13,7 @@ const CREATED = '2026-12-01T05:00:00.000Z';
 let serial = 0;
 
 export const buildNotebook = (fields = {}) =>
-  notebookSchema.parse({
+  v.parse(notebookSchema, {
     id: 'nim',
     name: 'Nim',
     relation: 'partner',
@@ -23,7 +24,7 @@ export const buildNotebook = (fields = {}) =>
   });
 
 export const buildNote = (fields = {}) =>
-  noteSchema.parse({
+  v.parse(noteSchema, {
     id: `note-${serial++}`,
     notebookId: 'nim',
     category: 'small',
@@ -36,7 +37,7 @@ export const buildNote = (fields = {}) =>
   });
 
 export const buildDate = (fields = {}) =>
-  importantDateSchema.parse({
+  v.parse(importantDateSchema, {
     id: 'birthday',
     notebookId: 'nim',
     title: 'Nim’s birthday',
@@ -54,7 +55,7 @@ export const buildDate = (fields = {}) =>
   });
 
 export const buildGift = (fields = {}) =>
-  giftIdeaSchema.parse({
+  v.parse(giftIdeaSchema, {
     id: `gift-${serial++}`,
     notebookId: 'nim',
     dateId: 'birthday',
@@ -65,7 +66,7 @@ export const buildGift = (fields = {}) =>
   });
 
 export const buildStep = (fields = {}) =>
-  planStepSchema.parse({
+  v.parse(planStepSchema, {
     id: `step-${serial++}`,
     dateId: 'birthday',
     order: serial,
@@ -76,7 +77,7 @@ export const buildStep = (fields = {}) =>
   });
 
 export const buildIdea = (fields = {}) =>
-  weeklyIdeaSchema.parse({
+  v.parse(weeklyIdeaSchema, {
     id: `idea-${serial++}`,
     notebookId: 'nim',
     weekStart: '2026-12-28',
