@@ -9,6 +9,7 @@ import { useAppState, useRuntime } from '../hooks/runtime';
 import { TranslatorContext } from '../hooks/translator';
 import { createTheme } from '../theme/themes';
 import { DialogHost } from './controls/DialogHost';
+import { TapGuard } from './controls/TapGuard';
 
 export function AppProviders({ children }: { children: ReactNode }): ReactNode {
   const { setSystemTheme } = useRuntime().services;
@@ -25,11 +26,13 @@ export function AppProviders({ children }: { children: ReactNode }): ReactNode {
     <TranslatorContext value={translator}>
       <ReducedMotionContext value={reducedMotion}>
         <KeyboardProvider>
-          {/* Paper also provides the safe-area insets. */}
-          <PaperProvider theme={theme}>
-            <StatusBar style={theme.dark ? 'light' : 'dark'} />
-            <DialogHost>{children}</DialogHost>
-          </PaperProvider>
+          <TapGuard>
+            {/* Paper also provides the safe-area insets. */}
+            <PaperProvider theme={theme}>
+              <StatusBar style={theme.dark ? 'light' : 'dark'} />
+              <DialogHost>{children}</DialogHost>
+            </PaperProvider>
+          </TapGuard>
         </KeyboardProvider>
       </ReducedMotionContext>
     </TranslatorContext>

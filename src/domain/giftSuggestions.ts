@@ -17,6 +17,17 @@ interface SuggestionInput {
   personName: string;
 }
 
+/** Whether a warning names `text`, or the user has ticked a liking whose subject it names. */
+export function isGiftRuledOut(text: string, notes: readonly Note[], personName: string): boolean {
+  const tickedIds = new Set(
+    notes.flatMap(({ rulings }) => Object.keys(rulings).filter((id) => rulings[id])),
+  );
+  const isTicked = notes.some(
+    (note) => tickedIds.has(note.id) && containsPhrase(text, getSubject(note, personName).text),
+  );
+  return isTicked || isTextRuledOut(text, notes, personName);
+}
+
 /** The subject of `note`, if it can be wrapped and is neither ruled out nor among `gifts`. */
 export function findGiftSubject(
   note: Note,
@@ -61,7 +72,7 @@ export function suggestGifts(
       return text === null ? null : { text, note };
     }),
     ...takeSuggestions(movable, (gift) =>
-      isTextRuledOut(gift.text, notes, personName) ? null : { text: gift.text, gift },
+      isGiftRuledOut(gift.text, notes, personName) ? null : { text: gift.text, gift },
     ),
   ];
 }

@@ -59,10 +59,13 @@ export function summarizeGifts(
   };
 }
 
-/** A bought gift stays bought: for the coming day of `date`, or as of today if `date` is null. */
+/** A bought gift counts for the first occurrence of `date` since it was bought or given. */
 export function assignGift(gift: GiftIdea, date: ImportantDate | null, today: Day): GiftIdea {
-  const day = date ? getComingDay(date, today) : today;
-  return setBoughtFor({ ...gift, dateId: date?.id ?? null }, isBought(gift) ? day : null);
+  const boughtOn = isGiven(gift, today) ? gift.boughtFor : gift.boughtFor && today;
+  return setBoughtFor(
+    { ...gift, dateId: date?.id ?? null },
+    boughtOn && date ? getComingDay(date, boughtOn) : boughtOn,
+  );
 }
 
 /** Moves the ungiven ideas of a date that is not a day for gifts to any occasion. */

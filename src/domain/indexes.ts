@@ -1,7 +1,7 @@
 import { groupByKey } from './lists';
 import { memoizeByIdentity } from './memoize';
 
-const NO_RECORDS: readonly never[] = [];
+export const NO_RECORDS: readonly never[] = [];
 
 /** Creates a lookup by `field`. It indexes each list once, on first use. */
 function createSelector<Field extends string>(field: Field) {

@@ -4,7 +4,8 @@ import type { GiftIdea, ImportantDate, Note } from './records';
 import { normalizeText } from './text';
 
 const ACCENTED_LETTERS = /[\u00C0-\u04FF\u1E00-\u1FFF]+/g;
-const COMBINING_ACCENTS = /[\u0300-\u036F]/g;
+/** Apostrophes, combining accents and Thai tone marks, which people leave out or spell variously. */
+const IGNORED_MARKS = /['\u0300-\u036F\u0E48-\u0E4B]/g;
 
 export type SearchableRecord = Note | GiftIdea | ImportantDate;
 
@@ -15,11 +16,10 @@ export interface MatchParts {
   after: string;
 }
 
-/** Ignores case and accents. Thai vowels and tone marks distinguish words, so they stay. */
 function foldText(text: string): string {
-  return normalizeText(text).replace(ACCENTED_LETTERS, (letters) =>
-    letters.normalize('NFD').replace(COMBINING_ACCENTS, ''),
-  );
+  return normalizeText(text)
+    .replace(ACCENTED_LETTERS, (letters) => letters.normalize('NFD'))
+    .replace(IGNORED_MARKS, '');
 }
 
 export function getSearchFields(record: SearchableRecord): { title: string; details: string } {
@@ -37,10 +37,9 @@ export function searchRecords(
   records: readonly SearchableRecord[],
   query: string,
 ): SearchableRecord[] {
-  const foldedQuery = foldText(query);
-  return foldedQuery === ''
-    ? []
-    : records.filter((record) => getSearchText(record).includes(foldedQuery));
+  const terms = foldText(query).split(' ').filter(Boolean);
+  if (terms.length === 0) return [];
+  return records.filter((record) => terms.every((term) => getSearchText(record).includes(term)));
 }
 
 /** Splits at grapheme boundaries, so that a Thai letter keeps its marks. */
@@ -48,11 +47,14 @@ export function splitAtMatch(text: string, query: string, maxContextLength = Inf
   const graphemes = [...splitGraphemes(text.replace(/\s+/g, ' '))];
   const folded = graphemes.map((grapheme) => (grapheme === ' ' ? ' ' : foldText(grapheme)));
   const graphemeIndexes = folded.flatMap((part, index) => Array<number>(part.length).fill(index));
-  const foldedQuery = foldText(query);
-  const offset = folded.join('').indexOf(foldedQuery);
+  const [foldedText, foldedQuery] = [folded.join(''), foldText(query)];
+  const term =
+    [foldedQuery, ...foldedQuery.split(' ')].find((each) => foldedText.includes(each)) ??
+    foldedQuery;
+  const offset = foldedText.indexOf(term);
 
   const start = graphemeIndexes[offset] ?? graphemes.length;
-  const end = offset < 0 ? start : (graphemeIndexes[offset + foldedQuery.length - 1] ?? start) + 1;
+  const end = offset < 0 ? start : (graphemeIndexes[offset + term.length - 1] ?? start) + 1;
   const contextStart = offset < 0 ? 0 : Math.max(0, start - maxContextLength);
   return {
     before: (contextStart > 0 ? '…' : '') + graphemes.slice(contextStart, start).join(''),

@@ -86,6 +86,7 @@ export function normalizeText(text: string): string {
     .replace(INVISIBLE, '')
     .replace(TONE_INSIDE_SARA_AM, '$1\u0E4D')
     .replace(/[๐-๙]/g, (digit) => String(digit.charCodeAt(0) - THAI_ZERO))
+    .replace(/เเ/g, 'แ')
     .replace(/[‘’]/g, "'")
     .replace(/\s+/g, ' ')
     .trim()

@@ -1,9 +1,10 @@
+import { useDeferredValue } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import type { ListName, Lists, Records } from '../domain/collections';
 import { summarizeGifts, type GiftSummary } from '../domain/gifts';
-import { selectByDate, selectByNotebook } from '../domain/indexes';
+import { NO_RECORDS, selectByDate, selectByNotebook } from '../domain/indexes';
 import { findById, sortByKey } from '../domain/lists';
-import type { ImportantDate, Notebook } from '../domain/records';
+import type { ImportantDate, Note, Notebook } from '../domain/records';
 import { listAnswers, type Answer } from '../domain/score';
 import type { Settings } from '../domain/settings';
 import { buildSurprisePlan, type SurprisePlan } from '../domain/surprisePlan';
@@ -33,6 +34,11 @@ export function useNotebookRecords<Name extends 'dates' | 'notes' | 'gifts' | 'i
   return useAppState(
     useShallow((state: AppState) => selectByNotebook(selectList(state.data, listName), notebookId)),
   );
+}
+
+/** Empty on the first render, so that reading the notes does not delay a screen's first frame. */
+export function useDeferredNotes(notebookId: string): readonly Note[] {
+  return useDeferredValue<readonly Note[]>(useNotebookRecords('notes', notebookId), NO_RECORDS);
 }
 
 export function useNotebooks(): Notebook[] {

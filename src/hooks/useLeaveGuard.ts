@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState } from 'react';
+import { useTapGuard } from './tapGuard';
 
 export interface LeaveGuard {
   /** Set while the user is being asked whether to discard the changes. */
@@ -11,6 +12,7 @@ export interface LeaveGuard {
 export function useLeaveGuard(hasChanges: boolean): LeaveGuard {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const blockTaps = useTapGuard();
   const finished = useRef(false);
 
   usePreventRemove(hasChanges, ({ data }) =>
@@ -25,6 +27,7 @@ export function useLeaveGuard(hasChanges: boolean): LeaveGuard {
     finish(work, leave) {
       if (finished.current || work() === false) return;
       finished.current = true;
+      blockTaps();
       (leave ?? navigation.goBack)();
     },
   };

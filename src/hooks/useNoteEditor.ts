@@ -11,8 +11,8 @@ import {
 import { findById } from '../domain/lists';
 import type { MeaningChoice } from '../domain/reader/types';
 import type { Note, Notebook } from '../domain/records';
+import { hasOfferedTitle } from '../i18n/phrases';
 import { useAppState, useRuntime } from './runtime';
-import { useTranslator } from './translator';
 import { useEditor, type Editor } from './useEditor';
 
 export interface NoteEditor extends Editor<NoteDraft, NoteValues> {
@@ -28,7 +28,6 @@ export function useNoteEditor(
   initial: Partial<Note>,
   onSaved?: () => void,
 ): NoteEditor {
-  const { getQuestion } = useTranslator();
   const { services, actions } = useRuntime();
   const notebooks = useAppState((state) => state.data.notebooks);
   const [initialDraft] = useState(() =>
@@ -43,14 +42,7 @@ export function useNoteEditor(
   const editor = useEditor({
     initial: initialDraft,
     edit: (draft, changes) => editNoteDraft(draft, changes, getNotebook(draft).name),
-    parse(draft) {
-      const notebook = getNotebook(draft);
-      return parseNoteForm(
-        draft,
-        notebook.name,
-        draft.questionKey && getQuestion(draft.questionKey, notebook).title,
-      );
-    },
+    parse: (draft) => parseNoteForm(draft, getNotebook(draft).name, hasOfferedTitle(draft)),
     save: actions.saveNote,
     onSaved,
   });

@@ -23,6 +23,7 @@ export const en = {
     off: 'Off',
     person: 'Person',
     showMore: 'Show %{count} more',
+    yes: 'Yes',
   },
   tabs: { Notebooks: 'Notebooks', AllDates: 'All Dates', Settings: 'Settings' },
   relations: {
@@ -129,6 +130,7 @@ export const en = {
     toAskAgain: '%{count} to ask again',
     emptyTile: 'Nothing yet',
     startHere: 'Start with the big one',
+    avoid: 'avoid: %{text}',
   },
   idea: {
     heading: 'This week’s idea',
@@ -149,6 +151,9 @@ export const en = {
     nudgeBody: 'One notification on Mondays at %{time}, with no names in it.',
     nudgeNo: 'No thanks',
     nudgeYes: 'Nudge me',
+    paused: 'Weekly ideas are paused',
+    pausedHint:
+      'A note that could not be read may have been a warning. Check the notes, then dismiss the notice on the start screen.',
   },
   categoryList: {
     filter: 'Show notes that are',
@@ -208,6 +213,8 @@ export const en = {
     ownSubject: 'In your own words',
     subjectKind: 'What kind of thing is it?',
     offerLink: 'Use this as the answer?',
+    savedIn: 'Saved in %{name} · %{category}',
+    doneChanging: 'Done',
   },
   dates: {
     add: 'Add date',
@@ -219,6 +226,7 @@ export const en = {
       failed: 'Date saved, but its reminders could not be set',
     },
     addBirthday: 'Add %{name}’s birthday',
+    deletedWithGifts: 'Date deleted, with its gifts',
   },
   dateEditor: {
     newTitle: 'New date',
@@ -277,6 +285,8 @@ export const en = {
     countedFor: 'Counted for %{day}',
     forNextTime: 'For next time',
     lockScreen: 'Reminders can show gift ideas on your lock screen.',
+    offerNextDate: 'Is it for %{title}?',
+    ruledOut: 'One of your notes rules this out',
   },
   plan: {
     title: 'Surprise plan',
@@ -463,7 +473,8 @@ export const en = {
       'Some dates that could not be read are not in this file. Their reminders stay until you dismiss the notice.',
     promptFirst: 'Keep a copy of your notes',
     promptAgain: 'Your last backup is getting old',
-    promptBody: 'They are only on this phone. A backup file keeps them if you lose it.',
+    promptBody:
+      'Your notes are only on this phone. A backup file, kept elsewhere, saves them if you lose it.',
   },
   storage: {
     saveFailed: 'Couldn’t save. Keep Saijai open while it tries again.',
@@ -493,6 +504,7 @@ export const en = {
     },
     keepReminders: 'Keep them',
     cancelReminders: 'Cancel reminders',
+    reminderOn: 'Reminder on %{day}',
   },
   stopped: {
     unreadable: {

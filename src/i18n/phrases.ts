@@ -21,9 +21,9 @@ export const joinWithDots = (...parts: Part[]): string => joinParts(parts, ' · 
 /** Joins what a screen reader says of one control. */
 export const joinForSpeech = (...parts: Part[]): string => joinParts(parts, ', ');
 
-/** Thai separates the items of a list with spaces. */
+/** Thai has no comma, and a space alone would make "แม่ ฝน" read as one name. */
 export const joinList = ({ language }: Translator, parts: readonly Part[]): string =>
-  joinParts(parts, language === 'th' ? ' ' : ', ');
+  joinParts(parts, language === 'th' ? ' · ' : ', ');
 
 export const prefixName = (name: string | null, text: string): string =>
   name === null ? text : joinParts([name, text], ': ');

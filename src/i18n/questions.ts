@@ -18,7 +18,7 @@ export const QUESTION_TEXTS: Record<QuestionKey, Record<Language, QuestionText>>
     th: {
       title: 'ของที่แพ้',
       prompt: '%{name}แพ้อะไรบ้าง',
-      tip: 'ตอนสั่งอาหารด้วยกัน ลองถามว่า “มีช่องให้บอกร้านว่าแพ้อะไร ใส่อะไรไหม” เรื่องนี้ควรได้ยินจากเจ้าตัว อย่าเดาเอง',
+      tip: 'ตอนกดสั่งอาหารด้วยกัน ลองถามว่า “แพ้อะไรไหม จะได้บอกร้านไว้” เรื่องนี้ต้องฟังจากเจ้าตัว อย่าเดาเอง',
     },
   },
   favourite_food: {
@@ -54,7 +54,7 @@ export const QUESTION_TEXTS: Record<QuestionKey, Record<Language, QuestionText>>
     th: {
       title: 'กาแฟที่สั่งประจำ',
       prompt: '%{name}สั่งกาแฟอะไร หวานแค่ไหน',
-      tip: 'ทักไปตอนอยู่หน้าร้านว่า “ต่อคิวอยู่ เอาอะไร หวานเท่าไหร่” จะได้สูตรประจำมาครบทั้งแก้ว',
+      tip: 'ทักไปตอนอยู่หน้าร้านว่า “ต่อคิวอยู่ เอาอะไร หวานเท่าไหร่” แค่นี้ก็ได้สูตรประจำมาครบ',
     },
   },
   ring_size: {
@@ -114,7 +114,7 @@ export const QUESTION_TEXTS: Record<QuestionKey, Record<Language, QuestionText>>
     th: {
       title: 'เวลานอน',
       prompt: 'ปกติ%{name}เข้านอนกี่โมง',
-      tip: 'บอกว่าอยากปรับเวลานอนของตัวเอง แล้วขอคำแนะนำว่านอนกี่โมงถึงจะตื่นมาสดชื่น',
+      tip: 'บอกว่าอยากปรับเวลานอน แล้วถามว่า “ปกตินอนกี่โมง จะลองทำตามบ้าง”',
     },
   },
   mood_booster: {
@@ -137,7 +137,7 @@ export const QUESTION_TEXTS: Record<QuestionKey, Record<Language, QuestionText>>
     },
     th: {
       title: 'ดอกไม้ที่ชอบ',
-      prompt: '%{name}ชอบดอกอะไร',
+      prompt: '%{name}ชอบดอกไม้อะไร',
       tip: 'ตอนเดินผ่านร้านดอกไม้หรือดูรูปสวนสวย ๆ ให้%{name}ช่วยบอกชื่อดอกที่คุณไม่รู้จัก แล้วสังเกตว่าพูดถึงดอกไหนนานที่สุด',
     },
   },
@@ -149,7 +149,7 @@ export const QUESTION_TEXTS: Record<QuestionKey, Record<Language, QuestionText>>
     },
     th: {
       title: 'เพลงโปรด',
-      prompt: 'เพลงโปรดของ%{name}คือเพลงอะไร',
+      prompt: '%{name}ชอบเพลงอะไรที่สุด',
       tip: 'บ่นว่าเบื่อเพลงเดิม ๆ ของตัวเอง แล้วยื่นมือถือให้%{name}เลือกเพลงที่ฟังกี่รอบก็ไม่กดข้าม',
     },
   },
@@ -161,8 +161,8 @@ export const QUESTION_TEXTS: Record<QuestionKey, Record<Language, QuestionText>>
     },
     th: {
       title: 'ทริปในฝัน',
-      prompt: '%{name}ฝันอยากไปเที่ยวที่ไหน',
-      tip: 'ส่งคลิปเที่ยวให้ดูสักคลิป แล้วถามเล่น ๆ ว่า “ถ้าได้ตั๋วฟรีพรุ่งนี้ จะไปที่นี่หรือมีที่อยากไปกว่า”',
+      prompt: '%{name}อยากไปเที่ยวที่ไหนที่สุด',
+      tip: 'ส่งคลิปเที่ยวให้ดู แล้วถามเล่น ๆ ว่า “ถ้าพรุ่งนี้ได้ตั๋วฟรี อยากไปไหนที่สุด”',
     },
   },
   biggest_fear: {
@@ -185,8 +185,8 @@ export const QUESTION_TEXTS: Record<QuestionKey, Record<Language, QuestionText>>
     },
     th: {
       title: 'วันเกิด',
-      prompt: '%{name}เกิดวันไหน',
-      tip: 'เปิดดวงตามวันเกิดของตัวเองมาอ่านให้ฟัง แล้วชวน%{name}ลองดูของตัวเองบ้างว่าแม่นไหม',
+      prompt: '%{name}เกิดวันที่เท่าไหร่ เดือนอะไร',
+      tip: 'เปิดเว็บดูดวงที่ต้องกรอกวันเดือนปีเกิด อ่านของตัวเองให้ฟังก่อน แล้วชวน%{name}ลองบ้าง',
     },
   },
   first_meeting: {

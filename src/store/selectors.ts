@@ -21,6 +21,10 @@ export function selectDamagedCollections({ keptKeys, data }: AppState): Collecti
   return [...new Set(openKeys.flatMap((key) => getKeptCollection(key) ?? []))];
 }
 
+/** A lost note may have been a warning, so no idea shows until the damage has been seen. */
+export const areIdeasPaused = (state: AppState): boolean =>
+  selectDamagedCollections(state).includes('notes');
+
 /** Whether `dateId` is missing because of damage whose notice has not been dismissed. */
 export function isDateUnreadable(state: AppState, dateId: string): boolean {
   return (

@@ -4,7 +4,11 @@ import type { PlannedReminder } from '../domain/reminders/plan';
 import type { TextKey } from '../i18n/en';
 import { getTranslator, type Translator } from '../i18n/translator';
 import type { DeviceLocale, Services } from '../services';
-import type { HeldReminder, PermissionState, ReminderEvent } from '../services/reminderScheduler';
+import type {
+  PermissionState,
+  ReminderEvent,
+  ReminderRequest,
+} from '../services/reminderScheduler';
 import type { Backup, BackupProblem } from '../storage/backupFile';
 import type { LoadFailure } from '../storage/load';
 
@@ -41,7 +45,7 @@ export interface SessionState {
   /** The planned reminders that the phone holds, soonest first. */
   scheduled: readonly PlannedReminder[];
   /** Pending reminders whose dates are unreadable. */
-  orphanedReminders: readonly HeldReminder[];
+  orphanedReminders: readonly ReminderRequest[];
   schedulingFailed: boolean;
   /** Deleted since launch, as opposed to unreadable. */
   deletedDateIds: readonly string[];

@@ -22,7 +22,7 @@ test('a field error is announced', async () => {
 
 test('a message is announced', async () => {
   await openApp({ data: buildData({ notes: [buildNote()] }) });
-  await tapControls(/^Nim$/, /^sunflowers$/, 'Delete note');
+  await tapControls(/^Nim$/, 'Small things, ', 'sunflowers', 'Delete note');
   expect(isAnnounced('Note deleted')).toBe(true);
 });
 

@@ -20,6 +20,12 @@ test('the list names the person and shows each note’s meaning', async () => {
   ).toEqual(['Avoid', 'Loves']);
 });
 
+test('the tile marks a note to avoid in its preview', async () => {
+  await openSmallThings();
+  await tapControl('Back');
+  expect(hasText('avoid: jazz, sunflowers')).toBe(true);
+});
+
 test('the list filters by label', async () => {
   await openSmallThings();
   await tapControl('Ask again', 'radio');

@@ -74,6 +74,23 @@ describe('the person’s gift list', () => {
     expect(hasText('No occasion · January 2027')).toBe(true);
   });
 
+  test('offers the next date for an idea that is ticked without one', async () => {
+    const phone = await openGifts({ gifts: [buildGift({ dateId: null })] });
+    await tapControl('Earrings', 'checkbox');
+    await tapControl('Yes');
+    expect(phone.readStored('gifts')).toMatchObject([
+      { dateId: 'birthday', boughtFor: '2027-01-17' },
+    ]);
+  });
+
+  test('flags an idea that a warning rules out', async () => {
+    await openGifts({
+      gifts: [buildGift({ text: 'Peanut brittle' })],
+      notes: [buildNote({ title: 'allergic to peanuts' })],
+    });
+    expect(hasText('One of your notes rules this out')).toBe(true);
+  });
+
   test('mentions the lock screen with the first idea, beside the Discreet switch', async () => {
     const phone = await openGifts();
     await addGift('Scarf');
@@ -101,6 +118,13 @@ describe('Date Detail', () => {
       'birthday',
       true,
     ]);
+  });
+
+  test('returns it to any occasion when it is unticked', async () => {
+    const phone = await openDetail({ gifts: [buildGift({ dateId: null })] });
+    await tapControl('Earrings', 'checkbox');
+    await tapControl('Earrings', 'checkbox');
+    expect(phone.readStored('gifts')).toMatchObject([{ dateId: null, bought: false }]);
   });
 
   test('adds a liking from the notes with one tap', async () => {

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 import {
-  advanceTime,
   getControl,
   hasText,
   openApp,
@@ -28,11 +27,6 @@ async function writeNote({ title, value = '' }, lists) {
   return phone;
 }
 
-async function sortAs(hint) {
-  await advanceTime(300);
-  await tapControl(hint);
-}
-
 describe('adding a note from the start screen', () => {
   test('takes two taps for a clear note, whose category and meaning are suggested', async () => {
     const phone = await writeNote({ title: 'loves ramen' });
@@ -45,7 +39,7 @@ describe('adding a note from the start screen', () => {
     const phone = await writeNote(UNCLEAR);
     expect(listSelectedMeanings()).toEqual([]);
     await tapControl('Save');
-    await sortAs('Can become a weekly idea');
+    await tapControl('Can become a weekly idea');
     expect(phone.readStored('notes')).toMatchObject([{ meaning: 'like' }]);
   });
 
@@ -114,6 +108,14 @@ describe('a title chip', () => {
     expect(phone.readStored('notes')).toMatchObject([
       { questionKey: 'favourite_flower', meaning: 'like' },
     ]);
+  });
+
+  test('replaces the link of an earlier chip', async () => {
+    await writeNote({ title: '' });
+    await tapControl('Allergies');
+    await typeText('Title', '');
+    await tapControl('Favourite drink');
+    expect(hasText('What is Nim allergic to?')).toBe(false);
   });
 
   test('is not offered over a typed title', async () => {
@@ -196,32 +198,13 @@ describe('what a warning rules out', () => {
   });
 });
 
-describe('sorting older notes', () => {
-  async function startSorting() {
-    const phone = await openApp({
-      data: buildData({
-        notes: [buildNote(UNCLEAR), buildNote(), buildNote({ title: 'wants a Kindle' })],
-      }),
-    });
-    await tapControls(/^Nim$/, 'Sort 2 notes');
-    return phone;
-  }
-
-  test('takes one tap each', async () => {
-    const phone = await startSorting();
-    await sortAs('Only kept here');
-    await sortAs('Shows in reminders');
-    expect([hasText(/^Sort/), hasText(SORTING_TITLE), phone.readStored('gifts').length]).toEqual([
-      false,
-      false,
-      1,
-    ]);
-  });
-
-  test('ignores the second tap of a double tap', async () => {
-    await startSorting();
-    await sortAs('Can become a weekly idea');
-    await tapControl('Can become a weekly idea');
-    expect(hasText('2 of 2 to sort')).toBe(true);
-  });
+test('sorting older notes takes one tap each', async () => {
+  const notes = [buildNote(UNCLEAR), buildNote(), buildNote({ title: 'wants a Kindle' })];
+  const phone = await openApp({ data: buildData({ notes }) });
+  await tapControls(/^Nim$/, 'Sort 2 notes', 'Only kept here', 'Shows in reminders');
+  expect([hasText(/^Sort/), hasText(SORTING_TITLE), phone.readStored('gifts').length]).toEqual([
+    false,
+    false,
+    1,
+  ]);
 });

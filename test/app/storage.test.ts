@@ -93,6 +93,17 @@ test('unreadable settings turn Discreet on, and the notice says so', async () =>
   ]);
 });
 
+test('no weekly idea shows until the notice for damaged notes is dismissed', async () => {
+  const prepare = (phone) => phone.editStoredText('notes', (text) => text.slice(0, -40));
+  await openApp({
+    data: buildData({ notes: [buildNote(), buildNote({ title: 'hay fever' })] }),
+    prepare,
+  });
+  expect(hasText(/sunflowers/)).toBe(false);
+  await tapControl('Dismiss');
+  expect(hasText(/sunflowers/)).toBe(true);
+});
+
 describe('with an unreadable date', () => {
   async function openWithDamagedDate() {
     const phone = await openApp({ data: buildData({ dates: [buildDate()] }) });

@@ -62,6 +62,24 @@ test('a double tap on Done leaves the idea done', async ({ page }) => {
   await expect(app.getControl('Nudge me')).toBeVisible();
 });
 
+test('a double tap on Save does not answer the sorting sheet that follows', async ({ page }) => {
+  const app = await openPreview(page);
+  await addPerson(app, 'Nim');
+  await app.press('categoryList.add');
+  await page.keyboard.type('that thing from Tuesday');
+  await app.getControl('Save').dblclick();
+  await app.tap('Only kept here');
+  await expect.poll(() => app.readStored('notes')).toMatchObject([{ meaning: 'fact' }]);
+});
+
+test('a double tap on a gift leaves it ticked', async ({ page }) => {
+  const app = await openPreview(page);
+  await app.loadSampleData();
+  await app.tap('plan 2/3');
+  await app.getControl('Silver moon earrings', 'checkbox').dblclick();
+  await expect(app.getControl('Silver moon earrings', 'checkbox')).toBeChecked();
+});
+
 test('the meaning row and Save fit above a 336-point keyboard', async ({ page }) => {
   const app = await openPreview(page);
   await addPerson(app, 'Nim');

@@ -14,14 +14,14 @@ const parseDate = (typed) =>
     '2027-01-07',
     [],
   );
-const parseNote = (typed, questionTitle = null) =>
+const parseNote = (typed, isTitleOffered = false) =>
   parseNoteForm(
     createNoteDraft(
       { id: 'new', notebookId: 'nim', category: 'food', title: 'Tea', ...typed },
       'Nim',
     ),
     'Nim',
-    questionTitle,
+    isTitleOffered,
   );
 const getOutcome = ({ value, error }) => error?.code ?? value;
 const readField = (name, { values, errors }) =>
@@ -114,8 +114,8 @@ test.each([
 
 test('a question is not answered by its title alone, unless it is marked to ask again', () => {
   const draft = { category: 'sizes', title: 'Ring', questionKey: 'ring_size' };
-  expect(readField('value', parseNote(draft, 'Ring'))).toBe('answerMissing');
-  expect(readField('value', parseNote({ ...draft, certainty: 'ask_again' }, 'Ring'))).toBe('');
+  expect(readField('value', parseNote(draft, true))).toBe('answerMissing');
+  expect(readField('value', parseNote({ ...draft, certainty: 'ask_again' }, true))).toBe('');
 });
 
 test.each([

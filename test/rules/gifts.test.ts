@@ -44,6 +44,16 @@ describe('"From your notes"', () => {
     ).toEqual([]);
   });
 
+  test('never offers what was ticked by hand as ruled out', () => {
+    const notes = [
+      { id: 'bar', title: 'Snickers', meaning: 'like' },
+      { title: 'hives', meaning: 'avoid', rulings: { bar: true } },
+    ];
+    expect(listSuggestions({ notes, gifts: [{ dateId: 'christmas', text: 'Snickers' }] })).toEqual(
+      [],
+    );
+  });
+
   test('never offers what was already given', () => {
     const gifts = [
       { text: 'A bunch of SUNFLOWERS', boughtFor: '2026-01-17' },

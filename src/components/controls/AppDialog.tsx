@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
   card: { maxWidth: '100%', flexShrink: 1, borderRadius: radius.sheet },
   sheet: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   dialog: { flexShrink: 1, padding: space.xs },
-  texts: { gap: space.xxs, padding: space.lg, paddingBottom: space.sm },
+  texts: { gap: space.xs, padding: space.lg, paddingBottom: space.sm },
   content: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.xs },
   buttons: {
     flexDirection: 'row',

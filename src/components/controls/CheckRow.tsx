@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { useAnimatedNumber } from '../../hooks/motion';
+import { useTapGuard } from '../../hooks/tapGuard';
 import { useAppTheme } from '../../hooks/theme';
 import { space } from '../../theme/tokens';
 import { Icon } from './Icon';
@@ -12,12 +13,22 @@ interface Props {
   /** Rendered under `text`. */
   children?: ReactNode;
   checked: boolean;
+  /** Draws the tick in grey, for one that belongs to a day that has passed. */
+  isMuted?: boolean;
   onChange: (checked: boolean) => void;
   /** Controls beside the checkbox, such as a menu. */
   trailing: ReactNode;
 }
 
-export function CheckRow({ text, children, checked, onChange, trailing }: Props): ReactNode {
+export function CheckRow({
+  text,
+  children,
+  checked,
+  isMuted,
+  onChange,
+  trailing,
+}: Props): ReactNode {
+  const blockTaps = useTapGuard();
   const { colors } = useAppTheme();
   const scale = useAnimatedNumber(Number(checked)).interpolate({
     inputRange: [0, 0.6, 1],
@@ -29,13 +40,16 @@ export function CheckRow({ text, children, checked, onChange, trailing }: Props)
       <Touchable
         role="checkbox"
         aria-checked={checked}
-        onPress={() => onChange(!checked)}
+        onPress={() => {
+          blockTaps();
+          onChange(!checked);
+        }}
         style={styles.checkbox}
       >
         <Animated.View style={{ transform: [{ scale }] }}>
           <Icon
             name={checked ? 'check-circle' : 'circle-outline'}
-            color={checked ? colors.primary : undefined}
+            color={checked && !isMuted ? colors.primary : undefined}
           />
         </Animated.View>
         <View style={styles.texts}>

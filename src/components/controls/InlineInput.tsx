@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Field } from '../../domain/forms/fields';
+import { useTapGuard } from '../../hooks/tapGuard';
 import { useAppTheme } from '../../hooks/theme';
 import { useTranslator } from '../../hooks/translator';
 import { space } from '../../theme/tokens';
@@ -29,10 +30,12 @@ export function InlineInput<Value>({
   const { t } = useTranslator();
   const { colors } = useAppTheme();
   const [wasRejected, setRejected] = useState(false);
+  const blockTaps = useTapGuard();
   const parsed = parse(value);
   const error = wasRejected || parsed.error?.code === 'tooLong' ? parsed.error : undefined;
 
   const submit = (): void => {
+    blockTaps();
     if (parsed.error) setRejected(true);
     else if (onAdd(parsed.value)) onChangeText('');
   };

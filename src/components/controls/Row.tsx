@@ -3,6 +3,7 @@ import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { useAppTheme } from '../../hooks/theme';
 import { useTranslator } from '../../hooks/translator';
 import type { TruncatedList } from '../../hooks/useTruncatedList';
+import { getFontStyle } from '../../theme/fonts';
 import { radius, space } from '../../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -40,6 +41,8 @@ export function Row(props: RowProps): ReactNode {
   const { trailing, chevron, bold, color, onPress, ...accessibility } = others;
   const { fontScale } = useAppTheme();
 
+  const dotOffset = (getFontStyle('bodySmall', fontScale).lineHeight - space.sm) / 2;
+
   const content = (
     <>
       {icon ? <Icon name={icon} color={iconColor ?? color} /> : leading}
@@ -51,7 +54,10 @@ export function Row(props: RowProps): ReactNode {
           {Boolean(subtitle) && (
             <View style={styles.subtitle}>
               {dot !== undefined && (
-                <View testID="dot" style={[styles.dot, { backgroundColor: dot }]} />
+                <View
+                  testID="dot"
+                  style={[styles.dot, { backgroundColor: dot, marginTop: dotOffset }]}
+                />
               )}
               <Text muted color={color} numberOfLines={subtitleLines} style={styles.subtitleText}>
                 {subtitle}
@@ -126,7 +132,7 @@ const styles = StyleSheet.create({
     rowGap: space.xs,
   },
   texts: { flexGrow: 1, flexShrink: 1 },
-  subtitle: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  subtitle: { flexDirection: 'row', gap: 6 },
   subtitleText: { flex: 1 },
   withControl: { flexDirection: 'row', alignItems: 'center', paddingRight: space.xs },
   besideControl: { flex: 1, marginRight: -space.md },

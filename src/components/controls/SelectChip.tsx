@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { joinForSpeech } from '../../i18n/phrases';
 import { Chip, type ChipProps } from './Chip';
 import { ValueSheet, type ValueSheetProps } from './OptionsSheet';
@@ -18,10 +19,13 @@ export function SelectChip<Value>({ tone, style, ...sheet }: Props<Value>): Reac
         trailingIcon="menu-down"
         maxLines={1}
         tone={tone}
-        style={style}
+        style={[styles.chip, style]}
         onPress={() => setOpen(true)}
       />
       {isOpen && <ValueSheet {...sheet} onClose={() => setOpen(false)} />}
     </>
   );
 }
+
+// It truncates instead of wrapping, since the sheet shows the value in full.
+const styles = StyleSheet.create({ chip: { flexShrink: 1 } });

@@ -46,10 +46,15 @@ export function GiftMenu({ gift }: { gift: GiftIdea }): ReactNode {
       icon: 'pencil-outline',
       onPress: () => navigation.navigate('GiftEditor', { giftId: gift.id }, { pop: true }),
     },
-    wasGiven
-      ? { label: t('gifts.putBack'), icon: 'undo', onPress: () => setGiftDay(gift, null) }
-      : { label: t('gifts.move'), icon: 'calendar-arrow-right', onPress: () => setMoving(true) },
+    { label: t('gifts.move'), icon: 'calendar-arrow-right', onPress: () => setMoving(true) },
   ];
+  if (wasGiven) {
+    options.push({
+      label: t('gifts.putBack'),
+      icon: 'undo',
+      onPress: () => setGiftDay(gift, null),
+    });
+  }
   const otherDay =
     date && isBought(gift) && (wasGiven ? getComingDay(date, today) : getPreviousDay(date, today));
   if (otherDay && otherDay !== gift.boughtFor) {

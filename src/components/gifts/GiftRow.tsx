@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Day } from '../../domain/day';
-import { isBought } from '../../domain/gifts';
+import { isBought, isGiven } from '../../domain/gifts';
 import { getTimestampDay, type GiftIdea, type ImportantDate } from '../../domain/records';
 import { capitalize, splitLinks } from '../../domain/text';
 import { useActions, useToday } from '../../hooks/runtime';
@@ -12,6 +12,7 @@ import { space } from '../../theme/tokens';
 import { CheckRow } from '../controls/CheckRow';
 import { Text } from '../controls/Text';
 import { GiftMenu } from './GiftMenu';
+import { RuledOutWarning } from './RuledOutWarning';
 
 interface Props {
   gift: GiftIdea;
@@ -41,7 +42,8 @@ function formatStatus(translator: Translator, { gift, date }: Props, today: Day)
 export function GiftRow(props: Props): ReactNode {
   const { gift, date, onTick } = props;
   const { setGiftBought } = useActions();
-  const status = formatStatus(useTranslator(), props, useToday());
+  const today = useToday();
+  const status = formatStatus(useTranslator(), props, today);
   const links = splitLinks(gift.details).links.join('\n');
 
   return (
@@ -49,6 +51,7 @@ export function GiftRow(props: Props): ReactNode {
       <CheckRow
         text={gift.text}
         checked={isBought(gift)}
+        isMuted={isGiven(gift, today)}
         onChange={(bought) => {
           onTick?.();
           setGiftBought(gift, bought, date);
@@ -60,10 +63,11 @@ export function GiftRow(props: Props): ReactNode {
             {status}
           </Text>
         )}
+        <RuledOutWarning gift={gift} />
       </CheckRow>
       {/* Outside the checkbox, so that a long press selects the link instead of ticking the gift. */}
       {links !== '' && (
-        <Text selectable variant="caption" muted style={styles.links}>
+        <Text selectable numberOfLines={2} variant="caption" muted style={styles.links}>
           {links}
         </Text>
       )}

@@ -1,9 +1,11 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { quoteNote } from '../../domain/notes';
+import type { MeaningChoice } from '../../domain/reader/types';
 import type { Note } from '../../domain/records';
 import { useRecord } from '../../hooks/records';
 import { useActions, useAppState } from '../../hooks/runtime';
+import { useTapGuard } from '../../hooks/tapGuard';
 import { useAppTheme } from '../../hooks/theme';
 import { useTranslator } from '../../hooks/translator';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -15,40 +17,35 @@ import { Row } from '../controls/Row';
 import { MessageBar } from '../screen/MessageBar';
 import { MEANING_CHOICES, MEANING_LOOKS } from './meaningLooks';
 
-/** The second tap of a double tap would otherwise sort a note that the user has not seen. */
-const DOUBLE_TAP_MS = 300;
-
 function MeaningOptions({ note, personName }: { note: Note; personName: string }): ReactNode {
   const { t } = useTranslator();
   const { tones } = useAppTheme();
   const { sortNote } = useActions();
-  const [acceptsTaps, setAcceptsTaps] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setAcceptsTaps(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const blockTaps = useTapGuard();
+  const chooseMeaning = (meaning: MeaningChoice): void => {
+    blockTaps();
+    sortNote(note.id, meaning);
+  };
 
   return (
-    <View pointerEvents={acceptsTaps ? 'auto' : 'box-only'}>
-      <RowGroup>
-        {MEANING_CHOICES.map((meaning) => (
-          <Row
-            key={meaning}
-            bold
-            leading={
-              <Disc
-                size={44}
-                tone={tones[MEANING_LOOKS[meaning].tone]}
-                icon={MEANING_LOOKS[meaning].icon}
-              />
-            }
-            title={t(`meanings.${meaning}`)}
-            subtitle={t(`sorting.hints.${meaning}`, { name: personName })}
-            onPress={() => sortNote(note.id, meaning)}
-          />
-        ))}
-      </RowGroup>
-    </View>
+    <RowGroup>
+      {MEANING_CHOICES.map((meaning) => (
+        <Row
+          key={meaning}
+          bold
+          leading={
+            <Disc
+              size={44}
+              tone={tones[MEANING_LOOKS[meaning].tone]}
+              icon={MEANING_LOOKS[meaning].icon}
+            />
+          }
+          title={t(`meanings.${meaning}`)}
+          subtitle={t(`sorting.hints.${meaning}`, { name: personName })}
+          onPress={() => chooseMeaning(meaning)}
+        />
+      ))}
+    </RowGroup>
   );
 }
 
@@ -77,7 +74,7 @@ export function SortingSheet(): ReactNode {
           <Quote>{quoteNote(note)}</Quote>
         </View>
       </DialogContent>
-      <MeaningOptions key={note.id} note={note} personName={name} />
+      <MeaningOptions note={note} personName={name} />
     </AppDialog>
   );
 }

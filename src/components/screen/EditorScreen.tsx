@@ -15,6 +15,8 @@ interface Props extends Pick<HeaderProps, 'title' | 'accessory'> {
   remove?: Action;
   /** Controls beside Save. */
   footerControls?: ReactNode;
+  /** The scroll offset of the first field that can be invalid. */
+  errorOffset?: number;
   children: ReactNode;
 }
 
@@ -22,6 +24,7 @@ export function EditorScreen({
   editor,
   remove,
   footerControls,
+  errorOffset = 0,
   children,
   ...header
 }: Props): ReactNode {
@@ -30,8 +33,7 @@ export function EditorScreen({
   const scrollView = useRef<ScrollView>(null);
 
   const save = (): void => {
-    // Every field that can be invalid is near the top of its form.
-    if (!editor.submit()) scrollView.current?.scrollTo({ y: 0, animated: false });
+    if (!editor.submit()) scrollView.current?.scrollTo({ y: errorOffset, animated: false });
   };
   const footer = (
     <View style={styles.footer}>
@@ -52,12 +54,6 @@ export function EditorScreen({
 }
 
 const styles = StyleSheet.create({
-  footer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: space.sm,
-    rowGap: space.xs,
-  },
+  footer: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   save: { flexGrow: 1 },
 });

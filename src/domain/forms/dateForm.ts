@@ -85,11 +85,10 @@ export function parseRecurrence(draft: DateDraft, today: Day): ParsedForm<Parsed
 
 function isSameDate(first: DateValues, second: DateValues, today: Day): boolean {
   const areBirthdays = first.kind === 'birthday' && second.kind === 'birthday';
-  return (
-    first.notebookId === second.notebookId &&
-    getComingDay(first, today) === getComingDay(second, today) &&
-    (areBirthdays || normalizeText(first.title) === normalizeText(second.title))
-  );
+  const hasSameTitle = normalizeText(first.title) === normalizeText(second.title);
+  if (getComingDay(first, today) === getComingDay(second, today))
+    return areBirthdays || hasSameTitle;
+  return areBirthdays && hasSameTitle && first.repeatsYearly && second.repeatsYearly;
 }
 
 /** `dates` are the person's dates. `edited` is the one among them that `draft` changes, if any. */

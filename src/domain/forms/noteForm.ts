@@ -99,11 +99,11 @@ export function editNoteDraft(
   return edited;
 }
 
-/** `questionTitle` is the app's title for the linked question, which by itself answers nothing. */
+/** A title that the app offered says nothing by itself, so `isTitleOffered` requires details. */
 export function parseNoteForm(
   draft: NoteDraft,
   personName: string,
-  questionTitle: string | null,
+  isTitleOffered: boolean,
 ): ParsedForm<NoteValues> {
   const { choice, isCategorySuggested, ...fields } = draft;
   const title = parseRequiredLine(draft.title, TEXT_LIMITS.noteTitle, { code: 'titleMissing' });
@@ -112,7 +112,7 @@ export function parseNoteForm(
   if (title.error || value.error || subject.error) {
     return { errors: { title: title.error, value: value.error, subject: subject.error } };
   }
-  if (title.value === questionTitle && isBlank(value.value) && draft.certainty !== 'ask_again') {
+  if (isTitleOffered && isBlank(value.value) && draft.certainty !== 'ask_again') {
     return { errors: { value: { code: 'answerMissing' } } };
   }
   const meaning = getDraftMeaning(draft, personName);

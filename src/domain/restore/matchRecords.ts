@@ -24,16 +24,23 @@ export function matchRecords<Item extends Identified>(
   const candidates = new Set(excludeById(fileRecords, phoneRecords));
   if (candidates.size === 0) return matches;
 
-  const listKeys = (record: Item): { record: Item; key: string; rank: number }[] => {
-    const parentIds = foreignKeys.map(({ field }) => record[field]).join();
-    return getNaturalKeys(record, today).map((key, rank) => ({
-      record,
-      key: `${parentIds} ${key}`,
-      rank,
-    }));
+  const listKeys = (
+    record: Item,
+    isOnPhone: boolean,
+  ): { record: Item; key: string; rank: number }[] => {
+    const parentIds = foreignKeys.map(({ field }) => record[field]);
+    // The second scope pairs a record that has an optional parent with one that has none.
+    const scopes = [parentIds.join(), `${parentIds[0]} ${parentIds.every(Boolean) === isOnPhone}`];
+    const naturalKeys = getNaturalKeys(record, today);
+    return scopes
+      .flatMap((scope) => naturalKeys.map((key) => `${scope} ${key}`))
+      .map((key, rank) => ({ record, key, rank }));
   };
-  const stacksByKey = groupByKey([...candidates].reverse().flatMap(listKeys), ({ key }) => key);
-  const fileKeys = excludeById(phoneRecords, fileRecords).flatMap(listKeys);
+  const phoneKeys = [...candidates].reverse().flatMap((record) => listKeys(record, true));
+  const stacksByKey = groupByKey(phoneKeys, ({ key }) => key);
+  const fileKeys = excludeById(phoneRecords, fileRecords).flatMap((record) =>
+    listKeys(record, false),
+  );
 
   for (const { record, key } of sortByKey(fileKeys, ({ rank }) => rank)) {
     const stack = stacksByKey.get(key) ?? [];

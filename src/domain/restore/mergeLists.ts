@@ -69,16 +69,14 @@ export function mergeLists(
 
   function mergeList<Name extends ListName>(listName: Name): readonly Records[Name][] {
     const collection = COLLECTIONS[listName];
-    const phoneRecords: readonly Records[Name][] = phone[listName];
-    const fileRecords = file[listName].map((record: Records[Name]) =>
-      collection.foreignKeys.reduce(
-        (remapped, { field, parent }) => ({
-          ...remapped,
-          [field]: idMaps.get(parent)?.get(record[field]) ?? record[field],
-        }),
-        record,
-      ),
-    );
+    const remapParents = (record: Records[Name]): Records[Name] =>
+      collection.foreignKeys.reduce((remapped, { field, parent }) => {
+        const parentId = idMaps.get(parent)?.get(record[field]) ?? record[field];
+        return parentId === record[field] ? remapped : { ...remapped, [field]: parentId };
+      }, record);
+    // A record on the phone holds a file id if its parent was lost and has been entered again.
+    const phoneRecords = mapChanged<Records[Name]>(phone[listName], remapParents);
+    const fileRecords = mapChanged<Records[Name]>(file[listName], remapParents);
     const matches =
       knownMatches[listName] ?? matchRecords(phoneRecords, fileRecords, collection, today);
     idMaps.set(listName, new Map([...matches].map(([fileId, { id }]) => [fileId, id])));

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { RowGroup } from '../../components/controls/Panel';
 import { SwitchRow } from '../../components/controls/SwitchRow';
 import { TextField } from '../../components/controls/TextField';
@@ -38,6 +39,7 @@ function DateEditor({
     occasion !== null &&
       !OBSERVANCES[occasion].some((observance) => followsObservance(draft, observance)),
   );
+  const [kindFieldsHeight, setKindFieldsHeight] = useState(0);
   const showsDayFields = occasion === null || hasOwnDay;
 
   const pickOccasion = (picked: Occasion): void => {
@@ -60,9 +62,12 @@ function DateEditor({
         )
       }
       editor={editor}
+      errorOffset={kindFieldsHeight}
       remove={date && { label: t('dateEditor.delete'), onPress: () => deleteDate(date.id) }}
     >
-      <KindFields editor={editor} date={date} onPickOccasion={pickOccasion} />
+      <View onLayout={({ nativeEvent }) => setKindFieldsHeight(nativeEvent.layout.height)}>
+        <KindFields editor={editor} date={date} onPickOccasion={pickOccasion} />
+      </View>
       <TextField
         label={t('common.title')}
         value={draft.title}

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Choices } from '../../components/controls/Choices';
 import { Section } from '../../components/controls/Section';
 import { applyObservance } from '../../domain/forms/dateDraft';
@@ -54,7 +53,7 @@ export function KindFields({
     change({ kind, occasion: null, ...(draft.occasion && applyObservance(undefined)) });
 
   return (
-    <View>
+    <>
       <Section title={t('dateEditor.kind')}>
         <Choices
           label={t('dateEditor.kind')}
@@ -75,6 +74,6 @@ export function KindFields({
           />
         </Section>
       )}
-    </View>
+    </>
   );
 }

@@ -52,7 +52,7 @@ export function IdeaPreview({ editor, note, notes }: Props): ReactNode {
   const tone = reason ? tones.neutral : tones.accent;
   const action: Action = draft.givesIdeas
     ? {
-        label: t(isChanging ? 'common.close' : 'common.change'),
+        label: t(isChanging ? 'noteEditor.doneChanging' : 'common.change'),
         onPress: () => setChanging(!isChanging),
       }
     : { label: t('noteEditor.useAgain'), onPress: () => change({ givesIdeas: true }) };

@@ -43,6 +43,7 @@ export function TitleChips({ category, notebook, onPick }: Props): ReactNode {
       key,
       title: t(`noteEditor.titles.${key}`),
       category: ownCategory,
+      questionKey: null,
     })),
   ].filter((chip) => (category ? chip.category === category : GENERAL_KEYS.includes(chip.key)));
 

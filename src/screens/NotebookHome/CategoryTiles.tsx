@@ -16,14 +16,18 @@ import { useToday } from '../../hooks/runtime';
 import { useAppTheme, useNotebookTone } from '../../hooks/theme';
 import { useTranslator } from '../../hooks/translator';
 import { hasOfferedTitle, joinForSpeech, joinList } from '../../i18n/phrases';
+import type { Translator } from '../../i18n/translator';
 import { space } from '../../theme/tokens';
 
 const PREVIEW_COUNT = 3;
 const MIN_TILE_WIDTH = 112;
 
-function previewNote(note: Note): string {
+function previewNote({ t }: Translator, note: Note): string {
   if (note.category === 'sizes') return toSingleLine(`${note.title} ${note.value}`);
-  return hasOfferedTitle(note) ? toSingleLine(note.value) : note.title;
+  const text =
+    hasOfferedTitle(note) && note.meaning !== null ? toSingleLine(note.value) : note.title;
+  // An allergen must not look like a favourite.
+  return note.meaning === 'avoid' && note.category !== 'fears' ? t('home.avoid', { text }) : text;
 }
 
 function Tile({ notebook, category }: { notebook: Notebook; category: Category }): ReactNode {
@@ -46,7 +50,10 @@ function Tile({ notebook, category }: { notebook: Notebook; category: Category }
     ...listOccurrences(dates, today)
       .slice(0, PREVIEW_COUNT)
       .map(({ day }) => format.day(day, 'dayAndMonth')),
-    ...notes.slice(-PREVIEW_COUNT).reverse().map(previewNote),
+    ...notes
+      .slice(-PREVIEW_COUNT)
+      .reverse()
+      .map((note) => previewNote(translator, note)),
   ]);
 
   const spokenSummary = joinForSpeech(

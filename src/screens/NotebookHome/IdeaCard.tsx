@@ -6,17 +6,20 @@ import { playLightHaptic } from '../../components/controls/haptics';
 import { IconLine } from '../../components/controls/IconLine';
 import { Panel } from '../../components/controls/Panel';
 import { Quote } from '../../components/controls/Quote';
+import { Row } from '../../components/controls/Row';
 import { Text } from '../../components/controls/Text';
 import { Touchable } from '../../components/controls/Touchable';
 import { quoteNote } from '../../domain/notes';
+import { getSubject } from '../../domain/reader/subject';
 import type { Notebook, WeeklyIdea } from '../../domain/records';
+import { containsPhrase } from '../../domain/text';
 import { useAnimatedNumber } from '../../hooks/motion';
 import { useRecord } from '../../hooks/records';
 import { useActions, useAppState } from '../../hooks/runtime';
 import { useAppTheme } from '../../hooks/theme';
 import { useTranslator } from '../../hooks/translator';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { selectWeekIdea } from '../../store/selectors';
+import { areIdeasPaused, selectWeekIdea } from '../../store/selectors';
 import { space, TOUCH_TARGET } from '../../theme/tokens';
 import { IdeaMenu } from './IdeaMenu';
 import { NoIdeaYet } from './NoIdeaYet';
@@ -47,13 +50,16 @@ function ShownIdea({ idea, notebook, onDone }: IdeaProps & { onDone: () => void 
   const { showAnotherIdea } = useActions();
   const note = useRecord('notes', idea.sourceNoteId);
   const [initialText] = useState(idea.text);
+  // A done idea is frozen, so its note may since have been edited into another subject.
+  const isNoteUnchanged =
+    !idea.done || (note && containsPhrase(idea.subject, getSubject(note, notebook.name).text));
 
   return (
     <>
       <View aria-live="polite">
         <IdeaSentence key={idea.text} text={idea.text} fadesIn={idea.text !== initialText} />
       </View>
-      {note && (
+      {note && isNoteUnchanged && (
         <Touchable
           style={styles.source}
           onPress={() =>
@@ -114,6 +120,19 @@ export function IdeaCard({ notebook }: Pick<IdeaProps, 'notebook'>): ReactNode {
     ({ data }) => !data.settings.nudgeOffered && !data.settings.weeklyNudge,
   );
   const [isOfferingNudge, setOfferingNudge] = useState(false);
+
+  if (useAppState(areIdeasPaused)) {
+    return (
+      <Panel tone={tone}>
+        <Row
+          icon="lightbulb-off-outline"
+          color={tone.ink}
+          title={t('idea.paused')}
+          subtitle={t('idea.pausedHint')}
+        />
+      </Panel>
+    );
+  }
 
   const markDone = (doneIdea: WeeklyIdea): void => {
     playLightHaptic();

@@ -1,22 +1,18 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Panel } from '../../components/controls/Panel';
 import { Row } from '../../components/controls/Row';
 import { listUnsortedNotes } from '../../domain/notes';
-import type { Note, Notebook } from '../../domain/records';
-import { useNotebookRecords } from '../../hooks/records';
+import type { Notebook } from '../../domain/records';
+import { useDeferredNotes } from '../../hooks/records';
 import { useActions } from '../../hooks/runtime';
 import { useAppTheme } from '../../hooks/theme';
 import { useTranslator } from '../../hooks/translator';
-
-const NO_NOTES: readonly Note[] = [];
 
 export function SortPrompt({ notebook }: { notebook: Notebook }): ReactNode {
   const { t } = useTranslator();
   const tone = useAppTheme().tones.soon;
   const { startSorting } = useActions();
-  // Deferred, so that reading the unsorted notes does not delay the first frame.
-  const notes = useDeferredValue(useNotebookRecords('notes', notebook.id), NO_NOTES);
-  const unsorted = listUnsortedNotes(notes, notebook.name);
+  const unsorted = listUnsortedNotes(useDeferredNotes(notebook.id), notebook.name);
   if (unsorted.length === 0) return null;
 
   return (

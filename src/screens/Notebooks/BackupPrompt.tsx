@@ -4,12 +4,15 @@ import { isBackupDue } from '../../domain/backupPrompt';
 import { useSetting } from '../../hooks/records';
 import { useActions, useAppState, useToday } from '../../hooks/runtime';
 import { useTranslator } from '../../hooks/translator';
+import { selectDamagedCollections } from '../../store/selectors';
 
 export function BackupPrompt(): ReactNode {
   const { t } = useTranslator();
   const today = useToday();
   const { saveBackup, changeSettings } = useActions();
-  const isDue = useAppState((state) => isBackupDue(state.data, state.today));
+  const isDue = useAppState(
+    (state) => isBackupDue(state.data, state.today) && selectDamagedCollections(state).length === 0,
+  );
   const hasBackup = useSetting('lastBackupAt') !== null;
   if (!isDue) return null;
 

@@ -3,12 +3,13 @@ import { useShallow } from 'zustand/react/shallow';
 import { AppDialog } from '../../components/controls/AppDialog';
 import { Notice } from '../../components/controls/Notice';
 import { Row } from '../../components/controls/Row';
+import { getLocalDay } from '../../domain/day';
 import { groupByKey } from '../../domain/lists';
 import { useSetting } from '../../hooks/records';
 import { useActions, useAppState } from '../../hooks/runtime';
 import { useTranslator } from '../../hooks/translator';
 import { joinList } from '../../i18n/phrases';
-import type { HeldReminder } from '../../services/reminderScheduler';
+import type { ReminderRequest } from '../../services/reminderScheduler';
 import { selectDamagedCollections } from '../../store/selectors';
 
 /** Lists the unreadable dates by the text of their reminders, so that they can be entered again. */
@@ -16,10 +17,10 @@ function CancelRemindersDialog({
   orphans,
   onClose,
 }: {
-  orphans: readonly HeldReminder[];
+  orphans: readonly ReminderRequest[];
   onClose: () => void;
 }): ReactNode {
-  const { t } = useTranslator();
+  const { t, format } = useTranslator();
   const { dismissDamage } = useActions();
   const remindersByDate = [...groupByKey(orphans, ({ dateId }) => dateId).values()];
   return (
@@ -30,9 +31,16 @@ function CancelRemindersDialog({
       onClose={onClose}
       confirm={{ label: t('storage.cancelReminders'), destructive: true, onPress: dismissDamage }}
     >
-      {remindersByDate.map(([{ id, title }]) => (
-        <Row key={id} icon="bell-outline" title={title} />
-      ))}
+      {remindersByDate
+        .flatMap((reminders) => reminders.slice(-1))
+        .map(({ id, title, fireAt }) => (
+          <Row
+            key={id}
+            icon="bell-outline"
+            title={t('storage.reminderOn', { day: format.fullDay(getLocalDay(fireAt)) })}
+            subtitle={`“${title}”`}
+          />
+        ))}
     </AppDialog>
   );
 }

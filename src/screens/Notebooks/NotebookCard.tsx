@@ -18,7 +18,7 @@ import { useAppTheme, useNotebookTone } from '../../hooks/theme';
 import { useTranslator } from '../../hooks/translator';
 import { formatShortTitle } from '../../i18n/dateTitles';
 import { joinWithDots } from '../../i18n/phrases';
-import { selectWeekIdea } from '../../store/selectors';
+import { areIdeasPaused, selectWeekIdea } from '../../store/selectors';
 import { space } from '../../theme/tokens';
 
 export function NotebookCard({
@@ -35,7 +35,7 @@ export function NotebookCard({
   const score = computeScore(useAnswers(notebook.id));
   const dates = useNotebookRecords('dates', notebook.id);
   const [next] = listUpcoming(dates, useToday());
-  const idea = useAppState((state) => selectWeekIdea(state, notebook.id));
+  const idea = useAppState((state) => !areIdeasPaused(state) && selectWeekIdea(state, notebook.id));
 
   const { t, format } = translator;
   const relation = t(`relations.${notebook.relation}`);
@@ -70,7 +70,7 @@ export function NotebookCard({
           </IconLine>
         )}
       </Touchable>
-      {dates.length === 0 && !notebook.recovered && (
+      {!dates.some(({ kind }) => kind === 'birthday') && !notebook.recovered && (
         <AddBirthdayButton
           notebook={notebook}
           filled={isOnlyPerson}

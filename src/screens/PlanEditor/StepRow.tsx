@@ -67,6 +67,7 @@ export function StepRow({ status, date, index, count, dragHandle }: Props): Reac
     <CheckRow
       text={step.text}
       checked={done || isDoneForPastDay}
+      isMuted={isDoneForPastDay}
       onChange={(checked) => {
         if (checked) playLightHaptic();
         setStepDone(step.id, checked, date);

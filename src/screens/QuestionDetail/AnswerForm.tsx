@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Choices } from '../../components/controls/Choices';
 import { IconLine } from '../../components/controls/IconLine';
 import { Panel } from '../../components/controls/Panel';
@@ -11,17 +11,15 @@ import { QuestionTip } from '../../components/questions/QuestionTip';
 import { EditorScreen } from '../../components/screen/EditorScreen';
 import { QUESTION_CATEGORY, QUESTION_KEYS, type QuestionKey } from '../../domain/questions';
 import { suggestQuestion } from '../../domain/reader/suggestions';
-import { CERTAINTIES, type Note, type Notebook } from '../../domain/records';
+import { CERTAINTIES, type Notebook } from '../../domain/records';
 import { findLinkedNotes } from '../../domain/score';
 import { isBlank } from '../../domain/text';
-import { useNotebookRecords } from '../../hooks/records';
+import { useDeferredNotes, useNotebookRecords } from '../../hooks/records';
 import { useActions } from '../../hooks/runtime';
 import { useAppTheme } from '../../hooks/theme';
 import { useTranslator } from '../../hooks/translator';
 import { useNoteEditor } from '../../hooks/useNoteEditor';
 import { formatAnswer, hasOfferedTitle } from '../../i18n/phrases';
-
-const NO_NOTES: readonly Note[] = [];
 
 export interface QuestionProps {
   notebook: Notebook;
@@ -35,8 +33,7 @@ function LinkOffer({ notebook, questionKey, onSaved }: Props): ReactNode {
   const { t } = useTranslator();
   const { colors } = useAppTheme();
   const { linkNote } = useActions();
-  // Deferred, so that reading the notes does not delay the first frame.
-  const notes = useDeferredValue(useNotebookRecords('notes', notebook.id), NO_NOTES);
+  const notes = useDeferredNotes(notebook.id);
   const note = notes.find(
     (each) => each.questionKey === null && suggestQuestion(each, notebook.name) === questionKey,
   );

@@ -2,6 +2,7 @@ import { getOccurrenceKey } from '../../domain/agenda';
 import { deleteRecord } from '../../domain/deletion';
 import type { DateValues } from '../../domain/forms/dateForm';
 import { releaseGifts } from '../../domain/gifts';
+import { selectByDate } from '../../domain/indexes';
 import { findById, upsertRecord } from '../../domain/lists';
 import type { Occurrence } from '../../domain/occurrence';
 import { moveComingTicks } from '../../domain/ticks';
@@ -47,7 +48,12 @@ export function createDateActions(core: Core, reminders: ReminderActions): DateA
     },
 
     deleteDate(id) {
-      updateWithUndo(deleteRecord(getState().data, 'dates', id), 'dates.deleted');
+      const { data } = getState();
+      const hasGifts = selectByDate(data.gifts, id).length > 0;
+      updateWithUndo(
+        deleteRecord(data, 'dates', id),
+        hasGifts ? 'dates.deletedWithGifts' : 'dates.deleted',
+      );
     },
 
     dismissOccurrences(occurrences) {

@@ -3,8 +3,9 @@ import type { Day } from '../../domain/day';
 import { deleteRecord } from '../../domain/deletion';
 import type { GiftValues } from '../../domain/forms/giftForm';
 import { assignGift } from '../../domain/gifts';
+import { selectByNotebook } from '../../domain/indexes';
 import { findById, upsertRecord } from '../../domain/lists';
-import { getComingDay } from '../../domain/occurrence';
+import { getComingDay, listUpcoming } from '../../domain/occurrence';
 import type { GiftIdea, ImportantDate } from '../../domain/records';
 import { getTickDay, GRACE_DAYS, setBoughtFor } from '../../domain/ticks';
 import type { Services } from '../../services';
@@ -49,8 +50,31 @@ export function offerDiscreetOnce({ getState, update }: Core): void {
     update({ settings: { discreetOffered: true }, session: { isDiscreetOfferOpen: !discreet } });
 }
 
+/** For a gift or a step whose tick counted for `day`. It does nothing unless `day` has passed. */
+export function showLateTickMessage(
+  { getState, showMessage }: Core,
+  date: ImportantDate,
+  day: Day,
+  moveTick: (comingDay: Day) => void,
+): void {
+  const { today, translator } = getState();
+  if (day >= today) return;
+  const comingDay = getComingDay(date, today);
+  const moveToNext: MessageAction = {
+    labelKey: 'gifts.forNextTime',
+    run: () => moveTick(comingDay),
+  };
+  showMessage(
+    'gifts.countedFor',
+    { day: translator.format.fullDay(day) },
+    comingDay === day ? undefined : moveToNext,
+  );
+}
+
 export function createGiftActions(core: Core): GiftActions {
   const { services, getState, update, updateWithUndo, showMessage } = core;
+  /** Any-occasion ideas that a tick assigned to a date, and that an untick therefore releases. */
+  const tickAssignedIds = new Set<string>();
   const upsertGift = (gift: GiftIdea): Partial<Lists> => ({
     gifts: upsertRecord(getState().data.gifts, gift),
   });
@@ -64,8 +88,33 @@ export function createGiftActions(core: Core): GiftActions {
     else updateWithUndo(lists, 'gifts.countedFor', { day: formatDay(day) });
   }
 
+  /** Says what a tick counted for when that is not a coming date, and offers the coming one. */
+  function explainTick(gift: GiftIdea, date: ImportantDate | null, day: Day): void {
+    const { data, today } = getState();
+    if (date)
+      return showLateTickMessage(core, date, day, (comingDay) => setGiftDay(gift, comingDay));
+    const next = listUpcoming(selectByNotebook(data.dates, gift.notebookId), today).find(
+      (each) => each.date.isGiftDay,
+    );
+    if (next)
+      showMessage(
+        'gifts.offerNextDate',
+        { title: next.date.title },
+        { labelKey: 'common.yes', run: () => moveGift(gift, next.date) },
+      );
+  }
+
+  function moveGift({ id }: GiftIdea, date: ImportantDate | null): void {
+    const { data, today, translator } = getState();
+    const gift = findById(data.gifts, id);
+    const title = date?.title ?? translator.t('gifts.anyOccasion');
+    tickAssignedIds.delete(id);
+    if (gift) updateWithUndo(upsertGift(assignGift(gift, date, today)), 'gifts.movedTo', { title });
+  }
+
   return {
     setGiftDay,
+    moveGift,
     closeDiscreetOffer: () => void update({ session: { isDiscreetOfferOpen: false } }),
 
     addGift(notebookId, dateId, values) {
@@ -80,31 +129,18 @@ export function createGiftActions(core: Core): GiftActions {
       update({ lists: upsertGift({ ...gift, text, details }) }),
 
     setGiftBought(gift, bought, date) {
+      if (!bought) {
+        const dateId = tickAssignedIds.delete(gift.id) ? null : gift.dateId;
+        update({ lists: upsertGift(setBoughtFor({ ...gift, dateId }, null)) });
+        return;
+      }
       const { today } = getState();
       const day = date ? getTickDay(date, today, GRACE_DAYS.gift) : today;
+      if (date && gift.dateId === null) tickAssignedIds.add(gift.id);
       update({
-        lists: upsertGift(
-          setBoughtFor({ ...gift, dateId: date?.id ?? gift.dateId }, bought ? day : null),
-        ),
+        lists: upsertGift(setBoughtFor({ ...gift, dateId: date?.id ?? gift.dateId }, day)),
       });
-      if (!bought || !date || day >= today) return;
-
-      const comingDay = getComingDay(date, today);
-      const moveToNext: MessageAction = {
-        labelKey: 'gifts.forNextTime',
-        run: () => setGiftDay(gift, comingDay),
-      };
-      showMessage(
-        'gifts.countedFor',
-        { day: formatDay(day) },
-        comingDay === day ? undefined : moveToNext,
-      );
-    },
-
-    moveGift(gift, date) {
-      const { today, translator } = getState();
-      const title = date?.title ?? translator.t('gifts.anyOccasion');
-      updateWithUndo(upsertGift(assignGift(gift, date, today)), 'gifts.movedTo', { title });
+      explainTick(gift, date, day);
     },
 
     deleteGift(id) {

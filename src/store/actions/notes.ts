@@ -23,7 +23,9 @@ export interface NoteActions {
 }
 
 export function createNoteActions(core: Core): NoteActions {
-  const { services, getState, update, updateWithUndo } = core;
+  const { services, getState, update, updateWithUndo, showMessage } = core;
+  const getPersonName = (notebookId: string): string =>
+    findById(getState().data.notebooks, notebookId)?.name ?? '';
 
   /** Moves `updatedAt` only if a field differs from the stored note. */
   function upsertNote(
@@ -46,7 +48,7 @@ export function createNoteActions(core: Core): NoteActions {
     const { data } = getState();
     const note = findById(data.notes, id);
     if (!note) return;
-    const name = findById(data.notebooks, note.notebookId)?.name ?? '';
+    const name = getPersonName(note.notebookId);
     const values = convertNoteToGift(note, getGiftText(note, name));
     const gift = {
       ...createGift(services, note.notebookId, null, values),
@@ -54,6 +56,14 @@ export function createNoteActions(core: Core): NoteActions {
     };
     const lists = { ...deleteRecord(data, 'notes', id), gifts: [...data.gifts, gift] };
     if (updateWithUndo(lists, 'gifts.addedFor', { name })) offerDiscreetOnce(core);
+  }
+
+  /** The app may have chosen the person and the category, so it says where the note went. */
+  function confirmNewNote({ notebookId, category }: Pick<Note, 'notebookId' | 'category'>): void {
+    showMessage('noteEditor.savedIn', {
+      name: getPersonName(notebookId),
+      category: getState().translator.t(`categories.${category}`),
+    });
   }
 
   const startSorting = (noteIds: readonly string[]): void =>
@@ -64,22 +74,24 @@ export function createNoteActions(core: Core): NoteActions {
     stopSorting: () => void update({ session: { sorting: null } }),
 
     saveNote({ meaning, likingRulings, warningRulings, ...fields }) {
+      const isNew = !findById(getState().data.notes, fields.id);
       // A gift idea is first saved as an unsorted note, which is what Undo brings back.
       const notes = upsertNote(
         { ...fields, meaning: meaning === 'gift' ? null : meaning },
         { likingRulings, warningRulings },
       );
       const isSaved = update({ lists: { notes }, settings: { lastNotebookId: fields.notebookId } });
-      if (isSaved && meaning === 'gift') moveNoteToGifts(fields.id);
-      if (isSaved && meaning === null) startSorting([fields.id]);
-      return isSaved;
+      if (!isSaved) return false;
+      if (meaning === 'gift') moveNoteToGifts(fields.id);
+      else if (meaning === null) startSorting([fields.id]);
+      else if (isNew && fields.questionKey === null) confirmNewNote(fields);
+      return true;
     },
 
     linkNote(id, questionKey) {
-      const { notes, notebooks } = getState().data;
-      const note = findById(notes, id);
+      const note = findById(getState().data.notes, id);
       if (!note) return;
-      const personName = findById(notebooks, note.notebookId)?.name ?? '';
+      const personName = getPersonName(note.notebookId);
       const isCleared =
         note.meaning === 'like' && hasNewWarning(note, { ...note, questionKey }, personName);
       editNote(id, { questionKey, meaning: isCleared ? null : note.meaning });

@@ -3,11 +3,10 @@ import { deleteRecord } from '../../domain/deletion';
 import type { StepValues } from '../../domain/forms/stepForm';
 import { selectByDate } from '../../domain/indexes';
 import { findById, getNextIndex, mapChanged, sortByKey, upsertRecord } from '../../domain/lists';
-import { getComingDay } from '../../domain/occurrence';
 import type { ImportantDate } from '../../domain/records';
 import { getTickDay, GRACE_DAYS, setDoneFor } from '../../domain/ticks';
 import type { Core } from '../core';
-import type { MessageAction } from '../state';
+import { showLateTickMessage } from './gifts';
 
 export interface StepActions {
   saveStep: (dateId: string, id: string | undefined, values: StepValues) => boolean;
@@ -16,13 +15,8 @@ export interface StepActions {
   deleteStep: (id: string) => void;
 }
 
-export function createStepActions({
-  services,
-  getState,
-  update,
-  updateWithUndo,
-  showMessage,
-}: Core): StepActions {
+export function createStepActions(core: Core): StepActions {
+  const { services, getState, update, updateWithUndo } = core;
   function setStepDay(id: string, day: Day | null): void {
     update({
       lists: {
@@ -47,21 +41,9 @@ export function createStepActions({
     },
 
     setStepDone(id, done, date) {
-      const { today, translator } = getState();
-      const day = getTickDay(date, today, GRACE_DAYS.step);
+      const day = getTickDay(date, getState().today, GRACE_DAYS.step);
       setStepDay(id, done ? day : null);
-      if (!done || day >= today) return;
-
-      const comingDay = getComingDay(date, today);
-      const moveToNext: MessageAction = {
-        labelKey: 'gifts.forNextTime',
-        run: () => setStepDay(id, comingDay),
-      };
-      showMessage(
-        'gifts.countedFor',
-        { day: translator.format.fullDay(day) },
-        comingDay === day ? undefined : moveToNext,
-      );
+      if (done) showLateTickMessage(core, date, day, (comingDay) => setStepDay(id, comingDay));
     },
 
     moveStep(dateId, fromIndex, toIndex) {

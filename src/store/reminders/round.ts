@@ -1,3 +1,4 @@
+import { getLocalDay } from '../../domain/day';
 import { selectByDate } from '../../domain/indexes';
 import { collectIds, findById, hasSameItems, mapChanged } from '../../domain/lists';
 import type { ImportantDate } from '../../domain/records';
@@ -44,6 +45,11 @@ function rebuildOrphanedRequests(
       state.data.settings.discreet && formatReminder(state.translator, { kind: 'discreet', lead });
     return { ...held, ...trigger, ...discreetText };
   });
+}
+
+/** True when an unreadable date has been entered again. */
+function isSameReminder(first: ReminderRequest, second: ReminderRequest): boolean {
+  return first.title === second.title && getLocalDay(first.fireAt) === getLocalDay(second.fireAt);
 }
 
 function shouldDismiss(reminder: HeldReminder, state: AppState): boolean {
@@ -97,14 +103,13 @@ export async function runRound(
       0,
       input.limits.capacity - TEST_REMINDER_SLOT_COUNT - plan.length,
     );
-    const orphanedReminders = sortByTime(rebuildOrphanedRequests(pending, state, input.now)).slice(
-      0,
-      freeSlotCount,
-    );
     const requests = plan.map(({ content, ...trigger }) => ({
       ...trigger,
       ...formatReminder(state.translator, content),
     }));
+    const orphanedReminders = sortByTime(rebuildOrphanedRequests(pending, state, input.now))
+      .filter((orphan) => !requests.some((request) => isSameReminder(request, orphan)))
+      .slice(0, freeSlotCount);
 
     result.held = await syncPending(scheduler, {
       expected: [...requests, ...orphanedReminders],

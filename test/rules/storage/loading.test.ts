@@ -1,7 +1,7 @@
 import { LIST_NAMES } from '../../../src/domain/collections';
 import { encodeBackup } from '../../../src/storage/backupFile';
 import { selectDamagedCollections } from '../../../src/store/selectors';
-import { createPhone, launchRuntime } from '../../support/phone';
+import { buildDateValues, createPhone, launchRuntime } from '../../support/phone';
 import { buildData, buildDate, buildGift, buildNote, buildNotebook } from '../../support/records';
 
 const CUT_OFF = '{"version":1,"data":[{"id":"';
@@ -100,6 +100,25 @@ test('a restore that lacks the unreadable dates keeps their reminders and the no
   ]);
 });
 
+describe('an unreadable date that is entered again', () => {
+  async function enterDateAgain() {
+    const phone = await createDamagedPhone({ dates: CUT_OFF });
+    const app = await launchRuntime(phone);
+    await app.runAction('saveDate', undefined, buildDateValues());
+    return { phone, app };
+  }
+
+  test('has one set of reminders', async () => {
+    expect((await enterDateAgain()).phone.reminders.pending).toHaveLength(3);
+  });
+
+  test('gets its gifts back from a restore, without a conflict', async () => {
+    const { phone, app } = await enterDateAgain();
+    expect((await app.restoreFile(phone.files.cached.text)).conflicts).toEqual([]);
+    expect(app.getData().gifts).toMatchObject([{ dateId: app.getData().dates[0].id }]);
+  });
+});
+
 test('the notice stays if a restore over damaged notes was never written', async () => {
   const phone = await createDamagedPhone({ notes: CUT_OFF });
   const app = await launchRuntime(phone);
@@ -123,7 +142,7 @@ test.each(LIST_NAMES)(
 
 test('a date that is deleted meanwhile still loses its reminders', async () => {
   const phone = await createDamagedPhone({
-    dates: encodeEnvelope([null, buildDate({ id: 'readable' })]),
+    dates: encodeEnvelope([null, buildDate({ id: 'readable', month: 6 })]),
   });
   await (await launchRuntime(phone)).runAction('deleteDate', 'readable');
   expect(phone.reminders.pending.map(({ dateId }) => dateId)).toEqual(Array(3).fill('birthday'));

@@ -127,6 +127,14 @@ describe('on a new phone that already has Nim and her birthday', () => {
   });
 });
 
+test('an idea for any occasion and the same idea on a date are one gift', async () => {
+  const { app } = await launchWithData({ gifts: [buildGift({ dateId: null })] });
+  const { conflicts } = await app.restoreFile(
+    encodeFile({ dates: [buildDate()], gifts: [buildGift()] }),
+  );
+  expect([app.getData().gifts.length, conflicts[0].fields]).toEqual([1, ['dateId']]);
+});
+
 test('an untick in the file does not override an allergy that was added on the phone', async () => {
   const liking = buildNote({
     id: 'satay',

@@ -109,7 +109,7 @@ test.each([0, 1, 2, 3])(
 test('an unchanged Save does not move updatedAt', async () => {
   const { app } = await launchWithData({ notes: [buildNote({ meaning: 'like' })] });
   const [note] = app.getData().notes;
-  await app.runAction('saveNote', parseNoteForm(createNoteDraft(note, 'Nim'), 'Nim', null).values);
+  await app.runAction('saveNote', parseNoteForm(createNoteDraft(note, 'Nim'), 'Nim', false).values);
   expect(app.getData().notes).toEqual([note]);
 });
 
