@@ -22,7 +22,6 @@ export type Language = (typeof LANGUAGES)[number];
 export type Relation = (typeof RELATIONS)[number];
 export type Certainty = (typeof CERTAINTIES)[number];
 export type DateKind = (typeof DATE_KINDS)[number];
-export type AdvanceDays = (typeof ADVANCE_DAYS)[number];
 export type Occasion = (typeof OCCASIONS)[number];
 
 export const isFamily = (relation: Relation): boolean =>
@@ -31,7 +30,7 @@ export const isFamily = (relation: Relation): boolean =>
 /** Replaces an invalid timestamp. Screens show no date for it. */
 export const UNKNOWN_INSTANT = '1970-01-01T00:00:00.000Z';
 /** Replaces an invalid `notebookId`. `repairData` creates the notebook. */
-export const UNKNOWN_NOTEBOOK_ID = 'unknown';
+const UNKNOWN_NOTEBOOK_ID = 'unknown';
 
 export function getTimestampDay(timestamp: string): Day | null {
   return timestamp === UNKNOWN_INSTANT ? null : getLocalDay(new Date(timestamp));

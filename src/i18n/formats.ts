@@ -33,7 +33,7 @@ export interface Formats {
   time(time: Time): string;
   /** With its era, where that is the Buddhist one. */
   year(year: number): string;
-  /** Digits only, as he would type it. */
+  /** Digits only, as the user types it. */
   yearDigits(year: number): string;
 }
 

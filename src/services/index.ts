@@ -27,7 +27,7 @@ export interface PickedFile {
 
 export interface Files {
   share(name: string, text: string): Promise<void>;
-  /** Null when he cancels. */
+  /** Null when the user cancels. */
   pick(): Promise<PickedFile | null>;
   /** Deletes what `share` left behind. */
   clearCache(): void;

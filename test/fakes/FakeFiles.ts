@@ -3,7 +3,7 @@ import type { Files, PickedFile } from '../../src/services';
 export class FakeFiles implements Files {
   /** The last shared file, until the cache is cleared. */
   cached: { name: string; text: string } | null = null;
-  /** The text of the file that he picks next. Null cancels the picker. */
+  /** The text of the file that the picker returns next. Null cancels the picker. */
   toPick: string | null = null;
 
   async share(name: string, text: string): Promise<void> {

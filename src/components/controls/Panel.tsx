@@ -21,7 +21,7 @@ export function Panel({ children, tone, style }: PanelProps): ReactNode {
   );
 }
 
-export function RowDivider(): ReactNode {
+function RowDivider(): ReactNode {
   return <Divider bold style={styles.divider} />;
 }
 
