@@ -13,8 +13,6 @@ export interface IdeaWording {
   actions: Record<Topic, readonly Action[]>;
   /** Adds nothing to the user's words, for when warnings rule out every action. */
   fallback: string;
-  /** For a week that is done or skipped, once its note no longer gives an idea. Has `{name}`. */
-  withoutNote: string;
   kindLabels: Record<SubjectKind, string>;
   /** Fits a subject, which can be in either language, to this language's grammar. */
   adaptSubject: (subject: Subject) => Subject;

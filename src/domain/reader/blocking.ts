@@ -1,14 +1,14 @@
 import { sortByKey } from '../lists';
 import { removeLinks } from '../text';
+import { getMentions, getTextMentions, type Mentions } from './conflicts/mentions';
+import type { Term } from './conflicts/terms';
+import { getWarning, isHealthNote, type Warning } from './conflicts/warnings';
 import { canGiveIdeas, isEdible } from './kinds';
 import { memoizeByRecord } from './memoize';
-import { getMentions, getTextMentions, type Mentions } from './mentions';
-import { parseNote } from './parse';
+import { parseNote } from './parsing/parse';
 import { resolveMeaning } from './readNote';
 import { getSubject } from './subject';
-import type { Term } from './terms';
 import type { ReadableNote } from './types';
-import { getWarning, isHealthNote, type Warning } from './warnings';
 import { getConcept, getImpliedConcepts } from './words/concepts';
 import { findWord } from './words/lexicon';
 
@@ -16,8 +16,6 @@ export interface RankedNote<N> {
   note: N;
   isRuledOut: boolean;
 }
-
-const containsKey = (textKey: string, key: string): boolean => ` ${textKey} `.includes(` ${key} `);
 
 /** "Seafood, but fish is fine" spares a liking whose only seafood is fish. */
 function isExempt(term: Term, { exemptions }: Warning, concepts: ReadonlySet<string>): boolean {
@@ -34,15 +32,14 @@ function isExempt(term: Term, { exemptions }: Warning, concepts: ReadonlySet<str
   return members.every((member) => allowed.includes(member));
 }
 
-function matchTerms(warning: Warning, { concepts, textKey, name }: Mentions): string[] {
-  return [
-    ...warning.terms
-      .filter((term) => term.every((concept) => concepts.has(concept)))
-      .filter((term) => !isExempt(term, warning, concepts))
-      .map((term) => term.join(' + ')),
-    ...warning.names.filter((each) => containsKey(textKey, each)),
-    ...(name && containsKey(warning.textKey, name) ? [name] : []),
-  ];
+function matchTerms(warning: Warning, { concepts, workKey }: Mentions): string[] {
+  const matches = warning.terms
+    .filter(
+      (term) => term.every((each) => concepts.has(each)) && !isExempt(term, warning, concepts),
+    )
+    .map((term) => term.join(' + '));
+  if (workKey && ` ${warning.textKey} `.includes(` ${workKey} `)) matches.push(workKey);
+  return [...new Set(matches)];
 }
 
 /** Why `warning` is suggested to rule out `liking`, as keys for comparison. Ignores rulings. */
@@ -53,7 +50,7 @@ export function findConflictTerms(
 ): string[] {
   const parsedWarning = warning.id === liking.id ? null : getWarning(warning, personName);
   if (!parsedWarning || (parsedWarning.isTentative && liking.meaning)) return [];
-  return [...new Set(matchTerms(parsedWarning, getMentions(liking, personName)))];
+  return matchTerms(parsedWarning, getMentions(liking, personName));
 }
 
 /** A ruling counts only while its note is a warning, so a re-sorted note leaves no hidden block. */

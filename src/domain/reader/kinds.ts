@@ -1,4 +1,4 @@
-import type { Category } from '../questions';
+import type { Category, QuestionKey } from '../questions';
 
 /** In the order of the editor's chips. */
 export const SUBJECT_KINDS = [
@@ -71,6 +71,17 @@ export const TOPIC_KINDS = {
   unanswered: 'other',
 } as const satisfies Record<string, SubjectKind>;
 export type Topic = keyof typeof TOPIC_KINDS;
+
+/** The topic of an answer that has no more exact one. */
+export const QUESTION_TOPICS: Partial<Record<QuestionKey, Topic>> = {
+  favourite_food: 'food',
+  coffee_sweetness: 'coffeeOrder',
+  favourite_flower: 'flower',
+  favourite_song: 'music',
+  dream_trip: 'trip',
+  stress_wish: 'comfort',
+  mood_booster: 'comfort',
+};
 
 const EDIBLE_KINDS: readonly SubjectKind[] = ['dish', 'treat', 'drink', 'restaurant'];
 const WORK_KINDS: readonly SubjectKind[] = ['music', 'screen', 'book'];

@@ -1,33 +1,20 @@
-import { rankPhrases } from './candidates';
-import { getQuestion } from './headings';
 import { memoizeByRecord } from './memoize';
-import { parseNote, WARNING_ROLES } from './parse';
-import {
-  isWarningQuestion,
-  RULES,
-  statesMedicalLimit,
-  type RuleInput,
-  type RuleName,
-} from './rules';
+import { parseNote } from './parsing/parse';
+import { isWarningQuestion, RULES, statesMedicalLimit } from './rules';
+import { rankPhrases } from './subjects/candidates';
 import type { Meaning, MeaningChoice, ReadableNote } from './types';
-import { hasRole } from './words/tokens';
-
-export type { RuleName };
+import { hasRole, WARNING_ROLES } from './words/roles';
 
 export interface Reading {
-  rule: RuleName;
+  /** `unclear` is the result when no rule matches. */
+  rule: (typeof RULES)[number]['name'] | 'unclear';
   meaning: MeaningChoice | null;
 }
 
 /** The preselection, with the name of the rule that made it. Ignores `note.meaning`. */
 export const readNote = memoizeByRecord((note: ReadableNote, personName): Reading => {
-  const parsed = parseNote(note, personName);
-  const input: RuleInput = {
-    ...parsed,
-    category: note.category,
-    question: getQuestion(note, parsed),
-    phrase: rankPhrases(note, personName)[0],
-  };
+  const [phrase] = rankPhrases(note, personName);
+  const input = { ...parseNote(note, personName), category: note.category, phrase };
   const rule = RULES.find(({ matches }) => matches(input));
   return { rule: rule?.name ?? 'unclear', meaning: rule?.meaning ?? null };
 });
@@ -41,8 +28,7 @@ export function resolveMeaning(note: ReadableNote, personName: string): Meaning 
 
 function listWarningSigns(note: ReadableNote, personName: string): string[] {
   const { tokens } = parseNote(note, personName);
-  const cues = tokens.filter((token) => hasRole(token, WARNING_ROLES));
-  const signs = cues.map(({ key }) => `cue:${key}`);
+  const signs = tokens.filter((token) => hasRole(token, WARNING_ROLES)).map(({ key }) => key);
   if (isWarningQuestion(note.questionKey)) signs.push(`question:${note.questionKey}`);
   if (statesMedicalLimit(tokens)) signs.push('cue:medical');
   if (note.category === 'fears') signs.push('category:fears');
@@ -51,11 +37,7 @@ function listWarningSigns(note: ReadableNote, personName: string): string[] {
 }
 
 /** Whether an edit adds a warning cue, a link to a warning question or the fears category. */
-export function hasNewWarning(
-  before: ReadableNote,
-  after: ReadableNote,
-  personName: string,
-): boolean {
-  const previousSigns = listWarningSigns(before, personName);
-  return listWarningSigns(after, personName).some((sign) => !previousSigns.includes(sign));
+export function hasNewWarning(before: ReadableNote, after: ReadableNote, name: string): boolean {
+  const previousSigns = listWarningSigns(before, name);
+  return listWarningSigns(after, name).some((sign) => !previousSigns.includes(sign));
 }

@@ -1,22 +1,15 @@
 import { QUESTION_CATEGORY, type Category, type QuestionKey } from '../questions';
-import { isHeading, isNonAnswer, statesSize } from './headings';
-import { isEdible, isWork, type Topic } from './kinds';
-import {
-  getAffirmedTokens,
-  LIKING_ROLES,
-  NEGATIVE_ROLES,
-  WARNING_ROLES,
-  type ParsedNote,
-} from './parse';
-import type { Phrase } from './phrases';
+import { isEdible, isWork } from './kinds';
+import { isHeading, isNonAnswer } from './parsing/headings';
+import { getAffirmedTokens, type ParsedNote } from './parsing/parse';
+import { hasTopic, type Phrase } from './subjects/phrases';
 import type { MeaningChoice } from './types';
 import { hasTag } from './words/concepts';
-import { getText, hasRole, includesRole, type Role, type Token } from './words/tokens';
+import { hasRole, includesRole, LIKING_ROLES, POSITIVE_ROLES, WARNING_ROLES } from './words/roles';
+import { getText, type Role, type Token } from './words/tokens';
 
-export interface RuleInput extends ParsedNote {
+interface RuleInput extends ParsedNote {
   category: Category;
-  /** The linked question, or the one that the title restates. */
-  question: QuestionKey | null;
   /** The suggested subject. */
   phrase: Phrase | undefined;
 }
@@ -27,175 +20,120 @@ interface Rule {
   matches: (input: RuleInput) => boolean;
 }
 
-const OBJECTION_ROLES: readonly Role[] = [
-  ...NEGATIVE_ROLES,
-  'doubt',
-  'medical',
-  'nonAnswer',
-  'contrast',
-  'person',
-  'allowance',
-  'size',
-];
-const OBJECT_TOPICS: readonly (Topic | undefined)[] = ['gift', 'goods', 'plant', 'book'];
-/** Listed without a cue, these are as likely to be a fear, a dislike or a wish as a liking. */
-const AMBIGUOUS_TOPICS: readonly (Topic | undefined)[] = [
-  'phobia',
-  'ingredient',
-  'goods',
-  undefined,
-];
+const DOUBT_ROLES: Role[] = ['doubt', 'medical', 'nonAnswer', 'contrast', 'person', 'allowance'];
+const OBJECTION_ROLES: Role[] = [...WARNING_ROLES, ...DOUBT_ROLES, 'negation', 'size'];
 const MAX_UNKNOWN_WORD_COUNT = 2;
 const MAX_PLAIN_WORD_COUNT = 9;
 
 export const isWarningQuestion = (question: QuestionKey | null): boolean =>
   question === 'allergies' || question === 'disliked_food' || question === 'biggest_fear';
 
-const isFactQuestion = (question: QuestionKey | null): boolean =>
-  question !== null &&
-  (question === 'sleep_time' || ['sizes', 'dates'].includes(QUESTION_CATEGORY[question]));
-
 export const statesMedicalLimit = (tokens: readonly Token[]): boolean =>
   includesRole(tokens, ['medical']) && includesRole(tokens, ['negation', 'limit']);
 
-const countUnknownWords = (tokens: readonly Token[]): number =>
-  tokens.filter(({ role }) => role === 'unknown').length;
-
-/** Whether any word speaks against a liking. The "no" of "iced latte, no sugar" does not. */
-function hasObjection(
-  { title, tokens, phrase, question }: RuleInput,
-  ignored: readonly Token[] = [],
-): boolean {
+/** The words that speak against a liking. The "no" of "iced latte, no sugar" does not. */
+function findObjections({ title, tokens, phrase, question }: RuleInput): Token[] {
   const headIndex = phrase?.head && isEdible(phrase.topic) ? tokens.indexOf(phrase.head) : Infinity;
-  return tokens.some((token, index) => {
+  return tokens.filter((token, index) => {
     const isOrder = question === 'coffee_sweetness' || index > headIndex;
-    const isOmission =
-      token.role === 'negation' && isOrder && hasTag(tokens[index + 1], 'omissible');
-    const isPartOfQuestion = question !== null && token.role === 'doubt' && title.includes(token);
-    return (
-      hasRole(token, OBJECTION_ROLES) &&
-      !isOmission &&
-      !isPartOfQuestion &&
-      !ignored.includes(token)
-    );
+    if (token.role === 'negation') return !(isOrder && hasTag(tokens[index + 1], 'omissible'));
+    if (token.role === 'doubt') return !(question && title.includes(token));
+    return hasRole(token, OBJECTION_ROLES);
   });
 }
 
-const isAnsweredFavourite = ({ question, title, phrase }: RuleInput): boolean =>
+const isUnopposed = (input: RuleInput): boolean => findObjections(input).length === 0;
+
+const hasNothingToAvoid = ({ question, title, value }: RuleInput): boolean =>
+  isWarningQuestion(question) && isHeading(title) && isNonAnswer(value);
+
+const answersFactQuestion = ({ question }: RuleInput): boolean =>
+  question !== null &&
+  (question === 'sleep_time' || ['sizes', 'dates'].includes(QUESTION_CATEGORY[question]));
+
+const hasWarningTitle = ({ title }: RuleInput): boolean =>
+  (includesRole(title, WARNING_ROLES) ||
+    (title[0]?.role === 'negation' && includesRole(title, ['thing']))) &&
+  !includesRole(title, [...LIKING_ROLES, 'when', 'person']);
+
+const answersFavourite = ({ question, title, phrase }: RuleInput): boolean =>
   phrase !== undefined &&
   (question !== null ||
     (isHeading(title) && includesRole(title, ['favourite']) && includesRole(title, ['label'])));
 
-/** Tobacco and the like, or alcohol as an answer to a bad mood. */
-export const isVice = ({
-  phrase,
-  question,
-  tokens,
-}: Pick<RuleInput, 'phrase' | 'question' | 'tokens'>): boolean =>
-  phrase?.topic === 'vice' ||
-  (phrase?.topic === 'alcohol' && (question === 'stress_wish' || includesRole(tokens, ['mood'])));
+/** A work's title can hold any cue, as in "Don't Stop Me Now", so only a remark about her counts. */
+const isFavouriteWork = (input: RuleInput): boolean =>
+  answersFavourite(input) &&
+  isWork(input.phrase?.topic) &&
+  !hasRole(input.value[0], ['dislike']) &&
+  !input.value.some(({ key }) => key === 'she' || key === 'her') &&
+  findObjections(input).every((token) => input.phrase?.tokens.includes(token));
 
-export const isClothingSize = (parsed: ParsedNote): boolean =>
-  statesSize(parsed) &&
-  (includesRole(parsed.title, ['size']) || parsed.title.some((token) => hasTag(token, 'sized')));
+const isFavourite = (input: RuleInput): boolean => answersFavourite(input) && isUnopposed(input);
+
+const statesAllergy = ({ tokens }: RuleInput): boolean =>
+  includesRole(tokens, ['allergy']) && !includesRole(tokens, [...POSITIVE_ROLES, 'person']);
+
+function statesWish({ titleClauses, valueClauses, tokens, phrase }: RuleInput): boolean {
+  const affirmed = [...titleClauses, ...valueClauses].flatMap(getAffirmedTokens);
+  const isObject = hasTopic(phrase, ['gift', 'goods', 'plant', 'book']);
+  return (
+    includesRole(affirmed, isObject ? ['wish', 'want'] : ['wish']) &&
+    (includesRole(titleClauses.flat(), ['wish']) || !isEdible(phrase?.topic)) &&
+    !includesRole(tokens, [...WARNING_ROLES, 'self', 'mood'])
+  );
+}
+
+const isLongStory = ({ tokens }: RuleInput): boolean =>
+  tokens.filter((token) => !hasRole(token, ['pause', 'stop'])).length > MAX_PLAIN_WORD_COUNT;
+
+const hasFewUnknownWords = (tokens: readonly Token[]): boolean =>
+  tokens.filter(({ role }) => role === 'unknown').length <= MAX_UNKNOWN_WORD_COUNT;
+
+/** A complaint beside a costly object is often the reason for a gift: "new pillow: neck pain". */
+const statesWarning = ({ tokens, phrase }: RuleInput): boolean =>
+  (includesRole(tokens, WARNING_ROLES) || statesMedicalLimit(tokens)) &&
+  !includesRole(tokens, [...POSITIVE_ROLES, 'person']) &&
+  hasFewUnknownWords(tokens) &&
+  phrase?.topic !== 'goods';
+
+const statesLiking = (input: RuleInput): boolean =>
+  includesRole(input.tokens, LIKING_ROLES) &&
+  (input.phrase?.topic !== undefined || /^[A-Z]/.test(getText(input.phrase?.tokens ?? []))) &&
+  hasFewUnknownWords(input.tokens) &&
+  isUnopposed(input);
+
+/** With no cue, the note may only name and describe. A time or a remark can mean anything. */
+const isListedThing = (input: RuleInput): boolean =>
+  input.phrase?.topic !== undefined &&
+  !hasTopic(input.phrase, ['phobia', 'ingredient', 'goods']) &&
+  includesRole(input.phrase.tokens, ['thing']) &&
+  !includesRole(input.tokens, ['unknown', 'self', 'bodyPart']) &&
+  !includesRole(input.value, ['mood', 'time', 'when']) &&
+  (isHeading(input.title) || !includesRole(input.value, ['filler'])) &&
+  (isEdible(input.phrase.topic) || !includesRole(input.value, ['number'])) &&
+  isUnopposed(input);
 
 /** The first rule that matches decides. A null meaning leaves the choice to the user. */
 export const RULES = [
-  {
-    name: 'nothing-to-avoid',
-    meaning: 'fact',
-    matches: (input) =>
-      isWarningQuestion(input.question) && isHeading(input.title) && isNonAnswer(input),
-  },
+  { name: 'nothing-to-avoid', meaning: 'fact', matches: hasNothingToAvoid },
   {
     name: 'warning-question',
     meaning: 'avoid',
     matches: ({ question }) => isWarningQuestion(question),
   },
   { name: 'fears-category', meaning: 'avoid', matches: ({ category }) => category === 'fears' },
-  { name: 'fact-question', meaning: 'fact', matches: ({ question }) => isFactQuestion(question) },
+  { name: 'fact-question', meaning: 'fact', matches: answersFactQuestion },
   { name: 'sizes-category', meaning: 'fact', matches: ({ category }) => category === 'sizes' },
-  {
-    name: 'warning-title',
-    meaning: 'avoid',
-    matches: ({ title }) =>
-      (includesRole(title, WARNING_ROLES) ||
-        (title[0]?.role === 'negation' && includesRole(title, ['thing']))) &&
-      !includesRole(title, [...LIKING_ROLES, 'when']),
-  },
-  { name: 'non-answer', meaning: null, matches: isNonAnswer },
-  {
-    name: 'wish-title',
-    meaning: 'gift',
-    matches: ({ title }) => isHeading(title) && includesRole(title, ['wish']),
-  },
-  {
-    // A title can hold any cue, as in "Don't Stop Me Now", so only a remark about her counts.
-    name: 'favourite-work',
-    meaning: 'like',
-    matches: (input) =>
-      isAnsweredFavourite(input) &&
-      isWork(input.phrase?.topic) &&
-      !hasRole(input.value[0], ['dislike', 'allergy']) &&
-      !input.value.some(({ key }) => key === 'she' || key === 'her') &&
-      !hasObjection(input, input.phrase?.tokens),
-  },
-  { name: 'vice', meaning: null, matches: isVice },
-  {
-    name: 'favourite-answer',
-    meaning: 'like',
-    matches: (input) => isAnsweredFavourite(input) && !hasObjection(input),
-  },
-  {
-    name: 'warning-cue',
-    meaning: 'avoid',
-    matches: ({ tokens }) =>
-      (includesRole(tokens, WARNING_ROLES) || statesMedicalLimit(tokens)) &&
-      !includesRole(tokens, [...LIKING_ROLES, 'wish', 'want']),
-  },
-  {
-    name: 'wish-cue',
-    meaning: 'gift',
-    matches: ({ titleClauses, valueClauses, tokens, phrase }) => {
-      const affirmed = [...titleClauses, ...valueClauses].flatMap(getAffirmedTokens);
-      const wantsObject = includesRole(affirmed, ['want']) && OBJECT_TOPICS.includes(phrase?.topic);
-      return (
-        (wantsObject || (includesRole(affirmed, ['wish']) && !isEdible(phrase?.head?.topic))) &&
-        !includesRole(tokens, [...WARNING_ROLES, 'self', 'mood'])
-      );
-    },
-  },
-  { name: 'clothing-size', meaning: 'fact', matches: isClothingSize },
-  {
-    name: 'long-story',
-    meaning: null,
-    matches: ({ tokens }) =>
-      tokens.filter((token) => !hasRole(token, ['pause', 'stop'])).length > MAX_PLAIN_WORD_COUNT,
-  },
-  {
-    name: 'liking-cue',
-    meaning: 'like',
-    matches: (input) =>
-      includesRole(input.tokens, LIKING_ROLES) &&
-      (input.phrase?.topic !== undefined || /^[A-Z]/.test(getText(input.phrase?.tokens ?? []))) &&
-      countUnknownWords(input.tokens) <= MAX_UNKNOWN_WORD_COUNT &&
-      !hasObjection(input),
-  },
-  {
-    // With no cue, the note may only name and describe. A time or a remark can mean anything.
-    name: 'listed-thing',
-    meaning: 'like',
-    matches: (input) =>
-      input.phrase !== undefined &&
-      includesRole(input.phrase.tokens, ['thing']) &&
-      !AMBIGUOUS_TOPICS.includes(input.phrase.topic) &&
-      !includesRole(input.tokens, ['unknown', 'self', 'bodyPart']) &&
-      !includesRole(input.value, ['mood', 'time', 'when']) &&
-      (isHeading(input.title) || !includesRole(input.value, ['filler'])) &&
-      (isEdible(input.phrase.topic) || !includesRole(input.value, ['number'])) &&
-      !hasObjection(input),
-  },
+  { name: 'warning-title', meaning: 'avoid', matches: hasWarningTitle },
+  { name: 'non-answer', meaning: null, matches: ({ value }) => isNonAnswer(value) },
+  { name: 'vice', meaning: null, matches: ({ phrase }) => phrase?.topic === 'vice' },
+  { name: 'favourite-work', meaning: 'like', matches: isFavouriteWork },
+  { name: 'favourite-answer', meaning: 'like', matches: isFavourite },
+  { name: 'allergy-cue', meaning: 'avoid', matches: statesAllergy },
+  { name: 'wish-cue', meaning: 'gift', matches: statesWish },
+  { name: 'long-story', meaning: null, matches: isLongStory },
+  { name: 'warning-cue', meaning: 'avoid', matches: statesWarning },
+  { name: 'liking-cue', meaning: 'like', matches: statesLiking },
+  { name: 'listed-thing', meaning: 'like', matches: isListedThing },
 ] as const satisfies readonly Rule[];
-
-/** `unclear` is the result when no rule matches. */
-export type RuleName = (typeof RULES)[number]['name'] | 'unclear';

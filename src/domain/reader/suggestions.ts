@@ -1,20 +1,21 @@
 import { QUESTION_CATEGORY, type Category, type QuestionKey } from '../questions';
-import { rankPhrases } from './candidates';
-import { findTitleQuestion } from './headings';
 import { isEdible, TOPIC_KINDS, type SubjectKind } from './kinds';
-import { LIKING_ROLES, parseNote } from './parse';
-import { isClothingSize } from './rules';
+import { findTitleQuestion, statesSize } from './parsing/headings';
+import { parseNote, type ParsedNote } from './parsing/parse';
+import { rankPhrases } from './subjects/candidates';
 import type { ReadableNote } from './types';
 import { hasTag } from './words/concepts';
-import { includesRole } from './words/tokens';
+import { includesRole, LIKING_ROLES } from './words/roles';
 
 const HABIT_KINDS: readonly SubjectKind[] = ['activity', 'gesture', 'rest'];
 
+const isClothingSize = ({ title, tokens }: ParsedNote): boolean =>
+  statesSize(tokens) && title.some((token) => token.role === 'size' || hasTag(token, 'sized'));
+
 /** The question that the note seems to answer. The editor offers the link and never sets it. */
 export function suggestQuestion(note: ReadableNote, personName: string): QuestionKey | null {
-  const parsed = parseNote(note, personName);
-  const { tokens } = parsed;
-  const titleQuestion = findTitleQuestion(parsed);
+  const { title, tokens } = parseNote(note, personName);
+  const titleQuestion = findTitleQuestion(title, tokens);
   if (titleQuestion) return titleQuestion;
   if (includesRole(tokens, ['allergy'])) return 'allergies';
   if (includesRole(tokens, LIKING_ROLES)) return null;

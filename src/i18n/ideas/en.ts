@@ -14,7 +14,6 @@ function adaptSubject(subject: Subject): Subject {
 export const en: IdeaWording = {
   actions,
   fallback: 'Do something small for {name} with this in mind: {subject}',
-  withoutNote: 'Something small for {name}',
   kindLabels: {
     dish: 'Dish',
     treat: 'Snack or sweet',

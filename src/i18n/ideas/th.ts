@@ -25,7 +25,6 @@ function adaptSubject(subject: Subject): Subject {
 export const th: IdeaWording = {
   actions,
   fallback: 'สัปดาห์นี้ทำอะไรเล็ก ๆ ให้{name} จากที่จดไว้ว่า{subject}',
-  withoutNote: 'เรื่องเล็ก ๆ เพื่อ{name}',
   kindLabels: {
     dish: 'อาหาร',
     treat: 'ขนมหรือผลไม้',

@@ -1,5 +1,5 @@
 import { SUBJECT_KINDS, TOPIC_KINDS } from '../../../src/domain/reader/kinds';
-import { fill } from '../../../src/i18n/fill';
+import { fillTemplate } from '../../../src/i18n/fill';
 import { getIdeaWording } from '../../../src/i18n/ideas/wording';
 import {
   convertRow,
@@ -45,7 +45,7 @@ test.each([
 });
 
 test('Thai has a space after a percentage', () => {
-  expect(fill('หวาน%{level}ให้แม่', { level: '25%' })).toBe('หวาน 25% ให้แม่');
+  expect(fillTemplate('หวาน%{level}ให้แม่', { level: '25%' })).toBe('หวาน 25% ให้แม่');
 });
 
 test.each(['mother', 'sister', 'friend', 'other'])(

@@ -1,7 +1,8 @@
 import { isEdible, type Topic } from '../kinds';
-import { memoize } from '../memoize';
+import { memoizeByKey } from '../memoize';
 import { findWord } from './lexicon';
-import { hasRole, tokenize, type Token } from './tokens';
+import { hasRole } from './roles';
+import { tokenize, type Token } from './tokens';
 
 /** The group that every thing of a topic belongs to. */
 export const TOPIC_GROUPS: Partial<Record<Topic, string>> = {
@@ -19,9 +20,11 @@ export const TOPIC_GROUPS: Partial<Record<Topic, string>> = {
 export const getConcept = (token: Token): string => token.word?.synonym ?? token.key;
 
 /** Whether the word or its synonym is listed directly in `group`. */
-export const hasTag = (token: Token | undefined, group: string): boolean =>
-  token !== undefined &&
-  [token.word, findWord(getConcept(token))].some((word) => word?.groups.includes(group));
+export function hasTag(token: Token | undefined, group: string): boolean {
+  if (!token?.word) return false;
+  const { groups, synonym } = token.word;
+  return groups.includes(group) || Boolean(synonym && findWord(synonym)?.groups.includes(group));
+}
 
 /** A word's listed parents, or else the words inside it: the mango in "mango sticky rice". */
 function getPartKeys(key: string): string[] {
@@ -36,7 +39,7 @@ function getPartKeys(key: string): string[] {
 }
 
 /** Everything that a word names, contains or belongs to: a latte is coffee, caffeine and dairy. */
-export const getImpliedConcepts = memoize((key): string[] => {
+export const getImpliedConcepts = memoizeByKey((key): string[] => {
   const concepts = new Set([key]);
   // A set's iterator also visits the values that are added during the loop.
   for (const concept of concepts) {
@@ -50,5 +53,9 @@ export const getImpliedConcepts = memoize((key): string[] => {
   return [...concepts];
 });
 
-export const implies = (token: Token, concept: string): boolean =>
-  getImpliedConcepts(token.key).includes(concept);
+/** Whether `token` is a narrower word than `general`, as cheesecake is than cake. */
+export const isVarietyOf = (token: Token | undefined, general: Token | undefined): boolean =>
+  token !== undefined &&
+  general !== undefined &&
+  getConcept(token) !== getConcept(general) &&
+  getImpliedConcepts(token.key).includes(getConcept(general));

@@ -60,7 +60,7 @@ export const CONDITION_GROUPS: Readonly<Record<string, WordList>> = {
   vegan: 'meat, sealife, gelatin, dairy, egg, honey, pastry, doughnut, leather, wool',
 };
 
-const MEATS = 'meat, red meat, beef, pork, poultry, chicken';
+export const MEATS = 'meat, red meat, beef, pork, poultry, chicken';
 const DAIRY = 'dairy, cheese, cream, butter';
 
 /** The concepts that a liking lacks when it is described by the key: "gluten-free brownies". */

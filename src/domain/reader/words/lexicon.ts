@@ -1,5 +1,5 @@
 import type { Topic } from '../kinds';
-import { memoize } from '../memoize';
+import { memoizeByKey } from '../memoize';
 import * as en from './en';
 import {
   expandEntry,
@@ -76,15 +76,13 @@ function getSources(): Source[] {
 }
 
 /** The first two letters, which are the same in a list's spelling and in its key. */
-function getBucketId(text: string): string {
-  const id = text.slice(0, 2).toLowerCase();
-  return id[1] === ' ' ? id.charAt(0) + text.charAt(2).toLowerCase() : id;
-}
+const getBucketId = (text: string): string =>
+  text[1] === ' ' ? text.charAt(0) + text.charAt(2) : text.slice(0, 2);
 
 function buildIndex(): Map<string, Entry[]> {
   const entriesByBucket = new Map<string, Entry[]>();
   const addEntry = (entry: Entry): void => {
-    const id = getBucketId(entry.text);
+    const id = getBucketId(entry.text).toLowerCase();
     const entries = entriesByBucket.get(id);
     if (entries) entries.push(entry);
     else entriesByBucket.set(id, [entry]);
@@ -101,47 +99,38 @@ function buildIndex(): Map<string, Entry[]> {
   return entriesByBucket;
 }
 
-const getConceptKey = memoize(getKey);
+const getConceptKey = memoizeByKey(getKey);
 
-function addWord(bucket: Bucket, phrase: string, { prefix, source }: Entry): void {
+function addWords({ words, partialKeys }: Bucket, { text, prefix, source }: Entry): void {
   const { role, topic, group, condition } = source;
-  const [spelling = '', target = ''] = phrase.split(/[=<]/);
-  const key = getKey(spelling);
-  const synonym = phrase.includes('=') ? getConceptKey(target) : condition;
-  const parents = phrase.includes('<')
-    ? target.split('+').map((parent) => getConceptKey(parent))
-    : undefined;
-  const word = bucket.words.get(key) ?? {
-    spelling,
-    role,
-    topic,
-    prefix,
-    synonym,
-    parents,
-    groups: [],
-  };
-  bucket.words.set(key, word);
-  if (group) word.groups.push(getConceptKey(group));
-  for (let end = key.indexOf(' '); end > 0; end = key.indexOf(' ', end + 1)) {
-    bucket.partialKeys.add(key.slice(0, end));
+  const [definition = '', synonymName] = text.split('=');
+  const [spellings = '', parentNames] = definition.split('<');
+  const synonym = synonymName ? getConceptKey(synonymName) : condition;
+  const parents = parentNames?.split('+').map(getConceptKey);
+  for (const spelling of expandEntry(spellings)) {
+    const key = getKey(spelling);
+    const word = words.get(key) ?? { spelling, role, topic, prefix, synonym, parents, groups: [] };
+    words.set(key, word);
+    if (group) word.groups.push(getConceptKey(group));
+    for (let end = key.indexOf(' '); end > 0; end = key.indexOf(' ', end + 1)) {
+      partialKeys.add(key.slice(0, end));
+    }
   }
 }
 
 let index: Map<string, Entry[]> | undefined;
 
 /** Computing keys is the costly step, so it is done per bucket and on first use. */
-const getBucket = memoize((id): Bucket => {
+const loadBucket = memoizeByKey((id): Bucket => {
   index ??= buildIndex();
   const bucket: Bucket = { words: new Map(), partialKeys: new Set() };
-  for (const entry of index.get(id) ?? []) {
-    for (const phrase of expandEntry(entry.text)) addWord(bucket, phrase, entry);
-  }
+  for (const entry of index.get(id) ?? []) addWords(bucket, entry);
   return bucket;
 });
 
-export const findWord = (key: string): Word | undefined =>
-  getBucket(getBucketId(key)).words.get(key);
+export const getBucket = (key: string): Bucket => loadBucket(getBucketId(key));
 
-/** Whether a longer word can start with `key`. One letter is too short to select a bucket. */
-export const isPartialKey = (key: string): boolean =>
-  key.length === 1 || getBucket(getBucketId(key)).partialKeys.has(key);
+export const findWord = (key: string): Word | undefined => getBucket(key).words.get(key);
+
+/** The concepts that a row of a table such as `CONDITION_GROUPS` names. */
+export const getListKeys = memoizeByKey((list): string[] => splitEntries(list).map(getConceptKey));

@@ -1,11 +1,12 @@
 import type { QuestionKey } from '../../questions';
-import type { WordList } from './lists';
+import { expandList, type WordList } from './lists';
+import { getKey } from './units';
 
 const FAVOURITE = '(favourite|favorite|fav|fave|best)';
 const THAI_FAVOURITE = '(โปรด|สุดโปรด|ที่ชอบ|ที่ชอบที่สุด|ในดวงใจ)';
 
 /** Whole titles that restate a question. They include the editor's title chips. */
-export const QUESTION_TITLES: Partial<Record<QuestionKey, WordList>> = {
+const QUESTION_TITLES: Partial<Record<QuestionKey, WordList>> = {
   allergies: 'allergies, allergic, allergic to, food allergies, (|ของที่|อาหารที่|สิ่งที่)แพ้, แพ้อาหาร',
   favourite_food: `
     ${FAVOURITE} (dish|food|meal|dinner), (เมนู|อาหาร|กับข้าว|จาน|ของกิน)${THAI_FAVOURITE}, ของโปรด`,
@@ -29,3 +30,14 @@ export const QUESTION_TITLES: Partial<Record<QuestionKey, WordList>> = {
     dream (trip|holiday|vacation|destination), (ทริป|ที่เที่ยว|ประเทศ)ในฝัน, (ที่|ประเทศ)ที่อยากไป`,
   biggest_fear: '(biggest|worst|greatest) fear, most (afraid|scared) of, (|สิ่งที่)กลัวที่สุด',
 };
+
+let questionsByTitle: Map<string, QuestionKey> | undefined;
+
+export function findQuestionByTitle(titleKey: string): QuestionKey | undefined {
+  questionsByTitle ??= new Map(
+    Object.entries(QUESTION_TITLES).flatMap(([question, list]) =>
+      expandList(list).map((title) => [getKey(title), question as QuestionKey] as const),
+    ),
+  );
+  return questionsByTitle.get(titleKey);
+}

@@ -1,5 +1,5 @@
 import type { Topic } from '../kinds';
-import { findWord, isPartialKey, type ListedRole, type Word } from './lexicon';
+import { getBucket, type ListedRole, type Word } from './lexicon';
 import { isThai, joinKeys, splitUnits, startsWithLetter, type Unit } from './units';
 
 /** A `pause` ends a clause, and a `stop` also ends the sentence. */
@@ -26,23 +26,17 @@ const LONE_CONSONANT = /^[ก-ฮ]$/;
 const MISSPELT_ALLERGY = /^al+[eu]r?[gj][eiy]|^al+re?g|^intol|^anaph/;
 const SHORT_WORD_LENGTH = 3;
 
-export const hasRole = (token: Token | undefined, roles: readonly Role[]): boolean =>
-  token !== undefined && roles.includes(token.role);
-
-export const includesRole = (tokens: readonly Token[], roles: readonly Role[]): boolean =>
-  tokens.some((token) => roles.includes(token.role));
-
-/** The tokens before the first one that has one of `roles`. */
-export function takeUntil(tokens: readonly Token[], roles: readonly Role[]): Token[] {
-  const endIndex = tokens.findIndex((token) => roles.includes(token.role));
-  return tokens.slice(0, endIndex < 0 ? undefined : endIndex);
-}
-
 /** The user's own text, from the first token to the last. */
 export function getText(tokens: readonly Token[]): string {
   const [first] = tokens;
   return first ? first.source.slice(first.start, tokens.at(-1)?.end) : '';
 }
+
+/** Whether the user gave a capital to a common noun. */
+export const isCapitalized = (token: Token | undefined): boolean =>
+  token?.word !== undefined &&
+  /^[a-z]/.test(token.word.spelling) &&
+  /^[A-Z]/.test(getText([token]));
 
 /** A listed word costs 1. A leftover consonant is the surest sign of a wrong split. */
 const getUnknownCost = (key: string): number => (LONE_CONSONANT.test(key) ? 3 : 2);
@@ -59,9 +53,11 @@ function findCheapestSteps(units: readonly Unit[], excludedKey: string | undefin
     };
     for (let to = from + 1; to <= units.length; to++) {
       const cost = 1 + (steps[to]?.cost ?? 0);
-      const word = key === excludedKey ? undefined : findWord(key);
+      const { words, partialKeys } = getBucket(key);
+      const word = key === excludedKey ? undefined : words.get(key);
       if (word && cost <= best.cost) best = { key, word, unitCount: to - from, cost };
-      if (!isPartialKey(key)) break;
+      // One letter is too short to select the bucket of the words that start with it.
+      if (key.length > 1 && !partialKeys.has(key)) break;
       key += ` ${units[to]?.key}`;
     }
     steps[from] = best;
@@ -134,6 +130,7 @@ export function tokenize(source: string, excludedKey?: string): Token[] {
     const role = word?.role ?? getUnlistedRole(key);
     tokens.push({ key, start, end, role, source, topic: word?.topic, word });
   }
+  if (!tokens.some(({ role, key }) => role === 'unknown' && isThai(key))) return tokens;
   // Unknown runs merge first, so that only a consonant with no unknown neighbour counts as lone.
   return [areBothUnknown, isEitherUnknown, areBothUnknown].reduce(mergeThaiFragments, tokens);
 }

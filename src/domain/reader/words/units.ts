@@ -1,5 +1,5 @@
 import { normalizeText } from '../../text';
-import { memoize } from '../memoize';
+import { memoizeByKey } from '../memoize';
 
 /** The smallest piece of text that a word never starts or ends inside. */
 export interface Unit {
@@ -27,15 +27,16 @@ const UNIT_PATTERNS = [
   '\\n|[^\\s\\-\\u200B-\\u200F\\u2060\\uFE0F]',
 ];
 
-const getUnitPattern = memoize((flags) => new RegExp(UNIT_PATTERNS.join('|'), flags));
-const getLetterPattern = memoize((flags) => new RegExp(`^(?:[ก-ฮเ-ไ]|${LETTER})`, flags));
+const getUnitPattern = memoizeByKey((flags) => new RegExp(UNIT_PATTERNS.join('|'), flags));
+const getLetterPattern = memoizeByKey((flags) => new RegExp(`^(?:[ก-ฮเ-ไ]|${LETTER})`, flags));
 
-export const isThai = (text: string): boolean => /^[ก-๛]/.test(text);
+export const isThai = (text: string): boolean => text >= 'ก' && text <= '๛';
 
 export const startsWithLetter = (text: string): boolean => getLetterPattern('i').test(text);
 
 /** These mean something else without their s. */
 const UNSTEMMED_WORDS = [
+  'tablets',
   'gives',
   'likes',
   'keeps',
@@ -49,7 +50,6 @@ const UNSTEMMED_WORDS = [
   'weights',
   'cards',
   'truffles',
-  ,
   'shorts',
   'watches',
   'lambs',
@@ -59,18 +59,19 @@ const UNSTEMMED_WORDS = [
 
 /** The stem need not be a word, as long as it is the same for "cookie" and "cookies". */
 function stemPlural(word: string): string {
-  if (!/...[se]$/.test(word) || UNSTEMMED_WORDS.includes(word)) return word;
+  const canHaveSuffix = word.length > 3 && (word.endsWith('s') || word.endsWith('e'));
+  if (!canHaveSuffix || UNSTEMMED_WORDS.includes(word)) return word;
   return word
     .replace(/([^su])s$/, '$1')
     .replace(/(..)ie$/, '$1y')
     .replace(/(ch|sh|ss|x|..o)e$/, '$1');
 }
 
-const normalizeUnit = memoize((text): string => {
+const normalizeUnit = memoizeByKey((text): string => {
   const unstretched = text.replace(/(\D)\1{2,}/g, '$1');
   if (isThai(text)) {
     const corrected = unstretched.replace('เเ', 'แ').replace(/[ ๆ]/g, '').replace('าา', 'า');
-    // `comparable` decomposes sara am, but a key must start with the letters of its spelling.
+    // `normalizeText` decomposes sara am, but a key must start with the letters of its spelling.
     return normalizeText(corrected).replace('\u0E4Dา', 'ำ');
   }
   if (!startsWithLetter(text)) return text;
@@ -90,4 +91,10 @@ export function splitUnits(text: string): Unit[] {
 export const joinKeys = (units: readonly Unit[]): string => units.map(({ key }) => key).join(' ');
 
 /** The same for every way of writing a phrase. */
-export const getKey = (phrase: string): string => joinKeys(splitUnits(phrase));
+export function getKey(phrase: string): string {
+  // Most list entries are plain English words, for which the unit pattern is needlessly slow.
+  const parts = /^[a-z]+(?: [a-z]+)*$/i.test(phrase)
+    ? phrase.split(' ')
+    : (phrase.match(getUnitPattern('gi')) ?? []);
+  return parts.map(normalizeUnit).join(' ');
+}

@@ -21,7 +21,7 @@ export const labels: TopicLists = {
   screen: `
     tv, series, programme, drama, channel, youtuber, Netflix, telly, soap opera, box set, boxset
     flick, tv show, show, a film, a movie`,
-  book: `author, writer, poem, poet, book series, a book, a novel`,
+  book: `author, writer, poem, poet, book series, a book, a novel, book genre`,
   gift: `accessory, keepsake, souvenir, stocking (filler|stuffer|idea), pressie, a gift, a present`,
   motif: `character`,
   animal: `breed, animal, pet`,

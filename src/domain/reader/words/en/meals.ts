@@ -109,7 +109,7 @@ export const meals: TopicLists = {
     sesame chicken<chicken+sesame+fried, a (Philly cheesesteak|cheesesteak)<beef+cheese+bread
     a reuben<corned beef+cheese+bread, a bacon (butty|bap|sarnie|roll)<bacon+bread
     (palak|saag) paneer<paneer+spinach, Yorkshire puds=yorkshire pudding
-    baba ghanoush=baba ganoush, chili con carne=chilli con carne, huevos=egg`,
+    baba ghanoush=baba ganoush, chili con carne=chilli con carne, huevos=egg, skewers`,
   ingredient: `
     (seafood|sea food)=sealife, shellfish, crustacean=shellfish, shrimp, (prawn|🦐)=shrimp, crab
     🦀=crab, crayfish, clam, cockle, squid, octopus, fish, salmon, tuna, cod, haddock, mackerel

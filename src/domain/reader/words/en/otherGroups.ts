@@ -1,7 +1,7 @@
 import type { GroupLists } from '../lists';
 
 export const otherGroups: GroupLists = {
-  flower: `pollen=flower, florist, blossom, sakura`,
+  flower: `pollen=flower, florist, blossom, sakura, (cut|fresh|real) flowers=flower`,
   lily: `stargazer, calla`,
   perfume: `
     candle, incense, diffuser, essential oils, bath bombs, wax melts, Yankee Candle
@@ -131,6 +131,8 @@ export const otherGroups: GroupLists = {
   protein: `
     chicken, turkey, duck, beef, pork, lamb, venison, fish, salmon, tuna, swordfish, shrimp, tofu
     halloumi, paneer, mushroom, cauliflower, bean, lentil, vegetable, falafel`,
-  performer: `band, singer, artist, musician, rapper, composer, album`,
+  depiction: `Lego, plushie, memes, videos, sticker, print, fake, artificial, origami`,
+  topping: `on, in, with`,
+  'about her': `she, shes, says, said, told, warned, her (cat|dog)`,
   bee: `beekeeping`,
 };

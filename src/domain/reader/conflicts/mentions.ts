@@ -1,0 +1,88 @@
+import { isEdible, isWork, TOPIC_KINDS, type Topic } from '../kinds';
+import { memoizeByRecord } from '../memoize';
+import { getAffirmedTokens, parseNote } from '../parsing/parse';
+import { getSubject, type Subject } from '../subject';
+import { hasTopic } from '../subjects/phrases';
+import type { ReadableNote } from '../types';
+import { getConcept, getImpliedConcepts, hasTag, TOPIC_GROUPS } from '../words/concepts';
+import { FREE_FROM_GROUPS, MEATS } from '../words/conditions';
+import { getListKeys } from '../words/lexicon';
+import { tokenize, type Token } from '../words/tokens';
+import { getKey, isThai } from '../words/units';
+
+/** What an idea would put in front of the person. */
+export interface Mentions {
+  concepts: ReadonlySet<string>;
+  /** The key of the subject, if it is the title of a work. */
+  workKey?: string;
+}
+
+function getConcepts(token: Token, index: number, clause: readonly Token[]): string[] {
+  if (!token.word) return [token.key];
+  const concepts = getImpliedConcepts(token.key);
+  // A chicken sausage has no pork. English puts the modifier first, and Thai puts it last.
+  const modifier = clause[isThai(token.key) ? index + 1 : index - 1];
+  const hasOwnProtein = hasTag(token, 'cut') && hasTag(modifier, 'protein');
+  return hasOwnProtein ? concepts.filter((each) => !getListKeys(MEATS).includes(each)) : concepts;
+}
+
+/** Leaves out what a description such as "gluten free" says is absent. */
+function collectConcepts(mentioned: readonly string[]): Set<string> {
+  const concepts = new Set(mentioned);
+  for (const description of Object.keys(FREE_FROM_GROUPS).filter((key) => concepts.has(key))) {
+    for (const absent of getListKeys(FREE_FROM_GROUPS[description] ?? '')) concepts.delete(absent);
+  }
+  return concepts;
+}
+
+export const getTextMentions = (text: string): Mentions => ({
+  concepts: collectConcepts(tokenize(text).flatMap(getConcepts)),
+});
+
+/** Watching tennis is no exercise, and Lego flowers have no pollen. */
+function findIndirectTopics(tokens: readonly Token[], { topic }: Subject): Topic[] {
+  if (topic !== 'other' && tokens.some((token) => hasTag(token, 'spectating')))
+    return ['activity', 'sport'];
+  const isDepiction = topic === 'motif' || tokens.some((token) => hasTag(token, 'depiction'));
+  return isDepiction ? ['animal', 'flower'] : [];
+}
+
+/** Whether a word tells what the subject involves. Nobody eats "Watermelon Sugar". */
+function isInvolved(token: Token, { text, topic, kind }: Subject, isFoodNote: boolean): boolean {
+  if (token.role === 'unknown') {
+    // Only a name counts, since any two remarks can share an unlisted word.
+    const word = token.source.slice(token.start, token.end);
+    return text.includes(word) || (token.start > 0 && /^[A-Z]/.test(word));
+  }
+  if (isEdible(token.topic) || hasTag(token, 'taste')) {
+    // A sweet sauce does not make a dessert of a dish.
+    if (kind === 'dish' && getConcept(token) === 'sugar') return false;
+    const isServed = token.topic === 'alcohol' || kind === 'place' || kind === 'gesture';
+    return !isWork(topic) && (isFoodNote || isServed);
+  }
+  if (!token.topic || TOPIC_KINDS[token.topic] === kind) return true;
+  return !isEdible(topic) && !isWork(topic);
+}
+
+export const getMentions = memoizeByRecord((note: ReadableNote, personName): Mentions => {
+  const { title, tokens, titleClauses, valueClauses } = parseNote(note, personName);
+  const subject = getSubject(note, personName);
+  const isFoodNote = note.category === 'food' || isEdible(subject.topic);
+  const indirectTopics = findIndirectTopics(subject.topic === 'sport' ? tokens : title, subject);
+  const getInvolvedConcepts = (token: Token, index: number, clause: Token[]): string[] => {
+    if (hasTopic(token, indirectTopics)) return [];
+    if (isInvolved(token, subject, isFoodNote)) return getConcepts(token, index, clause);
+    // A scent or a flavour brings none of its groups: jasmine tea has no pollen.
+    const isAroma =
+      subject.kind === 'gift' || (subject.kind === 'drink' && token.topic === 'flower');
+    return isAroma && token.role === 'thing' ? [getConcept(token)] : [];
+  };
+  const clauses = [...titleClauses, ...valueClauses].map(getAffirmedTokens);
+  if (note.subject) clauses.push(tokenize(note.subject));
+  const mentioned = clauses.flatMap((clause) => clause.flatMap(getInvolvedConcepts));
+  // An unlisted flower is still a flower, and "two sugars" is still coffee.
+  const group = subject.topic === 'coffeeOrder' ? 'coffee' : TOPIC_GROUPS[subject.topic];
+  if (group) mentioned.push(...getImpliedConcepts(group));
+  const workKey = isWork(subject.topic) ? getKey(subject.text) : undefined;
+  return { concepts: collectConcepts(mentioned), workKey };
+});
