@@ -106,8 +106,8 @@ const statesLiking = (input: RuleInput): boolean =>
 /** With no cue, the note may only name and describe. A time or a remark can mean anything. */
 const isListedThing = (input: RuleInput): boolean =>
   input.phrase?.topic !== undefined &&
-  !hasTopic(input.phrase, ['phobia', 'ingredient', 'goods']) &&
-  includesRole(input.phrase.tokens, ['thing']) &&
+  !hasTopic(input.phrase.head, ['phobia', 'ingredient', 'goods']) &&
+  input.phrase.tokens.some(({ role, topic }) => role === 'thing' && topic && topic !== 'food') &&
   !includesRole(input.tokens, ['unknown', 'self', 'bodyPart']) &&
   !includesRole(input.value, ['mood', 'time', 'when']) &&
   (isHeading(input.title) || !includesRole(input.value, ['filler'])) &&

@@ -52,7 +52,9 @@ describe.each([
 });
 
 test('every group that a condition rules out is a listed group or thing', () => {
-  const groupNames = [...en.groups, ...th.groups].flatMap(Object.keys);
+  const groupNames = [en, th]
+    .flatMap((lists) => [...lists.edibleGroups, ...lists.groups])
+    .flatMap(Object.keys);
   const ruledOut = Object.values(CONDITION_GROUPS).flatMap(splitEntries);
   expect(
     ruledOut.filter(

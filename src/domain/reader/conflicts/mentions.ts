@@ -60,8 +60,8 @@ function isInvolved(token: Token, { text, topic, kind }: Subject, isFoodNote: bo
     const isServed = token.topic === 'alcohol' || kind === 'place' || kind === 'gesture';
     return !isWork(topic) && (isFoodNote || isServed);
   }
-  if (!token.topic || TOPIC_KINDS[token.topic] === kind) return true;
-  return !isEdible(topic) && !isWork(topic);
+  if (!token.topic) return token.role !== 'thing' || !isEdible(topic);
+  return TOPIC_KINDS[token.topic] === kind || (!isEdible(topic) && !isWork(topic));
 }
 
 export const getMentions = memoizeByRecord((note: ReadableNote, personName): Mentions => {

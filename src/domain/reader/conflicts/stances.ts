@@ -27,6 +27,7 @@ function getStance(clause: readonly Token[]): Stance {
   // Thai also allows a thing with a bare ได้ after it.
   const endsWithCan = clause.at(-1)?.key === 'ได้' && hasRole(clause.at(-2), NOUN_ROLES);
   if (endsWithCan || includesRole(clause, ['allowance'])) return 'allows';
+  if (includesRole(clause, ['medical'])) return 'forbids';
   if (includesRole(clause, [...POSITIVE_ROLES, 'self'])) return 'praises';
   return isListItem(clause) ? 'lists' : 'narrates';
 }

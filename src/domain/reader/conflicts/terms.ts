@@ -108,7 +108,8 @@ export function findConditionTerms({ title, titleClauses, valueClauses }: Parsed
     !title.some(({ topic }) => topic && topic !== 'activity');
   const groupLists = tokens.map((token) => {
     // In a warning, "gluten free" states a diet.
-    if (token.word?.role === 'quality') return FREE_FROM_GROUPS[getConcept(token)];
+    if (token.word?.role === 'quality' && !isThai(token.key))
+      return FREE_FROM_GROUPS[getConcept(token)];
     const isInjury = token.role === 'bodyPart' && (canStateInjury || title.includes(token));
     return isInjury || token.word?.role === 'condition' ? CONDITION_GROUPS[getConcept(token)] : '';
   });

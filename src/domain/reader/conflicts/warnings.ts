@@ -39,6 +39,9 @@ export interface Warning {
 /** Lets a sorted liking skip tokenising, which is most of the cost of checking a notebook. */
 const ALLERGY_HINT = /al+erg|intoleran|anaphyla|epi ?pen|แพ้/i;
 
+const getNegatedTokens = (clause: Token[]): Token[] =>
+  clause.slice(getAffirmedTokens(clause).length);
+
 /** True of "her sister is coeliac", but not of "her sister says she is coeliac". */
 function isAboutOtherPerson({ tokens, titleClauses, valueClauses }: ParsedNote): boolean {
   const person = takeUntil(tokens, HEALTH_ROLES).findLast(({ role }) => role === 'person');
@@ -62,7 +65,7 @@ export const isHealthNote = memoizeByRecord((note: ReadableNote, personName): bo
 
 /** The clauses that name what to avoid, and those that exempt something. */
 function selectClauses(
-  { title, value, question }: ParsedNote,
+  { title, value, tokens, question }: ParsedNote,
   isHealth: boolean,
 ): Record<'avoided' | 'allowed', Token[][]> {
   const [inTitle, inValue] = [groupByStance(title), groupByStance(value)];
@@ -71,10 +74,15 @@ function selectClauses(
   const isComfort = ({ topic }: Token): boolean =>
     topic === 'gesture' || topic === 'rest' || (isFear && isEdible(topic));
   // Under a title that says what the note is about, a story adds nothing.
-  const hasNamedTitle = title.some(isTermWord) || includesRole(title, ['condition', 'bodyPart']);
+  const hasNamedTitle =
+    title.some(isTermWord) ||
+    includesRole(title, ['bodyPart']) ||
+    includesRole(tokens, ['condition']);
   const needsStory = !hasNamedTitle && (isHealth || isHeading(title) || question !== null);
   const details = needsStory ? [...inValue.lists, ...inValue.narrates] : inValue.lists;
-  const avoided = [inTitle.forbids, inTitle.lists, inTitle.narrates, inValue.forbids].flat();
+  const forbidden =
+    isHealth || needsStory ? inValue.forbids : inValue.forbids.map(getNegatedTokens);
+  const avoided = [inTitle.forbids, inTitle.lists, inTitle.narrates, forbidden].flat();
   avoided.push(...details.filter((clause) => !clause.some(isComfort)));
   // In "loves prawns but allergic", only the praise names the thing.
   if (!avoided.flat().some(isTermWord)) {
@@ -89,7 +97,7 @@ function getWarningInLiking(note: ReadableNote, personName: string): Warning | n
   const { tokens, titleClauses, valueClauses } = parseNote(note, personName);
   if (!includesRole(tokens, ['allergy'])) return null;
   const terms = [...titleClauses, ...valueClauses]
-    .map((clause) => clause.slice(getAffirmedTokens(clause).length))
+    .map(getNegatedTokens)
     .flatMap((negated) => [...findBroadTerms(negated), ...findAllergenTerms(negated)]);
   return { terms, exemptions: [], textKey: '', isTentative: false };
 }

@@ -10,6 +10,7 @@ import {
   includesRole,
   NEGATIVE_ROLES,
   NOUN_ROLES,
+  POSITIVE_ROLES,
   splitAtRoles,
   takeUntil,
 } from '../words/roles';
@@ -33,19 +34,22 @@ function removeLeadingName(text: string, personName: string): string {
   const rest = text.slice(personName.length);
   if (/^['’]s /.test(rest)) return rest.slice(3);
   const [next, ...others] = tokenize(rest.trim());
-  const isSentence = hasRole(next, [...CUE_ROLES, 'filler']) && others.length > 0;
+  const isSentence = hasRole(next, others.length > 0 ? [...CUE_ROLES, 'filler'] : POSITIVE_ROLES);
   return isSentence && !/^[a-z]/i.test(rest) ? rest.trim() : text;
 }
 
-/** Before a noun, a diet describes the food and is no warning: "vegan brownies". */
-function markDietModifier(token: Token, index: number, tokens: readonly Token[]): Token {
-  const isDiet = token.role === 'condition' && getConcept(token) in FREE_FROM_GROUPS;
-  const isModifier = isDiet && hasRole(tokens[index + 1], NOUN_ROLES);
-  return isModifier && !/\bonly\b/i.test(token.source) ? { ...token, role: 'quality' } : token;
+function tokenizeField(text: string, personName: string): Token[] {
+  const tokens = tokenize(removeLeadingName(removeLinks(text).trim(), personName));
+  return tokens.map((token, index): Token => {
+    const next = tokens[index + 1];
+    const isPerson = token.word?.spelling === personName && hasRole(next, CUE_ROLES);
+    if (isPerson && index > 0) return { ...token, role: 'filler', topic: undefined };
+    // Before a noun, a diet describes the food and is no warning: "vegan brownies".
+    const isDiet = token.role === 'condition' && getConcept(token) in FREE_FROM_GROUPS;
+    const isModifier = isDiet && hasRole(next, NOUN_ROLES) && !/\bonly\b/i.test(text);
+    return isModifier ? { ...token, role: 'quality' } : token;
+  });
 }
-
-const tokenizeField = (text: string, personName: string): Token[] =>
-  tokenize(removeLeadingName(removeLinks(text).trim(), personName)).map(markDietModifier);
 
 /** Whether the token starts the second half of "loves crab hates prawns". */
 const isSecondCue = (token: Token, index: number, clause: readonly Token[]): boolean =>

@@ -92,7 +92,7 @@ function readRun(run: Token[]): Phrase[] {
   const start = toPhrase(trimPhrase(takeUntil(tokens, ['filler', 'when', 'doubt', 'mood'])));
   // One action cannot fit both halves of "cuddles and a film".
   const half = toPhrase(takeUntil(start.tokens, ['conjunction']));
-  const isFlavour = hasTopic(half.head, ['ingredient', 'fruit', 'snack', 'sweets']);
+  const isFlavour = hasTopic(half.head, ['ingredient', 'food', 'fruit', 'snack', 'sweets']);
   if (half.head && half.topic !== start.topic && !isFlavour) return [half, { tokens }];
   if (getText(start.tokens).length > MAX_PHRASE_LENGTH) return [thing, { tokens }];
   if (start.topic) return [start, thing, { tokens }];

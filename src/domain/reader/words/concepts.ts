@@ -1,6 +1,7 @@
 import { isEdible, type Topic } from '../kinds';
 import { memoizeByKey } from '../memoize';
 import { findWord } from './lexicon';
+import type { Tag } from './lists';
 import { hasRole } from './roles';
 import { tokenize, type Token } from './tokens';
 
@@ -19,11 +20,11 @@ export const TOPIC_GROUPS: Partial<Record<Topic, string>> = {
 /** One key for all the names of a thing: shrimp, prawns and กุ้ง. */
 export const getConcept = (token: Token): string => token.word?.synonym ?? token.key;
 
-/** Whether the word or its synonym is listed directly in `group`. */
-export function hasTag(token: Token | undefined, group: string): boolean {
+/** Whether the word or its synonym is listed under `tag`. */
+export function hasTag(token: Token | undefined, tag: Tag): boolean {
   if (!token?.word) return false;
   const { groups, synonym } = token.word;
-  return groups.includes(group) || Boolean(synonym && findWord(synonym)?.groups.includes(group));
+  return groups.includes(tag) || Boolean(synonym && findWord(synonym)?.groups.includes(tag));
 }
 
 /** A word's listed parents, or else the words inside it: the mango in "mango sticky rice". */

@@ -6,6 +6,7 @@ import {
   splitEntries,
   type CueLists,
   type GrammarLists,
+  type GroupLists,
   type TopicLists,
   type WordList,
 } from './lists';
@@ -55,9 +56,14 @@ const PREFIX = /^(?:a|the|เล่น|ทำ|ดู|ตี|ไป|ร้อง|
 const getTopicSources = (lists: TopicLists, role: ListedRole): Source[] =>
   Object.entries(lists).map(([topic, list]) => ({ list, role, topic: topic as Topic }));
 
+const getGroupSources = (lists: GroupLists[], topic?: Topic): Source[] =>
+  lists
+    .flatMap((each) => Object.entries(each))
+    .map(([group, list]) => ({ list, role: 'thing', topic, group }));
+
 /** Both languages share one lexicon, since a note can mix them. A word keeps its first role. */
 function getSources(): Source[] {
-  return [en, th].flatMap(({ conditions, cues, grammar, labels, things, groups }) => [
+  return [en, th].flatMap(({ conditions, cues, grammar, labels, things, edibleGroups, groups }) => [
     ...Object.entries(conditions).map(([condition, list]): Source => ({
       list,
       role: 'condition',
@@ -69,9 +75,9 @@ function getSources(): Source[] {
     })),
     ...getTopicSources(labels, 'label'),
     ...things.flatMap((lists) => getTopicSources(lists, 'thing')),
-    ...groups.flatMap((lists) =>
-      Object.entries(lists).map(([group, list]): Source => ({ list, role: 'thing', group })),
-    ),
+    // A word that is listed only in a food group is a food.
+    ...getGroupSources(edibleGroups, 'food'),
+    ...getGroupSources(groups),
   ]);
 }
 

@@ -83,16 +83,21 @@ export type TopicLists = Partial<Record<Topic, WordList>>;
 /** The names of each diagnosis, diet or observance, by its key in `CONDITION_GROUPS`. */
 export type ConditionLists = Record<string, WordList>;
 
-/**
- * What a warning about the key also rules out. Keys are English in every language. A few groups
- * only tag words for the reader:
- *
- * - `taste`: a variety that names something by itself, as in "nothing spicy".
- * - `omissible`: what an order can leave out, as in "no sugar".
- * - `cut` and `protein`: a protein replaces the usual meat of a cut, as in "chicken sausage".
- * - `sized`, `performer`, `spectating`: clothes, makers of music, and words for watching a sport.
- */
+/** What a warning about the key also rules out. Keys are English in every language. */
 export type GroupLists = Record<string, WordList>;
+
+/** A property of a word that the reader tests with `hasTag`. */
+export type Tag =
+  | 'taste' // A variety that names something by itself, as in "nothing spicy".
+  | 'omissible' // What an order can leave out, as in "no sugar".
+  | 'topping' // Joins two foods into one: "pineapple on pizza".
+  | 'cut' // Has a usual meat, which a `protein` replaces: "chicken sausage".
+  | 'protein'
+  | 'sized' // Clothes.
+  | 'spectating' // Makes a sport something to watch.
+  | 'depiction' // Makes an animal or a flower a picture or a model.
+  | 'about her'; // Ties a health note that opens with somebody else back to the person.
+export type TagLists = Partial<Record<Tag, WordList>>;
 
 export const splitEntries = (list: WordList): string[] => list.split(/[,\n] */).filter(Boolean);
 

@@ -1,95 +1,16 @@
 import type { GroupLists } from '../lists';
 
 export const foodGroups: GroupLists = {
-  sealife: `shellfish, fish, squid, octopus`,
-  shellfish: `shrimp, crab, lobster, crayfish, mollusc, squid, octopus, bisque`,
-  mollusc: `oyster, mussel, clam, scallop, cockle, abalone`,
-  shrimp: `
-    seafood, scampi, gambas, ebi, goong, kung, har gow, tom yum, pad thai, som tam, tempura
-    paella, laksa, gumbo, jambalaya, dim sum, wonton, langoustine, summer rolls, siu mai`,
-  crab: `seafood, california roll, crabcake, crabmeat`,
-  clam: `seafood, vongole, chowder`,
-  mussel: `seafood, paella`,
-  squid: `seafood, paella, octopus`,
-  octopus: `takoyaki`,
-  fish: `
-    seafood, salmon, tuna, cod, haddock, mackerel, sardine, anchovy, seabass, trout, snapper
-    halibut, tilapia, catfish, swordfish, herring, kipper, eel, unagi, roe, caviar, sushi, sashimi
-    poke, ceviche, fishcake, nicoise, fish sauce, dashi, Worcestershire sauce`,
-  salmon: `lox, gravlax`,
-  anchovy: `caesar salad, puttanesca`,
   sushi: `nigiri, maki, omakase, california roll`,
   raw: `
     sushi, sashimi, poke, ceviche, tartare, carpaccio, oyster, rare, smoked salmon, lox
-    steak tartare, cookie dough, (runny|dippy|soft boiled) eggs, (blue|bloody) steak, medium rare`,
-  nut: `
-    peanut, almond, cashew, walnut, pecan, pistachio, hazelnut, macadamia, chestnut, pine nut
-    nougat, granola, trail mix, tree nuts`,
-  peanut: `
-    satay, pad thai, som tam, massaman, kung pao, dan dan, gado gado, brittle, trail mix, Snickers
-    Reeses, pbj, mixed nuts, kare kare, suya, boiled peanuts, nasi lemak, poha`,
-  almond: `
-    marzipan, macaron, frangipane, bakewell, amaretto, amaretti, financier, biscotti, Toblerone`,
-  hazelnut: `Nutella, praline, Ferrero, Kinder Bueno, gianduja`,
-  walnut: `baklava, waldorf, carrot cake`,
-  pistachio: `baklava, Dubai chocolate`,
-  'pine nut': `pesto`,
-  dairy: `
-    cheese, cream, butter, yogurt, ice cream, sundae, froyo, Magnum, bingsu, affogato, milkshake
-    shake, lassi, kefir, Yakult, buttermilk, buttercream, ghee, latte, cappuccino, macchiato
-    mocha, cortado, piccolo, frappe, frappuccino, chai, Thai tea, bubble tea, green milk tea
-    hot chocolate, Milo, Ovaltine, Baileys, eggnog, custard, flan, panna cotta, creme brulee
-    tiramisu, mousse, trifle, eton mess, banoffee, fudge, cake, brownie, eclair, profiteroles
-    cannoli, tres leches, korma, tikka masala, chowder, tzatziki, milk chocolate
-    sticky toffee pudding, rice pudding, butter chicken, pavlova, gulab jamun, mash, pancake
-    waffle, muffin, cupcake, crumble, flat white, creamer, alfredo, raita, halwa, Nutella
-    colcannon, ravioli, tortellini, pierogi, pupusas, elote, Kraft Dinner, banana pudding
-    chocolate pudding, mithai, ladoo, brigadeiro, cream tea`,
-  cheese: `
-    brie, camembert, cheddar, feta, halloumi, mozzarella, burrata, parmesan, gouda, gruyere, comte
-    manchego, stilton, gorgonzola, ricotta, mascarpone, paneer, cheesecake, cheeseburger, pizza
-    lasagne, carbonara, alfredo, cacio e pepe, parmigiana, risotto, fondue, raclette, quesadilla
-    nachos, toastie, quiche, gratin, poutine, caprese, tiramisu, (aged|mature|hard) cheese=cheese
-    mac (and|n|&) cheese, enchilada, moussaka`,
-  butter: `croissant, shortbread, brioche, scone, pain au chocolat`,
-  egg: `
-    omelette, frittata, quiche, shakshuka, carbonara, mayo, aioli, hollandaise, meringue, pavlova
-    macaron, custard, flan, creme brulee, souffle, mousse, tiramisu, pastel de nata
-    pasteis de nata, french toast, cake, brownie, pancake, waffle, crepe, eggnog, tamago
-    tamagoyaki, okonomiyaki, eggs benedict, eggs benny, fry up, full english, egg tart, muffin
-    cookie, doughnut, yorkshire pudding, eclair, profiteroles, scotch egg, fried rice, brioche
-    eton mess, trifle, caesar salad, coleslaw, nicoise, cobb, breakfast (taco|burrito), kedgeree
-    bibimbap, nasi goreng, canele, pad thai, pad see ew`,
-  gluten: `
-    bread, pasta, pizza, noodles, pastry, cake, cookie, biscuit, brownie, blondie, shortbread
-    gingerbread, doughnut, churros, waffle, pancake, crepe, muffin, scone, crumble, tiramisu
-    pretzel, cracker, dumplings, tempura, katsu, tonkatsu, schnitzel, fried chicken, couscous
-    burrito, wrap, barley, rye, seitan, beer, Oreo, bakery, pierogi, macaroni, naan, roti, pie
-    tart, crumpet, yorkshire pudding, stuffing, fish and chips, sticky toffee pudding
-    bread pudding, trifle, cobbler, bakewell, biscotti, samosa, empanada, quesadilla, wellington
-    nuggets, onion rings, spring rolls, soy sauce, cornbread, KitKat, Twix, Maltesers, flapjack
-    banoffee, sandwich, lasagne, gravy, sausage roll, hot dog, corn dog, bao, spaetzle, orzo
-    bulgur, tabbouleh, Weetabix, cereal, calamari, scampi, arancini, croquettes, profiteroles
-    madeleine, pani puri, bruschetta, panzanella, fattoush, afternoon tea, high tea, fajita, kebab
-    shawarma, gyro, okonomiyaki, takoyaki, upma, pav bhaji, vada pav, chole bhature, canele
-    dorayaki, taiyaki, mooncake, jalebi, spotted dick, roly poly, hotteok, smores, lobster roll
-    fish fingers, scotch egg, yum cha, gulab jamun, chiko roll`,
-  bread: `
-    sourdough, baguette, focaccia, ciabatta, brioche, bagel, toast, toastie, crumpet, naan, roti
-    pita, bun, sandwich, panini, banh mi, burger, grilled cheese, flatbread`,
-  pastry: `
-    croissant, pain au chocolat, danish, eclair, profiteroles, choux, cannoli, baklava, strudel
-    pie, tart, quiche, cinnamon roll, sausage roll, pasty, pastel de nata`,
+    steak tartare, cookie dough, (runny|dippy|soft boiled) eggs, (blue|bloody) steak, medium rare
+    crudo, tataki, tiradito, yukhoe, kitfo, gravlax, on the half shell, natural oysters
+    runny yolk, over easy, sunny side up, poached eggs, eggs benedict, eggs benny, hollandaise
+    tiramisu, mousse, alfalfa`,
   bakery: `bread, pastry, cake, cookie, brownie, doughnut, muffin, scone`,
-  cake: `cheesecake, shortcake, cupcake, red velvet, black forest, sponge, gateau, lemon drizzle`,
-  pasta: `
-    spaghetti, linguine, tagliatelle, fettuccine, penne, rigatoni, macaroni, mac (and|n|&) cheese
-    lasagne, ravioli, tortellini, gnocchi, carbonara, bolognese, spag bol, alfredo, cacio e pepe
-    vongole, arrabbiata`,
   pizza: `margherita, calzone`,
   burger: `cheeseburger, Big Mac`,
-  noodles: `ramen, udon, soba, chow mein, lo mein, khao soi, laksa, yakisoba`,
-  dumplings: `gyoza, wonton, bao, xiao long bao, momos, pierogi, dim sum`,
   curry: `
     massaman, panang, korma, tikka masala, vindaloo, butter chicken, rendang, jalfrezi, madras
     khao soi`,
@@ -98,35 +19,46 @@ export const foodGroups: GroupLists = {
     risotto, paella, biryani, congee, sushi, bibimbap, onigiri, donburi, dosa, idli, nasi goreng
     nasi lemak, kimbap, jollof, mochi`,
   potato: `fries, chips, crisps, mash, wedges, hash browns, gnocchi`,
-  soy: `tofu, tempeh, miso, natto, edamame, teriyaki, soy sauce`,
-  sesame: `tahini, hummus, halva, bagel, falafel, zaatar`,
   chickpea: `hummus, falafel, chana`,
   meat: `
     red meat, poultry, offal, bbq, kbbq, kebab, shawarma, gyro, souvlaki, satay, larb, roast
     katsu, shabu, sukiyaki, khao soi, fry up, full english, mookata, biryani, haggis, hot pot
-    fajita, tagine, bun cha, tamales, cabbage rolls, sinigang, gumbo, banh mi, rad na, pad see ew`,
+    fajita, tagine, bun cha, tamales, cabbage rolls, sinigang, gumbo, banh mi, rad na, pad see ew
+    a hangi, a mixed grill, a parrilla, rotisserie, nyama choma, asun, kilishi, gravy, bone broth
+    a Sunday lunch, chops, nyama, wors`,
   'red meat': `beef, pork, lamb, goat, venison`,
   beef: `
     steak, steakhouse, ribeye, sirloin, filet mignon, brisket, wagyu, veal, oxtail, pastrami
     burger, meatballs, meatloaf, bolognese, spag bol, lasagne, chilli con carne, stroganoff
     wellington, goulash, bulgogi, yakiniku, kbbq, rendang, pho, gyudon, jerky, biltong, tartare
-    carpaccio, birria, carne asada, boat noodles, donair, meat pie`,
+    carpaccio, birria, carne asada, boat noodles, donair, meat pie, rump, scotch fillet
+    eye fillet, silverside, short ribs, carne, asado, a Whopper, a Quarter Pounder, cottage pie
+    Bovril, Swiss steak, salisbury, kare kare, pares, kalbi, sukiyaki, a bridie, moussaka`,
   pork: `
     bacon, ham, gammon, prosciutto, jamon, pancetta, salami, pepperoni, chorizo, sausage
     bratwurst, charcuterie, lard, crackling, ribs, carnitas, al pastor, blt, carbonara, char siu
     tonkatsu, tonkotsu, xiao long bao, gyoza, moo ping, mookata, samgyeopsal, full english, fry up
     bangers and mash, Spam, pork pie, sausage roll, bun cha, dim sims, siu mai, boat noodles
-    menudo`,
+    menudo, guanciale, porchetta, lardons, hog roast, hock, trotters, chitlins, scrapple, faggots
+    cretons, mortadella, saucisson, frankfurters, wieners, weisswurst, currywurst, schweinshaxe
+    liempo, lumpia, siomai, siopao, bagnet, Bicol express, chashu, katsudon, bossam, siu yuk
+    lu rou fan, kway chap, sorpotel, cochinita, kalua, boil up, scotch egg, quiche lorraine
+    eggs benedict, croque monsieur, Hawaiian, banh mi, wonton, dim sum, biscuits and gravy`,
   poultry: `chicken, duck, turkey`,
   chicken: `
-    wings, nuggets, karaage, yakitori, tikka, tandoori, khao man gai, tom kha gai, KFC, Nandos`,
-  offal: `liver, tripe, pate, foie gras, haggis, boat noodles`,
-  alcohol: `pub, vineyard, winery, brewery, happy hour, paint and sip`,
+    wings, nuggets, karaage, yakitori, tikka, tandoori, khao man gai, tom kha gai, KFC, Nandos
+    chook, pollo, murgh, ayam, manok, drumsticks, tenders, goujons, a Zinger, cock a leekie
+    shish tawook, adobo`,
+  offal: `
+    liver, tripe, pate, foie gras, haggis, boat noodles, sweetbreads, gizzards, chitlins, faggots
+    giblets, liverwurst, steak and kidney, devilled kidneys, bone marrow, lengua, kway chap, sisig
+    bopis, paya, kaleji, shaki, nkwobi, lambs fry, a terrine`,
+  alcohol: `pub, vineyard, winery, brewery, paint and sip, tiramisu, coq au vin`,
   wine: `
     prosecco, champagne, cava, bubbly, merlot, malbec, pinot, rioja, shiraz, cabernet, chardonnay
     riesling, sauvignon, sauv blanc, moscato, sangria, mimosa, bellini, spritz, vineyard, winery
-    pinot noir, pinot grigio`,
-  beer: `lager, ale, IPA, stout, Guinness, brewery`,
+    pinot noir, pinot grigio, sherry, vermouth, kir royale`,
+  beer: `lager, ale, IPA, stout, Guinness, brewery, shandy, michelada, a taproom`,
   cocktail: `
     margarita, mojito, martini, negroni, spritz, daiquiri, mimosa, bellini, pina colada
     cosmopolitan, bloody mary, moscow mule, paloma`,
@@ -135,111 +67,172 @@ export const foodGroups: GroupLists = {
   rum: `mojito, daiquiri, pina colada`,
   caffeine: `
     coffee, tea, cola, energy drink, Thai tea, bubble tea, milk tea, matcha latte
-    espresso martini`,
+    espresso martini, Monster energy, pre workout, Mountain Dew, Irn Bru, guarana, dark chocolate`,
   coffee: `
     espresso, americano, latte, cappuccino, macchiato, mocha, cortado, piccolo, cold brew
-    pour over, frappuccino, affogato, tiramisu, Starbucks, espresso martini`,
-  tea: `green tea, hojicha, oolong, earl grey, english breakfast, chai, darjeeling, assam`,
+    pour over, frappuccino, affogato, tiramisu, Starbucks, espresso martini, iced capp, frappe
+    Kahlua`,
+  tea: `
+    green tea, hojicha, oolong, earl grey, english breakfast, chai, darjeeling, assam, London fog
+    Arnold Palmer`,
   'green tea': `green milk tea, sencha`,
   soda: `cola, Sprite, Fanta, energy drink, tonic, ginger (beer|ale)`,
   sugar: `
     soda, bubble tea, milk tea, Thai tea, milkshake, frappe, frappuccino, lemonade, syrup, honey
     jam, dessert, durian, mango, longan, lychee, jackfruit, hot chocolate, Milo, Ovaltine, mocha
     juice, smoothie, sweet tea, energy drink, lassi, horchata, eggnog, cordial, marmalade, caramel
-    chocolate, candy, cake, ice cream, doughnut, cookie, biscuit, kaya toast, Baileys`,
+    chocolate, candy, cake, ice cream, doughnut, cookie, biscuit, kaya toast, Baileys, treacle
+    butterscotch, molasses, agave, gur, Ribena, Vimto, Kool Aid, Gatorade, Snapple, bandung
+    sago gulaman, a refresher, pumpkin spice latte, psl, double double, Froot Loops, Frosties
+    Lucky Charms, Coco Pops, a Pop Tart, dates, chikoo, sitaphal, sweetsop, rambutan, sugarcane
+    aamras, pina colada, Scottish tablet, condensed milk`,
   chocolate: `
     brownie, mocha, Nutella, Oreo, KitKat, Kit Kat, Snickers, Reeses, Maltesers, Ferrero
-    Kinder Bueno, Toblerone, Twix, Milo, black forest, lava cake, ganache, fudge, smores
-    rocky road, pain au chocolat, Tim Tams, eclair`,
+    Kinder Bueno, Toblerone, Twix, Milo, black forest, lava cake, fudge, smores, rocky road
+    pain au chocolat, Tim Tams, eclair, a Crunchie, Yorkie, Milk Duds, jaffa cakes, Tunnocks
+    millionaires shortbread, profiteroles, tiramisu, mud cake, mud pie, cacao, Pocky`,
   spicy: `
     jalapeno, sriracha, wasabi, kimchi, mala, Sichuan, vindaloo, curry, som tam, tom yum, larb
     pad (kra pao|krapow|kra pow|kaprao|kee mao), tteokbokki, buldak, mapo tofu, jerk chicken
     peri peri, buffalo wings, hot wings, Takis, jalfrezi, madras, laksa, jjigae, Nandos, kung pao
     dan dan, arrabbiata, pani puri, chaat, vada pav, pav bhaji, biryani, rendang, jambalaya, salsa
     chilli con carne, Nashville hot, Flamin Hot, ghost pepper, scotch bonnet, harissa, chorizo
-    nduja, jollof, suya`,
+    nduja, jollof, suya, cayenne, gochugaru, Tajin, birds eye, Carolina reaper, naga, piri piri
+    diavola, chilli crisp, Lao Gan Ma, Hunan, Chettinad, Andhra, Kolhapuri, misal, mirchi, thecha
+    laal maas, achar, Bicol express, asun, shito, yaji, ayam penyet, jjamppong, sundubu, dakgalbi
+    birria, nam tok, massaman, chilaquiles, horseradish`,
   fried: `
     fries, chips, crisps, tempura, katsu, tonkatsu, karaage, nuggets, wings, schnitzel, doughnut
     churros, spring rolls, samosa, onion rings, KFC, fish and chips, calamari, scampi, poutine
-    fritters, hash browns, arancini, onion bhaji, jalebi, latkes, turon`,
+    fritters, hash browns, arancini, onion bhaji, jalebi, latkes, turon, a potato cake, a Zinger
+    a blooming onion, corn dog, funnel cake, beaver tail, empanada, croquettes, mozzarella sticks
+    scotch egg, prawn toast, prawn crackers, puri, poori, bhatura, bhaji, chakli, farsan, sev
+    chivda, youtiao, akara, tostones, korokke, bagnet, crispy pata, pork rinds, tenders, goujons
+    wedges, Pringles, (the|hot|deep) (oil|fryer), vetkoek, amagwinya`,
   fermented: `kimchi, sauerkraut, pickle, natto, kombucha, gherkin`,
-  berry: `strawberry, raspberry, blueberry, blackberry, cranberry, blackcurrant`,
-  citrus: `orange, grapefruit, pomelo, lemon, lime, yuzu`,
+  berry: `
+    strawberry, raspberry, blueberry, blackberry, cranberry, blackcurrant, gooseberry, boysenberry
+    mulberry, elderberry, lingonberry, huckleberry, bakeapple, brambles, summer pudding`,
+  citrus: `
+    orange, grapefruit, pomelo, lemon, lime, yuzu, calamansi, kumquat, mosambi, nimbu pani
+    margarita`,
   lemon: `lemonade, limoncello`,
   orange: `marmalade, mimosa`,
-  banana: `banoffee`,
+  banana: `banoffee, banana split`,
   pineapple: `Hawaiian, pina colada`,
   coconut: `
-    pina colada, macaroon, tom kha, green curry, massaman, panang, laksa, mango sticky rice`,
+    pina colada, macaroon, tom kha, green curry, massaman, panang, laksa, mango sticky rice
+    Anzac biscuits, Nanaimo bar, Cherry Ripe, Almond Joy, Raffaello, Malibu, kaya, kaya toast
+    buko, bibingka, ginataan, laing, Bicol express, avial, modak, kueh, coquito`,
   melon: `watermelon`,
   avocado: `guacamole`,
   tomato: `
     ketchup, salsa, marinara, bolognese, arrabbiata, bruschetta, gazpacho, caprese, shakshuka
-    margherita, pizza, lasagne, bloody mary, minestrone`,
-  mushroom: `shiitake, porcini, enoki, portobello, truffle, funghi`,
+    margherita, pizza, lasagne, bloody mary, minestrone, passata, pomodoro, amatriciana
+    puttanesca, ragu, spag bol, ratatouille, pico de gallo, blt, baked beans, beans on toast
+    tikka masala, butter chicken, jollof, rasam, Clamato, parmigiana`,
+  mushroom: `
+    shiitake, porcini, enoki, portobello, truffle, funghi, chanterelles, morels, stroganoff
+    wellington`,
   mint: `mojito, spearmint`,
   vegetable: `
     salad, broccoli, cauliflower, spinach, kale, cabbage, sprouts, asparagus, carrot, celery
     courgette, eggplant, okra`,
   corn: `popcorn, polenta, nachos, taco, tamales, arepa, grits, cornbread, Doritos`,
-  biscuit: `shortbread, gingerbread, Oreo, Biscoff, Tim Tams`,
-  'tree nuts': `
-    almond, cashew, walnut, pecan, pistachio, hazelnut, macadamia, pine nut, brazil nut
-    mixed nuts, nougat, trail mix, marzipan, praline, pesto, Nanaimo bar`,
-  cashew: `korma`,
   dessert: `cake, ice cream, doughnut, cookie, candy`,
   fatty: `
     fried, pork belly, pork rinds, bacon, sausage, salami, chorizo, offal, butter, cream, cheese
     ice cream, burger, steak, ribeye, ribs, brisket, fry up, fast food, pastry, lard, crackling
     fish and chips, mookata, poutine, pizza, carbonara, lechon, crispy pata, sisig, duck confit
     pork pie, black pudding, biscuits and gravy, fried chicken, char kway teow, ghee, cheesecake
-    coconut milk`,
+    coconut milk, dripping, suet, mayo, alfredo, korma, butter chicken, lamb chops, prime rib
+    wagyu, duck, biryani, halwa, mac and cheese, milkshake, a hog roast, kebab, (the|its) fat
+    marbled, fat cap`,
   salt: `
     crisps, fries, chips, pretzel, cured meat, bacon, sausage, jerky, pickle, olive, kimchi
     instant noodles, ramen, soy sauce, fish sauce, anchovy, fry up, fast food, corned beef, gammon
     Marmite, Vegemite, Pringles, Doritos, Takis, poutine, smoked salmon, pork rinds, nachos
     salted egg, miso, kippers, biltong, smoked meat, hot dog, Spam, sauerkraut, popcorn, feta
-    halloumi, papad, pot noodle, Cheetos, namkeen`,
-  purine: `sardine, anchovy, mackerel, duck, bamboo shoots`,
+    halloumi, papad, pot noodle, Cheetos, namkeen, Twiglets, Bovril, stock cubes, canned soup
+    tinned soup, Cup a Soup, tv dinners, Maggi, Indomie, chow mein, Chinese takeaway, capers, roe
+    fermented, shrimp paste, daing, tinapa, poppadoms, bhujia, farsan, chivda, bombay mix, Funyuns
+    saltines, Ritz, Spitz, a deli sandwich, black pudding`,
+  purine: `
+    sardine, anchovy, mackerel, duck, bamboo shoots, herring, kippers, whitebait, roe, Marmite
+    Vegemite, bak kut teh, bulalo, monggo`,
   sour: `
     citrus, tomato, vinegar, pineapple, pickle, tamarind, pani puri, lemonade, Sour Patch Kids
-    kombucha`,
-  'soft cheese': `brie, camembert, blue cheese, cheese board`,
+    kombucha, ceviche, sinigang, rasam, tom yum, som tam, sauerkraut, kimchi, vinaigrette
+    Warheads, Tangfastics, kiwi, passionfruit, rhubarb`,
+  'soft cheese': `
+    brie, camembert, blue cheese, cheese board, chevre, Brillat Savarin, queso fresco, Saint Agur
+    Stinking Bishop, vacherin`,
   'blue cheese': `stilton, gorgonzola, roquefort`,
-  'cured meat': `salami, prosciutto, pepperoni, chorizo, charcuterie, ham, pastrami, jamon`,
+  'cured meat': `
+    salami, prosciutto, pepperoni, chorizo, charcuterie, ham, pastrami, jamon, mortadella, bologna
+    baloney, bresaola, capicola, saucisson, soppressata, cabanossi, kabana, luncheon meat
+    lunch meat, Parma ham, serrano, corned beef, smoked meat, nduja, antipasto
+    (nitrates|nitrites)=cured meat, polony`,
   'hard food': `
     nut, toffee, brittle, popcorn, jerky, crackling, pork rinds, steak, caramel, nougat, gummy
     corn, ribs, apple, (crunchy|chewy|crusty)=hard food, crisps, pretzel, bagel, baguette
     biscotti, murukku, licorice, taffy, humbugs, Werthers, wine gums, Haribo, granola, biltong
-    chewing gum, (hard|boiled) (candy|sweets)`,
-  'stone fruit': `peach, nectarine, plum, apricot, cherry`,
+    chewing gum, (hard|boiled) (candy|sweets), Hi Chews, Starburst, Jolly Ranchers, Tootsie Rolls
+    Milk Duds, Minties, Fantales, Curly Wurly, Chewits, Skittles, Twizzlers, Swedish Fish
+    Sour Patch Kids, Percy Pigs, jelly beans, pear drops, sherbet lemons, gobstoppers
+    a stick of rock, gum, bubblegum, honeycomb, a Crunchie, Toblerone, flapjack, Anzac biscuits
+    chikki, chakli, sugarcane, mochi, turkish delight, sourdough, bubble tea, rusks, pork chop
+    bak kwa, chin chin`,
+  'stone fruit': `
+    peach, nectarine, plum, apricot, cherry, damson, greengage, prune, pluots, bellini
+    black forest`,
   nightshades: `tomato, eggplant, bell pepper, potato`,
-  legumes: `bean, lentil, chickpea, pea, dal`,
-  'leafy greens': `kale, spinach, broccoli, sprouts, saag, chard, cabbage`,
-  potassium: `banana, durian, starfruit, jackfruit, avocado, potato, tomato, orange, coconut water`,
-  'dairy free': `oat milk, oatmilk, (soy|soya) milk, almond milk`,
-  gelatin: `gummy, marshmallow, Haribo, jelly, panna cotta, wine gums, jelly babies`,
+  legumes: `
+    bean, lentil, chickpea, pea, dal, edamame, refried, cassoulet, chilli con carne, moi moi
+    akara, besan, dhokla, monggo`,
+  'leafy greens': `
+    kale, spinach, broccoli, sprouts, saag, chard, cabbage, collards, silverbeet, bok choy, palak
+    methi, callaloo, efo riro, kangkong, laing, watercress, spanakopita, colcannon
+    a green (smoothie|juice)`,
+  potassium: `
+    banana, durian, starfruit, jackfruit, avocado, potato, tomato, orange, coconut water, melon
+    kiwi, apricot, dried fruit, spinach, yam, plantain`,
+  gelatin: `
+    gummy, marshmallow, Haribo, jelly, panna cotta, wine gums, jelly babies, Jello, Percy Pigs
+    Jelly Tots, aspic, smores, rocky road, trifle`,
   oxalate: `spinach, rhubarb, beetroot, almond`,
   'fava bean': `broad beans, ful medames, falafel`,
   'sweet drink': `soda, bubble tea, milkshake, frappe, frappuccino, sweet tea`,
   honey: `baklava, mead`,
-  garlic: `aioli, tzatziki, hummus, pesto, aglio e olio, toum`,
-  onion: `salsa, onion bhaji`,
+  garlic: `
+    aioli, tzatziki, hummus, pesto, aglio e olio, toum, chicken kiev, gambas, chimichurri
+    escargot, bruschetta, adobo, kimchi`,
+  onion: `salsa, onion bhaji, leek, spring onion, bhaji, pico de gallo`,
   coriander: `guacamole, salsa`,
-  grapefruit: `paloma, pomelo`,
+  grapefruit: `paloma, pomelo, Ting, Fresca, ruby red, Seville (oranges|marmalade)`,
   cinnamon: `churros, snickerdoodle, chai`,
   msg: `instant noodles, Doritos`,
-  apple: `cider`,
+  apple: `
+    cider, Honeycrisp, Granny Smith, Pink Lady, Bramley, tarte tatin, strudel, waldorf, Appletiser
+    applesauce`,
   strawberry: `eton mess`,
   'coconut milk': `
     green curry, red curry, massaman, panang, laksa, tom kha, rendang, khao soi, nasi lemak
     mango sticky rice`,
   lentil: `dal, dosa, khichdi`,
-  buckwheat: `soba`,
-  mustard: `piccalilli`,
   'dried fruit': `raisin, prune, dates`,
   mercury: `swordfish, tuna`,
   iodine: `seaweed`,
-  tyramine: `blue cheese, cured meat, fermented, Marmite, soy sauce`,
+  tyramine: `
+    blue cheese, cured meat, fermented, Marmite, soy sauce, (aged|mature) (cheese|cheddar|gouda)
+    parmesan, miso, chianti`,
   eggplant: `ratatouille, moussaka, parmigiana`,
+  lamb: `hogget, a Scotch pie, moussaka, shepherds pie, doner, gosht, laal maas, kleftiko`,
+  candy: `lollipop, marshmallow, toffee, fudge`,
+  mango: `Alphonso, aamras, aam panna`,
+  kiwi: `Zespri, pavlova`,
+  seeds: `sesame, chia, poppyseed, poppy seed, linseed, flaxseed, seeded, granary, Spitz, pepitas`,
+  iced: `
+    ice cream, sorbet, ice lolly, popsicle, snow cone, shaved ice, bingsu, slushie, frappe
+    milkshake, Zooper Doopers, freezies`,
 };

@@ -3,12 +3,11 @@ import type { GrammarLists } from '../lists';
 export const grammar: GrammarLists = {
   contrast: `but, though, tho, although, however, yet, unless, whereas, unfortunately, sadly`,
   person: `
-    (her|his|my|their) (mum|mom|mam|mother|dad|father|gran|granny|grandma|nan|nana|grandad)
-    (her|his|my|their) (grandpa|sister|brother|aunt|uncle|husband|wife|friend|best friend)
-    (her|his|my|their) (parents|son|daughter|kids|family|mate|bestie|dog|cat), niece, nephew, boss
-    colleague, coworker, roommate, flatmate, housemate, neighbour, neighbor, in law, someone else
-    everyone else, mine, i (love|like|prefer|adore|want)
-    my (fav|fave|favourite|favorite|own|go to|order)`,
+    (her|his|their) (mum|mom|mam|mother|dad|father|gran|granny|grandma|nan|nana|grandad|grandpa)
+    (her|his|their) (sister|brother|aunt|uncle|husband|wife|friend|best friend|parents|son)
+    (her|his|their) (daughter|kids|family|mate|cousin|boyfriend|girlfriend|dog|cat), niece, nephew
+    boss, colleague, coworker, roommate, flatmate, housemate, neighbour, neighbor, in law
+    someone else, everyone else`,
   self: `(when|if|whenever) (i|we), me to, us to, it when (i|we), that i`,
   when: `
     when, whenever, if, after, before, during, while, every, each time, any time, anytime, post
@@ -24,7 +23,7 @@ export const grammar: GrammarLists = {
   article: `a, an, the, those, these, some, any, our, that, this, your`,
   preposition: `
     to, of, for, from, with, w, w/, in, on, at, by, near, about, around, round, along, through
-    thru, into, behind, opposite, across, under, out to, down by, down the`,
+    thru, into, behind, opposite, across, under, out to, down by, down the, wi`,
   conjunction: `and, n, &, +, or, plus`,
   verb: `
     watching, listening to, visiting, seeing, feeding, looking at, sitting (in|on|by|out), playing
@@ -46,27 +45,22 @@ export const grammar: GrammarLists = {
   filler: `
     she, shes, shed, he, hes, they, theyre, her, him, his, their, them, em, herself, himself, we
     us, you, it, its, there, here, who, what, which, where, how, why, is, are, be, been, has, have
-    do, does, can, as, also, so, very, really, rly, truly, just, only, even, still, always
-    usually, often, sometimes, mostly, mainly, especially, esp, particularly, preferably, ideally
+    do, does, can, as, also, so, very, really, rly, just, only, even, still, always, usually
+    often, sometimes, mostly, mainly, especially, esp, particularly, preferably, ideally
     absolutely, totally, literally, honestly, seriously, secretly, definitely, def, obviously
-    apparently, basically, actually, probably, quite, super, much, most, a lot, loads, so much
-    ever, forever, again, now, rn, atm, recently, at the moment, instantly, immediately, anything
-    on it, on them, something, everything, all, both, either, kind of
-    (any|all|every) (kind|sort|type), etc, eg, ie, lol, lmao, haha, hahaha, omg, tbh, btw, ngl
-    imo, pls, please, yes, yeah, oh, well, i think, i guess, her words, (dont|do not|never) forget
-    note to self, for no reason, no reason, just because, without (asking|being asked|her asking)
-    unprompted, eating, drinking, buying, get her, bringing, take her, give her, send her
-    receiving, going on, go (for|on), visit, see, wears, wearing, feeling, mom, u, ur, lowkey
-    prob, kinda, sorta, v, big time, of course, of all time, by far, for sure, as well, at all
-    than ever, every (|single) time, for hours, one day, dad, father, mother, amma, mama, gran
-    granny, grandma, nan, bro, sis, soon, genuinely, simply, above all, best of all, most of all
-    in particular, on top, papa, mummy, mommy, daddy, generally, very much, go, going, trying, own
-    heaps, exactly, pretty much, constantly, regularly, easily
-    (shed|hed|would) (pick|choose|go for), (has|got) to be, mam, mammy, nana, then, eats, buys
-    listens to, plays, to play, to eat, to go to, to go, to see, to have, having, getting
-    a trip to, trip to, the odd, a good, a bit of, a nice, a cup of, cup of, a mug of, mug of
-    a pot of, mum, (she|he) (gets|says|said|has|picks|wears), going to watch, to watch
-    anything (by|with|from|about), (she|he|only|always|usually|to) drinks, watches`,
+    apparently, basically, actually, probably, quite, much, most, a lot, loads, so much, ever
+    forever, again, now, rn, atm, at the moment, instantly, anything, on it, on them, something
+    everything, all, both, kind of, (any|all|every) (kind|sort|type), etc, eg, lol, lmao, haha
+    tbh, btw, please, yes, yeah, oh, well, i think, i guess, her words, dont forget, for no reason
+    just because, without (asking|being asked|her asking), eating, drinking, buying, get her
+    bringing, take her, give her, send her, visit, see, wears, wearing, mom, u, lowkey, v
+    big time, of course, by far, as well, at all, every (|single) time, for hours, one day, dad
+    father, mother, amma, mama, granny, grandma, nan, bro, soon, above all, on top, papa, mummy
+    daddy, generally, very much, go, going, trying, own, heaps, pretty much
+    (shed|hed|would) (pick|choose|go for), has to be, nana, then, eats, buys, listens to, plays
+    to play, to eat, to go to, to go, to see, to have, having, getting, a trip to, trip to, a good
+    a bit of, a cup of, cup of, mum, (she|he) (gets|says|said|has|picks|wears), going to watch
+    to watch, anything (by|with|from|about), to drinks, watches`,
   particle: ``,
   variety: `
     red, pink, blue, green, yellow, purple, white, black, brown, dark, gold, silver, raw
@@ -76,47 +70,36 @@ export const grammar: GrammarLists = {
     cheesy=cheese, buttery=butter, nutty=nut, garlicky=garlic, (fizzy|carbonated)=soda
     scented=perfume, instant, Thai, Japanese, Korean, Chinese, Indian, Italian, French, Mexican
     Vietnamese, Greek, Spanish, Turkish, Lebanese, Sichuan, Ethiopian, cured=cured meat
-    (crunchy|chewy)=hard food, caffeinated=caffeine, boozy=alcohol`,
+    (crunchy|chewy)=hard food, caffeinated=caffeine, boozy=alcohol
+    (candied|frosted|syrupy|sugared)=sugar, buttered=butter, (breaded|crumbed)=fried, brined=salt
+    citrusy=sour`,
   quality: `
-    grey, gray, beige, navy, teal, turquoise, maroon, burgundy, emerald, sage, coral, nude, pastel
-    neon, golden, rose gold=gold, light, pale, bright, colourful, colorful, sparkly, shiny, matte
-    floral, striped, big, large, huge, giant, small, little, tiny, mini, medium, long, short, thin
-    thick, tall, single, half, extra, less, more, full, plain, simple, classic, cute, pretty, nice
-    good, real, cheap, posh, quirky, funny, cosy, cozy, soft, fluffy, fuzzy, chunky, dainty
-    delicate, minimal, minimalist, oversized, vintage, retro, antique, secondhand, second hand
-    old, new, handmade, homemade, home made, home cooked, handwritten, hand written, fresh, dried
-    wild, local, live, outdoor, indoor, spontaneous, slow, lazy, trashy, hot, warm
-    (half|less|semi) sweet, less sugar, savoury, savory, bitter, mild, strong, weak, rich, fruity
-    crispy, gooey, runny, sticky, smooth, juicy, ripe, dry, well done, stir fried, grilled
-    roasted, baked, steamed, boiled, poached, scrambled, toasted, glazed, stuffed, dipped, mixed
-    loaded, skinny, shot, splash, scoop, flavour, flavor, flavoured, topping, style, brand
-    English, Belgian, Swiss, Isaan, Asian, Portuguese, Taiwanese, xtra, no bake, glass of
-    bottle of, slice of, bowl of, box of, bunch of, bag of, pint of, plate of, bar of, tub of
-    jar of, pair of, piece of, covered in, corned, Cornish, Scottish, Irish, Welsh, German, Polish
-    Swedish, Dutch, Persian, Moroccan, Malaysian, Filipino, Indonesian, Jamaican, Cajun, Cantonese
-    Neapolitan, Sicilian, Basque, Peruvian, Brazilian, Burmese, Nepali, Sri Lankan, American
-    British, cryptic, enamel, wooden, knitted, woven, embroidered, pressed, beaded, velvet, cotton
-    satin, brass, copper, ivory, indigo, mauve, spiced, seared, braised, charred, caramelised
-    caramelized, candied, smashed, pulled, melty, flaky, fudgy, zesty, smoky, silky, frothy
-    filled, buttered, marinated, pocket, wide, square, oval, slim, hardcover, dotted, lined
-    unscented, lightly, splash of, wonky, dangly, dusted, melting, whipped
-    (iced|ice|cold|frozen|blended|chilled)=iced, steeped, skim, skimmed, semi skimmed, oven
-    pan fried, slow cooked, wood fired, thin crust, deep dish, sweet and sour, sweet and salty
-    proper, fat, burnt, builders, loose leaf, silly, scenic, country, coastal, early morning
-    late night, sunny, baby, lace, knit, woolly, wooly, folding, electric, wireless, portable
-    heated, printed, framed, personalised, paper, glass, cast iron, stainless, decent, spare
-    replacement, second, sheepskin, home grown, backyard, street
-    (gluten free|gf|wheat free|flourless)=gluten free
+    grey, navy, maroon, sage, coral, pastel, golden, rose gold=gold, light, pale, bright
+    colourful, colorful, matte, floral, striped, big, large, huge, giant, small, little, tiny
+    mini, medium, long, short, thin, thick, tall, single, half, extra, less, more, full, simple
+    classic, cute, pretty, nice, good, real, cheap, funny, cosy, cozy, soft, fluffy, chunky
+    minimalist, vintage, retro, antique, secondhand, second hand, old, new, handmade, homemade
+    home made, home cooked, fresh, local, live, outdoor, slow, lazy, hot, warm, (half|less) sweet
+    savoury, savory, bitter, strong, weak, rich, fruity, crispy, gooey, runny, sticky, smooth
+    juicy, ripe, dry, well done, stir fried, grilled, roasted, baked, boiled, poached, scrambled
+    toasted, glazed, stuffed, dipped, mixed, loaded, skinny, shot, splash, scoop, flavour, flavor
+    flavoured, topping, style, English, xtra, glass of, bottle of, slice of, bowl of, box of
+    bunch of, bag of, tub of, pair of, Scottish, Irish, German, Dutch, Malaysian, Filipino
+    Jamaican, Basque, Brazilian, cryptic, wooden, knitted, velvet, cotton, brass, indigo, spiced
+    seared, braised, filled, pocket, wide, square, dotted, unscented, splash of, whipped
+    (iced|ice|cold|frozen|blended|chilled)=iced, steeped, skim, oven, pan fried, slow cooked
+    thin crust, deep dish, sweet and salty, proper, fat, burnt, silly, country, early morning
+    late night, sunny, baby, folding, electric, wireless, heated, printed, framed, paper, glass
+    decent, spare, second, sheepskin, street, (gluten free|gf|wheat free|flourless)=gluten free
     (dairy free|lactose free|non dairy|df)=dairy free, (meat free|meatless|mock|Quorn)=meat free
     (sugar free|sugarless|unsweetened|unsweet|no added sugar|zero sugar)=sugar free
     (alcohol free|non alcoholic|non alc|virgin|0.0|zero alcohol)=alcohol free
-    (decaf|caffeine free)=decaf, sparkling, wedding, matching, hanging, trailing, spring, string
-    dangling, king, frites, double`,
+    (decaf|caffeine free)=decaf, sparkling, wedding, matching, hanging, spring, string, king
+    double, (dark|light|medium) roast, steamed`,
   heading: `
-    thing, stuff, note, idea, info, misc, random, general, tip, type, choice, pick, option, habit
-    routine, ritual, tradition, secret, current, latest, fix, fuel, vibe, pleasure, important
-    remember, fyi, level, preference, health, sweetness, date idea, outing, gesture, little thing
-    small thing, checkup, check up, results, lately, right now, currently, these days`,
+    thing, stuff, note, idea, type, pick, habit, routine, ritual, tradition, secret, fix, fuel
+    important, remember, fyi, level, preference, health, sweetness, date idea, outing
+    little thing, small thing, checkup, check up, results, lately, currently, these days`,
   plain: `
     fact, list, kind, sort, way, part, special, first, last, next, same, many, few, two, three
     four, five, ten, twice, time, moment, life, mood, reason, word, people, person, someone
@@ -124,7 +107,7 @@ export const grammar: GrammarLists = {
     flat, room, bed, sofa, couch, kitchen, balcony, desk, table, door, floor, wall, shelf, fridge
     freezer, cupboard, drawer, car, bus, station, office, work, job, school, college, town, city
     village, road, corner, downstairs, nearby, outside, inside, between, up, down, out, middle
-    end, together, alone, ear, head, hair, nail, body, taste, sound, look, sight, touch, sip, cup
+    end, together, alone, head, hair, nail, body, taste, sound, look, sight, touch, sip, cup
     bottle, can of, box, jar, tin, tube, pack, packet, bowl, plate, pot, bunch, pair, stall, stand
     van, truck, counter, keep, know, let, taking, sitting, looking, sit, talk, open, close, early
     late, high, low, hard, easy, free, right, sure, great, perfect, slightly, completely, amount
@@ -144,5 +127,9 @@ export const grammar: GrammarLists = {
     straight, stash, rewatches, kids, grandkids, girls, boys, cousins, others, sides, edge, crusts
     bits, strip, cubes, wedge, sticks, slices, layers, range, collection, version, shaped, print
     stripes, sleeve, neckline, impossible, uni, space, shades, deep, kept, asks, cloudy, key, dyed
-    stripy, glittery, sunshine, bench, chair`,
+    stripy, glittery, sunshine, bench, chair
+    (came|come|comes|go|goes|went|get|got|way|out|the|a) back
+    back (home|garden|yard|seat|row|door), (school|coffee|food|target|costco|grocery) run
+    (touch|touching|move|moving|borrow|borrowing|rearrange|rearranging|tidying|opening) (her|his)
+    (messing with|mess with) (her|his), by heart, on foot`,
 };

@@ -109,7 +109,8 @@ export const meals: TopicLists = {
     sesame chicken<chicken+sesame+fried, a (Philly cheesesteak|cheesesteak)<beef+cheese+bread
     a reuben<corned beef+cheese+bread, a bacon (butty|bap|sarnie|roll)<bacon+bread
     (palak|saag) paneer<paneer+spinach, Yorkshire puds=yorkshire pudding
-    baba ghanoush=baba ganoush, chili con carne=chilli con carne, huevos=egg, skewers`,
+    baba ghanoush=baba ganoush, chili con carne=chilli con carne, huevos=egg, skewers
+    a (sushi|tuna|salmon|dragon|rainbow|hand) roll<sushi`,
   ingredient: `
     (seafood|sea food)=sealife, shellfish, crustacean=shellfish, shrimp, (prawn|🦐)=shrimp, crab
     🦀=crab, crayfish, clam, cockle, squid, octopus, fish, salmon, tuna, cod, haddock, mackerel
@@ -154,7 +155,9 @@ export const meals: TopicLists = {
     (unpasteurised|unpasteurized)=soft cheese
     (Epoisses|taleggio|reblochon|Cashel Blue)<soft cheese+cheese, belly pork=pork belly
     lemon curd<lemon+egg+sugar, dried fruit, mollusc, oxalate, purine, saturated fat=fatty, iodine
-    mercury, tyramine`,
+    mercury, tyramine, caramel (sauce|syrup|drizzle)<sugar, batter<gluten+fried
+    (breadcrumbs|panko)<gluten, onion family=onion, organ meat=offal, (pips|kernels)=seeds
+    animal products=meat, (sugary|sweet) drinks=sweet drink`,
   mealOut: `
     bbq, barbecue=bbq, kbbq, Korean bbq, hot pot, shabu, shabu shabu=shabu, sukiyaki, mookata
     moo kata=mookata, yakiniku, omakase, dim sum, yum cha, tapas, mezze, fondue, raclette
@@ -170,8 +173,8 @@ export const meals: TopicLists = {
     (Costa|Dunkin)<coffee, Starbucks, (Tims|Timmies|Tim Hortons)
     (Chick fil A|Popeyes|Jollibee)<fried chicken
     (In N Out|Whataburger|Five Guys|Shake Shack|Wendys|Burger King|Culvers)<burger, Taco Bell<taco
-    (Dominos|Pizza Hut|Pizza Express)<pizza, Olive Garden<pasta, Cracker Barrel, Waffle House
-    IHOP, Panera, Cheesecake Factory, Red Lobster<shellfish, Texas Roadhouse<steak
+    (Pizza Hut|Pizza Express)<pizza, Olive Garden<pasta, Cracker Barrel, Waffle House, IHOP
+    Panera, Cheesecake Factory, Red Lobster<shellfish, Texas Roadhouse<steak
     Dairy Queen<ice cream, Swiss Chalet<chicken, Din Tai Fung<dumplings, Haidilao<hot pot
     Sushiro<sushi, Dishoom, Toby Carvery<roast, Wetherspoons<pub, a steakhouse, a tapas bar
     the (chippy|chipper)<fish and chips, a trattoria, a pizzeria<pizza, the deli, the bakery

@@ -1,94 +1,118 @@
 import type { GroupLists } from '../lists';
 
 export const otherGroups: GroupLists = {
-  flower: `pollen=flower, florist, blossom, sakura, (cut|fresh|real) flowers=flower`,
+  flower: `
+    pollen=flower, florist, blossom, sakura, (cut|fresh|real) flowers=flower, posy, gajra, garland
+    lei, in bloom, meadow, botanical garden, botanic garden, botanics, Floriade`,
   lily: `stargazer, calla`,
   perfume: `
     candle, incense, diffuser, essential oils, bath bombs, wax melts, Yankee Candle
     Bath and Body Works, Lush, air freshener
-    (strong smells|strong scents|anything scented|fragranced|perfumed)=perfume`,
+    (strong smells|strong scents|anything scented|fragranced|perfumed)=perfume, scented, agarbatti
+    joss sticks, bakhoor, attar, oud, patchouli, sandalwood, aftershave, Febreze, fabric softener
+    Glasshouse, Ecoya, Sol de Janeiro, Body Shop, Sephora, smellies=perfume`,
   jewellery: `
     earrings, hoops, studs, necklace, pendant, locket, bracelet, bangle, anklet, ring, brooch`,
-  wool: `cashmere, merino, mohair, yarn`,
+  wool: `
+    cashmere, merino, mohair, yarn, lambswool, angora, alpaca, Fair Isle, Shetland, Pendleton
+    sheepskin, pashmina, knitting, felting`,
   latex: `balloons, balloon arch, rubber gloves`,
   plushie: `Jellycat, Squishmallow`,
   plant: `succulent, cactus, monstera, fern, bonsai, pothos`,
   animal: `zoo, farm, safari`,
-  fur: `cat, dog, rabbit, hamster, horse, alpaca, dander=fur`,
+  fur: `
+    cat, dog, rabbit, hamster, horse, alpaca, dander=fur, guinea pig, ferret, llama, donkey
+    petting zoo, animal shelter, (spca|rspca|humane society), (pet|animal) hair=fur`,
   dog: `
     corgi, shiba, dachshund, golden retriever, labrador, pug, poodle, husky, beagle, samoyed
-    greyhound`,
+    greyhound, kennels, Crufts`,
   bird: `owl, parrot, pigeon, birdwatching`,
   insect: `butterfly, moth, bee, wasp, cockroach`,
   heights: `
     high places=heights, rooftop, ferris wheel, cable car, roller coasters, hot air balloon
     observation deck, skywalk, skydiving, bungee, paragliding, ziplining, zipline, climbing, cliff
     tower, lookout, gondola, chairlift, London Eye, CN Tower, skydeck, glass floor
-    suspension bridge, abseiling, high ropes, Go Ape, via ferrata, treetop`,
-  'deep water': `open water=deep water, swimming, diving, scuba, snorkelling, surfing, boat, pool`,
+    suspension bridge, abseiling, high ropes, Go Ape, via ferrata, treetop, viewing platform
+    Sky Tower, Skytree, Burj Khalifa, Empire State, Top of the Rock, Harbour Bridge, Capilano
+    canopy walk, top floor, big wheel, helicopter, clifftop, ridge, summit
+    (high up|anything high|anywhere high|sheer drops)=heights`,
+  'deep water': `
+    open water=deep water, swimming, diving, scuba, snorkelling, surfing, boat, pool, deep end
+    kayak, jet skiing, tubing, waterhole, swimming hole`,
   boat: `
     cruise, ferry, sailing, kayaking, paddleboarding, yacht, canoeing, rowing, whale watching
-    paddle boarding`,
-  'car ride': `road trip`,
+    paddle boarding, ship, catamaran, dinghy, tinny, steamer, barge, houseboat, speedboat
+    sailboat, pedalo, kayak, canoe, raft, sail, rafting, charter, (on the water|out to sea)=boat`,
+  'car ride': `
+    road trip, (winding|windy|twisty|back) roads=car ride, (long|scenic) drive=car ride, hairpins
+    switchbacks, coach trip`,
   flying: `helicopter, hot air balloon`,
   crowds: `
     concert, festival, night market, nightclub, clubbing, party, stadium, Christmas market, rave
-    parade, mosh pit, state fair`,
+    parade, mosh pit, state fair, (packed|busy) places=crowds, rammed, heaving, Glastonbury
+    Coachella, carnival, Mardi Gras, Stampede, Black Friday, Boxing Day sales, standing tickets`,
   noise: `
     fireworks, concert, nightclub, rave, clubbing, live (music|bands), festival, drums, speedway
     (loud music|loud places)=noise, (anywhere|anything|somewhere|too|nothing|nowhere) loud=noise
-    mosh pit, stadium, loud`,
+    mosh pit, stadium, loud, amplified=noise
+    (bass bins|subwoofer|sound system|full blast|full volume|front row|by the speakers)
+    at the barrier, moshing, dj, karaoke, shooting range, Supercars, Grand Prix`,
   darkness: `caves, haunted house`,
   beach: `snorkelling, scuba, surfing, cruise`,
   horror: `haunted house, zombie, Halloween, Conjuring, Stephen King, slasher, ghost tour`,
   stationery: `
     pen, pencils, markers, notebook, journal, planner, sketchbook, washi tape, stickers, post its`,
-  sized: `
-    ring, shoes, trainers, boots, heels, sandals, slippers, dress, shirt, t shirt, blouse, tops
-    jumper, cardigan, hoodie, jacket, coat, skirt, jeans, trousers, pants, shorts, leggings, bra
-    clothes, gloves, hat, pyjamas, swimsuit, wrist`,
-  omissible: `
-    sugar, sweet, syrup, honey, ice, milk, cream, whipped cream, whip, foam, topping, pearls, boba
-    cinnamon, spicy, spice, chilli, chili, hot, strong, salt, pepper, msg, onion, spring onion
-    garlic, ginger, coriander, cilantro, parsley, mint, celery, cucumber, tomato, lettuce, pickle
-    gherkin, olive, capers, anchovy, mushroom, pineapple, raisin, bean, bean sprouts, veg, cheese
-    butter, mayo, ketchup, mustard, sauce, gravy, wasabi, jalapeno, lemon, lime, egg, rice, crust
-    dressing, icing, frosting, sweetener`,
-  taste: `
-    raw, uncooked, fried, deep fried, greasy, oily, battered, spicy, spice, sweet, sugary
-    sweetened, salty, salted, sour, acidic, fatty, pickled, fermented, creamy, milky, cheesy
-    buttery, nutty, garlicky, fizzy, scented, cured, crunchy, chewy, fiery, teekha, tangy
-    carbonated, caffeinated, boozy`,
   sport: `high impact, swimming, arm exercise, cycling, hike`,
   exercise: `sport, gym, yoga, pilates`,
   'high impact': `
     running, tennis, badminton, padel, pickleball, squash, football, basketball, volleyball
     netball, softball, skiing, snowboarding, skating, skateboarding, rollerblading, climbing
     bouldering, trampolining, horse riding, CrossFit, weights, boxing, zumba, surfing, golf
-    bowling, (jumping|impact)=high impact, (|heavy )lifting=weights, contact sport`,
+    bowling, (jumping|impact)=high impact, (|heavy )lifting=weights, contact sport, sprinting
+    skipping, burpees, F 45, Orangetheory, Hyrox, Body Pump, lacrosse, handball, kabaddi, rounders
+    kickball, dodgeball, oztag, tag rugby, parkour, cheerleading, treadmill
+    (pivoting|twisting)=high impact, high impact`,
   'leg exercise': `
     high impact, hike, long walk, dancing, cycling, spin class, barre, snowshoeing, curling
-    rambling, mountains`,
+    rambling, mountains, lunges, ballet class, Irish dancing, stair climb, scrambling, tramp
+    Grouse Grind, Snowdon, Ben Nevis, Croagh Patrick, Tongariro, Wainwrights, gardening`,
   'arm exercise': `
     tennis, badminton, padel, pickleball, squash, table tennis, volleyball, basketball, netball
     softball, golf, bowling, climbing, bouldering, boxing, weights, CrossFit, kayaking, canoeing
     rowing, paddleboarding, surfing, swimming, archery, cycling, yoga, axe throwing
-    paddle boarding, darts`,
+    paddle boarding, darts, (overhead|racket sports|racquet sports|throwing)=arm exercise
+    racquetball, push ups, pull ups, bench press, lawn bowls, curling, fly fishing, chopping wood
+    drumming, gardening, frisbee, batting cages`,
   running: `parkrun, marathon`,
   dancing: `zumba, tango, clubbing`,
-  'hot soak': `sauna, onsen, hot springs, hot tub, hot yoga`,
+  'hot soak': `
+    sauna, onsen, hot springs, hot tub, hot yoga, (overheating|getting too hot)=hot soak, bikram
+    hammam, banya, jjimjilbang, bathhouse, spa pool, thermal spa, Nordic spa
+    mineral (baths|pools), sweat lodge, (scalding|boiling|very hot) baths, Blue Lagoon, Hanmer`,
   'thrill ride': `
     roller coasters, theme park, bungee, skydiving, ziplining, go karting, horse riding, skiing
-    scuba, diving, trampolining, motorbike, water slides, waltzers, funfair`,
+    scuba, diving, trampolining, motorbike, water slides, waltzers, funfair
+    (jolting|jolts|jarring|bumpy)=thrill ride, off roading, four wheeling, 4 wd, jet boat, luge
+    go karts, fairground rides, tubing, sledging, thrill ride`,
   'small spaces': `caves, lifts, escape room, tunnels`,
   gambling: `
     bingo, poker, scratch card, lottery ticket, races, betting, bookies, lotto, blackjack
-    roulette, Vegas`,
-  sun: `sunbathing, beach, tanning, sunbed`,
-  smoke: `bonfire, campfire, incense, cigarette, shisha, cigar`,
-  swimming: `pool, lido, diving, scuba, snorkelling, surfing, water park`,
+    roulette, Vegas, flutter, accumulator, acca, parlay, sportsbet, Paddy Power, keno, scratchers
+    scratch offs, Powerball, EuroMillions, slot machines, fruit machines, raffle, lottery, bet`,
+  sun: `
+    sunbathing, beach, tanning, sunbed, (uv|direct sun|midday sun|sunburn|sunlight)=sun, sunbaking
+    sun lounger, laying out, lying out, poolside, solarium`,
+  smoke: `
+    bonfire, campfire, incense, cigarette, shisha, cigar, woodsmoke=smoke
+    (wood|log|open|peat|turf|coal) fire, (wood|log) (burner|stove), fireplace, chiminea, brazier
+    smoker, charcoal, agarbatti, joss sticks, bakhoor, palo santo, smudging, sparklers`,
+  swimming: `
+    pool, lido, diving, scuba, snorkelling, surfing, water park, dip, ocean pool, bodyboarding
+    boogie boarding, swimming hole`,
   'long walk': `
-    (stairs|steps|climbing steps|climbing stairs|steep|uphill)=long walk, Camino, sightseeing`,
+    (stairs|steps|climbing steps|climbing stairs|steep|uphill)=long walk, Camino, sightseeing
+    (inclines|uneven ground|rough ground|walking far|on her feet)=long walk, hike, pilgrimage
+    walking tour`,
   surprise: `turn up`,
   'contact sport': `
     football, basketball, netball, boxing, judo, karate, jiu jitsu, bjj, taekwondo, muay thai
@@ -96,43 +120,52 @@ export const otherGroups: GroupLists = {
     playing (rugby|hockey|footy), contact sport`,
   handicraft: `
     knitting, crochet, pottery, sewing, embroidery, cross stitch, quilting, piano, guitar, ukulele
-    violin, woodworking`,
-  'eye makeup': `mascara, eyeliner, eyeshadow, lashes`,
+    violin, woodworking, needlework, whittling, calligraphy, macrame, weaving, kneading, fiddle
+    cello, banjo, beading, darning`,
+  'eye makeup': `mascara, eyeliner, eyeshadow, lashes, eye makeup`,
   singing: `karaoke, choir`,
   'flashing lights': `
     (strobe|strobe lights|lasers|laser show|light show)=flashing lights, nightclub, clubbing, rave
-    edm, concert, arcade`,
+    edm, concert, arcade, disco, laser tag, fireworks, dj, flashing lights`,
   chlorine: `pool, lido, hot tub, water park, laps, aqua aerobics, chlorine`,
-  screens: `video games, gaming, screen time=screens, screens`,
+  screens: `
+    video games, gaming, screen time=screens, screens, PlayStation, Xbox, Nintendo, cinema
+    Netflix, TikToks, scrolling, film, movie, tv`,
   shopping: `mall, thrifting, window shopping`,
   nickel: `(costume|cheap) jewellery, earrings, hoops`,
-  dust: `plushie, thrifting`,
+  dust: `
+    plushie, thrifting, attic, flea market, (secondhand|second hand|used|old) books, antiquing`,
   fire: `candle, bonfire, campfire, fireworks, fire, (flames|open flame)=fire`,
-  horse: `horse riding, races, rodeo`,
+  horse: `horse riding, races, rodeo, stables, mare, gelding, foal, polo`,
   red: `
     merlot, malbec, pinot noir, rioja, shiraz, cabernet, chianti, beaujolais, zinfandel
     tempranillo, glass of red, barolo, cab sav, mulled wine, sangria`,
   white: `
     chardonnay, riesling, sauvignon, sauvignon blanc, sauv blanc, sav blanc, pinot grigio
     pinot gris, albarino, sancerre, chablis, picpoul, glass of white`,
-  gardening: `(kneeling|digging|weeding|bending)=gardening, allotment`,
-  spectating: `
-    watching, watch, watches, to watch, telly, tv, radio, fan, supports, follows, season ticket
-    final`,
+  gardening: `
+    (kneeling|digging|weeding|bending)=gardening, allotment, (veg|veggie|vegetable) (patch|plot)
+    flower beds, planting, pruning, compost, soil, mowing`,
   'fall risk': `
     contact sport, horse riding, skiing, snowboarding, skating, rollerblading, skateboarding
-    climbing, bouldering, trampolining, cycling, motorbike, surfing, sledging`,
+    climbing, bouldering, trampolining, cycling, motorbike, surfing, sledging
+    (fall off|fall from|fall over|slippery)=fall risk, scrambling`,
   zoo: `aquarium, petting zoo, SeaWorld, circus`,
-  grass: `picnic, grass`,
+  grass: `picnic, grass, hay, lawn, mowing, meadow`,
   feathers: `down (pillow|duvet|jacket)`,
-  cut: `
-    burger, sausage, steak, ribs, meatballs, satay, bacon, wings, nuggets, lasagne, bolognese
-    kebab, katsu, larb, gyoza, jerky, mince, pho, rendang, biryani, fajita, sausage roll, hot dog`,
-  protein: `
-    chicken, turkey, duck, beef, pork, lamb, venison, fish, salmon, tuna, swordfish, shrimp, tofu
-    halloumi, paneer, mushroom, cauliflower, bean, lentil, vegetable, falafel`,
-  depiction: `Lego, plushie, memes, videos, sticker, print, fake, artificial, origami`,
-  topping: `on, in, with`,
-  'about her': `she, shes, says, said, told, warned, her (cat|dog)`,
   bee: `beekeeping`,
+  'back strain': `
+    gardening, camping, rowing, kayaking, canoeing, foraging, chopping wood, moving furniture
+    thai massage, curling, lawn bowls`,
+  'horse riding': `gallop, galloping, canter, hacking, in the saddle, horseback`,
+  motorbike: `Royal Enfield, Triumph, Kawasaki, dirt bike, okada, sidecar`,
+  'cold exposure': `
+    (the cold|cold water|getting cold|freezing)=cold exposure, (sea|wild|open water) swimming
+    (sea|cold water) (swim|dip), cold plunge, ice bath, polar dip, skiing, snowboarding
+    ice skating, ice rink, ice fishing, sledging, snowshoeing, snow`,
+  'hair dye': `(hair dye|ppd|hair colour|hair color)=hair dye, balayage, henna`,
+  manicure: `(acrylates|gel polish|hema)=manicure, nails done, nail salon, biab`,
+  'sea swimming': `
+    surfing, bodyboarding, boogie boarding, snorkelling, sea swim, ocean swim, ocean swimming
+    sea dip`,
 };

@@ -16,7 +16,7 @@ export const pastimes: TopicLists = {
     Johnny Cash, Zach Bryan, Chris Stapleton, Kacey Musgraves, Noah Kahan, Olivia Rodrigo
     Sabrina Carpenter, Chappell Roan, Dua Lipa, Lady Gaga, Rihanna, Bad Bunny, Frank Ocean
     Amy Winehouse, Lewis Capaldi, Sam Fender, Crowded House, Cold Chisel, Jay Chou
-    (drum and bass|dnb|dubstep|trance|house music)<edm`,
+    (drum and bass|dnb|dubstep|trance|house music)<edm, a (brass|pipe|marching) band<noise`,
   audio: `
     a podcast, a audiobook, true crime podcasts, the Archers, Desert Island Discs, Radio (2|4)
     NPR`,
@@ -50,10 +50,10 @@ export const pastimes: TopicLists = {
     exploring, a hike, (hiking|trekking|bushwalking)=hike, camping, glamping<camping, a picnic
     running, jogging=running, parkrun, a marathon, cycling, biking=cycling, a bike ride=cycling
     swimming, a swim=swimming, surfing, kayaking, paddleboarding, paddle boarding, sailing, boat
-    a boat (trip|ride), a ferry, fishing, climbing, rock climbing=climbing, bouldering, ziplining
-    skating, (ice|roller) skating, horse riding, yoga, pilates, zumba, barre, boxing, tennis
-    badminton, padel, pickleball, golf, (mini|crazy) golf, football, soccer=football, basketball
-    volleyball, netball, bowling, dancing, singing, karaoke, taking (photos|pictures), shopping
+    a boat (trip|ride), fishing, climbing, rock climbing=climbing, bouldering, ziplining, skating
+    (ice|roller) skating, horse riding, yoga, pilates, zumba, barre, boxing, tennis, badminton
+    padel, pickleball, golf, (mini|crazy) golf, football, soccer=football, basketball, volleyball
+    netball, bowling, dancing, singing, karaoke, taking (photos|pictures), shopping
     window shopping, thrifting, antiquing, cafe hopping, people watching, bird watching
     birdwatching, stargazing, star gazing, sunbathing, (strawberry|apple|berry|fruit) picking
     wine tasting, feeding the ducks<bird, a drive=car ride, driving=car ride, a car ride
@@ -102,7 +102,10 @@ export const pastimes: TopicLists = {
     (aerial silks|aerial hoop|pole fitness|dragon boat)<arm exercise
     motocross<motorbike+high impact
     (hot air ballooning|zip line|zip wire|ski lift|parasailing|gliding)<heights
-    aromatherapy<perfume`,
+    aromatherapy<perfume, a ferry=boat, (whale|dolphin) spotting<boat, pumpkin picking
+    (horse|pony) (trek|trekking|rides)=horse riding, riding=horse riding, tenting<camping
+    a trek<hike, repotting<gardening, paddling=kayaking, (bumper cars|dodgems)<thrill ride
+    (deep tissue|sports) massage=thai massage`,
   hobby: `
     piano, guitar, ukulele, violin, painting, drawing, sketching, colouring, coloring
     watercolour painting, calligraphy, pottery, knitting, crochet, crocheting=crochet, sewing
@@ -118,7 +121,7 @@ export const pastimes: TopicLists = {
     Fortnite, Valorant, Genshin, Roblox, Tetris, RoV, PUBG, DnD, Warhammer, PlayStation, Xbox
     crib=cribbage, cards<card games, euchre, canasta, gin rummy<rummy, Rummikub, Yahtzee, Boggle
     Bananagrams, Cluedo, Trivial Pursuit, Ticket to Ride, Wingspan, Codenames, checkers
-    Pokemon Go, Candy Crush, Mobile Legends, Baldurs Gate, It Takes Two`,
+    Pokemon Go, Candy Crush, Mobile Legends, Baldurs Gate, It Takes Two, ludo, carrom, dominoes`,
   puzzle: `
     a jigsaw, a puzzle, a jigsaw puzzle=jigsaw, the crossword, sudoku, Wordle, a word search
     Spelling Bee`,
@@ -206,4 +209,7 @@ export const pastimes: TopicLists = {
     a lie in, sleeping in, a early night, a sleep in<lie in, a lie down, sleep, sleeping
     some space, lie ins<lie in`,
   bath: `a bath, a (bubble bath|soak)<bath, a hot shower`,
+  animal: `
+    a (cavoodle|labradoodle|goldendoodle|kelpie|heeler|lurcher|westie|yorkie|shih tzu)<dog
+    a (pomeranian|bulldog|schnauzer|dalmatian|great dane|retriever)<dog`,
 };

@@ -40,7 +40,12 @@ export const treats: TopicLists = {
     brigadeiro<chocolate, stollen<marzipan+bread, (puto|suman|biko|kutsinta)<rice
     buko pie<coconut+pie, a butter tart<tart+butter, a (vanilla|custard) slice<pastry+custard
     a pav=pavlova, Cinnabon<cinnamon roll, a lemon (bar|slice)<cake+lemon
-    a lamington<cake+coconut+chocolate, a pastel de nata`,
+    a lamington<cake+coconut+chocolate, a pastel de nata
+    (Colin the Caterpillar|Mr Kipling|Little Debbie|Arctic roll|Jos Louis|clootie dumpling)<cake
+    a (Twinkie|roulade|yule log|torte|friand)<cake, puran poli, laddu, laddoo, burfi, gujiya
+    malpua, phirni, sheera, basundi, rosogolla, ube halaya, maja blanca, sans rival, kuih
+    pulut hitam, ambrosia, Jello, Angel Delight, ginger crunch, lolly cake, a parfait
+    Christmas cake, mud cake, summer pudding`,
   sweets: `
     chocolate, (choc|choco|choccy|chocolat|choclate)=chocolate, milk chocolate
     a (chocolate bar|chocolate orange|Mars bar|Kinder egg|Flake bar|Milky Way)<chocolate
@@ -56,7 +61,16 @@ export const treats: TopicLists = {
     (allsorts|sherbet lemons|taffy|bonbons)<candy, pick (n|and) mix<candy
     (mini|creme) eggs<chocolate, (jaffa cakes|Hobnobs|digestives|custard creams|Tunnocks)<biscuit
     peanut butter cups<Reeses, stroopwafel, Dairy Milk<milk chocolate, a Bounty<chocolate+coconut
-    (ginger nuts|gingernuts)<biscuit+ginger+hard food, After Eights<chocolate+mint`,
+    (ginger nuts|gingernuts)<biscuit+ginger+hard food, After Eights<chocolate+mint
+    (Rich Tea|Jammie Dodgers|Wagon Wheels|Mikado|Iced VoVo|Monte Carlos|Scotch Fingers)<biscuit
+    (Arnotts|Thin Mints|Chips Ahoy|Milanos|Fig Newtons|fig rolls|Parle G|graham crackers)<biscuit
+    (speculoos|rusks|Squiggles|Toffee Pops)<biscuit
+    (Hi Chews|Starburst|Jolly Ranchers|Tootsie Rolls|Milk Duds|Airheads|Mentos|Minties)<candy
+    (Fantales|Jaffas|Pineapple Lumps|Fruit Pastilles|Jelly Tots|Tangfastics|Maoam|Chewits)<candy
+    (pear drops|gobstoppers|Allens|musk sticks)<candy
+    (ganache|Curly Wurly|Revels|Rolos|Double Decker|Bournville|Thorntons|Ghirardelli)<chocolate
+    (Milka|Ritter Sport|Violet Crumble|Butterfinger|Junior Mints|Terrys|champorado)<chocolate
+    dark chocolate, white chocolate, peanut M&Ms`,
   iceCream: `
     ice cream, icecream=ice cream
     (gelato|soft serve|kulfi|frozen custard|Ben and Jerrys|Ben & Jerrys|Haagen Dazs)<ice cream
@@ -65,7 +79,8 @@ export const treats: TopicLists = {
     a (McFlurry|Blizzard|Cornetto|Golden Gaytime|Mr Whippy|Frosty|cone|Paddle Pop)<ice cream
     a (Weis bar|Solero|choc ice)<ice cream, a ice lolly, a popsicle, a snow cone, halo halo<dairy
     cookies (n|and|&) cream<ice cream, a 99 (cone|flake)<ice cream
-    a banana split<ice cream+banana`,
+    a banana split<ice cream+banana, a icy pole, Zooper Doopers, freezies
+    coconut (ice cream|gelato)<coconut+sugar`,
   snack: `
     crisps, chips, fries, (french fries|hot chips)=fries, hash browns, onion rings<onion, nachos
     popcorn, cracker, rice cakes<rice, prawn crackers, seaweed, nori<seaweed, edamame, jerky
@@ -95,7 +110,8 @@ export const treats: TopicLists = {
     (golgappe|gol gappa|puchka)=pani puri, (aloo tikki|mirchi bajji|misal pav|dabeli)<spicy+fried
     Hot Cheetos<spicy+salt, (pork scratchings|scratchings)=pork rinds
     prawn toast<shrimp+sesame+bread, simit<bread+sesame
-    (Fritos|tortilla chips|corn chips)<corn+salt, salt and vinegar (chips|crisps)<crisps+vinegar`,
+    (Fritos|tortilla chips|corn chips)<corn+salt, salt and vinegar (chips|crisps)<crisps+vinegar
+    cheese puffs<cheese+salt`,
   fruit: `
     nectarine, plum, apricot, cherry, grape, berry, strawberry, strawbs=strawberry, raspberry
     blueberry, blackberry, cranberry, blackcurrant, mango, pineapple, papaya, melon, watermelon
@@ -103,7 +119,8 @@ export const treats: TopicLists = {
     grapefruit, pomelo, yuzu, fig, pomegranate, persimmon, passion fruit=passionfruit
     passionfruit, dragon fruit=dragonfruit, dragonfruit, guava, lychee, longan, rambutan
     mangosteen, durian, jackfruit, tamarind, custard apple=sweetsop, dates, saskatoons<berry
-    gooseberry, a apple, a pear, a peach, a orange, a banana`,
+    gooseberry, a apple, a pear, a peach, a orange, a banana, feijoa, tamarillo, loquat, quandong
+    soursop, boysenberry, mulberry, chikoo`,
   drink: `
     a espresso, a americano, a long black<americano, a latte, a cappuccino, a capuccino=cappuccino
     a (flat white|double double|London fog|pumpkin spice latte|psl|dirty chai)<latte
@@ -115,14 +132,18 @@ export const treats: TopicLists = {
     (root beer|Irn Bru|Lucozade|Mountain Dew|7 Up|Club Orange)<soda, ginger (beer|ale)<ginger
     tonic, coconut water<coconut, sparkling water, a mocktail
     a virgin (mojito|colada|mary)<mocktail, a energy drink, (Red Bull|Celsius)<energy drink
-    🥛=dairy, Yakult, horchata, eggnog, cordial, presse, iced tea<tea, a iced capp<frappe
+    🥛=dairy, Yakult, horchata, eggnog, cordial, iced tea<tea, a iced capp<frappe
     a babyccino<dairy, sweet tea, a Arnold Palmer<lemonade, a (Slurpee|slushie)<soda, La Croix
     seltzer, agua fresca<juice, teh tarik<milk tea, a (thickshake|shake)<milkshake
     a oat (latte|flat white|cappuccino|mocha)<coffee+oat
     a soy (latte|flat white|cappuccino)<coffee+soy
     a almond (latte|flat white|cappuccino)<coffee+almond
     a (Diet Coke|Coke Zero|Pepsi Max)<cola+sugar free
-    (yerba mate|Nespresso|Nescafe|cafecito)<caffeine`,
+    (yerba mate|Nespresso|Nescafe|cafecito)<caffeine
+    (Lilt|Tizer|L&P|Passiona|Schweppes|Canada Dry|Vernors|Jarritos|Thums Up|Limca)<soda
+    (Baja Blast|Fresca|Big Red|Cheerwine|Appletiser|sarsaparilla|dandelion and burdock)<soda
+    fizzy pop<soda, (Aeropress|French press|kaapi|ca phe|cafe con leche|barako|Moccona)<coffee
+    a (ristretto|lungo|breve)<coffee`,
   hotDrink: `
     tea, coffee, (cofee|coffe)=coffee, green tea, hojicha, oolong, earl grey
     (english breakfast|lady grey|lapsang|Yorkshire Tea|PG Tips|Barrys|Tetley|Twinings)<tea
@@ -130,7 +151,8 @@ export const treats: TopicLists = {
     chamomile tea<chamomile, (peppermint|mint) tea<mint, ginger tea<ginger, rooibos
     herbal tea<tisane, hot chocolate, (hot choc|cocoa)=hot chocolate, Milo, Ovaltine
     Horlicks<Ovaltine, darjeeling, assam, sencha, genmaicha<green tea, (filter coffee|kopi)<coffee
-    teh<milk tea, matcha=green tea, (warm|hot) milk<dairy`,
+    teh<milk tea, matcha=green tea, (warm|hot) milk<dairy
+    (Lyons|Typhoo|Dilmah|orange pekoe|pu erh|Ceylon|karak|cutting chai)<tea`,
   coffeeOrder: `(one|two|three|1|2|3) sugars<sugar`,
   alcohol: `
     alcohol, (booze|liquor|spirits|grog)=alcohol, wine, prosecco, champagne, cava, bubbly, merlot
@@ -152,5 +174,16 @@ export const treats: TopicLists = {
     (craft beer|Beamish|Murphys|Heineken|Corona|Budweiser|Molson|Coopers|Shiner)<beer, a Bundy
     a Buckfast, a WKD, a Babycham, a Dubonnet, a Campari, a Kahlua, a Malibu, a Tia Maria
     a Drambuie, a schnapps, a grappa, a cognac, a g and t=g&t, a Irish coffee<whisky+coffee+cream
-    a bottomless brunch<alcohol`,
+    a bottomless brunch<alcohol
+    (tinnies|pilsner|saison|hefeweizen|real ale|home brew|Peroni|Carling|Carlsberg|Tennents)<beer
+    (Smithwicks|Coors|Bud Light|Miller Lite|Michelob|Modelo|Yuengling|Labatt|Kokanee|Keiths)<beer
+    (VB|Tooheys|Speights|Steinlager|Asahi|Tsingtao|San Miguel|Red Horse|Singha)<beer
+    a (cold one|stubby|schooner|six pack)<beer
+    (chenin|viognier|gewurztraminer|semillon|verdelho|vinho verde|syrah|claret|bordeaux)<wine
+    (montepulciano|primitivo|cremant|Moet|Veuve|Whispering Angel|Oyster Bay|tawny port)<wine
+    (champers|chardy)<wine, a (glass of port|spritzer)<wine, happy hour, liqueur, Cointreau
+    Disaronno, Amarula, Fireball, Smirnoff, Titos, Bacardi, Captain Morgan, Jack Daniels
+    Crown Royal, Glenfiddich, Laphroaig, Old Monk, Tanduay, Hendricks, Gordons, Tanqueray, Bulmers
+    Magners, Strongbow, Kopparberg, Rekorderlig, High Noon, Twisted Tea, palm wine, toddy, arak
+    raki, pisco, absinthe, a Long Island, a dram`,
 };

@@ -1,8 +1,10 @@
+import { allergens } from './allergens';
 import { foodGroups } from './foodGroups';
 import { meals } from './meals';
 import { objects } from './objects';
 import { otherGroups } from './otherGroups';
 import { pastimes } from './pastimes';
+import { tags } from './tags';
 import { treats } from './treats';
 
 export { conditions } from './conditions';
@@ -10,4 +12,5 @@ export { cues } from './cues';
 export { grammar } from './grammar';
 export { labels } from './labels';
 export const things = [meals, treats, objects, pastimes];
-export const groups = [foodGroups, otherGroups];
+export const edibleGroups = [allergens, foodGroups];
+export const groups = [otherGroups, tags];

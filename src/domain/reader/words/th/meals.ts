@@ -51,7 +51,7 @@ export const meals: TopicLists = {
     (สุกี้|ราดหน้า|ข้าวผัด|ข้าวต้ม|พิซซ่า|รวมมิตร|วุ้นเส้น|ผัดไทย|แห้ง)ทะเล<seafood, เกี๊ยวกุ้ง<shrimp+wonton
     ต้มแซ่บเนื้อ<beef+spicy, ตำมะม่วง<spicy+sour+mango, (ปูม้าดอง|หอยดอง|กั้งดอง)<shellfish+raw+fermented
     ส้มตำปู<som tam+crab+raw, ออมเล็ต=omelette, (ก๋วยเตี๋ยวสุโขทัย|ก๋วยเตี๋ยวต้มยำ|แหนมคลุก)<peanut+pork+spicy
-    เนื้อเค็ม<beef+salt+hard food, ยำแมงกะพรุน<sealife+spicy`,
+    เนื้อเค็ม<beef+salt+hard food, ยำแมงกะพรุน<sealife+spicy, ต้มแซบ, ซุบหน่อไม้`,
   ingredient: `
     (สัตว์|อาหารทะเล)(มีเปลือก|เปลือกแข็ง)=shellfish, (กุ้ง|กุ้งแห้ง)=shrimp, กั้ง=crayfish
     (ล็อบสเตอร์|ลอบสเตอร์)=lobster, (ปู|ปูม้า|เนื้อปู)=crab, หอย=mollusc, หอยนางรม=oyster, หอยแครง=cockle
@@ -86,7 +86,7 @@ export const meals: TopicLists = {
     กระดูกอ่อน<pork+hard food, ถั่วปากอ้า<fava bean, ผักใบเขียว=leafy greens
     (โพแทสเซียม|โปแตสเซียม)=potassium, (อาหารแปรรูป|ของแปรรูป)=cured meat, กะทิ=coconut milk
     (หนังหมู|คอหมู)<pork+fatty, ปีกบน<chicken, (ผักกาดดอง|หนำเลี้ยบ|เต้าหู้ยี้|ไชโป๊ว)<salt+fermented
-    แมงดาทะเล<shellfish, ทาโกะ=octopus`,
+    แมงดาทะเล<shellfish, ทาโกะ=octopus, ลูกเกด=raisin, (เกี้ยมฉ่าย|กานาฉ่าย|ตั้งฉ่าย)<salt+fermented`,
   food: `
     ของทอด=fried, ของเผ็ด=spicy, ของเปรี้ยว=sour, ของเค็ม=salt, (ของดอง|ของหมักดอง)=fermented
     ของดิบ=raw, (อาหารทะเล|ซีฟู้ด|ซีฟู๊ด|ซีฟูด|ของทะเล)=sealife`,
