@@ -1,11 +1,18 @@
 import { QUESTION_CATEGORY, type Category, type QuestionKey } from '../questions';
-import { isEdible, isWork } from './kinds';
+import { isEdible, isWork, type Topic } from './kinds';
 import { isHeading, isNonAnswer } from './parsing/headings';
 import { getAffirmedTokens, type ParsedNote } from './parsing/parse';
 import { hasTopic, type Phrase } from './subjects/phrases';
 import type { MeaningChoice } from './types';
 import { hasTag } from './words/concepts';
-import { hasRole, includesRole, LIKING_ROLES, POSITIVE_ROLES, WARNING_ROLES } from './words/roles';
+import {
+  hasRole,
+  includesRole,
+  LIKING_ROLES,
+  NOUN_ROLES,
+  POSITIVE_ROLES,
+  WARNING_ROLES,
+} from './words/roles';
 import { getText, type Role, type Token } from './words/tokens';
 
 interface RuleInput extends ParsedNote {
@@ -22,6 +29,8 @@ interface Rule {
 
 const DOUBT_ROLES: Role[] = ['doubt', 'medical', 'nonAnswer', 'contrast', 'person', 'allowance'];
 const OBJECTION_ROLES: Role[] = [...WARNING_ROLES, ...DOUBT_ROLES, 'negation', 'size'];
+/** With no cue, these are as likely to be a fear, a dislike or a wish as a liking. */
+const AMBIGUOUS_TOPICS: Topic[] = ['phobia', 'ingredient', 'food', 'goods'];
 const MAX_UNKNOWN_WORD_COUNT = 2;
 const MAX_PLAIN_WORD_COUNT = 9;
 
@@ -29,7 +38,11 @@ export const isWarningQuestion = (question: QuestionKey | null): boolean =>
   question === 'allergies' || question === 'disliked_food' || question === 'biggest_fear';
 
 export const statesMedicalLimit = (tokens: readonly Token[]): boolean =>
-  includesRole(tokens, ['medical']) && includesRole(tokens, ['negation', 'limit']);
+  includesRole(tokens, ['medical']) &&
+  tokens.some(
+    ({ role }, index) =>
+      role === 'limit' || (role === 'negation' && hasRole(tokens[index + 1], NOUN_ROLES)),
+  );
 
 /** The words that speak against a liking. The "no" of "iced latte, no sugar" does not. */
 function findObjections({ title, tokens, phrase, question }: RuleInput): Token[] {
@@ -51,9 +64,11 @@ const answersFactQuestion = ({ question }: RuleInput): boolean =>
   question !== null &&
   (question === 'sleep_time' || ['sizes', 'dates'].includes(QUESTION_CATEGORY[question]));
 
+/** A condition that only describes a noun is no warning: "antenatal class". */
 const hasWarningTitle = ({ title }: RuleInput): boolean =>
   (includesRole(title, WARNING_ROLES) ||
     (title[0]?.role === 'negation' && includesRole(title, ['thing']))) &&
+  !(title[0]?.role === 'condition' && hasRole(title[1], ['label', 'plain'])) &&
   !includesRole(title, [...LIKING_ROLES, 'when', 'person']);
 
 const answersFavourite = ({ question, title, phrase }: RuleInput): boolean =>
@@ -104,15 +119,19 @@ const statesLiking = (input: RuleInput): boolean =>
   isUnopposed(input);
 
 /** With no cue, the note may only name and describe. A time or a remark can mean anything. */
-const isListedThing = (input: RuleInput): boolean =>
-  input.phrase?.topic !== undefined &&
-  !hasTopic(input.phrase.head, ['phobia', 'ingredient', 'goods']) &&
-  input.phrase.tokens.some(({ role, topic }) => role === 'thing' && topic && topic !== 'food') &&
-  !includesRole(input.tokens, ['unknown', 'self', 'bodyPart']) &&
-  !includesRole(input.value, ['mood', 'time', 'when']) &&
-  (isHeading(input.title) || !includesRole(input.value, ['filler'])) &&
-  (isEdible(input.phrase.topic) || !includesRole(input.value, ['number'])) &&
-  isUnopposed(input);
+function isListedThing(input: RuleInput): boolean {
+  const { title, value, tokens, phrase } = input;
+  if (!phrase?.topic || !includesRole(phrase.tokens, ['thing'])) return false;
+  if (hasTopic(phrase.head, AMBIGUOUS_TOPICS) || hasTag(phrase.head, 'divisive')) return false;
+  const hasRemark = includesRole(title, ['when']) || includesRole(value, ['filler']);
+  return (
+    !includesRole(tokens, ['unknown', 'self', 'bodyPart']) &&
+    !includesRole(value, ['mood', 'time', 'when']) &&
+    (isHeading(title) || !hasRemark) &&
+    (isEdible(phrase.topic) || !includesRole(value, ['number'])) &&
+    isUnopposed(input)
+  );
+}
 
 /** The first rule that matches decides. A null meaning leaves the choice to the user. */
 export const RULES = [

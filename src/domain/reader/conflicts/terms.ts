@@ -12,7 +12,7 @@ import { isThai } from '../words/units';
 export type Term = readonly string[];
 
 /** A shorter unlisted word is usually a fragment of Thai or an abbreviation. */
-const MIN_NAME_LENGTH = 4;
+const MIN_NAME_LENGTH = 3;
 
 /** A label such as "song" is too wide to block, unless it names a group as "dessert" does. */
 export const isTermWord = (token: Token): boolean =>

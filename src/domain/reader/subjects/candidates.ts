@@ -52,7 +52,7 @@ function readTitle(phrase: Phrase, { title, value }: ParsedNote, note: ReadableN
 /** Whether the value names the subject better than the title does: "cake: basque cheesecake". */
 function isBetterAnswer({ head, topic }: Phrase, title: Phrase, note: ReadableNote): boolean {
   if (note.questionKey && title.head?.role !== 'thing') return true;
-  if (!topic || head?.role === 'label' || includesRole(title.tokens, ['unknown'])) return false;
+  if (head?.role !== 'thing' || includesRole(title.tokens, ['unknown'])) return false;
   if (!title.topic) return !includesRole(title.tokens, ['thing', 'number']);
   const isCourse = title.tokens.at(-1)?.role === 'label';
   if (isCourse || (note.category === 'food' && !isEdible(title.topic))) return isEdible(topic);

@@ -69,11 +69,8 @@ export function toPhrase(tokens: Token[]): Phrase {
 
 /** Something that the user does for the person stays whole: "scrape her car", เป่าผมให้. */
 function readFavour(run: Token[]): Phrase | undefined {
-  const selfIndex = run.findIndex(({ role }) => role === 'self');
-  const tokens = run.slice(
-    selfIndex < 0 ? run.findIndex((each) => !hasRole(each, EDGE_ROLES)) : selfIndex + 1,
-  );
-  const isFavour = selfIndex >= 0 || tokens[0]?.role === 'favourVerb';
+  const tokens = run.slice(run.findIndex((token) => !hasRole(token, [...EDGE_ROLES, 'self'])));
+  const isFavour = includesRole(run, ['self']) || tokens[0]?.role === 'favourVerb';
   const hasVerb =
     hasRole(tokens[0], VERB_ROLES) || hasTopic(tokens[0], ['activity', 'hobby', 'gesture']);
   if (!hasVerb || !isThai(getText(tokens)))

@@ -23,8 +23,8 @@ export const getConcept = (token: Token): string => token.word?.synonym ?? token
 /** Whether the word or its synonym is listed under `tag`. */
 export function hasTag(token: Token | undefined, tag: Tag): boolean {
   if (!token?.word) return false;
-  const { groups, synonym } = token.word;
-  return groups.includes(tag) || Boolean(synonym && findWord(synonym)?.groups.includes(tag));
+  const { tags, synonym } = token.word;
+  return tags.includes(tag) || Boolean(synonym && findWord(synonym)?.tags.includes(tag));
 }
 
 /** A word's listed parents, or else the words inside it: the mango in "mango sticky rice". */

@@ -17,7 +17,7 @@ export const CONDITION_GROUPS: Readonly<Record<string, WordList>> = {
   'kidney disease': 'salt, potassium',
   'kidney stone': 'oxalate',
   arrhythmia: 'coffee, energy drink',
-  warfarin: 'leafy greens, cranberry, grapefruit',
+  warfarin: 'leafy greens, cranberry',
   immunosuppressed: 'raw, soft cheese, crowds',
   parasite: 'raw',
   histamine: 'tyramine, wine',
@@ -47,7 +47,7 @@ export const CONDITION_GROUPS: Readonly<Record<string, WordList>> = {
   seasick: 'boat',
   carsick: 'car ride',
   'motion sick': 'boat, car ride, thrill ride',
-  vertigo: 'heights, thrill ride',
+  vertigo: 'heights, thrill ride, swaying',
   claustrophobic: 'small spaces',
   nonswimmer: 'deep water',
 

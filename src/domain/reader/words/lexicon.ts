@@ -7,6 +7,7 @@ import {
   type CueLists,
   type GrammarLists,
   type GroupLists,
+  type Tag,
   type TopicLists,
   type WordList,
 } from './lists';
@@ -28,6 +29,7 @@ export interface Word {
   parents?: string[];
   /** The keys of the groups that list it. */
   groups: string[];
+  tags: Tag[];
 }
 
 interface Source {
@@ -35,6 +37,7 @@ interface Source {
   role: ListedRole;
   topic?: Topic;
   group?: string;
+  tag?: Tag;
   condition?: string;
 }
 
@@ -63,22 +66,29 @@ const getGroupSources = (lists: GroupLists[], topic?: Topic): Source[] =>
 
 /** Both languages share one lexicon, since a note can mix them. A word keeps its first role. */
 function getSources(): Source[] {
-  return [en, th].flatMap(({ conditions, cues, grammar, labels, things, edibleGroups, groups }) => [
-    ...Object.entries(conditions).map(([condition, list]): Source => ({
-      list,
-      role: 'condition',
-      condition,
-    })),
-    ...Object.entries({ ...cues, ...grammar }).map(([role, list]) => ({
-      list,
-      role: role as ListedRole,
-    })),
-    ...getTopicSources(labels, 'label'),
-    ...things.flatMap((lists) => getTopicSources(lists, 'thing')),
-    // A word that is listed only in a food group is a food.
-    ...getGroupSources(edibleGroups, 'food'),
-    ...getGroupSources(groups),
-  ]);
+  return [en, th].flatMap(
+    ({ conditions, cues, grammar, labels, things, edibleGroups, groups, tags }) => [
+      ...Object.entries(conditions).map(([condition, list]): Source => ({
+        list,
+        role: 'condition',
+        condition,
+      })),
+      ...Object.entries({ ...cues, ...grammar }).map(([role, list]) => ({
+        list,
+        role: role as ListedRole,
+      })),
+      ...getTopicSources(labels, 'label'),
+      ...things.flatMap((lists) => getTopicSources(lists, 'thing')),
+      // A word that is listed only in a food group is a food.
+      ...getGroupSources(edibleGroups, 'food'),
+      ...getGroupSources(groups),
+      ...Object.entries(tags).map(([tag, list]): Source => ({
+        list,
+        role: 'thing',
+        tag: tag as Tag,
+      })),
+    ],
+  );
 }
 
 /** The first two letters, which are the same in a list's spelling and in its key. */
@@ -108,16 +118,26 @@ function buildIndex(): Map<string, Entry[]> {
 const getConceptKey = memoizeByKey(getKey);
 
 function addWords({ words, partialKeys }: Bucket, { text, prefix, source }: Entry): void {
-  const { role, topic, group, condition } = source;
+  const { role, topic, group, tag, condition } = source;
   const [definition = '', synonymName] = text.split('=');
   const [spellings = '', parentNames] = definition.split('<');
   const synonym = synonymName ? getConceptKey(synonymName) : condition;
   const parents = parentNames?.split('+').map(getConceptKey);
   for (const spelling of expandEntry(spellings)) {
     const key = getKey(spelling);
-    const word = words.get(key) ?? { spelling, role, topic, prefix, synonym, parents, groups: [] };
+    const word = words.get(key) ?? {
+      spelling,
+      role,
+      topic,
+      prefix,
+      synonym,
+      parents,
+      groups: [],
+      tags: [],
+    };
     words.set(key, word);
     if (group) word.groups.push(getConceptKey(group));
+    if (tag) word.tags.push(tag);
     for (let end = key.indexOf(' '); end > 0; end = key.indexOf(' ', end + 1)) {
       partialKeys.add(key.slice(0, end));
     }

@@ -93,6 +93,7 @@ export type Tag =
   | 'topping' // Joins two foods into one: "pineapple on pizza".
   | 'cut' // Has a usual meat, which a `protein` replaces: "chicken sausage".
   | 'protein'
+  | 'divisive' // Noted as often for being disliked as for being liked: "carnations".
   | 'sized' // Clothes.
   | 'spectating' // Makes a sport something to watch.
   | 'depiction' // Makes an animal or a flower a picture or a model.

@@ -37,6 +37,8 @@ export const startsWithLetter = (text: string): boolean => getLetterPattern('i')
 /** These mean something else without their s. */
 const UNSTEMMED_WORDS = [
   'tablets',
+  'stocks',
+  'lays',
   'gives',
   'likes',
   'keeps',

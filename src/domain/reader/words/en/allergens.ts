@@ -62,7 +62,9 @@ export const allergens: GroupLists = {
     Lurpak, hollandaise, eggs benedict, eggs benny, makhani, basundi, thandai, chaas, malai, khoya
     Nanaimo bar, caramel, toffee, Cadbury, Lindor, Galaxy, white chocolate, pastel de nata
     egg tart, white russian, breve, cafe con leche, crema, banana split, creme caramel, fish pie
-    biscuits and gravy`,
+    biscuits and gravy, souffle, danish, choux, canele, cinnamon (roll|bun), french toast
+    bread pudding, mille feuille, crepe, blondie, key lime pie, caramel slice, cookie dough
+    phirni, parfait, rocky road, ensaymada, porridge`,
   cheese: `
     brie, camembert, cheddar, feta, halloumi, mozzarella, burrata, parmesan, gouda, gruyere, comte
     manchego, stilton, gorgonzola, ricotta, mascarpone, paneer, cheesecake, cheeseburger, pizza
@@ -85,7 +87,7 @@ export const allergens: GroupLists = {
     tapsilog, balut, kaya, kaya toast, bearnaise, tartare sauce, potato salad, zabaglione
     advocaat, challah, madeleine, a friand, clafoutis, bread and butter pudding, bread pudding
     toad in the hole, choux, cream puffs, macaroon, nougat, baked alaska, (whisky|pisco) sour
-    char kway teow, a Dutch baby, pikelets, butter tart, bakewell`,
+    char kway teow, a Dutch baby, pikelets, butter tart, bakewell, blondie, key lime pie`,
   gluten: `
     bread, pasta, pizza, noodles, pastry, cake, cookie, biscuit, brownie, blondie, shortbread
     gingerbread, doughnut, churros, waffle, pancake, crepe, muffin, scone, crumble, tiramisu
@@ -105,7 +107,11 @@ export const allergens: GroupLists = {
     blintzes, a wafer, wheaten, a chimichanga, a flour tortilla, puri, poori, bhatura, kachori
     thepla, rava, maida, atta, Maggi, Indomie, kibbeh, karaage, tenders, goujons, haggis
     black pudding, white pudding, fishcake, fish cakes, mozzarella sticks, matzo, youtiao
-    chin chin, puff puff, cheesecake, mince pies`,
+    chin chin, puff puff, cheesecake, mince pies, rocky road, banana pudding, summer pudding
+    financier, sopapillas, koeksisters, puran poli, gujiya, malpua, sheera, ginger crunch
+    soan papdi, polvoron, turon, parmigiana, eggs benedict, eggs benny, eggs (royale|florentine)
+    welsh rarebit, ploughmans, french onion soup, minestrone, dan dan, buldak, muesli, teriyaki
+    meatballs, meatloaf`,
   bread: `
     sourdough, baguette, focaccia, ciabatta, brioche, bagel, toast, toastie, crumpet, naan, roti
     pita, bun, sandwich, panini, banh mi, burger, grilled cheese, flatbread, loaf, a bap, a barm

@@ -27,7 +27,7 @@ export const conditions: ConditionLists = {
     baby comes, baby arrives, baby on the way, midwife, bub arrives, bub comes, bub is due
     the baby is born, wks pregnant, antenatal, prenatal, morning sickness, til the baby
     till the baby, until the baby, after the baby, up the duff, wks along, due date, shes due
-    bubs, baby bump, til baby, until baby, maternity, 12 week scan, 20 week scan, obstetrician`,
+    bubs, baby bump, til baby, until baby, 12 week scan, 20 week scan, obstetrician`,
   coeliac: `
     coeliac, celiac, is gluten free, gone gluten free, glutened, strictly gluten free, is gf
     gone gf`,
@@ -37,8 +37,8 @@ export const conditions: ConditionLists = {
     sober, sobriety, teetotal, alcoholic, aa, in recovery, on the wagon, dry january, dry july
     off the drink, off the booze, off the grog, doesnt drink anymore
     (quit|stopped|gave up|given up|no|not) drinking, ivf, trying for a baby, drink problem
-    drinking problem, rehab, the pledge, off alcohol, on the dry, one year dry, sober curious
-    12 steps, antabuse, methotrexate, alcohol free now`,
+    drinking problem, the pledge, off alcohol, on the dry, one year dry, sober curious, 12 steps
+    antabuse, methotrexate, alcohol free now`,
   denture: `
     dentures, false teeth, braces, new teeth, tmj, wisdom teeth, root canal, veneers, new crown
     cracked tooth, jaw surgery, invisalign, dysphagia, trouble swallowing, cant chew, orthodontist
@@ -61,7 +61,7 @@ export const conditions: ConditionLists = {
   seasick: `seasick, sea sick, seasickness, sea legs, sick on boats, sea sickness`,
   carsick: `carsick, car sick`,
   'motion sick': `(motion|travel) (sick|sickness)`,
-  halal: `halal, haram, muslim, converted to islam, islam`,
+  halal: `halal, haram, muslim, converted to islam, islam, shahada`,
   hindu: `hindu, guan yin, kuan yin`,
   pescatarian: `pescatarian, pescetarian`,
   vegetarian: `
@@ -98,7 +98,8 @@ export const conditions: ConditionLists = {
     arrhythmia, afib, a fib, atrial fibrillation, svt, irregular heartbeat, tachycardia
     heart races, racing heart, heart flutter, ectopic beats`,
   immunosuppressed: `
-    chemo, chemotherapy, immunocompromised, immunosuppressed, transplant, neutropenic`,
+    chemo, chemotherapy, immunocompromised, immunosuppressed, transplant, neutropenic, neutrophils
+    white count, immune system`,
   slimming: `
     slimming, slimming world, weight watchers, losing weight, lose weight, ozempic, wegovy
     mounjaro, gastric sleeve, calorie deficit, bariatric`,

@@ -21,7 +21,7 @@ export const cues: CueLists = {
     cramps up, flare, swole, swells up, benadryl, piriton, cough, coughing, breathless, skin prick
     patch test, biopsy, mri, x ray, stitches, interferes, interacts, clashes with
     (feel|feeling|being|been) sick, on the loo, breaks out, eyes stream, streaming, toxic
-    poisonous, relapse, flashbacks, ptsd, panic attack`,
+    poisonous, relapse, flashbacks, ptsd, panic attack, low blood (pressure|sugar)`,
   medical: `
     doctor, doc, dr, gp, physio, physical therapist, dietitian, dietician, nutritionist
     specialist, consultant, cardiologist, cardio, dermatologist, derm, neurologist, gastro

@@ -18,14 +18,16 @@ export const foodGroups: GroupLists = {
   rice: `
     risotto, paella, biryani, congee, sushi, bibimbap, onigiri, donburi, dosa, idli, nasi goreng
     nasi lemak, kimbap, jollof, mochi`,
-  potato: `fries, chips, crisps, mash, wedges, hash browns, gnocchi`,
+  potato: `
+    fries, chips, crisps, mash, wedges, hash browns, gnocchi, poutine, bubble and squeak, pierogi`,
   chickpea: `hummus, falafel, chana`,
   meat: `
     red meat, poultry, offal, bbq, kbbq, kebab, shawarma, gyro, souvlaki, satay, larb, roast
     katsu, shabu, sukiyaki, khao soi, fry up, full english, mookata, biryani, haggis, hot pot
     fajita, tagine, bun cha, tamales, cabbage rolls, sinigang, gumbo, banh mi, rad na, pad see ew
     a hangi, a mixed grill, a parrilla, rotisserie, nyama choma, asun, kilishi, gravy, bone broth
-    a Sunday lunch, chops, nyama, wors`,
+    a Sunday lunch, chops, nyama, wors, stew, vindaloo, madras, bhuna, karahi, massaman, taco
+    enchilada, pad (kra pao|krapow|kra pow|kaprao), korma, balti, jalfrezi, teriyaki, kung pao`,
   'red meat': `beef, pork, lamb, goat, venison`,
   beef: `
     steak, steakhouse, ribeye, sirloin, filet mignon, brisket, wagyu, veal, oxtail, pastrami
@@ -85,7 +87,7 @@ export const foodGroups: GroupLists = {
     butterscotch, molasses, agave, gur, Ribena, Vimto, Kool Aid, Gatorade, Snapple, bandung
     sago gulaman, a refresher, pumpkin spice latte, psl, double double, Froot Loops, Frosties
     Lucky Charms, Coco Pops, a Pop Tart, dates, chikoo, sitaphal, sweetsop, rambutan, sugarcane
-    aamras, pina colada, Scottish tablet, condensed milk`,
+    aamras, pina colada, Scottish tablet, condensed milk, oj, mocktail`,
   chocolate: `
     brownie, mocha, Nutella, Oreo, KitKat, Kit Kat, Snickers, Reeses, Maltesers, Ferrero
     Kinder Bueno, Toblerone, Twix, Milo, black forest, lava cake, fudge, smores, rocky road

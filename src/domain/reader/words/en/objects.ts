@@ -17,7 +17,7 @@ export const objects: TopicLists = {
     kangaroo paw, a bluebonnet, a trillium, (sampaguita|malli poo|mogra)<jasmine, daffs=daffodil
     gladiolas=gladioli, phlox, a lupine, forsythia, a dogwood, a grevillea, a bottlebrush
     a cowslip, a agapanthus, a moonflower, a rose, rajnigandha<tuberose, sweet pea<sweetpea
-    sweet william`,
+    sweet william, stocks`,
   plant: `
     a plant, a (houseplant|house plant|pot plant)=plant, a succulent, a cactus, cacti=cactus
     a monstera, a fern, a bonsai, a pothos, a (snake|spider|air) plant<plant, a terrarium, herbs
@@ -104,6 +104,7 @@ export const objects: TopicLists = {
     (planes|flights|turbulence)=flying, public speaking, pollen=flower, dust, mould, mold=mould
     smoke, penicillin, ibuprofen, aspirin, the sun`,
   vice: `
-    a cigarette, a (ciggy|cig|smoke break)=cigarette, smoking=cigarette, a vape, vaping=vape, weed
-    sleeping pills, a cigar, shisha, hookah=shisha`,
+    a cigarette, a (ciggy|cig|smoke break)=cigarette, smoking=cigarette, vaping=vape, weed
+    sleeping pills, hookah=shisha, (tobacco|nicotine)=cigarette, a (cigar|vape|rollie)<cigarette
+    shisha<cigarette`,
 };

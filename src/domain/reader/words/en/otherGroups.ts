@@ -50,20 +50,21 @@ export const otherGroups: GroupLists = {
   crowds: `
     concert, festival, night market, nightclub, clubbing, party, stadium, Christmas market, rave
     parade, mosh pit, state fair, (packed|busy) places=crowds, rammed, heaving, Glastonbury
-    Coachella, carnival, Mardi Gras, Stampede, Black Friday, Boxing Day sales, standing tickets`,
+    Coachella, carnival, Mardi Gras, Stampede, Black Friday, Boxing Day sales, standing tickets
+    sold out`,
   noise: `
     fireworks, concert, nightclub, rave, clubbing, live (music|bands), festival, drums, speedway
     (loud music|loud places)=noise, (anywhere|anything|somewhere|too|nothing|nowhere) loud=noise
     mosh pit, stadium, loud, amplified=noise
     (bass bins|subwoofer|sound system|full blast|full volume|front row|by the speakers)
-    at the barrier, moshing, dj, karaoke, shooting range, Supercars, Grand Prix`,
+    at the barrier, moshing, dj, karaoke, shooting range, Supercars, Grand Prix, hunting`,
   darkness: `caves, haunted house`,
   beach: `snorkelling, scuba, surfing, cruise`,
   horror: `haunted house, zombie, Halloween, Conjuring, Stephen King, slasher, ghost tour`,
   stationery: `
     pen, pencils, markers, notebook, journal, planner, sketchbook, washi tape, stickers, post its`,
   sport: `high impact, swimming, arm exercise, cycling, hike`,
-  exercise: `sport, gym, yoga, pilates`,
+  exercise: `sport, gym, yoga, pilates, reformer, tai chi`,
   'high impact': `
     running, tennis, badminton, padel, pickleball, squash, football, basketball, volleyball
     netball, softball, skiing, snowboarding, skating, skateboarding, rollerblading, climbing
@@ -88,7 +89,8 @@ export const otherGroups: GroupLists = {
   'hot soak': `
     sauna, onsen, hot springs, hot tub, hot yoga, (overheating|getting too hot)=hot soak, bikram
     hammam, banya, jjimjilbang, bathhouse, spa pool, thermal spa, Nordic spa
-    mineral (baths|pools), sweat lodge, (scalding|boiling|very hot) baths, Blue Lagoon, Hanmer`,
+    mineral (baths|pools), sweat lodge, (scalding|boiling|very hot) baths, Blue Lagoon, Hanmer
+    (the heat|steam)=hot soak`,
   'thrill ride': `
     roller coasters, theme park, bungee, skydiving, ziplining, go karting, horse riding, skiing
     scuba, diving, trampolining, motorbike, water slides, waltzers, funfair
@@ -168,4 +170,8 @@ export const otherGroups: GroupLists = {
   'sea swimming': `
     surfing, bodyboarding, boogie boarding, snorkelling, sea swim, ocean swim, ocean swimming
     sea dip`,
+  swaying: `
+    (upside down|inversions|anything spinning)=swaying, hammock, swings, carousel, waltzers
+    headstand, aerial silks`,
+  altitude: `(high altitude|elevation|thin air)=altitude, altitude, summit, mountain pass`,
 };

@@ -18,7 +18,9 @@ export const tags: TagLists = {
     fizzy, carbonated, cured, crunchy, chewy, caffeinated, boozy, scented`,
   cut: `
     burger, sausage, steak, ribs, meatballs, satay, bacon, wings, nuggets, lasagne, bolognese
-    kebab, katsu, larb, gyoza, jerky, mince, pho, rendang, biryani, fajita, sausage roll, hot dog`,
+    kebab, katsu, larb, gyoza, jerky, mince, pho, rendang, biryani, fajita, sausage roll, hot dog
+    stew, vindaloo, madras, korma, balti, jalfrezi, teriyaki, massaman, taco, enchilada, tikka
+    roast, gravy`,
   protein: `
     chicken, turkey, duck, beef, pork, lamb, venison, fish, salmon, tuna, swordfish, shrimp, tofu
     halloumi, paneer, mushroom, cauliflower, bean, lentil, vegetable, falafel`,
@@ -28,4 +30,12 @@ export const tags: TagLists = {
   depiction: `Lego, plushie, memes, videos, sticker, print, fake, artificial, origami`,
   topping: `on, in, with`,
   'about her': `she, shes, says, said, told, warned, her (cat|dog)`,
+  divisive: `
+    carnation, chrysanthemum, balloons, glitter, tequila, oysters, mussels, haggis, black pudding
+    kippers, mushy peas, coleslaw, porridge, turkish delight, rice pudding, liver and onions
+    grapefruit, horror, party, surprise, phone call, voice note, roller coasters, potpourri, sleep
+    sleeping, dog, bird, monkey, warm milk, eggnog, root beer, energy drink, sparkling water
+    kombucha, alcohol, vodka, whisky, jelly, custard, trifle, mince pies, Christmas (cake|pudding)
+    melon, papaya, banana, tickles, driving, gym, rain, gambling, clubbing, motorbike, fireworks
+    perfume, incense`,
 };

@@ -3,14 +3,14 @@ import type { TopicLists } from '../lists';
 export const treats: TopicLists = {
   treat: `
     cake, chocolate cake, cheesecake, shortcake, carrot cake, red velvet, black forest, sponge
-    gateau, lemon drizzle, lava cake, (devils food|sachertorte)<chocolate cake, death by chocolate
-    flapjack, macaroon, meringue, pavlova, eton mess, tiramisu, panna cotta, creme brulee, flan
-    custard, mousse, souffle, trifle, crumble, cobbler, pie, banoffee, a tart, a egg tart
-    pasteis de nata, a croissant, a pain au chocolat, a danish, a eclair, profiteroles, choux
-    cream puffs, cannoli, canele, madeleine, baklava, strudel, a cinnamon (roll|bun), a bun
-    a scone, a muffin, a doughnut, a donut=doughnut, churros, french toast, banana bread
-    sticky toffee pudding, (rice|bread|chocolate) pudding, mochi, dorayaki, taiyaki
-    mango sticky rice, gulab jamun, mooncake, (choc|chocolate) chip<chocolate, halva, candy floss
+    gateau, lemon drizzle, lava cake, (devils food|sachertorte)<chocolate cake, flapjack, macaroon
+    meringue, pavlova, eton mess, tiramisu, panna cotta, creme brulee, flan, custard, mousse
+    souffle, trifle, crumble, cobbler, pie, banoffee, a tart, a egg tart, a croissant
+    a pain au chocolat, a danish, a eclair, profiteroles, choux, cream puffs, cannoli, canele
+    madeleine, baklava, strudel, a cinnamon (roll|bun), a bun, a scone, a muffin, a doughnut
+    a donut=doughnut, churros, french toast, banana bread, sticky toffee pudding
+    (rice|bread|chocolate) pudding, mochi, dorayaki, taiyaki, mango sticky rice, gulab jamun
+    mooncake, (choc|chocolate) chip<chocolate, halva, candy floss
     (cotton candy|maple taffy)<candy, jelly, lollipop, smores, rocky road, Nutella, a acai bowl
     (Krispy Kreme|beignet|Timbits|funnel cake|loukoumades|paczki)<doughnut, cookie dough
     (mille feuille|knafeh|tarte tatin|galette|kunafa|rugelach|kouign amann|palmier)<pastry
@@ -42,10 +42,11 @@ export const treats: TopicLists = {
     a pav=pavlova, Cinnabon<cinnamon roll, a lemon (bar|slice)<cake+lemon
     a lamington<cake+coconut+chocolate, a pastel de nata
     (Colin the Caterpillar|Mr Kipling|Little Debbie|Arctic roll|Jos Louis|clootie dumpling)<cake
-    a (Twinkie|roulade|yule log|torte|friand)<cake, puran poli, laddu, laddoo, burfi, gujiya
-    malpua, phirni, sheera, basundi, rosogolla, ube halaya, maja blanca, sans rival, kuih
-    pulut hitam, ambrosia, Jello, Angel Delight, ginger crunch, lolly cake, a parfait
-    Christmas cake, mud cake, summer pudding`,
+    a (Twinkie|roulade|yule log|torte|friand)<cake, puran poli, gujiya, malpua, phirni, sheera
+    basundi, ube halaya, maja blanca, sans rival, pulut hitam, ambrosia, Jello, Angel Delight
+    ginger crunch, lolly cake, a parfait, Christmas cake, mud cake, summer pudding
+    pasteis de nata=pastel de nata, death by chocolate<chocolate cake, (laddu|laddoo)=ladoo
+    burfi=barfi, kuih=kueh`,
   sweets: `
     chocolate, (choc|choco|choccy|chocolat|choclate)=chocolate, milk chocolate
     a (chocolate bar|chocolate orange|Mars bar|Kinder egg|Flake bar|Milky Way)<chocolate

@@ -86,7 +86,8 @@ export const meals: TopicLists = {
     กระดูกอ่อน<pork+hard food, ถั่วปากอ้า<fava bean, ผักใบเขียว=leafy greens
     (โพแทสเซียม|โปแตสเซียม)=potassium, (อาหารแปรรูป|ของแปรรูป)=cured meat, กะทิ=coconut milk
     (หนังหมู|คอหมู)<pork+fatty, ปีกบน<chicken, (ผักกาดดอง|หนำเลี้ยบ|เต้าหู้ยี้|ไชโป๊ว)<salt+fermented
-    แมงดาทะเล<shellfish, ทาโกะ=octopus, ลูกเกด=raisin, (เกี้ยมฉ่าย|กานาฉ่าย|ตั้งฉ่าย)<salt+fermented`,
+    แมงดาทะเล<shellfish, ทาโกะ=octopus, ลูกเกด=raisin, (เกี้ยมฉ่าย|กานาฉ่าย|ตั้งฉ่าย)<salt+fermented
+    โสม=ginseng`,
   food: `
     ของทอด=fried, ของเผ็ด=spicy, ของเปรี้ยว=sour, ของเค็ม=salt, (ของดอง|ของหมักดอง)=fermented
     ของดิบ=raw, (อาหารทะเล|ซีฟู้ด|ซีฟู๊ด|ซีฟูด|ของทะเล)=sealife`,
