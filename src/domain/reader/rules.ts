@@ -5,14 +5,7 @@ import { getAffirmedTokens, type ParsedNote } from './parsing/parse';
 import { hasTopic, type Phrase } from './subjects/phrases';
 import type { MeaningChoice } from './types';
 import { hasTag } from './words/concepts';
-import {
-  hasRole,
-  includesRole,
-  LIKING_ROLES,
-  NOUN_ROLES,
-  POSITIVE_ROLES,
-  WARNING_ROLES,
-} from './words/roles';
+import { hasRole, includesRole, LIKING_ROLES, POSITIVE_ROLES, WARNING_ROLES } from './words/roles';
 import { getText, type Role, type Token } from './words/tokens';
 
 interface RuleInput extends ParsedNote {
@@ -38,11 +31,7 @@ export const isWarningQuestion = (question: QuestionKey | null): boolean =>
   question === 'allergies' || question === 'disliked_food' || question === 'biggest_fear';
 
 export const statesMedicalLimit = (tokens: readonly Token[]): boolean =>
-  includesRole(tokens, ['medical']) &&
-  tokens.some(
-    ({ role }, index) =>
-      role === 'limit' || (role === 'negation' && hasRole(tokens[index + 1], NOUN_ROLES)),
-  );
+  includesRole(tokens, ['medical']) && includesRole(tokens, ['negation', 'limit']);
 
 /** The words that speak against a liking. The "no" of "iced latte, no sugar" does not. */
 function findObjections({ title, tokens, phrase, question }: RuleInput): Token[] {

@@ -1,9 +1,11 @@
+import { memoizeByIdentity } from '../../memoize';
 import { splitClauses } from '../parsing/parse';
 import { hasRole, includesRole, NOUN_ROLES, POSITIVE_ROLES, splitAtRoles } from '../words/roles';
 import type { Role, Token } from '../words/tokens';
 
 /** What a clause of a warning does with the things in it. */
 type Stance = 'forbids' | 'allows' | 'praises' | 'lists' | 'narrates';
+type StanceGroups = Record<Stance, Token[][]>;
 
 const LINK_ROLES: Role[] = [
   'filler',
@@ -32,26 +34,21 @@ function getStance(clause: readonly Token[]): Stance {
   return isListItem(clause) ? 'lists' : 'narrates';
 }
 
-/** A list item shares the positive stance of its sentence: "Chicken, fish and dairy are fine". */
-export function groupByStance(tokens: readonly Token[]): Record<Stance, Token[][]> {
-  const groups: Record<Stance, Token[][]> = {
-    forbids: [],
-    allows: [],
-    praises: [],
-    lists: [],
-    narrates: [],
-  };
+/** A clause with no cue shares the stance of its sentence: "Chicken, fish and dairy are fine". */
+export const groupByStance = memoizeByIdentity((tokens: readonly Token[]): StanceGroups => {
+  const groups: StanceGroups = { forbids: [], allows: [], praises: [], lists: [], narrates: [] };
   splitAtRoles(tokens, ['stop', 'contrast']).forEach((sentence, sentenceIndex) => {
     const clauses = splitClauses(sentence).map((clause) => ({ clause, stance: getStance(clause) }));
     // The first sentence's list usually answers the title: "Allergies: prawns, crab is fine".
-    const isAllowed =
-      sentenceIndex > 0 && clauses.find(({ stance }) => stance !== 'lists')?.stance === 'allows';
-    let listStance: Stance = isAllowed ? 'allows' : 'lists';
+    const firstStance = clauses.find(({ stance }) => stance !== 'lists')?.stance;
+    let previous: Stance = sentenceIndex > 0 && firstStance === 'allows' ? 'allows' : 'lists';
     for (const { clause, stance } of clauses) {
-      groups[stance === 'lists' ? listStance : stance].push(clause);
-      if (stance !== 'lists')
-        listStance = stance === 'allows' || stance === 'praises' ? stance : 'lists';
+      // The last item of a forbidden list can run on: "no wine, coffee or mint for a month".
+      const runsOn: boolean =
+        stance === 'narrates' && previous === 'forbids' && hasRole(clause[0], NOUN_ROLES);
+      if (!runsOn && (stance !== 'lists' || previous === 'narrates')) previous = stance;
+      groups[previous].push(clause);
     }
   });
   return groups;
-}
+});

@@ -5,7 +5,7 @@ import { getConcept, hasTag, isVarietyOf } from '../words/concepts';
 import { CONDITION_GROUPS, FREE_FROM_GROUPS } from '../words/conditions';
 import { findWord, getListKeys } from '../words/lexicon';
 import { hasRole, includesRole } from '../words/roles';
-import type { Token } from '../words/tokens';
+import type { Role, Token } from '../words/tokens';
 import { isThai } from '../words/units';
 
 /** The concepts that a liking must all have to be ruled out: pineapple and pizza. */
@@ -70,12 +70,16 @@ export const findBroadTerms = (clause: readonly Token[]): Term[] => [
 /** A dislike covers only the kind that it describes: "cold tea", "garage flowers". */
 export function findNarrowTerms(clause: readonly Token[]): Term[] {
   const terms = splitCompounds(clause).map((compound) => {
-    const modifier = clause[clause.findIndex((token) => token === compound[0]) - 1];
-    // Before a food, an unlisted word is as likely to be a misspelt cue.
+    const start = clause.findIndex((token) => token === compound[0]);
+    const next = clause[start + compound.length];
+    // Beside a food, an unlisted word is as likely to be a misspelt cue.
     const isFood = compound.some(({ topic }) => !topic || isEdible(topic));
-    const isNarrowed =
-      modifier && hasRole(modifier, isFood ? ['quality'] : ['quality', 'plain', 'unknown']);
-    return (isNarrowed ? [modifier, ...compound] : compound).map(getConcept);
+    const roles: Role[] = isFood ? ['quality'] : ['quality', 'plain', 'unknown'];
+    const modifier = [
+      clause[start - 1],
+      next && isThai(next.key) && next.role !== 'plain' ? next : undefined,
+    ].find((token) => hasRole(token, roles));
+    return (modifier ? [modifier, ...compound] : compound).map(getConcept);
   });
   const name = clause.filter(isName).map(({ key }) => key);
   return name.length > 0 ? [...terms, name] : terms;
@@ -96,22 +100,30 @@ export function findTitleVariety({ title, valueClauses }: ParsedNote): Term | un
   return isVariety ? [subject, object].map(getConcept) : undefined;
 }
 
-/** The groups that the note's conditions and diets rule out. */
-export function findConditionTerms({ title, titleClauses, valueClauses }: ParsedNote): Term[] {
-  const tokens = [...titleClauses, ...valueClauses]
-    .filter((clause) => !includesRole(clause, ['allowance']))
-    .flat();
+/** The groups that the note's conditions, injuries and diets rule out. */
+export function findConditionTerms({
+  title,
+  tokens,
+  titleClauses,
+  valueClauses,
+}: ParsedNote): Term[] {
   // Under a title that names a cause, a body part only tells where the symptom is.
-  const canStateInjury =
-    includesRole(tokens, ['health', 'medical']) &&
-    !includesRole(title, ['condition', 'allergy', 'bodyPart']) &&
-    !title.some(({ topic }) => topic && topic !== 'activity');
-  const groupLists = tokens.map((token) => {
+  const hasCause =
+    includesRole(title, ['condition', 'allergy', 'bodyPart']) ||
+    title.some(({ topic }) => topic && topic !== 'activity');
+  const getGroups = (token: Token, _index: number, clause: Token[]): string | undefined => {
     // In a warning, "gluten free" states a diet.
     if (token.word?.role === 'quality' && !isThai(token.key))
       return FREE_FROM_GROUPS[getConcept(token)];
-    const isInjury = token.role === 'bodyPart' && (canStateInjury || title.includes(token));
-    return isInjury || token.word?.role === 'condition' ? CONDITION_GROUPS[getConcept(token)] : '';
-  });
-  return groupLists.flatMap((list) => (list ? getListKeys(list) : [])).map((group) => [group]);
+    if (token.word?.role === 'condition') return CONDITION_GROUPS[getConcept(token)];
+    if (token.role !== 'bodyPart') return undefined;
+    const context = title.includes(token) ? tokens : clause;
+    const isHurt = clause.length <= 3 || includesRole(context, ['health', 'medical', 'limit']);
+    return isHurt && (title.includes(token) || !hasCause)
+      ? CONDITION_GROUPS[getConcept(token)]
+      : undefined;
+  };
+  return [...titleClauses, ...valueClauses]
+    .flatMap((clause) => (includesRole(clause, ['allowance']) ? [] : clause.map(getGroups)))
+    .flatMap((list) => (list ? getListKeys(list).map((group) => [group]) : []));
 }

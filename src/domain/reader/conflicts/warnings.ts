@@ -63,32 +63,28 @@ export const isHealthNote = memoizeByRecord((note: ReadableNote, personName): bo
   return hasCue && !isAboutOtherPerson(parsed);
 });
 
-/** The clauses that name what to avoid, and those that exempt something. */
+/** The clauses that name what to avoid. */
 function selectClauses(
   { title, value, tokens, question }: ParsedNote,
   isHealth: boolean,
-): Record<'avoided' | 'allowed', Token[][]> {
+): Token[][] {
   const [inTitle, inValue] = [groupByStance(title), groupByStance(value)];
   // Beside a fear, a hug or a hot drink is what helps.
   const isFear = title.some(({ role, topic }) => role === 'fear' || topic === 'phobia');
   const isComfort = ({ topic }: Token): boolean =>
     topic === 'gesture' || topic === 'rest' || (isFear && isEdible(topic));
   // Under a title that says what the note is about, a story adds nothing.
-  const hasNamedTitle =
-    title.some(isTermWord) ||
-    includesRole(title, ['bodyPart']) ||
-    includesRole(tokens, ['condition']);
-  const needsStory = !hasNamedTitle && (isHealth || isHeading(title) || question !== null);
+  const isNamed = title.some(isTermWord) || includesRole(tokens, ['condition']);
+  const needsStory = !isNamed && (isHealth || isHeading(title) || question !== null);
   const details = needsStory ? [...inValue.lists, ...inValue.narrates] : inValue.lists;
-  const forbidden =
-    isHealth || needsStory ? inValue.forbids : inValue.forbids.map(getNegatedTokens);
-  const avoided = [inTitle.forbids, inTitle.lists, inTitle.narrates, forbidden].flat();
-  avoided.push(...details.filter((clause) => !clause.some(isComfort)));
+  const clauses = [
+    ...[inTitle.forbids, inTitle.lists, inTitle.narrates].flat(),
+    ...(isHealth || needsStory ? inValue.forbids : inValue.forbids.map(getNegatedTokens)),
+    ...details.filter((clause) => !clause.some(isComfort)),
+  ];
+  if (clauses.some((clause) => clause.some(isTermWord))) return clauses;
   // In "loves prawns but allergic", only the praise names the thing.
-  if (!avoided.flat().some(isTermWord)) {
-    avoided.push(...inTitle.praises, ...(needsStory && !isFear ? inValue.praises : []));
-  }
-  return { avoided, allowed: inValue.allows };
+  return [...clauses, ...inTitle.praises, ...(needsStory && !isFear ? inValue.praises : [])];
 }
 
 /** "Pad thai, no peanuts (allergic)" is a liking that also warns about its negated words. */
@@ -117,7 +113,7 @@ export const getWarning = memoizeByRecord((note: ReadableNote, personName): Warn
 
   const variety = isHealth ? undefined : findTitleVariety(parsed);
   if (variety) return { terms: [variety], exemptions: [], textKey: '', isTentative };
-  const { avoided, allowed } = selectClauses(parsed, isHealth);
+  const avoided = selectClauses(parsed, isHealth);
   const isBroad = isHealth || isTentative || note.category === 'fears';
   const terms = [
     ...avoided.flatMap(isBroad ? findBroadTerms : findNarrowTerms),
@@ -125,5 +121,6 @@ export const getWarning = memoizeByRecord((note: ReadableNote, personName): Warn
     ...findConditionTerms(parsed),
   ];
   const textKey = avoided.map(joinKeys).join(' , ');
-  return { terms, exemptions: allowed.flatMap(findBroadTerms), textKey, isTentative };
+  const exemptions = groupByStance(parsed.value).allows.flatMap(findBroadTerms);
+  return { terms, exemptions, textKey, isTentative };
 });

@@ -9,6 +9,7 @@ import { CUE_ROLES, includesRole, takeUntil } from '../words/roles';
 import { getText, isCapitalized } from '../words/tokens';
 import { findPhrases, hasTopic, type Phrase } from './phrases';
 
+const MAX_LEAD_IN_WORD_COUNT = 3;
 /** Bands and brands borrow these words: Blue Rodeo, Spotted Cow. */
 const BORROWED_TOPICS: Topic[] = ['event', 'animal', 'sight', 'gift', 'goods', 'message', 'phobia'];
 
@@ -76,8 +77,8 @@ function orderPhrases(parsed: ParsedNote, note: ReadableNote): Phrase[] {
   const title = titles.find(({ tokens }) => !isHeading(tokens));
   if (title && !isHeading(parsed.title)) {
     const phrases = [readTitle(title, parsed, note), ...titles, ...answers];
-    const opensValue =
-      answer && parsed.valueClauses[0]?.some((token) => token === answer.tokens[0]);
+    const opening = parsed.valueClauses[0]?.slice(0, MAX_LEAD_IN_WORD_COUNT + 1);
+    const opensValue = answer && opening?.some((token) => token === answer.tokens[0]);
     return opensValue && isBetterAnswer(answer, title, note) ? [answer, ...phrases] : phrases;
   }
   if (parsed.question || includesRole(parsed.title, ['favourite'])) return answers;
@@ -87,7 +88,7 @@ function orderPhrases(parsed: ParsedNote, note: ReadableNote): Phrase[] {
     (!answer.head &&
       includesRole(answer.tokens, ['filler', 'like', 'time']) &&
       !/ [A-Z]/.test(getText(answer.tokens)));
-  return isRemark ? [...titles.filter(({ head }) => head ?? !answer), ...answers] : answers;
+  return isRemark ? [...titles.filter(({ topic }) => topic ?? !answer), ...answers] : answers;
 }
 
 /** The phrases that could be the note's subject, best first. */

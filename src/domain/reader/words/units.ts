@@ -37,6 +37,7 @@ export const startsWithLetter = (text: string): boolean => getLetterPattern('i')
 /** These mean something else without their s. */
 const UNSTEMMED_WORDS = [
   'tablets',
+  'helps',
   'stocks',
   'lays',
   'gives',

@@ -38,17 +38,16 @@ export const conditions: ConditionLists = {
     off the drink, off the booze, off the grog, doesnt drink anymore
     (quit|stopped|gave up|given up|no|not) drinking, ivf, trying for a baby, drink problem
     drinking problem, the pledge, off alcohol, on the dry, one year dry, sober curious, 12 steps
-    antabuse, methotrexate, alcohol free now`,
+    antabuse, methotrexate, alcohol free now, no drink`,
   denture: `
     dentures, false teeth, braces, new teeth, tmj, wisdom teeth, root canal, veneers, new crown
     cracked tooth, jaw surgery, invisalign, dysphagia, trouble swallowing, cant chew, orthodontist
     aligners, implants, dental, loose teeth, broken tooth, cannot chew, bridgework`,
   'leg injury': `
-    acl, meniscus, achilles, plantar fasciitis, shin splints, crutches, moon boot, hip replacement
-    knee replacement, new hip, new knee, bunion, sprained ankle, broken ankle, broken foot
-    broken leg, bad knee, bad hip, stress fracture, runners knee, walking frame, zimmer
-    podiatrist, plantar, mcl, cartilage, ligament, kneecap, patella, bone on bone, walking stick
-    rollator, wheelchair, heel spur, knee op, hip op`,
+    acl, meniscus, achilles, plantar fasciitis, shin splints, hip replacement, knee replacement
+    new hip, new knee, bunion, sprained ankle, bad knee, bad hip, runners knee, walking frame
+    zimmer, podiatrist, plantar, mcl, cartilage, ligament, kneecap, patella, bone on bone
+    walking stick, rollator, heel spur, knee op, hip op`,
   'arm injury': `
     rotator cuff, frozen shoulder, tennis elbow, labrum, impingement, golfers elbow, bursitis`,
   'back injury': `
@@ -119,4 +118,12 @@ export const conditions: ConditionLists = {
   'sensitive teeth': `sensitive teeth, tooth enamel`,
   raynauds: `raynauds, chilblains`,
   histamine: `histamine, mcas`,
+  immobile: `
+    crutches, moon boot, stress fracture, broken (ankle|foot|leg), non weight bearing
+    off her (feet|foot)`,
+  'low vision': `macular, glaucoma, partially sighted, eye strain, dry eye, sight is going`,
+  'open wound': `(new|fresh) (tattoo|piercing), skin graft`,
+  'lung injury': `collapsed lung, pneumothorax`,
+  'thyroid disease': `hyperthyroid, overactive thyroid, graves disease, radioiodine`,
+  'bowel disease': `stoma, ileostomy, low residue, low fibre, low fiber`,
 };

@@ -27,12 +27,13 @@ export const cues: CueLists = {
     specialist, consultant, cardiologist, cardio, dermatologist, derm, neurologist, gastro
     surgeon, ortho, ob, obgyn, nurse, pharmacist, chiro, dentist (says|said), (in|to|at) hospital
     bloods, bloodwork, meds, medication, tablets, pill, optician, optometrist, oncologist
-    rheumatologist, osteopath, endo, ent, clinic, vet, scan`,
+    rheumatologist, osteopath, endo, ent, clinic, vet, scan, urologist`,
   bodyPart: `
     (knee|hip|ankle|foot|feet|leg|toe|hamstring|calf|shin|groin)=leg injury
     (shoulder|elbow|arm|collarbone)=arm injury, (back|spine|disc|neck)=back injury
     (wrist|thumb|hand|finger)=hand injury, (tooth|teeth|jaw)=denture, bones=osteoporosis
-    (lungs|chest)=asthma, heart=cholesterol, hearing=tinnitus, voice=voice injury, ears=tinnitus`,
+    (lungs|chest)=asthma, heart=cholesterol, hearing=tinnitus, voice=voice injury, ears=tinnitus
+    (eyes|eyesight|vision)=low vision`,
   limit: `
     avoid, avoiding
     (cant|cannot|can not|shouldnt|mustnt|must not) (eat|have|drink|do|wear|use|take)
@@ -90,12 +91,12 @@ export const cues: CueLists = {
     sets (her|it) off, finds, thinks, left, broke, broken, lost, ruined, medicine, prescription
     vitamins, appointment, appt, meeting, bill, rent, password, due, name, named, snores, bites
     complains, moans, limit, only if, maybe, might, check, ?, 🙄, 🙃, 😬, 💀, 😭, 😢, 😱, ⚠, 🤧, 💔, lips
-    tongue, mouth, skin, face, eyes, nose, severe, trace, off, away, stop, done, gone, bin, toilet
-    loo, bathroom, calories, weight, fasting, lent, kill, hell, ugh, within, dont go near enough
+    tongue, mouth, skin, face, nose, severe, trace, off, away, stop, done, gone, bin, toilet, loo
+    bathroom, calories, weight, fasting, lent, kill, hell, ugh, within, dont go near enough
     calls (it|them), is off, any more, diet
     my (mum|mom|mam|mother|dad|father|sister|brother|friend|family|parents|kids|dog|cat), mine
     i (love|like|prefer|adore|want), my (fav|fave|favourite|favorite|own|go to|order), cutting
-    rip`,
+    rip, out of the`,
   nonAnswer: `
     none, nil, n/a, na, tbd, tbc, idk, dunno, unknown, unsure
     no (idea|clue|preference|favourite|favorite|allergies|known allergies)

@@ -55,7 +55,8 @@ export const foodGroups: GroupLists = {
     liver, tripe, pate, foie gras, haggis, boat noodles, sweetbreads, gizzards, chitlins, faggots
     giblets, liverwurst, steak and kidney, devilled kidneys, bone marrow, lengua, kway chap, sisig
     bopis, paya, kaleji, shaki, nkwobi, lambs fry, a terrine`,
-  alcohol: `pub, vineyard, winery, brewery, paint and sip, tiramisu, coq au vin`,
+  alcohol: `
+    pub, vineyard, winery, brewery, paint and sip, tiramisu, coq au vin, on tap, tipsy, abv`,
   wine: `
     prosecco, champagne, cava, bubbly, merlot, malbec, pinot, rioja, shiraz, cabernet, chardonnay
     riesling, sauvignon, sauv blanc, moscato, sangria, mimosa, bellini, spritz, vineyard, winery
@@ -102,7 +103,7 @@ export const foodGroups: GroupLists = {
     nduja, jollof, suya, cayenne, gochugaru, Tajin, birds eye, Carolina reaper, naga, piri piri
     diavola, chilli crisp, Lao Gan Ma, Hunan, Chettinad, Andhra, Kolhapuri, misal, mirchi, thecha
     laal maas, achar, Bicol express, asun, shito, yaji, ayam penyet, jjamppong, sundubu, dakgalbi
-    birria, nam tok, massaman, chilaquiles, horseradish`,
+    birria, nam tok, massaman, chilaquiles, horseradish, peppery=spicy`,
   fried: `
     fries, chips, crisps, tempura, katsu, tonkatsu, karaage, nuggets, wings, schnitzel, doughnut
     churros, spring rolls, samosa, onion rings, KFC, fish and chips, calamari, scampi, poutine
@@ -132,7 +133,8 @@ export const foodGroups: GroupLists = {
     ketchup, salsa, marinara, bolognese, arrabbiata, bruschetta, gazpacho, caprese, shakshuka
     margherita, pizza, lasagne, bloody mary, minestrone, passata, pomodoro, amatriciana
     puttanesca, ragu, spag bol, ratatouille, pico de gallo, blt, baked beans, beans on toast
-    tikka masala, butter chicken, jollof, rasam, Clamato, parmigiana`,
+    tikka masala, butter chicken, jollof, rasam, Clamato, parmigiana, beef tomatoes<tomato
+    Sunday (gravy|sauce), red sauce, San Marzano, ziti`,
   mushroom: `
     shiitake, porcini, enoki, portobello, truffle, funghi, chanterelles, morels, stroganoff
     wellington`,
@@ -224,7 +226,7 @@ export const foodGroups: GroupLists = {
   lentil: `dal, dosa, khichdi`,
   'dried fruit': `raisin, prune, dates`,
   mercury: `swordfish, tuna`,
-  iodine: `seaweed`,
+  iodine: `seaweed, kelp, sushi, kombu, wakame`,
   tyramine: `
     blue cheese, cured meat, fermented, Marmite, soy sauce, (aged|mature) (cheese|cheddar|gouda)
     parmesan, miso, chianti`,
@@ -237,4 +239,11 @@ export const foodGroups: GroupLists = {
   iced: `
     ice cream, sorbet, ice lolly, popsicle, snow cone, shaved ice, bingsu, slushie, frappe
     milkshake, Zooper Doopers, freezies`,
+  spinach: `spanakopita, saag, palak, eggs florentine, callaloo`,
+  fibre: `
+    (fibre|fiber|roughage)=fibre, nut, seeds, popcorn, legumes, bran, granola, dried fruit, corn`,
+  yeast: `bread, beer, Marmite, Vegemite, kombucha, yeast`,
+  sweetener: `(aspartame|sucralose|sorbitol)=sweetener, Diet Coke, Coke Zero, Pepsi Max, gum`,
+  'oily fish': `salmon, mackerel, sardine, kippers, herring, trout`,
+  licorice: `allsorts, Pontefract cakes, Black Jacks, Good and Plenty`,
 };

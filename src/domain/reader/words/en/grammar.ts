@@ -7,7 +7,8 @@ export const grammar: GrammarLists = {
     (her|his|their) (sister|brother|aunt|uncle|husband|wife|friend|best friend|parents|son)
     (her|his|their) (daughter|kids|family|mate|cousin|boyfriend|girlfriend|dog|cat), niece, nephew
     boss, colleague, coworker, roommate, flatmate, housemate, neighbour, neighbor, in law
-    someone else, everyone else`,
+    someone else, everyone else, (little|big|younger|older|twin) (brother|sister)
+    (stepdad|stepmum|stepmom)`,
   self: `(when|if|whenever) (i|we), me to, us to, it when (i|we), that i`,
   when: `
     when, whenever, if, after, before, during, while, every, each time, any time, anytime, post
@@ -113,23 +114,23 @@ export const grammar: GrammarLists = {
     late, high, low, hard, easy, free, right, sure, great, perfect, slightly, completely, amount
     label, water, air, phone, online, money, price, else, anywhere, everywhere, somewhere
     including, made with, made of, activity, beat, miss, cut, world, rest, brother, uncle, aunt
-    auntie, grandchildren, son, daughter, edition, page, episode, line, menu, rainy, terrace
-    porch, yard, talking, biggest, total, absolute, major, massive, different, certain, particular
-    specific, anyway, quick, quickly, fast, extremely, several, each, another, such, case, story
-    means, known, seen, taken, coming, start, pull, throw, catch, wait, move, sell, cooked, young
-    older, younger, gets, got, goes, makes, made, takes, took, keeps, puts, says, said, comes
-    came, use, try, drop, mix, cream of, windows, loud, lane, point, shop bought, top, share, add
-    added, served, minimum, max, half an, big one, ones, sets, pieces, has one, stays, brings, pop
-    rock, main, read, club, course, company, fair, ride, would, will, could, feel, fun, lovely
+    auntie, grandchildren, son, daughter, edition, page, line, menu, rainy, terrace, porch, yard
+    talking, biggest, total, absolute, major, massive, different, certain, particular, specific
+    anyway, quick, quickly, fast, extremely, several, each, another, such, case, story, means
+    known, seen, taken, coming, start, pull, throw, catch, wait, move, sell, cooked, young, older
+    younger, gets, got, goes, makes, made, takes, took, keeps, puts, says, said, comes, came, use
+    try, drop, mix, cream of, windows, loud, lane, point, shop bought, top, share, add, added
+    served, minimum, max, half an, big one, ones, sets, pieces, has one, stays, brings, pop, rock
+    main, read, club, course, company, fair, ride, would, will, could, feel, fun, lovely
     beautiful, best of, six, seven, eight, nine, couple, teaspoon, tsp, pump, dash, spoon, i, im
     ive, my, me, myself, bar, date, leave, turn, better, finish, cheer, sends, sent, showed
     tagged, mile, front, ages, whole, supermarket, petrol, servo, aisle, lot, wherever, far
-    straight, stash, rewatches, kids, grandkids, girls, boys, cousins, others, sides, edge, crusts
-    bits, strip, cubes, wedge, sticks, slices, layers, range, collection, version, shaped, print
+    straight, stash, kids, grandkids, girls, boys, cousins, others, sides, edge, crusts, bits
+    strip, cubes, wedge, sticks, slices, layers, range, collection, version, shaped, print
     stripes, sleeve, neckline, impossible, uni, space, shades, deep, kept, asks, cloudy, key, dyed
     stripy, glittery, sunshine, bench, chair
     (came|come|comes|go|goes|went|get|got|way|out|the|a) back
-    back (home|garden|yard|seat|row|door), (school|coffee|food|target|costco|grocery) run
+    back (home|garden|yard|seat|row|door), (school|coffee|food|grocery) run
     (touch|touching|move|moving|borrow|borrowing|rearrange|rearranging|tidying|opening) (her|his)
     (messing with|mess with) (her|his), by heart, on foot`,
 };

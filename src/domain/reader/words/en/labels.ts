@@ -17,11 +17,11 @@ export const labels: TopicLists = {
   flower: `(bloom|bouquet|flower)=flower`,
   music: `
     wedding dance, song, tune, music, album, band, singer, artist, playlist, anthem, karaoke song
-    first dance, musician, rapper, composer, singalong, track, our song`,
+    first dance, musician, rapper, composer, singalong, track, our song, lyrics, chorus`,
   screen: `
     tv, series, programme, drama, channel, youtuber, Netflix, telly, soap opera, box set, boxset
-    flick, tv show, show, a film, a movie`,
-  book: `author, writer, poem, poet, book series, a book, a novel, book genre`,
+    flick, tv show, show, a film, a movie, episode, rewatches`,
+  book: `author, writer, poem, poet, book series, a book, a novel`,
   gift: `accessory, keepsake, souvenir, stocking (filler|stuffer|idea), pressie, a gift, a present`,
   motif: `character`,
   animal: `breed, animal, pet`,

@@ -158,7 +158,8 @@ export const meals: TopicLists = {
     mercury, tyramine, caramel (sauce|syrup|drizzle)<sugar, batter<gluten+fried
     (breadcrumbs|panko)<gluten, onion family=onion, organ meat=offal, (pips|kernels)=seeds
     animal products=meat, (sugary|sweet) drinks=sweet drink, white rice=rice, white bread=bread
-    white pasta=pasta, (starch|starchy)=carbs`,
+    white pasta=pasta, (starch|starchy)=carbs, oily fish<fish, crays=crayfish
+    (with|w|in) a shell=shellfish, hot peppers=spicy`,
   mealOut: `
     bbq, barbecue=bbq, kbbq, Korean bbq, hot pot, shabu, shabu shabu=shabu, sukiyaki, mookata
     moo kata=mookata, yakiniku, omakase, dim sum, yum cha, tapas, mezze, fondue, raclette

@@ -46,7 +46,7 @@ export const otherGroups: GroupLists = {
   'car ride': `
     road trip, (winding|windy|twisty|back) roads=car ride, (long|scenic) drive=car ride, hairpins
     switchbacks, coach trip`,
-  flying: `helicopter, hot air balloon`,
+  flying: `helicopter, hot air balloon, fly=flying, long haul=flying, abroad`,
   crowds: `
     concert, festival, night market, nightclub, clubbing, party, stadium, Christmas market, rave
     parade, mosh pit, state fair, (packed|busy) places=crowds, rammed, heaving, Glastonbury
@@ -57,7 +57,7 @@ export const otherGroups: GroupLists = {
     (loud music|loud places)=noise, (anywhere|anything|somewhere|too|nothing|nowhere) loud=noise
     mosh pit, stadium, loud, amplified=noise
     (bass bins|subwoofer|sound system|full blast|full volume|front row|by the speakers)
-    at the barrier, moshing, dj, karaoke, shooting range, Supercars, Grand Prix, hunting`,
+    at the barrier, moshing, dj, karaoke, shooting range, Supercars, Grand Prix`,
   darkness: `caves, haunted house`,
   beach: `snorkelling, scuba, surfing, cruise`,
   horror: `haunted house, zombie, Halloween, Conjuring, Stephen King, slasher, ghost tour`,
@@ -76,7 +76,8 @@ export const otherGroups: GroupLists = {
   'leg exercise': `
     high impact, hike, long walk, dancing, cycling, spin class, barre, snowshoeing, curling
     rambling, mountains, lunges, ballet class, Irish dancing, stair climb, scrambling, tramp
-    Grouse Grind, Snowdon, Ben Nevis, Croagh Patrick, Tongariro, Wainwrights, gardening`,
+    Grouse Grind, Snowdon, Ben Nevis, Croagh Patrick, Tongariro, Wainwrights, gardening, scrimmage
+    Strava`,
   'arm exercise': `
     tennis, badminton, padel, pickleball, squash, table tennis, volleyball, basketball, netball
     softball, golf, bowling, climbing, bouldering, boxing, weights, CrossFit, kayaking, canoeing
@@ -133,7 +134,9 @@ export const otherGroups: GroupLists = {
   screens: `
     video games, gaming, screen time=screens, screens, PlayStation, Xbox, Nintendo, cinema
     Netflix, TikToks, scrolling, film, movie, tv`,
-  shopping: `mall, thrifting, window shopping`,
+  shopping: `
+    mall, thrifting, window shopping, (spending|no spend|impulse buys)=shopping, haul, outlet
+    Shein, Temu, Vinted`,
   nickel: `(costume|cheap) jewellery, earrings, hoops`,
   dust: `
     plushie, thrifting, attic, flea market, (secondhand|second hand|used|old) books, antiquing`,
@@ -173,5 +176,17 @@ export const otherGroups: GroupLists = {
   swaying: `
     (upside down|inversions|anything spinning)=swaying, hammock, swings, carousel, waltzers
     headstand, aerial silks`,
-  altitude: `(high altitude|elevation|thin air)=altitude, altitude, summit, mountain pass`,
+  altitude: `
+    (high altitude|elevation|thin air)=altitude, altitude, summit, mountain pass, skiing
+    snowboarding, mountains`,
+  'close work': `
+    (small print|fine work|close work|fiddly)=close work, cross stitch, embroidery, sewing
+    reading, jigsaw, crossword, sudoku, word search, model kits, diamond painting, beading
+    paperback`,
+  fumes: `
+    (chemicals|solvents|fumes)=fumes, hair dye, manicure, nail polish, resin, spray paint
+    oil painting, turpentine`,
+  walk: `on foot`,
+  mosquito: `(mosquito|mozzies|midges)=mosquito, camping`,
+  diving: `scuba, freediving`,
 };

@@ -80,8 +80,8 @@ export const pastimes: TopicLists = {
     frisbee, horseback riding=horse riding, (op shopping|ukay ukay)<thrifting
     (garage|yard|estate) sales, crabbing, whale watching, a fire pit<bonfire, a book club, a quiz
     a trivia night, a (foot|fish) spa<spa, a blow dry, a paint and sip, a chat, a catch up
-    a phone call, a video call, FaceTime, quality time, gambling, the (pokies|slots)<gambling
-    snorkelling, snorkeling=snorkelling, videoke=karaoke, a date night, a long walk
+    a phone call, a video call, FaceTime, quality time, gambling, snorkelling
+    snorkeling=snorkelling, videoke=karaoke, a date night, a long walk
     (quad biking|atv|dirt biking|snowmobiling|jet skiing)<thrill ride+high impact
     (white water rafting|rafting|mountain biking|wakeboarding)<thrill ride+high impact
     water skiing<thrill ride+high impact
@@ -93,7 +93,7 @@ export const pastimes: TopicLists = {
     a (pub|bar) crawl<pub, (beer|whisky|gin) tasting<alcohol, (ice fishing|fly fishing)<fishing
     hunting, metal detecting, mudlarking, plane spotting, train spotting, a tan<sunbathing
     tanning<sunbathing, (lash extensions|lash lift)<lashes, (gel nails|acrylics|shellac)<manicure
-    (henna|mehndi), figure skating<skating, playing (rugby|hockey|footy), abseiling, betting
+    (henna|mehndi), figure skating<skating, playing (rugby|hockey|footy), abseiling
     pitch and putt<golf, (box|backyard|club) cricket<high impact
     (pickup|ball|pond|rec) (hockey|basketball|soccer)<contact sport
     (Harley|Vespa|Enfield|Ducati|pillion)<motorbike, a trail ride<horse riding
@@ -105,7 +105,7 @@ export const pastimes: TopicLists = {
     aromatherapy<perfume, a ferry=boat, (whale|dolphin) spotting<boat, pumpkin picking
     (horse|pony) (trek|trekking|rides)=horse riding, riding=horse riding, tenting<camping
     a trek<hike, repotting<gardening, paddling=kayaking, (bumper cars|dodgems)<thrill ride
-    (deep tissue|sports) massage=thai massage`,
+    (deep tissue|sports) massage=thai massage, betting=gambling, the (pokies|slots)=gambling`,
   hobby: `
     piano, guitar, ukulele, violin, painting, drawing, sketching, colouring, coloring
     watercolour painting, calligraphy, pottery, knitting, crochet, crocheting=crochet, sewing
@@ -143,11 +143,10 @@ export const pastimes: TopicLists = {
     a drive in, the stadium, the ice rink, the bowling alley, the lido, a food (court|hall)
     Chinatown, a petting zoo, a animal shelter, a photobooth=photo booth, ruins, the bay
     the creek, the cottage, the cabin, the prom, the boardwalk, the dog park, the botanics
-    the nursery, the op shop, the charity shops, the antique mall, the casino<gambling
-    the library, a cat cafe, Bunnings, Kmart, TK Maxx, TJ Maxx, HomeGoods, HomeSense, Trader Joes
-    Hobby Lobby, Waterstones, John Lewis, National Trust, Kew, a hot tub, a jacuzzi=hot tub
-    a steam room<sauna, a lookout, the cliffs, the old town
-    a (wine|cocktail|dive|jazz|whisky) bar<pub, a hill<long walk
+    the nursery, the op shop, the charity shops, the antique mall, the library, a cat cafe
+    Bunnings, Kmart, TK Maxx, TJ Maxx, HomeGoods, HomeSense, Trader Joes, Hobby Lobby, Waterstones
+    John Lewis, National Trust, Kew, a hot tub, a jacuzzi=hot tub, a steam room<sauna, a lookout
+    the cliffs, the old town, a (wine|cocktail|dive|jazz|whisky) bar<pub, a hill<long walk
     the (moors|fells|trailhead|summit)<hike, the ocean baths<swimming, the hot pools<hot springs
     the gorge, the glen, a driving range<golf, the golf course<golf, the rink<skating
     the climbing (gym|wall)<climbing, the (ski hill|slopes)<skiing, a distillery<alcohol
@@ -155,7 +154,8 @@ export const pastimes: TopicLists = {
     (Alton Towers|Thorpe Park|Six Flags|Cedar Point|Wonderland|Luna Park)<theme park
     Universal Studios<theme park, mass<church, a trampoline park<trampolining
     the thermal (pools|baths)<hot springs
-    (The Shard|Sky Garden|Space Needle|Eiffel Tower)<heights, (Napa|Barossa|Hunter Valley)<wine`,
+    (The Shard|Sky Garden|Space Needle|Eiffel Tower)<heights, (Napa|Barossa|Hunter Valley)<wine
+    the casino=gambling`,
   event: `
     a concert, a gig=concert, live (music|jazz|bands), a festival, stand up comedy, the theatre
     the theater=theatre, the ballet, a musical, a exhibition, a craft fair, a fete, a matinee
@@ -200,7 +200,7 @@ export const pastimes: TopicLists = {
     a good (morning|night) (text|message), a goodnight (text|message), a voice (note|message)
     a photo, a (picture|pic)=photo, compliments, reels, a love letter
     (love|little|handwritten|sticky|post it|cute|lunchbox) notes, a text
-    (cat|dog|funny|animal|baby) (videos|clips|reels), TikToks`,
+    (cat|dog|funny|animal|baby) (videos|clips|reels)<videos, TikToks`,
   favour: `
     holding hands, hand holding, a (clean|tidy) (house|kitchen|flat), surprise, surprised=surprise
     (fresh|clean) sheets, (hugging|cuddling)=hug, spooning, cleaning, tidying`,

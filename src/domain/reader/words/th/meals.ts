@@ -87,7 +87,8 @@ export const meals: TopicLists = {
     (โพแทสเซียม|โปแตสเซียม)=potassium, (อาหารแปรรูป|ของแปรรูป)=cured meat, กะทิ=coconut milk
     (หนังหมู|คอหมู)<pork+fatty, ปีกบน<chicken, (ผักกาดดอง|หนำเลี้ยบ|เต้าหู้ยี้|ไชโป๊ว)<salt+fermented
     แมงดาทะเล<shellfish, ทาโกะ=octopus, ลูกเกด=raisin, (เกี้ยมฉ่าย|กานาฉ่าย|ตั้งฉ่าย)<salt+fermented
-    โสม=ginseng`,
+    โสม=ginseng, (สัตว์ใหญ่|เนื้อสัตว์ใหญ่)=beef, ของหมัก=fermented, (อาหาร|ของ)กระป๋อง=salt
+    (ของไม่สุก|ไม่สุก)=raw, ไอโอดีน=iodine, พิวรีน=purine, (ขนมกรุบกรอบ|ขนมถุง|ขนมซอง)=crisps, มันญี่ปุ่น=yam`,
   food: `
     ของทอด=fried, ของเผ็ด=spicy, ของเปรี้ยว=sour, ของเค็ม=salt, (ของดอง|ของหมักดอง)=fermented
     ของดิบ=raw, (อาหารทะเล|ซีฟู้ด|ซีฟู๊ด|ซีฟูด|ของทะเล)=sealife`,
