@@ -111,7 +111,8 @@ const statesLiking = (input: RuleInput): boolean =>
 function isListedThing(input: RuleInput): boolean {
   const { title, value, tokens, phrase } = input;
   if (!phrase?.topic || !includesRole(phrase.tokens, ['thing'])) return false;
-  if (hasTopic(phrase.head, AMBIGUOUS_TOPICS) || hasTag(phrase.head, 'divisive')) return false;
+  const head = phrase.head ?? phrase.tokens.find(({ role }) => role === 'thing');
+  if (hasTopic(head, AMBIGUOUS_TOPICS) || hasTag(head, 'divisive')) return false;
   const hasRemark = includesRole(title, ['when']) || includesRole(value, ['filler']);
   return (
     !includesRole(tokens, ['unknown', 'self', 'bodyPart']) &&

@@ -4,8 +4,8 @@ import { getAffirmedTokens, parseNote } from '../parsing/parse';
 import { getSubject, type Subject } from '../subject';
 import { hasTopic } from '../subjects/phrases';
 import type { ReadableNote } from '../types';
-import { getConcept, getImpliedConcepts, hasTag, TOPIC_GROUPS } from '../words/concepts';
-import { FREE_FROM_GROUPS, MEATS } from '../words/conditions';
+import { getConcept, getImpliedConcepts, guessFoodConcepts, hasTag } from '../words/concepts';
+import { FREE_FROM_GROUPS, USUAL_FILLINGS } from '../words/conditions';
 import { getListKeys } from '../words/lexicon';
 import { tokenize, type Token } from '../words/tokens';
 import { getKey, isThai } from '../words/units';
@@ -17,13 +17,16 @@ export interface Mentions {
   workKey?: string;
 }
 
+/** An unlisted flower is still a flower, and "two sugars" is still coffee. */
+const SUBJECT_GROUPS: Partial<Record<Topic, string>> = { flower: 'flower', coffeeOrder: 'coffee' };
+
 function getConcepts(token: Token, index: number, clause: readonly Token[]): string[] {
-  if (!token.word) return [token.key];
+  if (!token.word) return [token.key, ...guessFoodConcepts(token.key)];
   const concepts = getImpliedConcepts(token.key);
-  // A chicken sausage has no pork. English puts the modifier first, and Thai puts it last.
+  // A chicken sausage has no pork, and a steak pie no sugar. Thai puts the modifier last.
   const modifier = clause[isThai(token.key) ? index + 1 : index - 1];
-  const hasOwnProtein = hasTag(token, 'cut') && hasTag(modifier, 'protein');
-  return hasOwnProtein ? concepts.filter((each) => !getListKeys(MEATS).includes(each)) : concepts;
+  if (!hasTag(token, 'fillable') || !hasTag(modifier, 'filling')) return concepts;
+  return concepts.filter((concept) => !getListKeys(USUAL_FILLINGS).includes(concept));
 }
 
 /** Leaves out what a description such as "gluten free" says is absent. */
@@ -42,7 +45,7 @@ export const getTextMentions = (text: string): Mentions => ({
 /** Watching tennis is no exercise, and Lego flowers have no pollen. */
 function findIndirectTopics(tokens: readonly Token[], { topic }: Subject): Topic[] {
   if (topic !== 'other' && tokens.some((token) => hasTag(token, 'spectating')))
-    return ['activity', 'sport'];
+    return ['activity', 'hobby', 'sport'];
   const isDepiction = topic === 'motif' || tokens.some((token) => hasTag(token, 'depiction'));
   return isDepiction ? ['animal', 'flower'] : [];
 }
@@ -50,9 +53,9 @@ function findIndirectTopics(tokens: readonly Token[], { topic }: Subject): Topic
 /** Whether a word tells what the subject involves. Nobody eats "Watermelon Sugar". */
 function isInvolved(token: Token, { text, topic, kind }: Subject, isFoodNote: boolean): boolean {
   if (token.role === 'unknown') {
-    // Only a name counts, since any two remarks can share an unlisted word.
+    // Only a name or an ingredient counts, since any two remarks can share an unlisted word.
     const word = token.source.slice(token.start, token.end);
-    return text.includes(word) || (token.start > 0 && /^[A-Z]/.test(word));
+    return isFoodNote || text.includes(word) || (token.start > 0 && /^[A-Z]/.test(word));
   }
   if (isEdible(token.topic) || hasTag(token, 'taste')) {
     // A sweet sauce does not make a dessert of a dish.
@@ -80,8 +83,7 @@ export const getMentions = memoizeByRecord((note: ReadableNote, personName): Men
   const clauses = [...titleClauses, ...valueClauses].map(getAffirmedTokens);
   if (note.subject) clauses.push(tokenize(note.subject));
   const mentioned = clauses.flatMap((clause) => clause.flatMap(getInvolvedConcepts));
-  // An unlisted flower is still a flower, and "two sugars" is still coffee.
-  const group = subject.topic === 'coffeeOrder' ? 'coffee' : TOPIC_GROUPS[subject.topic];
+  const group = SUBJECT_GROUPS[subject.topic];
   if (group) mentioned.push(...getImpliedConcepts(group));
   const workKey = isWork(subject.topic) ? getKey(subject.text) : undefined;
   return { concepts: collectConcepts(mentioned), workKey };

@@ -4,9 +4,13 @@ import { findWord } from './lexicon';
 import type { Tag } from './lists';
 import { hasRole } from './roles';
 import { tokenize, type Token } from './tokens';
+import { isThai } from './units';
+
+/** A shorter food starts too many other words: "plumber", "Limerick". */
+const MIN_FOOD_PREFIX_LENGTH = 5;
 
 /** The group that every thing of a topic belongs to. */
-export const TOPIC_GROUPS: Partial<Record<Topic, string>> = {
+const TOPIC_GROUPS: Partial<Record<Topic, string>> = {
   treat: 'dessert',
   sweets: 'dessert',
   iceCream: 'dessert',
@@ -60,3 +64,11 @@ export const isVarietyOf = (token: Token | undefined, general: Token | undefined
   general !== undefined &&
   getConcept(token) !== getConcept(general) &&
   getImpliedConcepts(token.key).includes(getConcept(general));
+
+/** The concepts of the food that an unlisted compound starts with: "cheeseboard", "breadsticks". */
+export function guessFoodConcepts(key: string): string[] {
+  for (let end = key.length - 1; end >= MIN_FOOD_PREFIX_LENGTH && !isThai(key); end--) {
+    if (isEdible(findWord(key.slice(0, end))?.topic)) return getImpliedConcepts(key.slice(0, end));
+  }
+  return [];
+}

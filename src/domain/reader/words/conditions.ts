@@ -27,11 +27,12 @@ export const CONDITION_GROUPS: Readonly<Record<string, WordList>> = {
   'sensitive teeth': 'ice cream, sour',
   denture: 'hard food',
   slimming: 'dessert, fried, sweet drink',
-  pregnant: 'alcohol, raw, soft cheese, pate, cured meat, hot soak, thrill ride',
+  pregnant: 'alcohol, raw, soft cheese, pate, liver, cured meat, hot soak, thrill ride',
   breastfeeding: 'alcohol',
   sober: 'alcohol',
 
   'leg injury': 'leg exercise',
+  fatigue: 'exercise',
   immobile: 'leg exercise, walk',
   'arm injury': 'arm exercise',
   'hand injury': 'arm exercise, handicraft',
@@ -68,8 +69,11 @@ export const CONDITION_GROUPS: Readonly<Record<string, WordList>> = {
   vegan: 'meat, sealife, gelatin, dairy, egg, honey, pastry, doughnut, leather, wool',
 };
 
-export const MEATS = 'meat, red meat, beef, pork, poultry, chicken';
+const MEATS = 'meat, red meat, beef, pork, poultry, chicken';
 const DAIRY = 'dairy, cheese, cream, butter';
+
+/** The concepts that a dish loses when the user names its filling: "chicken sausage". */
+export const USUAL_FILLINGS: WordList = `${MEATS}, dessert, sugar`;
 
 /** The concepts that a liking lacks when it is described by the key: "gluten-free brownies". */
 export const FREE_FROM_GROUPS: Readonly<Record<string, WordList>> = {

@@ -91,8 +91,8 @@ export type Tag =
   | 'taste' // A variety that names something by itself, as in "nothing spicy".
   | 'omissible' // What an order can leave out, as in "no sugar".
   | 'topping' // Joins two foods into one: "pineapple on pizza".
-  | 'cut' // Has a usual meat, which a `protein` replaces: "chicken sausage".
-  | 'protein'
+  | 'fillable' // Has a usual content, which a `filling` replaces: "chicken sausage".
+  | 'filling'
   | 'divisive' // Noted as often for being disliked as for being liked: "carnations".
   | 'sized' // Clothes.
   | 'spectating' // Makes a sport something to watch.

@@ -18,7 +18,7 @@ const UNIT_PATTERNS = [
   `[เ-ไ]*[ก-ฮ](?:\\u0E31[\\u0E48-\\u0E4B]?[ก-ฮ])?${THAI_MARK}*(?:[ก-ฮ][\\u0E34\\u0E38]?\\u0E4C)?(?: ?ๆ)*`,
   // The full stop of an abbreviation or an initial ends no sentence.
   '(?:mrs?|ms|dr|st|mt|vol|feat|ft|pt|[a-z])\\.',
-  `${LETTER}+(?:['’]${LETTER}+)*`,
+  `${LETTER}+(?:['’]${LETTER}+)*(?:(?<=s)['’](?= ))?`,
   '[\\d๐-๙]+(?:,\\d{3})*(?:[.:/]\\d+)?%?',
   // Thai separates clauses with a space.
   '(?<!\\d) (?=[ก-ไ])',

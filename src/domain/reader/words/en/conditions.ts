@@ -38,7 +38,8 @@ export const conditions: ConditionLists = {
     off the drink, off the booze, off the grog, doesnt drink anymore
     (quit|stopped|gave up|given up|no|not) drinking, ivf, trying for a baby, drink problem
     drinking problem, the pledge, off alcohol, on the dry, one year dry, sober curious, 12 steps
-    antabuse, methotrexate, alcohol free now, no drink`,
+    antabuse, methotrexate, alcohol free now, no drink, dry since, not a drop
+    (gave|given) up the drink, with drink, on the drink`,
   denture: `
     dentures, false teeth, braces, new teeth, tmj, wisdom teeth, root canal, veneers, new crown
     cracked tooth, jaw surgery, invisalign, dysphagia, trouble swallowing, cant chew, orthodontist
@@ -80,8 +81,8 @@ export const conditions: ConditionLists = {
   ibs: `ibs, fodmap`,
   'liver disease': `cirrhosis, hepatitis, liver disease, liver results, liver enzymes, her liver`,
   'kidney disease': `
-    kidneys, kidney disease, ckd, dialysis, egfr, nephrologist, renal, kidney numbers
-    kidney function, creatinine, kidney failure`,
+    kidneys, kidney disease, ckd, dialysis, egfr, renal, kidney numbers, kidney function
+    creatinine, kidney failure`,
   'skin cancer': `
     melanoma, skin cancer, lupus, bcc, accutane, roaccutane, basal cell, squamous, mole removed
     sun damage, sle, melasma, photosensitivity`,
@@ -126,4 +127,5 @@ export const conditions: ConditionLists = {
   'lung injury': `collapsed lung, pneumothorax`,
   'thyroid disease': `hyperthyroid, overactive thyroid, graves disease, radioiodine`,
   'bowel disease': `stoma, ileostomy, low residue, low fibre, low fiber`,
+  fatigue: `long covid, chronic fatigue, cfs, myocarditis, glandular fever`,
 };

@@ -21,13 +21,14 @@ export const cues: CueLists = {
     cramps up, flare, swole, swells up, benadryl, piriton, cough, coughing, breathless, skin prick
     patch test, biopsy, mri, x ray, stitches, interferes, interacts, clashes with
     (feel|feeling|being|been) sick, on the loo, breaks out, eyes stream, streaming, toxic
-    poisonous, relapse, flashbacks, ptsd, panic attack, low blood (pressure|sugar)`,
+    poisonous, relapse, flashbacks, ptsd, panic attack, low blood (pressure|sugar)
+    broke (her|his), rolled (it|her|his), twisted (it|her|his), ruptured`,
   medical: `
     doctor, doc, dr, gp, physio, physical therapist, dietitian, dietician, nutritionist
     specialist, consultant, cardiologist, cardio, dermatologist, derm, neurologist, gastro
     surgeon, ortho, ob, obgyn, nurse, pharmacist, chiro, dentist (says|said), (in|to|at) hospital
     bloods, bloodwork, meds, medication, tablets, pill, optician, optometrist, oncologist
-    rheumatologist, osteopath, endo, ent, clinic, vet, scan, urologist`,
+    rheumatologist, osteopath, endo, ent, clinic, vet, scan, urologist, nephrologist`,
   bodyPart: `
     (knee|hip|ankle|foot|feet|leg|toe|hamstring|calf|shin|groin)=leg injury
     (shoulder|elbow|arm|collarbone)=arm injury, (back|spine|disc|neck)=back injury
@@ -47,7 +48,8 @@ export const cues: CueLists = {
     (dont|do not|never) (show|send|serve|cook|play|ever|even), on a diet, boycott, also cannot
     no no, (has|have) to (skip|stop|avoid|give up|stay off)
     (told|meant|supposed) to (stop|avoid|cut|stay off), (months|years|yrs|days|weeks) (dry|clean)
-    off (it|them), ease off, (shes|hes|gone|went|sworn) off, (must|has to|have to) go, are off`,
+    off (it|them), ease off, (shes|hes|gone|went|sworn) off, (must|has to|have to) go, are off
+    mustnt, stay (|well )clear`,
   dislike: `
     hate, hated, hating, dislike, detest, loathe, despise, refuses
     least (fav|fave|favourite|favorite), pet (peeve|hate), ick, no go, hard (no|pass)
@@ -78,7 +80,7 @@ export const cues: CueLists = {
     fine, ok, okay, alright, grand, safe, allowed, no problem, can have, can do, can drink
     can manage, can still eat, can still have, can still do, can still drink, can still manage
     not allergic, instead, switched to, swapped to, sticks to, is grand, no bother, no issue
-    doesnt bother`,
+    doesnt bother, sweet as`,
   doubt: `
     used to, use to, was, were, had, did, loved, liked, once, ago, since, until, till, til
     last (time|year), old (fav|fave|favourite|favorite), thought, turns out, supposedly, claims
@@ -96,7 +98,7 @@ export const cues: CueLists = {
     calls (it|them), is off, any more, diet
     my (mum|mom|mam|mother|dad|father|sister|brother|friend|family|parents|kids|dog|cat), mine
     i (love|like|prefer|adore|want), my (fav|fave|favourite|favorite|own|go to|order), cutting
-    rip, out of the`,
+    rip, out of the, best man`,
   nonAnswer: `
     none, nil, n/a, na, tbd, tbc, idk, dunno, unknown, unsure
     no (idea|clue|preference|favourite|favorite|allergies|known allergies)

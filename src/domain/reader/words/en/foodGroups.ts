@@ -9,7 +9,7 @@ export const foodGroups: GroupLists = {
     runny yolk, over easy, sunny side up, poached eggs, eggs benedict, eggs benny, hollandaise
     tiramisu, mousse, alfalfa`,
   bakery: `bread, pastry, cake, cookie, brownie, doughnut, muffin, scone`,
-  pizza: `margherita, calzone`,
+  pizza: `margherita, calzone, deep dish, thin crust, stuffed crust`,
   burger: `cheeseburger, Big Mac`,
   curry: `
     massaman, panang, korma, tikka masala, vindaloo, butter chicken, rendang, jalfrezi, madras
@@ -30,38 +30,37 @@ export const foodGroups: GroupLists = {
     enchilada, pad (kra pao|krapow|kra pow|kaprao), korma, balti, jalfrezi, teriyaki, kung pao`,
   'red meat': `beef, pork, lamb, goat, venison`,
   beef: `
-    steak, steakhouse, ribeye, sirloin, filet mignon, brisket, wagyu, veal, oxtail, pastrami
-    burger, meatballs, meatloaf, bolognese, spag bol, lasagne, chilli con carne, stroganoff
-    wellington, goulash, bulgogi, yakiniku, kbbq, rendang, pho, gyudon, jerky, biltong, tartare
-    carpaccio, birria, carne asada, boat noodles, donair, meat pie, rump, scotch fillet
-    eye fillet, silverside, short ribs, carne, asado, a Whopper, a Quarter Pounder, cottage pie
-    Bovril, Swiss steak, salisbury, kare kare, pares, kalbi, sukiyaki, a bridie, moussaka`,
+    steak, steakhouse, ribeye, sirloin, brisket, wagyu, veal, oxtail, pastrami, burger, meatballs
+    meatloaf, bolognese, spag bol, lasagne, stroganoff, wellington, goulash, bulgogi, yakiniku
+    kbbq, rendang, pho, gyudon, jerky, biltong, tartare, carpaccio, birria, boat noodles, donair
+    meat pie, rump, scotch fillet, eye fillet, silverside, short ribs, carne, asado, a Whopper
+    a Quarter Pounder, cottage pie, Bovril, Swiss steak, salisbury, kare kare, pares, kalbi
+    sukiyaki, a bridie, moussaka, filet, tenderloin, pasty`,
   pork: `
     bacon, ham, gammon, prosciutto, jamon, pancetta, salami, pepperoni, chorizo, sausage
-    bratwurst, charcuterie, lard, crackling, ribs, carnitas, al pastor, blt, carbonara, char siu
-    tonkatsu, tonkotsu, xiao long bao, gyoza, moo ping, mookata, samgyeopsal, full english, fry up
-    bangers and mash, Spam, pork pie, sausage roll, bun cha, dim sims, siu mai, boat noodles
-    menudo, guanciale, porchetta, lardons, hog roast, hock, trotters, chitlins, scrapple, faggots
-    cretons, mortadella, saucisson, frankfurters, wieners, weisswurst, currywurst, schweinshaxe
-    liempo, lumpia, siomai, siopao, bagnet, Bicol express, chashu, katsudon, bossam, siu yuk
-    lu rou fan, kway chap, sorpotel, cochinita, kalua, boil up, scotch egg, quiche lorraine
-    eggs benedict, croque monsieur, Hawaiian, banh mi, wonton, dim sum, biscuits and gravy`,
+    bratwurst, charcuterie, lard, ribs, carnitas, al pastor, blt, carbonara, char siu, tonkatsu
+    tonkotsu, xiao long bao, gyoza, moo ping, mookata, samgyeopsal, full english, fry up, Spam
+    bun cha, dim sims, boat noodles, menudo, guanciale, porchetta, lardons, hog roast, hock
+    trotters, chitlins, scrapple, faggots, cretons, mortadella, saucisson, frankfurters, wieners
+    weisswurst, currywurst, schweinshaxe, liempo, lumpia, siomai, siopao, bagnet, Bicol express
+    chashu, katsudon, bossam, siu yuk, lu rou fan, kway chap, sorpotel, cochinita, kalua, boil up
+    scotch egg, quiche lorraine, eggs benedict, croque monsieur, Hawaiian, banh mi, wonton
+    dim sum, biscuits and gravy`,
   poultry: `chicken, duck, turkey`,
   chicken: `
     wings, nuggets, karaage, yakitori, tikka, tandoori, khao man gai, tom kha gai, KFC, Nandos
     chook, pollo, murgh, ayam, manok, drumsticks, tenders, goujons, a Zinger, cock a leekie
-    shish tawook, adobo`,
+    shish tawook, adobo, McNuggets`,
   offal: `
     liver, tripe, pate, foie gras, haggis, boat noodles, sweetbreads, gizzards, chitlins, faggots
     giblets, liverwurst, steak and kidney, devilled kidneys, bone marrow, lengua, kway chap, sisig
     bopis, paya, kaleji, shaki, nkwobi, lambs fry, a terrine`,
-  alcohol: `
-    pub, vineyard, winery, brewery, paint and sip, tiramisu, coq au vin, on tap, tipsy, abv`,
+  alcohol: `pub, paint and sip, tiramisu, coq au vin, on tap, tipsy, abv`,
   wine: `
     prosecco, champagne, cava, bubbly, merlot, malbec, pinot, rioja, shiraz, cabernet, chardonnay
     riesling, sauvignon, sauv blanc, moscato, sangria, mimosa, bellini, spritz, vineyard, winery
-    pinot noir, pinot grigio, sherry, vermouth, kir royale`,
-  beer: `lager, ale, IPA, stout, Guinness, brewery, shandy, michelada, a taproom`,
+    sherry, vermouth, kir royale, sav, Marlborough`,
+  beer: `lager, ale, IPA, stout, Guinness, brewery, shandy, michelada, a taproom, Blue Moon`,
   cocktail: `
     margarita, mojito, martini, negroni, spritz, daiquiri, mimosa, bellini, pina colada
     cosmopolitan, bloody mary, moscow mule, paloma`,
@@ -69,105 +68,94 @@ export const foodGroups: GroupLists = {
   gin: `g&t, negroni, martini`,
   rum: `mojito, daiquiri, pina colada`,
   caffeine: `
-    coffee, tea, cola, energy drink, Thai tea, bubble tea, milk tea, matcha latte
-    espresso martini, Monster energy, pre workout, Mountain Dew, Irn Bru, guarana, dark chocolate`,
+    coffee, tea, cola, energy drink, Thai tea, Monster energy, pre workout, Mountain Dew, Irn Bru
+    guarana, dark chocolate`,
   coffee: `
     espresso, americano, latte, cappuccino, macchiato, mocha, cortado, piccolo, cold brew
-    pour over, frappuccino, affogato, tiramisu, Starbucks, espresso martini, iced capp, frappe
-    Kahlua`,
-  tea: `
-    green tea, hojicha, oolong, earl grey, english breakfast, chai, darjeeling, assam, London fog
-    Arnold Palmer`,
+    pour over, frappuccino, affogato, tiramisu, Starbucks, frappe, Kahlua`,
+  tea: `hojicha, oolong, earl grey, chai, darjeeling, assam, London fog, Arnold Palmer`,
   'green tea': `green milk tea, sencha`,
   soda: `cola, Sprite, Fanta, energy drink, tonic, ginger (beer|ale)`,
   sugar: `
-    soda, bubble tea, milk tea, Thai tea, milkshake, frappe, frappuccino, lemonade, syrup, honey
-    jam, dessert, durian, mango, longan, lychee, jackfruit, hot chocolate, Milo, Ovaltine, mocha
-    juice, smoothie, sweet tea, energy drink, lassi, horchata, eggnog, cordial, marmalade, caramel
-    chocolate, candy, cake, ice cream, doughnut, cookie, biscuit, kaya toast, Baileys, treacle
-    butterscotch, molasses, agave, gur, Ribena, Vimto, Kool Aid, Gatorade, Snapple, bandung
-    sago gulaman, a refresher, pumpkin spice latte, psl, double double, Froot Loops, Frosties
-    Lucky Charms, Coco Pops, a Pop Tart, dates, chikoo, sitaphal, sweetsop, rambutan, sugarcane
-    aamras, pina colada, Scottish tablet, condensed milk, oj, mocktail`,
+    milk tea, Thai tea, lemonade, syrup, honey, jam, dessert, durian, mango, longan, lychee
+    jackfruit, Ovaltine, juice, smoothie, lassi, horchata, eggnog, cordial, marmalade, caramel
+    chocolate, biscuit, kaya toast, Baileys, treacle, butterscotch, molasses, agave, gur, Ribena
+    Vimto, Kool Aid, Gatorade, Snapple, bandung, sago gulaman, a refresher, pumpkin spice latte
+    psl, double double, Froot Loops, Lucky Charms, Coco Pops, a Pop Tart, dates, chikoo, sitaphal
+    sweetsop, rambutan, sugarcane, aamras, pina colada, Scottish tablet, oj, mocktail
+    Frosted Flakes, fairy floss, kettle corn, vanilla latte, apple crisp, cinnamon scroll
+    iced fingers, French fancies, party rings`,
   chocolate: `
     brownie, mocha, Nutella, Oreo, KitKat, Kit Kat, Snickers, Reeses, Maltesers, Ferrero
     Kinder Bueno, Toblerone, Twix, Milo, black forest, lava cake, fudge, smores, rocky road
-    pain au chocolat, Tim Tams, eclair, a Crunchie, Yorkie, Milk Duds, jaffa cakes, Tunnocks
+    Tim Tams, eclair, a Crunchie, Yorkie, Milk Duds, jaffa cakes, Tunnocks
     millionaires shortbread, profiteroles, tiramisu, mud cake, mud pie, cacao, Pocky`,
   spicy: `
-    jalapeno, sriracha, wasabi, kimchi, mala, Sichuan, vindaloo, curry, som tam, tom yum, larb
+    jalapeno, sriracha, wasabi, kimchi, mala, Sichuan, curry, som tam, tom yum, larb
     pad (kra pao|krapow|kra pow|kaprao|kee mao), tteokbokki, buldak, mapo tofu, jerk chicken
-    peri peri, buffalo wings, hot wings, Takis, jalfrezi, madras, laksa, jjigae, Nandos, kung pao
-    dan dan, arrabbiata, pani puri, chaat, vada pav, pav bhaji, biryani, rendang, jambalaya, salsa
-    chilli con carne, Nashville hot, Flamin Hot, ghost pepper, scotch bonnet, harissa, chorizo
-    nduja, jollof, suya, cayenne, gochugaru, Tajin, birds eye, Carolina reaper, naga, piri piri
-    diavola, chilli crisp, Lao Gan Ma, Hunan, Chettinad, Andhra, Kolhapuri, misal, mirchi, thecha
-    laal maas, achar, Bicol express, asun, shito, yaji, ayam penyet, jjamppong, sundubu, dakgalbi
-    birria, nam tok, massaman, chilaquiles, horseradish, peppery=spicy`,
+    peri peri, buffalo wings, hot wings, Takis, laksa, jjigae, Nandos, kung pao, dan dan
+    arrabbiata, pani puri, chaat, vada pav, pav bhaji, biryani, jambalaya, salsa, Nashville hot
+    Flamin Hot, ghost pepper, scotch bonnet, harissa, chorizo, nduja, jollof, suya, cayenne
+    gochugaru, Tajin, birds eye, Carolina reaper, naga, piri piri, diavola, chilli crisp
+    Lao Gan Ma, Hunan, Chettinad, Andhra, Kolhapuri, misal, mirchi, thecha, laal maas, achar
+    Bicol express, asun, shito, yaji, ayam penyet, jjamppong, sundubu, dakgalbi, birria, nam tok
+    chilaquiles, horseradish, peppery=spicy`,
   fried: `
     fries, chips, crisps, tempura, katsu, tonkatsu, karaage, nuggets, wings, schnitzel, doughnut
-    churros, spring rolls, samosa, onion rings, KFC, fish and chips, calamari, scampi, poutine
-    fritters, hash browns, arancini, onion bhaji, jalebi, latkes, turon, a potato cake, a Zinger
-    a blooming onion, corn dog, funnel cake, beaver tail, empanada, croquettes, mozzarella sticks
-    scotch egg, prawn toast, prawn crackers, puri, poori, bhatura, bhaji, chakli, farsan, sev
-    chivda, youtiao, akara, tostones, korokke, bagnet, crispy pata, pork rinds, tenders, goujons
-    wedges, Pringles, (the|hot|deep) (oil|fryer), vetkoek, amagwinya`,
-  fermented: `kimchi, sauerkraut, pickle, natto, kombucha, gherkin`,
+    churros, spring rolls, samosa, onion rings, KFC, calamari, scampi, poutine, fritters
+    hash browns, arancini, jalebi, latkes, turon, a Zinger, a blooming onion, corn dog, empanada
+    croquettes, mozzarella sticks, scotch egg, prawn toast, prawn crackers, puri, poori, bhatura
+    bhaji, chakli, farsan, sev, chivda, youtiao, akara, tostones, korokke, bagnet, crispy pata
+    pork rinds, tenders, goujons, wedges, Pringles, (the|hot|deep) (oil|fryer), vetkoek, amagwinya`,
+  fermented: `kimchi, sauerkraut, pickle, natto, kombucha`,
   berry: `
     strawberry, raspberry, blueberry, blackberry, cranberry, blackcurrant, gooseberry, boysenberry
     mulberry, elderberry, lingonberry, huckleberry, bakeapple, brambles, summer pudding`,
   citrus: `
-    orange, grapefruit, pomelo, lemon, lime, yuzu, calamansi, kumquat, mosambi, nimbu pani
-    margarita`,
+    orange, grapefruit, lemon, lime, yuzu, calamansi, kumquat, mosambi, nimbu pani, margarita`,
   lemon: `lemonade, limoncello`,
   orange: `marmalade, mimosa`,
-  banana: `banoffee, banana split`,
+  banana: `banoffee`,
   pineapple: `Hawaiian, pina colada`,
   coconut: `
-    pina colada, macaroon, tom kha, green curry, massaman, panang, laksa, mango sticky rice
-    Anzac biscuits, Nanaimo bar, Cherry Ripe, Almond Joy, Raffaello, Malibu, kaya, kaya toast
-    buko, bibingka, ginataan, laing, Bicol express, avial, modak, kueh, coquito`,
+    pina colada, macaroon, Anzac biscuits, Nanaimo bar, Cherry Ripe, Almond Joy, Raffaello, Malibu
+    kaya, buko, bibingka, ginataan, laing, Bicol express, avial, modak, kueh, coquito`,
   melon: `watermelon`,
   avocado: `guacamole`,
   tomato: `
     ketchup, salsa, marinara, bolognese, arrabbiata, bruschetta, gazpacho, caprese, shakshuka
-    margherita, pizza, lasagne, bloody mary, minestrone, passata, pomodoro, amatriciana
-    puttanesca, ragu, spag bol, ratatouille, pico de gallo, blt, baked beans, beans on toast
-    tikka masala, butter chicken, jollof, rasam, Clamato, parmigiana, beef tomatoes<tomato
-    Sunday (gravy|sauce), red sauce, San Marzano, ziti`,
+    pizza, lasagne, bloody mary, minestrone, passata, pomodoro, amatriciana, puttanesca, ragu
+    spag bol, ratatouille, pico de gallo, blt, baked beans, beans on toast, tikka masala
+    butter chicken, jollof, rasam, Clamato, parmigiana, beef tomatoes<tomato, Sunday (gravy|sauce)
+    red sauce, San Marzano, ziti`,
   mushroom: `
     shiitake, porcini, enoki, portobello, truffle, funghi, chanterelles, morels, stroganoff
     wellington`,
   mint: `mojito, spearmint`,
-  vegetable: `
-    salad, broccoli, cauliflower, spinach, kale, cabbage, sprouts, asparagus, carrot, celery
-    courgette, eggplant, okra`,
+  vegetable: `salad, cauliflower, asparagus, carrot, celery, courgette, eggplant, okra`,
   corn: `popcorn, polenta, nachos, taco, tamales, arepa, grits, cornbread, Doritos`,
-  dessert: `cake, ice cream, doughnut, cookie, candy`,
+  dessert: `cake, ice cream, doughnut, candy`,
   fatty: `
-    fried, pork belly, pork rinds, bacon, sausage, salami, chorizo, offal, butter, cream, cheese
-    ice cream, burger, steak, ribeye, ribs, brisket, fry up, fast food, pastry, lard, crackling
-    fish and chips, mookata, poutine, pizza, carbonara, lechon, crispy pata, sisig, duck confit
-    pork pie, black pudding, biscuits and gravy, fried chicken, char kway teow, ghee, cheesecake
-    coconut milk, dripping, suet, mayo, alfredo, korma, butter chicken, lamb chops, prime rib
-    wagyu, duck, biryani, halwa, mac and cheese, milkshake, a hog roast, kebab, (the|its) fat
-    marbled, fat cap`,
+    fried, pork belly, bacon, sausage, salami, chorizo, offal, butter, cream, cheese, burger
+    steak, ribeye, ribs, brisket, fast food, pastry, lard, crackling, mookata, lechon
+    biscuits and gravy, fried chicken, char kway teow, ghee, coconut milk, dripping, suet, mayo
+    korma, lamb chops, prime rib, wagyu, duck, biryani, halwa, milkshake, a hog roast, kebab
+    (the|its) fat, marbled, fat cap`,
   salt: `
-    crisps, fries, chips, pretzel, cured meat, bacon, sausage, jerky, pickle, olive, kimchi
-    instant noodles, ramen, soy sauce, fish sauce, anchovy, fry up, fast food, corned beef, gammon
-    Marmite, Vegemite, Pringles, Doritos, Takis, poutine, smoked salmon, pork rinds, nachos
-    salted egg, miso, kippers, biltong, smoked meat, hot dog, Spam, sauerkraut, popcorn, feta
-    halloumi, papad, pot noodle, Cheetos, namkeen, Twiglets, Bovril, stock cubes, canned soup
-    tinned soup, Cup a Soup, tv dinners, Maggi, Indomie, chow mein, Chinese takeaway, capers, roe
-    fermented, shrimp paste, daing, tinapa, poppadoms, bhujia, farsan, chivda, bombay mix, Funyuns
-    saltines, Ritz, Spitz, a deli sandwich, black pudding`,
+    crisps, fries, chips, pretzel, cured meat, bacon, sausage, jerky, olive, instant noodles
+    ramen, soy sauce, fish sauce, anchovy, fast food, gammon, Marmite, Vegemite, Pringles, Doritos
+    Takis, poutine, smoked salmon, pork rinds, nachos, miso, kippers, biltong, Spam, popcorn, feta
+    halloumi, papad, pot noodle, Cheetos, namkeen, Bovril, stock cubes, canned soup, tinned soup
+    Cup a Soup, tv dinners, Maggi, Indomie, chow mein, Chinese takeaway, capers, roe, fermented
+    shrimp paste, daing, tinapa, poppadoms, bhujia, farsan, chivda, bombay mix, Funyuns, saltines
+    Ritz, Spitz, a deli sandwich, black pudding, smoked haddock, pork pie`,
   purine: `
     sardine, anchovy, mackerel, duck, bamboo shoots, herring, kippers, whitebait, roe, Marmite
     Vegemite, bak kut teh, bulalo, monggo`,
   sour: `
-    citrus, tomato, vinegar, pineapple, pickle, tamarind, pani puri, lemonade, Sour Patch Kids
-    kombucha, ceviche, sinigang, rasam, tom yum, som tam, sauerkraut, kimchi, vinaigrette
-    Warheads, Tangfastics, kiwi, passionfruit, rhubarb`,
+    citrus, tomato, vinegar, pineapple, pickle, tamarind, pani puri, Sour Patch Kids, kombucha
+    ceviche, sinigang, tom yum, som tam, sauerkraut, kimchi, vinaigrette, Warheads, Tangfastics
+    kiwi, passionfruit, rhubarb`,
   'soft cheese': `
     brie, camembert, blue cheese, cheese board, chevre, Brillat Savarin, queso fresco, Saint Agur
     Stinking Bishop, vacherin`,
@@ -178,26 +166,24 @@ export const foodGroups: GroupLists = {
     lunch meat, Parma ham, serrano, corned beef, smoked meat, nduja, antipasto
     (nitrates|nitrites)=cured meat, polony`,
   'hard food': `
-    nut, toffee, brittle, popcorn, jerky, crackling, pork rinds, steak, caramel, nougat, gummy
-    corn, ribs, apple, (crunchy|chewy|crusty)=hard food, crisps, pretzel, bagel, baguette
-    biscotti, murukku, licorice, taffy, humbugs, Werthers, wine gums, Haribo, granola, biltong
-    chewing gum, (hard|boiled) (candy|sweets), Hi Chews, Starburst, Jolly Ranchers, Tootsie Rolls
-    Milk Duds, Minties, Fantales, Curly Wurly, Chewits, Skittles, Twizzlers, Swedish Fish
-    Sour Patch Kids, Percy Pigs, jelly beans, pear drops, sherbet lemons, gobstoppers
-    a stick of rock, gum, bubblegum, honeycomb, a Crunchie, Toblerone, flapjack, Anzac biscuits
-    chikki, chakli, sugarcane, mochi, turkish delight, sourdough, bubble tea, rusks, pork chop
-    bak kwa, chin chin`,
+    nut, toffee, jerky, crackling, pork rinds, steak, caramel, gummy, corn, ribs, apple
+    (crunchy|chewy|crusty)=hard food, crisps, pretzel, bagel, baguette, murukku, licorice, taffy
+    humbugs, Werthers, wine gums, Haribo, biltong, chewing gum, (hard|boiled) (candy|sweets)
+    Hi Chews, Starburst, Jolly Ranchers, Tootsie Rolls, Milk Duds, Minties, Fantales, Curly Wurly
+    Chewits, Skittles, Twizzlers, Swedish Fish, Sour Patch Kids, Percy Pigs, jelly beans
+    pear drops, sherbet lemons, gobstoppers, a stick of rock, gum, bubblegum, honeycomb
+    a Crunchie, flapjack, Anzac biscuits, chikki, chakli, sugarcane, mochi, turkish delight
+    sourdough, bubble tea, rusks, pork chop, bak kwa, chin chin`,
   'stone fruit': `
     peach, nectarine, plum, apricot, cherry, damson, greengage, prune, pluots, bellini
     black forest`,
   nightshades: `tomato, eggplant, bell pepper, potato`,
   legumes: `
-    bean, lentil, chickpea, pea, dal, edamame, refried, cassoulet, chilli con carne, moi moi
-    akara, besan, dhokla, monggo`,
+    bean, lentil, chickpea, pea, edamame, refried, chilli con carne, moi moi, akara, besan, dhokla
+    monggo`,
   'leafy greens': `
-    kale, spinach, broccoli, sprouts, saag, chard, cabbage, collards, silverbeet, bok choy, palak
-    methi, callaloo, efo riro, kangkong, laing, watercress, spanakopita, colcannon
-    a green (smoothie|juice)`,
+    kale, spinach, broccoli, sprouts, chard, cabbage, silverbeet, bok choy, palak, methi, callaloo
+    efo riro, kangkong, laing, watercress, colcannon, a green (smoothie|juice)`,
   potassium: `
     banana, durian, starfruit, jackfruit, avocado, potato, tomato, orange, coconut water, melon
     kiwi, apricot, dried fruit, spinach, yam, plantain`,
@@ -205,13 +191,13 @@ export const foodGroups: GroupLists = {
     gummy, marshmallow, Haribo, jelly, panna cotta, wine gums, jelly babies, Jello, Percy Pigs
     Jelly Tots, aspic, smores, rocky road, trifle`,
   oxalate: `spinach, rhubarb, beetroot, almond`,
-  'fava bean': `broad beans, ful medames, falafel`,
+  'fava bean': `ful medames, falafel`,
   'sweet drink': `soda, bubble tea, milkshake, frappe, frappuccino, sweet tea`,
   honey: `baklava, mead`,
   garlic: `
     aioli, tzatziki, hummus, pesto, aglio e olio, toum, chicken kiev, gambas, chimichurri
     escargot, bruschetta, adobo, kimchi`,
-  onion: `salsa, onion bhaji, leek, spring onion, bhaji, pico de gallo`,
+  onion: `salsa, leek, bhaji, pico de gallo`,
   coriander: `guacamole, salsa`,
   grapefruit: `paloma, pomelo, Ting, Fresca, ruby red, Seville (oranges|marmalade)`,
   cinnamon: `churros, snickerdoodle, chai`,
@@ -237,13 +223,13 @@ export const foodGroups: GroupLists = {
   kiwi: `Zespri, pavlova`,
   seeds: `sesame, chia, poppyseed, poppy seed, linseed, flaxseed, seeded, granary, Spitz, pepitas`,
   iced: `
-    ice cream, sorbet, ice lolly, popsicle, snow cone, shaved ice, bingsu, slushie, frappe
-    milkshake, Zooper Doopers, freezies`,
+    ice cream, sorbet, ice lolly, popsicle, shaved ice, bingsu, slushie, frappe, milkshake
+    Zooper Doopers, freezies`,
   spinach: `spanakopita, saag, palak, eggs florentine, callaloo`,
-  fibre: `
-    (fibre|fiber|roughage)=fibre, nut, seeds, popcorn, legumes, bran, granola, dried fruit, corn`,
+  fibre: `(fibre|fiber|roughage)=fibre, nut, seeds, legumes, bran, dried fruit, corn`,
   yeast: `bread, beer, Marmite, Vegemite, kombucha, yeast`,
   sweetener: `(aspartame|sucralose|sorbitol)=sweetener, Diet Coke, Coke Zero, Pepsi Max, gum`,
   'oily fish': `salmon, mackerel, sardine, kippers, herring, trout`,
   licorice: `allsorts, Pontefract cakes, Black Jacks, Good and Plenty`,
+  ginger: `gingerbread, parkin, moscow mule`,
 };

@@ -68,12 +68,11 @@ export const grammar: GrammarLists = {
     (rare|uncooked)=raw, fried, (deep fried|greasy|oily|battered)=fried, spicy
     (spice|fiery|teekha)=spicy, (sweet|sugary|sweetened)=sugar, (salty|salted)=salt, sour
     (acidic|tangy)=sour, fatty, pickled=fermented, fermented, smoked, (creamy|milky)=dairy
-    cheesy=cheese, buttery=butter, nutty=nut, garlicky=garlic, (fizzy|carbonated)=soda
-    scented=perfume, instant, Thai, Japanese, Korean, Chinese, Indian, Italian, French, Mexican
-    Vietnamese, Greek, Spanish, Turkish, Lebanese, Sichuan, Ethiopian, cured=cured meat
-    (crunchy|chewy)=hard food, caffeinated=caffeine, boozy=alcohol
-    (candied|frosted|syrupy|sugared)=sugar, buttered=butter, (breaded|crumbed)=fried, brined=salt
-    citrusy=sour`,
+    cheesy=cheese, buttery=butter, nutty=nut, garlicky=garlic, (fizzy|carbonated)=soda, instant
+    Thai, Japanese, Korean, Chinese, Indian, Italian, French, Mexican, Vietnamese, Greek, Spanish
+    Turkish, Lebanese, Sichuan, Ethiopian, cured=cured meat, (crunchy|chewy)=hard food
+    caffeinated=caffeine, boozy=alcohol, (candied|frosted|syrupy|sugared)=sugar, buttered=butter
+    (breaded|crumbed)=fried, brined=salt, citrusy=sour, beer battered=fried`,
   quality: `
     grey, navy, maroon, sage, coral, pastel, golden, rose gold=gold, light, pale, bright
     colourful, colorful, matte, floral, striped, big, large, huge, giant, small, little, tiny

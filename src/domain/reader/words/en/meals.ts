@@ -55,13 +55,10 @@ export const meals: TopicLists = {
     (aglio e olio|pappardelle|orzo|bucatini|cannelloni|ziti)<pasta, bubble and squeak
     mushy peas<pea, (dirty fries|tater tots|curry chips)<fries, (devilled|deviled) eggs<egg
     (mandu|potstickers)<dumplings, sai (ua|oua)<pork, khanom jeen, rad na, a caesar<caesar salad
-    a (cobb|nicoise|panzanella|fattoush|tabbouleh)<salad, (perogies|pyrohy)=pierogi, cabbage rolls
+    a (cobb|nicoise|panzanella|fattoush|tabbouleh)<salad, (perogies|pyrohy)=pierogi
     a (donair|doner)<kebab, (peameal bacon|rashers)<bacon, Kraft Dinner<macaroni, a meat pie
-    smashed avo<avocado toast, a chip butty, a chip bap, a chip sarnie, a chip roll
-    a sausage butty, a sausage bap, a sausage sarnie, a sausage roll, a fish finger butty
-    a fish finger bap, a fish finger sarnie, a fish finger roll
-    a (butty|sarnie|sanga|sambo|hoagie)<sandwich, beans on toast, cheese on toast
-    a ploughmans<cheese
+    smashed avo<avocado toast, a sausage roll, a (butty|sarnie|sanga|sambo|hoagie)<sandwich
+    beans on toast, cheese on toast, a ploughmans<cheese
     a (full irish|full scottish|ulster fry|cooked breakfast|big breakfast)<fry up
     bacon and cabbage, haggis, hotpot=hot pot, liver and onions, (steak and kidney|picanha)<steak
     pie and mash, gammon, a pork chop, lamb chops, a lamb shank, corned beef, pulled pork
@@ -110,7 +107,8 @@ export const meals: TopicLists = {
     a reuben<corned beef+cheese+bread, a bacon (butty|bap|sarnie|roll)<bacon+bread
     (palak|saag) paneer<paneer+spinach, Yorkshire puds=yorkshire pudding
     baba ghanoush=baba ganoush, chili con carne=chilli con carne, huevos=egg, skewers
-    a (sushi|tuna|salmon|dragon|rainbow|hand) roll<sushi`,
+    a (sushi|tuna|salmon|dragon|rainbow|hand) roll<sushi, a parmy=parma, pierogies=pierogi
+    a schnitty=schnitzel, eggy bread=french toast, cabbage rolls<cabbage, lettuce wraps<lettuce`,
   ingredient: `
     (seafood|sea food)=sealife, shellfish, crustacean=shellfish, shrimp, (prawn|🦐)=shrimp, crab
     🦀=crab, crayfish, clam, cockle, squid, octopus, fish, salmon, tuna, cod, haddock, mackerel
@@ -135,8 +133,8 @@ export const meals: TopicLists = {
     damson, elderflower, sherbet, treacle, butterscotch, maple, malt, nutmeg, clove, saffron
     paprika, oregano, thyme, chives, horseradish, chutney, watercress, marrow, plantain, cassava
     ube, kumquat, plaice, monkfish, whitebait, pheasant, (butter beans|kidney beans)<bean
-    yorkshire pudding, stuffing, polenta, grits, buckwheat, sea salt<salt, nduja<pork
-    (raita|curd)<yogurt, croutons<bread, crawfish=crayfish, yabbies<crayfish, langoustine
+    stuffing, polenta, grits, buckwheat, sea salt<salt, nduja<pork, (raita|curd)<yogurt
+    croutons<bread, crawfish=crayfish, yabbies<crayfish, langoustine
     (barramundi|pickerel|walleye|hake)<fish, snapper, halibut, catfish, swordfish, abalone
     mince<beef, (deli meat|cold cuts|processed meat)=cured meat, cured meat, soft cheese
     blue cheese, (goat|goats) cheese<soft cheese, cream cheese<cheese
@@ -159,7 +157,8 @@ export const meals: TopicLists = {
     (breadcrumbs|panko)<gluten, onion family=onion, organ meat=offal, (pips|kernels)=seeds
     animal products=meat, (sugary|sweet) drinks=sweet drink, white rice=rice, white bread=bread
     white pasta=pasta, (starch|starchy)=carbs, oily fish<fish, crays=crayfish
-    (with|w|in) a shell=shellfish, hot peppers=spicy`,
+    (with|w|in) a shell=shellfish, hot peppers=spicy, cows milk=dairy, yorkshire pudding<gluten
+    water chestnuts<vegetable, bean curd=tofu, scotch fillet<steak`,
   mealOut: `
     bbq, barbecue=bbq, kbbq, Korean bbq, hot pot, shabu, shabu shabu=shabu, sukiyaki, mookata
     moo kata=mookata, yakiniku, omakase, dim sum, yum cha, tapas, mezze, fondue, raclette
@@ -171,15 +170,13 @@ export const meals: TopicLists = {
     all you can eat<buffet, steamboat<hot pot, zi char, a braai<bbq, a meal out, dinner out
     (lunch|breakfast) out`,
   restaurant: `
-    (McDonalds|Maccas)<fast food, KFC, Nandos, Wagamama, Chipotle, Greggs<pastry, Pret
-    (Costa|Dunkin)<coffee, Starbucks, (Tims|Timmies|Tim Hortons)
-    (Chick fil A|Popeyes|Jollibee)<fried chicken
+    (McDonalds|Maccas)<fast food, KFC, Nandos, Chipotle, Greggs<pastry, (Costa|Dunkin)<coffee
+    Starbucks, Tims, (Chick fil A|Popeyes|Jollibee)<fried chicken
     (In N Out|Whataburger|Five Guys|Shake Shack|Wendys|Burger King|Culvers)<burger, Taco Bell<taco
-    (Pizza Hut|Pizza Express)<pizza, Olive Garden<pasta, Cracker Barrel, Waffle House, IHOP
-    Panera, Cheesecake Factory, Red Lobster<shellfish, Texas Roadhouse<steak
-    Dairy Queen<ice cream, Swiss Chalet<chicken, Din Tai Fung<dumplings, Haidilao<hot pot
-    Sushiro<sushi, Dishoom, Toby Carvery<roast, Wetherspoons<pub, a steakhouse, a tapas bar
-    the (chippy|chipper)<fish and chips, a trattoria, a pizzeria<pizza, the deli, the bakery
+    (Pizza Hut|Pizza Express)<pizza, Olive Garden<pasta, Cracker Barrel, Red Lobster<shellfish
+    Texas Roadhouse<steak, Dairy Queen<ice cream, Swiss Chalet<chicken, Din Tai Fung<dumplings
+    Haidilao<hot pot, Sushiro<sushi, Toby Carvery<roast, Wetherspoons<pub, a steakhouse
+    a tapas bar, the (chippy|chipper)<fish and chips, a pizzeria<pizza, the deli, the bakery
     a food truck, the hawker centre, a izakaya
     the (ramen|sushi|pizza|noodle|taco|burger|curry) (place|spot|bar|shop|joint|truck|house)
     the (dumpling|pho|thai|italian|indian) (place|spot|bar|shop|joint|truck|house)

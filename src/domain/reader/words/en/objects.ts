@@ -9,73 +9,61 @@ export const objects: TopicLists = {
     a cornflower, a buttercup, a zinnia, a delphinium, a calla, a stargazer, a amaryllis
     a bird of paradise<strelitzia, a foxglove, a aster, a geranium, a begonia, a petunia
     a primrose, a crocus, a fuchsia, a azalea, a rhododendron, a lupin, a hollyhock, a cyclamen
-    a poinsettia, a narcissus, a alstroemeria, a allium, a hellebore, a nasturtium, a wallflower
-    a black eyed susan, a larkspur, a verbena, a anthurium, a tuberose, a edelweiss, a thistle
-    a gladiolus=gladioli, lavender, jasmine, lilac, wisteria, babys breath=gypsophila, gypsophila
-    eucalyptus, heather, honeysuckle, lily of the valley, ranunculus, lisianthus, frangipani
-    cosmos, gladioli, irises, lillies=lily, bougainvillea, clematis, wattle, a banksia, a waratah
-    kangaroo paw, a bluebonnet, a trillium, (sampaguita|malli poo|mogra)<jasmine, daffs=daffodil
-    gladiolas=gladioli, phlox, a lupine, forsythia, a dogwood, a grevillea, a bottlebrush
-    a cowslip, a agapanthus, a moonflower, a rose, rajnigandha<tuberose, sweet pea<sweetpea
+    a poinsettia, a allium, a nasturtium, a black eyed susan, a tuberose, a gladiolus=gladioli
+    lavender, jasmine, lilac, wisteria, babys breath=gypsophila, gypsophila, eucalyptus, heather
+    honeysuckle, lily of the valley, ranunculus, lisianthus, frangipani, cosmos, gladioli, irises
+    lillies=lily, bougainvillea, wattle, a banksia, a waratah, a bluebonnet
+    (sampaguita|malli poo|mogra)<jasmine, daffs=daffodil, a rose, sweet pea<sweetpea
     sweet william, stocks`,
   plant: `
     a plant, a (houseplant|house plant|pot plant)=plant, a succulent, a cactus, cacti=cactus
     a monstera, a fern, a bonsai, a pothos, a (snake|spider|air) plant<plant, a terrarium, herbs
     a (hoya|philodendron|calathea|fiddle leaf|African violet|aloe)<plant`,
   gift: `
-    (Chanel No. 5|Jo Malone|Diptyque|Chanel No 5|Chanel|Le Labo|Byredo|potpourri)<perfume
-    Scentsy<perfume, a candle, incense, a diffuser, essential oils, perfume
-    (fragrance|cologne)=perfume, bath bombs, bath salts<bath bombs
-    (hand|face|body|eye) cream<lotion, (shea|body|cocoa) butter<lotion, lotion, moisturiser, serum
-    sunscreen, skincare, sheet masks, hair masks, a eye mask, makeup, make up=makeup, a lipstick
-    a lip gloss, a lip tint, a lip oil, mascara, eyeliner, nail (polish|varnish), earrings, hoops
-    studs, a anklet, a brooch, crystals, a scarf, scarves=scarf, socks, a beanie, a tote, a pouch
-    (hair|claw) clips, hair ties, ribbons, a headband, a blanket, a pillowcase, a mug, teacups
-    a teapot, a vase, ceramics, coasters, fairy lights, magnets, a keyring, a keychain=keyring
-    badges, stamps, coins, a card, a letter, post its, stationery, stationary=stationery
-    a notebook, a journal, a planner, a sketchbook, a pen, pencils, markers, washi tape
-    watercolours, yarn, posters, polaroids, a photo (album|book|frame), vinyl, a plushie
-    a (plush|teddy|teddy bear)=plushie, a (soft|cuddly) toy=plushie
-    a stuffed (animal|toy)=plushie, dolls, toys, figurines, miniatures, a blind box
-    snow globes<ornaments, ornaments, seashells, sea glass<seashells, balloons, glitter, Lego
-    Jellycat, Squishmallow, Labubu, Sonny Angel, Pop Mart, Smiski, Funko
+    (Jo Malone|Diptyque|Chanel|Le Labo|Byredo|potpourri)<perfume, Scentsy<perfume, a candle
+    incense, a diffuser, essential oils, perfume, (fragrance|cologne)=perfume, bath bombs
+    bath salts<bath bombs, (hand|face|body|eye) cream<lotion, (shea|body|cocoa) butter<lotion
+    lotion, moisturiser, serum, sunscreen, skincare, sheet masks, hair masks, a eye mask, makeup
+    make up=makeup, a lipstick, a lip gloss, a lip tint, a lip oil, mascara, eyeliner
+    nail (polish|varnish), earrings, hoops, studs, a anklet, a brooch, crystals, a scarf
+    scarves=scarf, socks, a beanie, a tote, a pouch, (hair|claw) clips, hair ties, ribbons
+    a headband, a blanket, a pillowcase, a mug, teacups, a teapot, a vase, ceramics, coasters
+    fairy lights, magnets, a keyring, a keychain=keyring, badges, stamps, coins, a card, a letter
+    post its, stationery, stationary=stationery, a notebook, a journal, a planner, a sketchbook
+    a pen, pencils, markers, washi tape, watercolours, yarn, posters, polaroids
+    a photo (album|book|frame), vinyl, a plushie, a (plush|teddy|teddy bear)=plushie
+    a (soft|cuddly) toy=plushie, a stuffed (animal|toy)=plushie, dolls, toys, figurines
+    miniatures, a blind box, snow globes<ornaments, ornaments, seashells, sea glass<seashells
+    balloons, glitter, Lego, Jellycat, Squishmallow, Labubu, Sonny Angel, Pop Mart, Funko
     (photo|photobooth|photo booth) strips, Aesop, Lush, Pandora, a coffee table book
     a colouring book, wax melts, a tea towel, a apron, trinkets, a fountain pen, a music box
-    wind chimes, a suncatcher, a picture frame, a calendar, a shawl, a watch strap, keycaps
-    trading cards, model kits, Gunpla, seeds, bulbs, talc, handkerchiefs, a reed diffuser<diffuser
+    wind chimes, a suncatcher, a picture frame, a calendar, a shawl, trading cards, model kits
+    Gunpla, seeds, bulbs, talc, handkerchiefs, a reed diffuser<diffuser
     a (room|pillow|body) (spray|mist)<perfume, a trinket dish, maps, fossils, beads, a lantern
-    a beret, ink
-    (notes in her lunchbox|notes in her lunch|notes in the lunchbox|notes in the lunch)<note
-    (notes on her lunchbox|notes on her lunch|notes on the lunchbox|notes on the lunch)<note
-    a charm, a pin badge, enamel pins, fridge magnets=magnets, vinyl records<vinyl
+    a beret, ink, a charm, a pin badge, enamel pins, fridge magnets=magnets, vinyl records<vinyl
     lip balm<lipstick, a scratch card, scratchies<scratch card, a lottery ticket, a puzzle book
     a face mask, a sticker, a postcard, a bookmark, a scrunchie, soap, a balloon arch`,
   goods: `
     jewellery, jewelry=jewellery, a necklace, a pendant, a locket, a bracelet, a bangle, a ring
     pearls, diamonds, nickel, latex, wool, cashmere, silk, linen, leather, suede<leather, fur
-    feathers, slippers, pyjamas, (pajamas|pjs)=pyjamas, a robe, a hoodie, a jumper
-    a sweater=jumper, a cardigan, a dress, a t shirt, clothes, gloves, (mitts|mittens)=gloves
-    shoes, trainers, (sneakers|runners)=trainers, boots, (wellies|Uggs)<boots, Crocs<shoes
-    Birkenstocks<sandals, sandals, sunglasses, glasses, a bag, a handbag, a backpack, a suitcase
-    a purse, a wallet, a umbrella, a weighted blanket, a electric blanket, a pillow, a cushion
-    a lamp, a camera, a film camera, Instax, headphones, earbuds, AirPods, a Kindle, a Kobo
-    a e reader, a iPad, a laptop, a Fitbit, a Garmin, a smartwatch, a Apple Watch, a charger
-    a power bank, gadgets, a record player, a turntable, a speaker, tickets, a voucher, a radio
-    a sari, a jersey, a shirt, a blouse, a jacket, a coat, a raincoat, a fleece, a skirt, jeans
-    trousers, pants, shorts, a bra, tops, a swimsuit, leggings, a keyboard, a yoga mat
-    a air fryer, a kettle, a toaster, a blender, a (mixer|stand mixer), KitchenAid, a dutch oven
-    Le Creuset, a (frying pan|skillet|wok), a knife, a (rice|slow) cooker<utensil
-    a (coffee|espresso|sewing) machine<utensil
-    a (pasta maker|coffee grinder|milk frother|moka pot|bird bath)<utensil
-    a (hair dryer|hairdryer), Dyson, straighteners, a dressing gown, a quilt, curtains, a rug
-    a mirror, a bike, a helmet, a tent, binoculars, secateurs, a kneeler, a watering can
-    a bird feeder, a torch, a flask, a thermos, a water bottle, a tumbler, a Stanley cup, a clock
-    a easel, towels, a phone case, a hat, heels, a watch, tweed<wool, a Aran (jumper|sweater)<wool`,
+    feathers, slippers, pyjamas, pjs=pyjamas, a robe, a hoodie, a jumper, a sweater=jumper
+    a cardigan, a dress, a t shirt, clothes, gloves, (mitts|mittens)=gloves, shoes, trainers
+    (sneakers|runners)=trainers, boots, (wellies|Uggs)<boots, Crocs<shoes, Birkenstocks<sandals
+    sandals, sunglasses, glasses, a bag, a handbag, a purse, a wallet, a umbrella
+    a weighted blanket, a electric blanket, a pillow, a cushion, a lamp, a camera, a film camera
+    Instax, headphones, AirPods, a Kindle, a Kobo, a laptop, a Fitbit, a Garmin, a Apple Watch
+    a charger, a power bank, gadgets, a record player, a turntable, a speaker, tickets, a radio
+    a jersey, a shirt, a blouse, a jacket, a coat, a raincoat, a skirt, jeans, trousers, pants
+    shorts, a bra, tops, a swimsuit, leggings, a yoga mat, a air fryer, a kettle, a toaster
+    a mixer, KitchenAid, a dutch oven, Le Creuset, a frying pan, a knife
+    a (rice|slow) cooker<utensil, a (coffee|espresso|sewing) machine<utensil
+    a (pasta maker|coffee grinder|milk frother|moka pot|bird bath)<utensil, Dyson, straighteners
+    a dressing gown, curtains, a rug, a mirror, a bike, a tent, binoculars, secateurs, a kneeler
+    a bird feeder, a torch, a flask, a thermos, a water bottle, a tumbler, a clock, towels
+    a phone case, a hat, heels, a watch, tweed<wool, a Aran (jumper|sweater)<wool`,
   motif: `
     Sanrio, Hello Kitty, Kuromi, Cinnamoroll, My Melody, Snoopy, Miffy, Moomin, Totoro, Pokemon
-    Pikachu, Disney, Pooh, Pusheen, Chiikawa, Doraemon, dinosaurs, unicorns, dragons, astrology
-    tarot, Gudetama, Pompompurin, Rilakkuma, Kirby, Paddington, Peter Rabbit, Eeyore, Garfield
-    Sylvanian Families, Sailor Moon, Care Bears, amber`,
+    Pikachu, Disney, Pooh, Chiikawa, Doraemon, dinosaurs, dragons, astrology`,
   animal: `
     a cat, a (kitten|kitty)=cat, a dog, a (puppy|pup|doggo)=dog, a corgi, a shiba, a dachshund
     a sausage dog=dachshund, a golden retriever, a labrador, a pug, a poodle, a husky, a beagle

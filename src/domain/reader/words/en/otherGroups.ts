@@ -3,20 +3,21 @@ import type { GroupLists } from '../lists';
 export const otherGroups: GroupLists = {
   flower: `
     pollen=flower, florist, blossom, sakura, (cut|fresh|real) flowers=flower, posy, gajra, garland
-    lei, in bloom, meadow, botanical garden, botanic garden, botanics, Floriade`,
+    lei, in bloom, meadow, botanical garden, botanics, Floriade`,
   lily: `stargazer, calla`,
   perfume: `
     candle, incense, diffuser, essential oils, bath bombs, wax melts, Yankee Candle
     Bath and Body Works, Lush, air freshener
-    (strong smells|strong scents|anything scented|fragranced|perfumed)=perfume, scented, agarbatti
+    (strong smells|strong scents|anything scented|fragranced|perfumed)=perfume, agarbatti
     joss sticks, bakhoor, attar, oud, patchouli, sandalwood, aftershave, Febreze, fabric softener
-    Glasshouse, Ecoya, Sol de Janeiro, Body Shop, Sephora, smellies=perfume`,
+    Glasshouse, Ecoya, Sol de Janeiro, Body Shop, Sephora, smellies=perfume
+    (fragrance free|scent free)=perfume, scented=perfume`,
   jewellery: `
     earrings, hoops, studs, necklace, pendant, locket, bracelet, bangle, anklet, ring, brooch`,
   wool: `
     cashmere, merino, mohair, yarn, lambswool, angora, alpaca, Fair Isle, Shetland, Pendleton
     sheepskin, pashmina, knitting, felting`,
-  latex: `balloons, balloon arch, rubber gloves`,
+  latex: `balloons, rubber gloves`,
   plushie: `Jellycat, Squishmallow`,
   plant: `succulent, cactus, monstera, fern, bonsai, pothos`,
   animal: `zoo, farm, safari`,
@@ -24,8 +25,8 @@ export const otherGroups: GroupLists = {
     cat, dog, rabbit, hamster, horse, alpaca, dander=fur, guinea pig, ferret, llama, donkey
     petting zoo, animal shelter, (spca|rspca|humane society), (pet|animal) hair=fur`,
   dog: `
-    corgi, shiba, dachshund, golden retriever, labrador, pug, poodle, husky, beagle, samoyed
-    greyhound, kennels, Crufts`,
+    corgi, shiba, dachshund, labrador, pug, poodle, husky, beagle, samoyed, greyhound, kennels
+    Crufts`,
   bird: `owl, parrot, pigeon, birdwatching`,
   insect: `butterfly, moth, bee, wasp, cockroach`,
   heights: `
@@ -37,10 +38,10 @@ export const otherGroups: GroupLists = {
     canopy walk, top floor, big wheel, helicopter, clifftop, ridge, summit
     (high up|anything high|anywhere high|sheer drops)=heights`,
   'deep water': `
-    open water=deep water, swimming, diving, scuba, snorkelling, surfing, boat, pool, deep end
-    kayak, jet skiing, tubing, waterhole, swimming hole`,
+    open water=deep water, swimming, boat, deep end, kayak, jet skiing, tubing, waterhole
+    swimming hole`,
   boat: `
-    cruise, ferry, sailing, kayaking, paddleboarding, yacht, canoeing, rowing, whale watching
+    cruise, sailing, kayaking, paddleboarding, yacht, canoeing, rowing, whale watching
     paddle boarding, ship, catamaran, dinghy, tinny, steamer, barge, houseboat, speedboat
     sailboat, pedalo, kayak, canoe, raft, sail, rafting, charter, (on the water|out to sea)=boat`,
   'car ride': `
@@ -53,38 +54,37 @@ export const otherGroups: GroupLists = {
     Coachella, carnival, Mardi Gras, Stampede, Black Friday, Boxing Day sales, standing tickets
     sold out`,
   noise: `
-    fireworks, concert, nightclub, rave, clubbing, live (music|bands), festival, drums, speedway
+    fireworks, concert, nightclub, rave, clubbing, live (music|bands), festival, drums
     (loud music|loud places)=noise, (anywhere|anything|somewhere|too|nothing|nowhere) loud=noise
     mosh pit, stadium, loud, amplified=noise
     (bass bins|subwoofer|sound system|full blast|full volume|front row|by the speakers)
-    at the barrier, moshing, dj, karaoke, shooting range, Supercars, Grand Prix`,
+    at the barrier, moshing, dj, karaoke, shooting range, Supercars, Grand Prix, drumming, IMAX`,
   darkness: `caves, haunted house`,
   beach: `snorkelling, scuba, surfing, cruise`,
-  horror: `haunted house, zombie, Halloween, Conjuring, Stephen King, slasher, ghost tour`,
+  horror: `haunted house, zombie, Halloween, Conjuring, Stephen King`,
   stationery: `
     pen, pencils, markers, notebook, journal, planner, sketchbook, washi tape, stickers, post its`,
-  sport: `high impact, swimming, arm exercise, cycling, hike`,
-  exercise: `sport, gym, yoga, pilates, reformer, tai chi`,
+  sport: `high impact, arm exercise, hike`,
+  exercise: `sport, gym, pilates, reformer, tai chi, (strenuous|exertion)=exercise`,
   'high impact': `
-    running, tennis, badminton, padel, pickleball, squash, football, basketball, volleyball
-    netball, softball, skiing, snowboarding, skating, skateboarding, rollerblading, climbing
-    bouldering, trampolining, horse riding, CrossFit, weights, boxing, zumba, surfing, golf
-    bowling, (jumping|impact)=high impact, (|heavy )lifting=weights, contact sport, sprinting
-    skipping, burpees, F 45, Orangetheory, Hyrox, Body Pump, lacrosse, handball, kabaddi, rounders
-    kickball, dodgeball, oztag, tag rugby, parkour, cheerleading, treadmill
-    (pivoting|twisting)=high impact, high impact`,
+    running, tennis, badminton, padel, pickleball, squash, volleyball, softball, skiing
+    snowboarding, skating, skateboarding, rollerblading, climbing, bouldering, trampolining
+    horse riding, CrossFit, weights, zumba, surfing, golf, bowling, (jumping|impact)=high impact
+    (|heavy )lifting=weights, contact sport, sprinting, skipping, burpees, F 45, Orangetheory
+    Hyrox, Body Pump, lacrosse, handball, kabaddi, rounders, kickball, dodgeball, oztag, tag rugby
+    parkour, cheerleading, treadmill, (pivoting|twisting)=high impact, high impact`,
   'leg exercise': `
-    high impact, hike, long walk, dancing, cycling, spin class, barre, snowshoeing, curling
-    rambling, mountains, lunges, ballet class, Irish dancing, stair climb, scrambling, tramp
-    Grouse Grind, Snowdon, Ben Nevis, Croagh Patrick, Tongariro, Wainwrights, gardening, scrimmage
-    Strava`,
+    high impact, long walk, dancing, cycling, spin class, barre, snowshoeing, curling, rambling
+    mountains, lunges, ballet class, Irish dancing, stair climb, scrambling, tramp, Grouse Grind
+    Snowdon, Ben Nevis, Croagh Patrick, Tongariro, Wainwrights, gardening, scrimmage, Strava
+    leg day, coastal walk`,
   'arm exercise': `
-    tennis, badminton, padel, pickleball, squash, table tennis, volleyball, basketball, netball
-    softball, golf, bowling, climbing, bouldering, boxing, weights, CrossFit, kayaking, canoeing
-    rowing, paddleboarding, surfing, swimming, archery, cycling, yoga, axe throwing
-    paddle boarding, darts, (overhead|racket sports|racquet sports|throwing)=arm exercise
-    racquetball, push ups, pull ups, bench press, lawn bowls, curling, fly fishing, chopping wood
-    drumming, gardening, frisbee, batting cages`,
+    tennis, badminton, padel, pickleball, squash, volleyball, basketball, netball, softball, golf
+    bowling, climbing, bouldering, boxing, weights, CrossFit, kayaking, canoeing, rowing
+    paddleboarding, swimming, archery, cycling, yoga, paddle boarding, darts
+    (overhead|racket sports|racquet sports|throwing)=arm exercise, racquetball, push ups, pull ups
+    bench press, lawn bowls, curling, fly fishing, chopping wood, drumming, gardening, frisbee
+    batting cages, SUP`,
   running: `parkrun, marathon`,
   dancing: `zumba, tango, clubbing`,
   'hot soak': `
@@ -94,24 +94,23 @@ export const otherGroups: GroupLists = {
     (the heat|steam)=hot soak`,
   'thrill ride': `
     roller coasters, theme park, bungee, skydiving, ziplining, go karting, horse riding, skiing
-    scuba, diving, trampolining, motorbike, water slides, waltzers, funfair
+    diving, trampolining, motorbike, water slides, waltzers, funfair
     (jolting|jolts|jarring|bumpy)=thrill ride, off roading, four wheeling, 4 wd, jet boat, luge
     go karts, fairground rides, tubing, sledging, thrill ride`,
   'small spaces': `caves, lifts, escape room, tunnels`,
   gambling: `
-    bingo, poker, scratch card, lottery ticket, races, betting, bookies, lotto, blackjack
-    roulette, Vegas, flutter, accumulator, acca, parlay, sportsbet, Paddy Power, keno, scratchers
-    scratch offs, Powerball, EuroMillions, slot machines, fruit machines, raffle, lottery, bet`,
+    bingo, poker, scratch card, races, bookies, lotto, blackjack, roulette, Vegas, flutter
+    accumulator, acca, parlay, sportsbet, Paddy Power, keno, scratchers, scratch offs, Powerball
+    EuroMillions, slot machines, fruit machines, raffle, lottery, bet`,
   sun: `
-    sunbathing, beach, tanning, sunbed, (uv|direct sun|midday sun|sunburn|sunlight)=sun, sunbaking
-    sun lounger, laying out, lying out, poolside, solarium`,
+    sunbathing, beach, sunbed, (uv|direct sun|midday sun|sunburn|sunlight)=sun, sunbaking
+    sun lounger, laying out, lying out, poolside, solarium, by the pool`,
   smoke: `
-    bonfire, campfire, incense, cigarette, shisha, cigar, woodsmoke=smoke
-    (wood|log|open|peat|turf|coal) fire, (wood|log) (burner|stove), fireplace, chiminea, brazier
-    smoker, charcoal, agarbatti, joss sticks, bakhoor, palo santo, smudging, sparklers`,
+    bonfire, campfire, incense, cigarette, woodsmoke=smoke, (wood|log|open|peat|turf|coal) fire
+    (wood|log) (burner|stove), fireplace, chiminea, brazier, smoker, charcoal, agarbatti
+    joss sticks, bakhoor, palo santo, smudging, sparklers`,
   swimming: `
-    pool, lido, diving, scuba, snorkelling, surfing, water park, dip, ocean pool, bodyboarding
-    boogie boarding, swimming hole`,
+    pool, lido, diving, water park, dip, ocean pool, bodyboarding, boogie boarding, swimming hole`,
   'long walk': `
     (stairs|steps|climbing steps|climbing stairs|steep|uphill)=long walk, Camino, sightseeing
     (inclines|uneven ground|rough ground|walking far|on her feet)=long walk, hike, pilgrimage
@@ -119,8 +118,7 @@ export const otherGroups: GroupLists = {
   surprise: `turn up`,
   'contact sport': `
     football, basketball, netball, boxing, judo, karate, jiu jitsu, bjj, taekwondo, muay thai
-    roller derby, five a side, 5 a side, beer league, shinny, camogie, touch footy
-    playing (rugby|hockey|footy), contact sport`,
+    roller derby, five a side, 5 a side, beer league, shinny, camogie, touch footy, contact sport`,
   handicraft: `
     knitting, crochet, pottery, sewing, embroidery, cross stitch, quilting, piano, guitar, ukulele
     violin, woodworking, needlework, whittling, calligraphy, macrame, weaving, kneading, fiddle
@@ -135,30 +133,29 @@ export const otherGroups: GroupLists = {
     video games, gaming, screen time=screens, screens, PlayStation, Xbox, Nintendo, cinema
     Netflix, TikToks, scrolling, film, movie, tv`,
   shopping: `
-    mall, thrifting, window shopping, (spending|no spend|impulse buys)=shopping, haul, outlet
-    Shein, Temu, Vinted`,
+    mall, thrifting, (spending|no spend|impulse buys)=shopping, haul, outlet, Shein, Temu, Vinted`,
   nickel: `(costume|cheap) jewellery, earrings, hoops`,
   dust: `
     plushie, thrifting, attic, flea market, (secondhand|second hand|used|old) books, antiquing`,
   fire: `candle, bonfire, campfire, fireworks, fire, (flames|open flame)=fire`,
-  horse: `horse riding, races, rodeo, stables, mare, gelding, foal, polo`,
+  horse: `races, rodeo, stables, mare, gelding, foal, polo`,
   red: `
     merlot, malbec, pinot noir, rioja, shiraz, cabernet, chianti, beaujolais, zinfandel
     tempranillo, glass of red, barolo, cab sav, mulled wine, sangria`,
   white: `
-    chardonnay, riesling, sauvignon, sauvignon blanc, sauv blanc, sav blanc, pinot grigio
-    pinot gris, albarino, sancerre, chablis, picpoul, glass of white`,
+    chardonnay, riesling, sauvignon, sauv blanc, sav blanc, pinot grigio, pinot gris, albarino
+    sancerre, chablis, picpoul, glass of white`,
   gardening: `
     (kneeling|digging|weeding|bending)=gardening, allotment, (veg|veggie|vegetable) (patch|plot)
-    flower beds, planting, pruning, compost, soil, mowing`,
+    flower beds, planting, pruning, compost, mowing, soil=gardening, potting, greenhouse`,
   'fall risk': `
     contact sport, horse riding, skiing, snowboarding, skating, rollerblading, skateboarding
     climbing, bouldering, trampolining, cycling, motorbike, surfing, sledging
     (fall off|fall from|fall over|slippery)=fall risk, scrambling`,
-  zoo: `aquarium, petting zoo, SeaWorld, circus`,
+  zoo: `aquarium, SeaWorld, circus`,
   grass: `picnic, grass, hay, lawn, mowing, meadow`,
   feathers: `down (pillow|duvet|jacket)`,
-  bee: `beekeeping`,
+  bee: `beekeeping, apiary, beehive`,
   'back strain': `
     gardening, camping, rowing, kayaking, canoeing, foraging, chopping wood, moving furniture
     thai massage, curling, lawn bowls`,
@@ -189,4 +186,6 @@ export const otherGroups: GroupLists = {
   walk: `on foot`,
   mosquito: `(mosquito|mozzies|midges)=mosquito, camping`,
   diving: `scuba, freediving`,
+  'late nights': `
+    (late nights|staying up|lack of sleep|all nighter)=late nights, clubbing, nightclub, rave`,
 };

@@ -4,41 +4,31 @@ export const pastimes: TopicLists = {
   music: `
     jazz, blues music, soul music, indie, kpop, k pop=kpop, jpop, city pop, hip hop, rap, r&b, rnb
     reggae, techno, edm, disco, death metal<metal, punk, country music, classical, opera, lofi
-    lo fi, bossa nova, motown, ballads, showtunes, soundtrack, Taylor Swift, Beyonce, Adele
-    Coldplay, BTS, GOT7, AC/DC, Blackpink, ABBA, Beatles, Ed Sheeran, Harry Styles, Bruno Mars
-    Billie Eilish, Fleetwood Mac, Lana Del Rey, Arctic Monkeys, Hozier, SZA, Laufey
-    (rock|pop|folk|gospel|trad|worship) music, classic rock, heavy metal, bluegrass, gospel, hymns
-    oldies, northern soul, afrobeats, reggaeton, ghazals, Elvis, Dolly Parton, Shania Twain
-    Celine Dion, Whitney Houston, Elton John, Rod Stewart, Neil Diamond, Cliff Richard, Tom Jones
-    Frank Sinatra, Michael Buble, Andre Rieu, Andrea Bocelli, Bruce Springsteen, Springsteen
-    Bob Dylan, Joni Mitchell, Leonard Cohen, Stevie Wonder, Stevie Nicks, David Bowie, Bee Gees
-    Take That, Westlife, Oasis, Spice Girls, Kylie, Robbie Williams, Tragically Hip, George Strait
-    Johnny Cash, Zach Bryan, Chris Stapleton, Kacey Musgraves, Noah Kahan, Olivia Rodrigo
-    Sabrina Carpenter, Chappell Roan, Dua Lipa, Lady Gaga, Rihanna, Bad Bunny, Frank Ocean
-    Amy Winehouse, Lewis Capaldi, Sam Fender, Crowded House, Cold Chisel, Jay Chou
+    lo fi, bossa nova, motown, ballads, showtunes, soundtrack, Beyonce, Adele, Coldplay, BTS
+    Blackpink, Beatles, Ed Sheeran, Harry Styles, Bruno Mars, Billie Eilish, Fleetwood Mac
+    Arctic Monkeys, Hozier, SZA, (rock|pop|folk|gospel|trad|worship) music, classic rock
+    heavy metal, bluegrass, gospel, hymns, oldies, northern soul, afrobeats, reggaeton, ghazals
+    Elvis, Dolly Parton, Elton John, Bee Gees, Take That, Spice Girls, George Strait, Noah Kahan
+    Chappell Roan, Bad Bunny, Crowded House, Cold Chisel, Jay Chou
     (drum and bass|dnb|dubstep|trance|house music)<edm, a (brass|pipe|marching) band<noise`,
   audio: `
     a podcast, a audiobook, true crime podcasts, the Archers, Desert Island Discs, Radio (2|4)
     NPR`,
   screen: `
     anime, cdrama, horror, (slasher|gore|ghost)<horror, zombie, true crime, sci fi
-    reality (tv|show), (trash|rubbish) (tv|telly), Ghibli, Studio Ghibli, Pixar, Marvel, Star Wars
-    Les Miserables, Harry Potter, Bake Off, Gilmore Girls, Bridgerton, Breaking Bad, Walking Dead
-    Stranger Things, Love Island, Love Actually, Spirited Away, videos, vlogs, bloopers
-    crime (drama|show|series|documentary|podcast), Strictly, (Corrie|Coronation Street)
-    EastEnders, Emmerdale, Call the Midwife, Downton Abbey, Antiques Roadshow, Gardeners World
-    Midsomer Murders, Gogglebox, Taskmaster, The Traitors, The Chase, Jeopardy, Wheel of Fortune
-    Survivor, MasterChef, MAFS, The Bachelor, Real Housewives, Drag Race, Greys Anatomy
-    Schitts Creek, Derry Girls, Ted Lasso, Outlander, Doctor Who, Bluey, Mamma Mia, Dirty Dancing
-    Lord of the Rings, Hallmark movies, Bollywood, telenovelas, quiz shows
-    (scary|horror) (films|movies)=horror, a kdrama, a k drama=kdrama, a romcom, a rom com=romcom
-    a documentary, a thriller, a comedy, a sitcom, a cartoon, a period drama`,
+    reality (tv|show), (trash|rubbish) (tv|telly), Ghibli, Marvel, Star Wars, Les Miserables
+    Harry Potter, Bake Off, Gilmore Girls, Breaking Bad, Walking Dead, Love Island, Love Actually
+    videos, vlogs, bloopers, crime (drama|show|series|documentary|podcast), Strictly
+    (Corrie|Coronation Street), EastEnders, Call the Midwife, Gardeners World, Taskmaster
+    The Traitors, The Chase, Wheel of Fortune, Survivor, MAFS, Derry Girls, Doctor Who
+    Dirty Dancing, telenovelas, quiz shows, (scary|horror) (films|movies)=horror, a kdrama
+    a k drama=kdrama, a romcom, a rom com=romcom, a documentary, a thriller, a comedy, a sitcom
+    a cartoon, a period drama`,
   sport: `
-    Arsenal, Liverpool, Man (United|Utd|City), Chelsea, Spurs, Celtic
+    Arsenal, Liverpool
     the (Leafs|Habs|Oilers|Canucks|Jays|Raptors|Yankees|Red Sox|Cubs|Dodgers|Astros|Braves)
-    the (Packers|Steelers|Chiefs|Lakers|Matildas), F 1, Formula 1, the footy=football, AFL, NRL
-    NFL, GAA, Wimbledon, wrestling, (rugby|cricket|hockey|hurling)<contact sport
-    baseball<high impact
+    the (Packers|Steelers|Chiefs|Lakers|Matildas), F 1, the footy=football, Wimbledon
+    (rugby|cricket|hockey|hurling)<contact sport, baseball<high impact
     a (hockey|football|baseball|basketball|rugby|cricket|footy|ball) (game|match)<stadium`,
   book: `
     poetry, manga, comics, webtoon, fiction, non fiction, nonfiction, fantasy, romantasy
@@ -115,13 +105,11 @@ export const pastimes: TopicLists = {
     family history, diamond painting, paint by numbers, card making, beekeeping, volunteering`,
   game: `
     board games, card games, video games, gaming, chess, Scrabble, Monopoly, Catan, Uno, mahjong
-    backgammon, rummy, poker, darts, Mario Kart, Animal Crossing, Stardew Valley, Stardew, Zelda
-    Minecraft, Sims, Overcooked, Nintendo, claw machines, bingo, cribbage, solitaire, draughts
-    whist, air hockey, snooker, billiards, table tennis, ping pong, foosball, pinball, FIFA
-    Fortnite, Valorant, Genshin, Roblox, Tetris, RoV, PUBG, DnD, Warhammer, PlayStation, Xbox
-    crib=cribbage, cards<card games, euchre, canasta, gin rummy<rummy, Rummikub, Yahtzee, Boggle
-    Bananagrams, Cluedo, Trivial Pursuit, Ticket to Ride, Wingspan, Codenames, checkers
-    Pokemon Go, Candy Crush, Mobile Legends, Baldurs Gate, It Takes Two, ludo, carrom, dominoes`,
+    backgammon, rummy, poker, darts, Mario Kart, Stardew, Minecraft, Overcooked, Nintendo
+    claw machines, bingo, cribbage, solitaire, draughts, whist, air hockey, snooker, billiards
+    table tennis, ping pong, foosball, pinball, Valorant, RoV, PlayStation, Xbox, crib=cribbage
+    cards<card games, euchre, canasta, gin rummy<rummy, Rummikub, Boggle, Wingspan, checkers
+    Candy Crush, ludo, carrom, dominoes`,
   puzzle: `
     a jigsaw, a puzzle, a jigsaw puzzle=jigsaw, the crossword, sudoku, Wordle, a word search
     Spelling Bee`,
@@ -169,24 +157,15 @@ export const pastimes: TopicLists = {
     clouds, rainbows, the rain, the (smell|sound) of rain, snow, fireflies, city lights
     Christmas lights, autumn leaves, cherry blossom=sakura, sakura, waves, views, nature`,
   trip: `
-    Japan, Tokyo, Kyoto, Osaka, Hokkaido, Fuji, Korea, Seoul, Jeju, Taiwan, China, Hong Kong
-    Singapore, Vietnam, Laos, Bali, Maldives, India, Nepal, Bhutan, Sri Lanka, Thailand, Bangkok
-    Chiang Mai, Phuket, Krabi, Hua Hin, Dubai, Istanbul, Cappadocia, Egypt, Morocco, Kenya
-    Tanzania, Africa, Europe, Italy, Rome, Venice, Florence, Tuscany, Sicily, Amalfi
-    the Amalfi coast, France, Paris, Provence, Spain, Barcelona, Portugal, Lisbon, Greece
-    Santorini, Croatia, Switzerland, the Alps, Austria, Vienna, Prague, Germany, Berlin, Amsterdam
-    Copenhagen, London, England, Cornwall, Scotland, Edinburgh, Ireland, Iceland, Norway, Finland
-    Sweden, Lapland, Canada, Banff, Alaska, New York, NYC=New York, Hawaii, California, Mexico
-    Cuba, Costa Rica, Peru, Machu Picchu, Patagonia, Brazil, Australia, New Zealand, Antarctica
-    the northern lights, the aurora=northern lights, a safari, a cruise, a road trip, Disneyland
-    a hot air balloon, scuba, diving, skydiving, bungee, paragliding, islands, the Lake District
-    the Highlands, Skye, the Cotswolds, Wales, Devon, Donegal, Kerry, Lanzarote, Tenerife, Madeira
-    Mallorca, Seville, Malta, Budapest, Lake Como, the Dolomites, Puglia, Lourdes, Jordan, Petra
-    Mecca, Philippines, Palawan, Siargao, Boracay, Malaysia, Cambodia, Mongolia, Kerala, Fiji
-    Bora Bora, Tahiti, Tasmania, Uluru, the Kimberley, the Whitsundays, the Great Barrier Reef
-    the Galapagos, Argentina, Colombia, Oaxaca, Jamaica, the Caribbean, the Rockies, Newfoundland
-    PEI, the Yukon, Yellowstone, Yosemite, the Grand Canyon, Nashville, New Orleans, Vegas
-    Graceland, Disney World, Route 66, the Camino, the Orient Express, the fjords, the pyramids`,
+    Japan, Tokyo, Kyoto, Osaka, Hokkaido, Fuji, Korea, Jeju, Taiwan, China, Hong Kong, Singapore
+    Vietnam, Laos, Bali, Maldives, India, Chiang Mai, Phuket, Krabi, Hua Hin, Cappadocia, Egypt
+    Tanzania, Europe, Italy, Rome, Venice, France, Paris, Spain, Portugal, Lisbon, Greece, Croatia
+    Switzerland, Vienna, London, England, Iceland, Norway, Finland, Canada, New York, Machu Picchu
+    Patagonia, Brazil, Australia, New Zealand, the northern lights, a safari, a cruise
+    a road trip, Disneyland, a hot air balloon, scuba, diving, skydiving, bungee, paragliding
+    islands, the Highlands, Wales, Lanzarote, Tenerife, Jordan, Petra, Vegas, the Camino, Seoul
+    Thailand, Bangkok, Florence, Barcelona, Santorini, Amsterdam, Cornwall, Scotland, Ireland
+    Hawaii, Mexico, the Lake District, the Amalfi coast`,
   gesture: `
     a hug, a (bear hug|cwtch)<hug, snuggles<hug, a kiss, a forehead kiss, a massage
     a (back|foot|head|shoulder|neck|belly) rub<massage, a backrub<massage
@@ -200,7 +179,8 @@ export const pastimes: TopicLists = {
     a good (morning|night) (text|message), a goodnight (text|message), a voice (note|message)
     a photo, a (picture|pic)=photo, compliments, reels, a love letter
     (love|little|handwritten|sticky|post it|cute|lunchbox) notes, a text
-    (cat|dog|funny|animal|baby) (videos|clips|reels)<videos, TikToks`,
+    (cat|dog|funny|animal|baby) (videos|clips|reels)<videos, TikToks
+    notes in (her|the) (lunchbox|lunch)<note`,
   favour: `
     holding hands, hand holding, a (clean|tidy) (house|kitchen|flat), surprise, surprised=surprise
     (fresh|clean) sheets, (hugging|cuddling)=hug, spooning, cleaning, tidying`,

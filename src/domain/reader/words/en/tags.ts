@@ -15,15 +15,17 @@ export const tags: TagLists = {
   taste: `
     raw, fried, spicy, sweet, sugary, sweetened, candied, frosted, syrupy, sugared, salty, salted
     brined, sour, fatty, fermented, creamy, milky, cheesy, buttery, buttered, nutty, garlicky
-    fizzy, carbonated, cured, crunchy, chewy, caffeinated, boozy, scented`,
-  cut: `
+    fizzy, carbonated, cured, crunchy, chewy, caffeinated, boozy`,
+  fillable: `
     burger, sausage, steak, ribs, meatballs, satay, bacon, wings, nuggets, lasagne, bolognese
     kebab, katsu, larb, gyoza, jerky, mince, pho, rendang, biryani, fajita, sausage roll, hot dog
     stew, vindaloo, madras, korma, balti, jalfrezi, teriyaki, massaman, taco, enchilada, tikka
-    roast, gravy`,
-  protein: `
+    roast, gravy, pie, tart, bun, pancake, fritter, scone, pudding, cake, muffin, crepe, souffle
+    wellington, wonton, bao, boat noodles`,
+  filling: `
     chicken, turkey, duck, beef, pork, lamb, venison, fish, salmon, tuna, swordfish, shrimp, tofu
-    halloumi, paneer, mushroom, cauliflower, bean, lentil, vegetable, falafel`,
+    halloumi, paneer, mushroom, cauliflower, bean, lentil, vegetable, falafel, steak, bacon, ham
+    crab, cheese, onion, potato, corn, spinach`,
   spectating: `
     watching, watch, watches, to watch, telly, tv, radio, fan, supports, follows, season ticket
     final`,

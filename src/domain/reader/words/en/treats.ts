@@ -15,7 +15,7 @@ export const treats: TopicLists = {
     (Krispy Kreme|beignet|Timbits|funnel cake|loukoumades|paczki)<doughnut, cookie dough
     (mille feuille|knafeh|tarte tatin|galette|kunafa|rugelach|kouign amann|palmier)<pastry
     (turnover|bear claw|cronut|sfogliatelle)<pastry
-    (babka|panettone|fairy bread|conchas|pan dulce|ensaymada)<bread, mince pies
+    (babka|panettone|fairy bread|conchas|pan dulce|ensaymada)<bread, mince pies<pastry
     (falooda|rasmalai|dulce de leche|barfi|kheer|rasgulla|payasam|Mysore pak|peda)<dairy
     (soan papdi|shrikhand|gajar halwa|kesari|rabri|sandesh|mishti doi|modak|polvoron)<dairy
     jalebi, ladoo, kaju katli<cashew, snickerdoodle<cookie, spotted dick
@@ -46,7 +46,7 @@ export const treats: TopicLists = {
     basundi, ube halaya, maja blanca, sans rival, pulut hitam, ambrosia, Jello, Angel Delight
     ginger crunch, lolly cake, a parfait, Christmas cake, mud cake, summer pudding
     pasteis de nata=pastel de nata, death by chocolate<chocolate cake, (laddu|laddoo)=ladoo
-    burfi=barfi, kuih=kueh`,
+    burfi=barfi, kuih=kueh, cheese cake=cheesecake, fruit cocktail<fruit`,
   sweets: `
     chocolate, (choc|choco|choccy|chocolat|choclate)=chocolate, milk chocolate
     a (chocolate bar|chocolate orange|Mars bar|Kinder egg|Flake bar|Milky Way)<chocolate
@@ -71,7 +71,7 @@ export const treats: TopicLists = {
     (pear drops|gobstoppers|Allens|musk sticks)<candy
     (ganache|Curly Wurly|Revels|Rolos|Double Decker|Bournville|Thorntons|Ghirardelli)<chocolate
     (Milka|Ritter Sport|Violet Crumble|Butterfinger|Junior Mints|Terrys|champorado)<chocolate
-    dark chocolate, white chocolate, peanut M&Ms`,
+    dark chocolate, white chocolate, peanut M&Ms, bourbon (biscuits|creams)<biscuit`,
   iceCream: `
     ice cream, icecream=ice cream
     (gelato|soft serve|kulfi|frozen custard|Ben and Jerrys|Ben & Jerrys|Haagen Dazs)<ice cream
@@ -105,14 +105,15 @@ export const treats: TopicLists = {
     a pretzel, a samosa, a crumpet, (kosher dills|dill pickles)<pickle+fermented
     a (cheese|vegemite) scroll<bread+cheese, sundal<chickpea, dhokla, (bhel|sev) puri<chaat
     (cheese curds|pimento cheese)<cheese, Chex Mix<salt, Slim Jims<jerky, a chiko roll<fried
-    potato (cakes|scallops)<potato+fried, oatcakes, rice paper rolls, garlic knots<bread+garlic
+    potato (cakes|scallops)<potato+fried, oatcakes, garlic knots<bread+garlic
     a knish<potato+pastry, a curry puff<pastry+fried, (bak kwa|pork crackling|crackling)<pork
     a fish ball<fish, kwek kwek<egg+fried, isaw<offal, salted egg<egg+salt
     (golgappe|gol gappa|puchka)=pani puri, (aloo tikki|mirchi bajji|misal pav|dabeli)<spicy+fried
     Hot Cheetos<spicy+salt, (pork scratchings|scratchings)=pork rinds
     prawn toast<shrimp+sesame+bread, simit<bread+sesame
     (Fritos|tortilla chips|corn chips)<corn+salt, salt and vinegar (chips|crisps)<crisps+vinegar
-    cheese puffs<cheese+salt`,
+    cheese puffs<cheese+salt, cream crackers<cracker, almond butter<almond
+    coconut (yogurt|yoghurt)<coconut, rice paper rolls<rice`,
   fruit: `
     nectarine, plum, apricot, cherry, grape, berry, strawberry, strawbs=strawberry, raspberry
     blueberry, blackberry, cranberry, blackcurrant, mango, pineapple, papaya, melon, watermelon
@@ -144,7 +145,7 @@ export const treats: TopicLists = {
     (Lilt|Tizer|L&P|Passiona|Schweppes|Canada Dry|Vernors|Jarritos|Thums Up|Limca)<soda
     (Baja Blast|Fresca|Big Red|Cheerwine|Appletiser|sarsaparilla|dandelion and burdock)<soda
     fizzy pop<soda, (Aeropress|French press|kaapi|ca phe|cafe con leche|barako|Moccona)<coffee
-    a (ristretto|lungo|breve)<coffee`,
+    a (ristretto|lungo|breve)<coffee, cream soda<soda`,
   hotDrink: `
     tea, coffee, (cofee|coffe)=coffee, green tea, hojicha, oolong, earl grey
     (english breakfast|lady grey|lapsang|Yorkshire Tea|PG Tips|Barrys|Tetley|Twinings)<tea
@@ -186,5 +187,6 @@ export const treats: TopicLists = {
     Disaronno, Amarula, Fireball, Smirnoff, Titos, Bacardi, Captain Morgan, Jack Daniels
     Crown Royal, Glenfiddich, Laphroaig, Old Monk, Tanduay, Hendricks, Gordons, Tanqueray, Bulmers
     Magners, Strongbow, Kopparberg, Rekorderlig, High Noon, Twisted Tea, palm wine, toddy, arak
-    raki, pisco, absinthe, a Long Island, a dram`,
+    raki, pisco, absinthe, a Long Island, a dram, frose<wine, Stella Artois<beer
+    a Jack and Coke<whisky+cola`,
 };
