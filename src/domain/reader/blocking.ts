@@ -9,8 +9,9 @@ import { parseNote } from './parsing/parse';
 import { resolveMeaning } from './readNote';
 import { getSubject } from './subject';
 import type { ReadableNote } from './types';
-import { getConcept, getImpliedConcepts } from './words/concepts';
+import { getImpliedConcepts } from './words/concepts';
 import { findWord } from './words/lexicon';
+import { containsKey } from './words/units';
 
 export interface RankedNote<N> {
   note: N;
@@ -38,7 +39,7 @@ function matchTerms(warning: Warning, { concepts, workKey }: Mentions): string[]
       (term) => term.every((each) => concepts.has(each)) && !isExempt(term, warning, concepts),
     )
     .map((term) => term.join(' + '));
-  if (workKey && ` ${warning.textKey} `.includes(` ${workKey} `)) matches.push(workKey);
+  if (workKey && containsKey(warning.textKey, workKey)) matches.push(workKey);
   return [...new Set(matches)];
 }
 
@@ -71,33 +72,24 @@ export function findBlockers<N extends ReadableNote>(
   return notes.filter((note) => isRuledOutBy(note, liking, personName));
 }
 
-/** 0 for a conflict, then a shared word, a shared topic, both food, and the same category. */
-function getDistance(warning: ReadableNote, liking: ReadableNote, personName: string): number {
-  if (findConflictTerms(warning, liking, personName).length > 0) return 0;
-  const things = parseNote(warning, personName).tokens.filter(({ role }) => role === 'thing');
-  const { concepts } = getMentions(liking, personName);
-  if (things.some((token) => concepts.has(getConcept(token)))) return 1;
-  const { topic } = getSubject(liking, personName);
-  if (things.some((token) => token.topic === topic)) return 2;
-  if (isEdible(topic) && things.some((token) => isEdible(token.topic))) return 3;
-  return warning.category === liking.category ? 4 : 5;
-}
-
 /** Every liking that can give ideas, likeliest to be ruled out first. Rulings do not move a row. */
 export function rankLikings<N extends ReadableNote>(
   warning: ReadableNote,
   notes: readonly N[],
   personName: string,
 ): RankedNote<N>[] {
-  const rows = notes
-    .filter(
-      (note) =>
-        note.id !== warning.id &&
-        canGiveIdeas(note.category) &&
-        resolveMeaning(note, personName) === 'like',
-    )
-    .map((note) => ({ note, distance: getDistance(warning, note, personName) }));
-  return sortByKey(rows, ({ distance }) => distance).map(({ note }) => ({
+  const topics = parseNote(warning, personName).tokens.map(({ topic }) => topic);
+  const getRank = (liking: N): number => {
+    if (findConflictTerms(warning, liking, personName).length > 0) return 0;
+    if (topics.includes(getSubject(liking, personName).topic)) return 1;
+    return liking.category === warning.category ? 2 : 3;
+  };
+  const likings = notes
+    .filter(({ id, category }) => id !== warning.id && canGiveIdeas(category))
+    .filter((note) => resolveMeaning(note, personName) === 'like');
+  // A note that is no warning rules nothing out, so its likings need not be read.
+  const ranked = getWarning(warning, personName) ? sortByKey(likings, getRank) : likings;
+  return ranked.map((note) => ({
     note,
     isRuledOut: isRuledOutBy(warning, note, personName),
   }));

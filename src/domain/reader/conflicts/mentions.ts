@@ -7,7 +7,7 @@ import type { ReadableNote } from '../types';
 import { getConcept, getImpliedConcepts, guessFoodConcepts, hasTag } from '../words/concepts';
 import { FREE_FROM_GROUPS, USUAL_FILLINGS } from '../words/conditions';
 import { getListKeys } from '../words/lexicon';
-import { tokenize, type Token } from '../words/tokens';
+import { getText, tokenize, type Token } from '../words/tokens';
 import { getKey, isThai } from '../words/units';
 
 /** What an idea would put in front of the person. */
@@ -52,16 +52,13 @@ function findIndirectTopics(tokens: readonly Token[], { topic }: Subject): Topic
 
 /** Whether a word tells what the subject involves. Nobody eats "Watermelon Sugar". */
 function isInvolved(token: Token, { text, topic, kind }: Subject, isFoodNote: boolean): boolean {
-  if (token.role === 'unknown') {
-    // Only a name or an ingredient counts, since any two remarks can share an unlisted word.
-    const word = token.source.slice(token.start, token.end);
-    return isFoodNote || text.includes(word) || (token.start > 0 && /^[A-Z]/.test(word));
-  }
+  // Only a name or an ingredient counts, since any two remarks can share an unlisted word.
+  if (!token.word)
+    return isFoodNote || text.includes(getText([token])) || /^[A-Z]/.test(getText([token]));
   if (isEdible(token.topic) || hasTag(token, 'taste')) {
     // A sweet sauce does not make a dessert of a dish.
     if (kind === 'dish' && getConcept(token) === 'sugar') return false;
-    const isServed = token.topic === 'alcohol' || kind === 'place' || kind === 'gesture';
-    return !isWork(topic) && (isFoodNote || isServed);
+    return isFoodNote || kind === 'place' || (token.topic === 'alcohol' && !isWork(topic));
   }
   if (!token.topic) return token.role !== 'thing' || !isEdible(topic);
   return TOPIC_KINDS[token.topic] === kind || (!isEdible(topic) && !isWork(topic));
@@ -76,9 +73,8 @@ export const getMentions = memoizeByRecord((note: ReadableNote, personName): Men
     if (hasTopic(token, indirectTopics)) return [];
     if (isInvolved(token, subject, isFoodNote)) return getConcepts(token, index, clause);
     // A scent or a flavour brings none of its groups: jasmine tea has no pollen.
-    const isAroma =
-      subject.kind === 'gift' || (subject.kind === 'drink' && token.topic === 'flower');
-    return isAroma && token.role === 'thing' ? [getConcept(token)] : [];
+    const isAroma = subject.kind === 'gift' || token.topic === 'flower';
+    return isAroma ? [getConcept(token)] : [];
   };
   const clauses = [...titleClauses, ...valueClauses].map(getAffirmedTokens);
   if (note.subject) clauses.push(tokenize(note.subject));

@@ -1,4 +1,3 @@
-import { memoizeByIdentity } from '../../memoize';
 import { splitClauses } from '../parsing/parse';
 import { hasRole, includesRole, NOUN_ROLES, POSITIVE_ROLES, splitAtRoles } from '../words/roles';
 import type { Role, Token } from '../words/tokens';
@@ -7,21 +6,24 @@ import type { Role, Token } from '../words/tokens';
 type Stance = 'forbids' | 'allows' | 'praises' | 'lists' | 'narrates';
 type StanceGroups = Record<Stance, Token[][]>;
 
-const LINK_ROLES: Role[] = [
-  'filler',
-  'particle',
-  'conjunction',
-  'article',
-  'preposition',
-  'symbol',
+/** Words that make a clause more than a list of things. */
+const STORY_ROLES: Role[] = [
+  'unknown',
+  'plain',
+  'verb',
+  'lightVerb',
+  'doubt',
+  'health',
+  'grief',
+  'person',
+  'when',
 ];
-const LIST_ROLES: Role[] = [...NOUN_ROLES, ...LINK_ROLES, 'quality'];
 
-/** One other word can be an item or describe one, but not "funeral flowers" or "toxic to cats". */
+/** One other word can be an item or describe one, but not "funeral flowers" or "bitten in the park". */
 function isListItem(clause: readonly Token[]): boolean {
-  const others = clause.filter((token) => !hasRole(token, LIST_ROLES) && token.key !== 'too');
-  const hasOneWord = others.length === 1 && hasRole(others[0], ['unknown', 'plain']);
-  return others.length === 0 || (hasOneWord && !includesRole(clause, ['label', 'preposition']));
+  const [other, ...rest] = clause.filter((token) => hasRole(token, STORY_ROLES));
+  const isModifier = hasRole(other, ['unknown', 'plain']) && rest.length === 0;
+  return !other || (isModifier && !includesRole(clause, ['label', 'preposition']));
 }
 
 function getStance(clause: readonly Token[]): Stance {
@@ -34,21 +36,19 @@ function getStance(clause: readonly Token[]): Stance {
   return isListItem(clause) ? 'lists' : 'narrates';
 }
 
-/** A clause with no cue shares the stance of its sentence: "Chicken, fish and dairy are fine". */
-export const groupByStance = memoizeByIdentity((tokens: readonly Token[]): StanceGroups => {
+/** A list item shares the stance of the clause before it: "can have crab, fish". */
+export function groupByStance(tokens: readonly Token[]): StanceGroups {
   const groups: StanceGroups = { forbids: [], allows: [], praises: [], lists: [], narrates: [] };
-  splitAtRoles(tokens, ['stop', 'contrast']).forEach((sentence, sentenceIndex) => {
-    const clauses = splitClauses(sentence).map((clause) => ({ clause, stance: getStance(clause) }));
-    // The first sentence's list usually answers the title: "Allergies: prawns, crab is fine".
-    const firstStance = clauses.find(({ stance }) => stance !== 'lists')?.stance;
-    let previous: Stance = sentenceIndex > 0 && firstStance === 'allows' ? 'allows' : 'lists';
-    for (const { clause, stance } of clauses) {
-      // The last item of a forbidden list can run on: "no wine, coffee or mint for a month".
+  for (const sentence of splitAtRoles(tokens, ['stop', 'contrast'])) {
+    let current: Stance = 'lists';
+    for (const clause of splitClauses(sentence)) {
+      const stance = getStance(clause);
+      // The last item of a forbidden list can run on: "no wine, coffee or mint until June".
       const runsOn: boolean =
-        stance === 'narrates' && previous === 'forbids' && hasRole(clause[0], NOUN_ROLES);
-      if (!runsOn && (stance !== 'lists' || previous === 'narrates')) previous = stance;
-      groups[previous].push(clause);
+        current === 'forbids' && stance === 'narrates' && hasRole(clause[0], NOUN_ROLES);
+      if (!runsOn && (stance !== 'lists' || current === 'narrates')) current = stance;
+      groups[current].push(clause);
     }
-  });
+  }
   return groups;
-});
+}

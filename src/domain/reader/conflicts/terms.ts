@@ -1,11 +1,11 @@
 import { isEdible } from '../kinds';
 import type { ParsedNote } from '../parsing/parse';
 import { hasTopic, trimPhrase } from '../subjects/phrases';
-import { getConcept, hasTag, isVarietyOf } from '../words/concepts';
+import { getConcept, hasTag } from '../words/concepts';
 import { CONDITION_GROUPS, FREE_FROM_GROUPS } from '../words/conditions';
 import { findWord, getListKeys } from '../words/lexicon';
 import { hasRole, includesRole } from '../words/roles';
-import type { Role, Token } from '../words/tokens';
+import type { Token } from '../words/tokens';
 import { isThai } from '../words/units';
 
 /** The concepts that a liking must all have to be ruled out: pineapple and pizza. */
@@ -24,26 +24,25 @@ const isName = ({ role, start, end }: Token): boolean =>
 
 const isFlavour = (token: Token): boolean => hasTopic(token, ['ingredient', 'fruit']);
 
-/** Whether two neighbours are a list without commas: "prawn crab squid", ของทอดของหวาน. */
-function areListItems(left: Token, right: Token): boolean {
-  if (left.role === 'variety' || right.role === 'variety') {
-    return hasTag(left, 'taste') && (isThai(left.key) || hasTag(right, 'taste'));
-  }
-  if (!left.topic || !right.topic || left.topic === right.topic) return true;
-  return isFlavour(right) ? isFlavour(left) : isThai(left.key) && isEdible(left.topic);
+/** Whether two neighbours name one thing, as "prawn curry" does and "prawn crab" does not. */
+function formCompound(left: Token, right: Token): boolean {
+  const [modifier, head] = isThai(left.key) ? [right, left] : [left, right];
+  if (!head.topic) return false;
+  return modifier.role === 'variety' || (isFlavour(modifier) && !isFlavour(head));
 }
 
 /** Groups the words that name one thing: "white chocolate", "pineapple on pizza". */
 function splitCompounds(clause: readonly Token[]): Token[][] {
-  const compounds: Token[][] = [[]];
-  for (const token of clause) {
-    const compound = compounds.at(-1) ?? [];
-    const isFoodLink = hasTag(token, 'topping') && isEdible(compound.at(-1)?.topic);
-    if (isFoodLink || hasRole(token, ['quality', 'article'])) continue;
-    if (!isTermWord(token)) compounds.push([]);
-    else if (compound.some((other) => areListItems(other, token))) compounds.push([token]);
-    else compound.push(token);
-  }
+  const compounds: Token[][] = [];
+  clause.forEach((token, index) => {
+    if (!isTermWord(token)) return;
+    const last = compounds.at(-1)?.at(-1);
+    const isTopping =
+      last === clause[index - 2] && isEdible(last?.topic) && hasTag(clause[index - 1], 'topping');
+    const isAdjacent = last !== undefined && last === clause[index - 1];
+    if (isTopping || (isAdjacent && formCompound(last, token))) compounds.at(-1)?.push(token);
+    else compounds.push([token]);
+  });
   // A colour alone names nothing, while a taste does: "nothing spicy".
   return compounds.filter((each) =>
     each.some((token) => token.role !== 'variety' || hasTag(token, 'taste')),
@@ -67,61 +66,48 @@ export const findBroadTerms = (clause: readonly Token[]): Term[] => [
   ...clause.filter(isName).map(({ key }) => [key]),
 ];
 
-/** A dislike covers only the kind that it describes: "cold tea", "garage flowers". */
-export function findNarrowTerms(clause: readonly Token[]): Term[] {
-  const terms = splitCompounds(clause).map((compound) => {
-    const start = clause.findIndex((token) => token === compound[0]);
-    const next = clause[start + compound.length];
-    // Beside a food, an unlisted word is as likely to be a misspelt cue.
-    const isFood = compound.some(({ topic }) => !topic || isEdible(topic));
-    const roles: Role[] = isFood ? ['quality'] : ['quality', 'plain', 'unknown'];
-    const modifier = [
-      clause[start - 1],
-      next && isThai(next.key) && next.role !== 'plain' ? next : undefined,
-    ].find((token) => hasRole(token, roles));
-    return (modifier ? [modifier, ...compound] : compound).map(getConcept);
-  });
-  const name = clause.filter(isName).map(({ key }) => key);
-  return name.length > 0 ? [...terms, name] : terms;
+/** The word that narrows a dislike. Beside a food, an unlisted word is as likely a misspelt cue. */
+function findQualifier(compound: readonly Token[], clause: readonly Token[]): Token | undefined {
+  const start = clause.findIndex((token) => token === compound[0]);
+  const [before, after] = [clause[start - 1], clause[start + compound.length]];
+  if (hasRole(before, ['quality'])) return before;
+  if (compound.some(({ topic }) => !topic || isEdible(topic))) return undefined;
+  if (hasRole(before, ['plain', 'unknown'])) return before;
+  return hasRole(after, ['quality', 'unknown']) && isThai(after?.key ?? '') ? after : undefined;
 }
 
-/** The one term of a warning whose value narrows its title: "chocolate: hates white". */
-export function findTitleVariety({ title, valueClauses }: ParsedNote): Term | undefined {
-  const [subject] = title;
-  const [cue, ...rest] = valueClauses[0] ?? [];
-  const [object, ...others] = trimPhrase(rest);
-  if (title.length !== 1 || !subject || !object || others.length > 0) return undefined;
-  // Under "Dairy" or "Sweets", a member is an example and not the only exception.
-  const isGroup =
-    hasTopic(subject, ['ingredient', 'alcohol', 'phobia']) || getConcept(subject) === 'dessert';
-  if (isGroup || !isTermWord(subject) || !hasRole(cue, ['negation', 'dislike'])) return undefined;
-  const isVariety =
-    object.role === 'variety' || isVarietyOf(object, subject) || hasTag(object, 'omissible');
-  return isVariety ? [subject, object].map(getConcept) : undefined;
+/** A dislike covers only the kind that it describes: "cold tea", "garage flowers". */
+export function findNarrowTerms(clause: readonly Token[]): Term[] {
+  const compounds = splitCompounds(clause).map((each) =>
+    each.concat(findQualifier(each, clause) ?? []),
+  );
+  const terms = [...compounds, clause.filter(isName)].map((words) => words.map(getConcept));
+  return terms.filter((term) => term.length > 0);
+}
+
+/** The one term of a dislike whose value narrows its title: "chocolate: hates white". */
+export function findTitleVariety({ tokens, title }: ParsedNote): Term | undefined {
+  const [subject, cue, object, ...rest] = trimPhrase(tokens);
+  if (title.length !== 1 || !subject || !object || rest.length > 0) return undefined;
+  // Under "Dairy", a member is an example and not the only exception.
+  if (!isTermWord(subject) || hasTopic(subject, ['ingredient', 'alcohol'])) return undefined;
+  const isVariety = object.role === 'variety' || hasTag(object, 'omissible');
+  return isVariety && hasRole(cue, ['negation', 'dislike'])
+    ? [subject, object].map(getConcept)
+    : undefined;
 }
 
 /** The groups that the note's conditions, injuries and diets rule out. */
-export function findConditionTerms({
-  title,
-  tokens,
-  titleClauses,
-  valueClauses,
-}: ParsedNote): Term[] {
+export function findConditionTerms({ title, titleClauses, valueClauses }: ParsedNote): Term[] {
   // Under a title that names a cause, a body part only tells where the symptom is.
-  const hasCause =
-    includesRole(title, ['condition', 'allergy', 'bodyPart']) ||
-    title.some(({ topic }) => topic && topic !== 'activity');
+  const hasCause = includesRole(title, ['condition', 'allergy', 'bodyPart', 'thing']);
   const getGroups = (token: Token, _index: number, clause: Token[]): string | undefined => {
     // In a warning, "gluten free" states a diet.
     if (token.word?.role === 'quality' && !isThai(token.key))
       return FREE_FROM_GROUPS[getConcept(token)];
-    if (token.word?.role === 'condition') return CONDITION_GROUPS[getConcept(token)];
-    if (token.role !== 'bodyPart') return undefined;
-    const context = title.includes(token) ? tokens : clause;
-    const isHurt = clause.length <= 3 || includesRole(context, ['health', 'medical', 'limit']);
-    return isHurt && (title.includes(token) || !hasCause)
-      ? CONDITION_GROUPS[getConcept(token)]
-      : undefined;
+    const isHurt = clause.length <= 3 || includesRole(clause, ['health', 'medical', 'limit']);
+    const isInjury = token.role === 'bodyPart' && isHurt && (title.includes(token) || !hasCause);
+    return isInjury || token.word?.role === 'condition' ? CONDITION_GROUPS[getConcept(token)] : '';
   };
   return [...titleClauses, ...valueClauses]
     .flatMap((clause) => (includesRole(clause, ['allowance']) ? [] : clause.map(getGroups)))

@@ -1,9 +1,9 @@
-import { isEdible } from '../kinds';
 import { memoizeByRecord } from '../memoize';
 import { isHeading } from '../parsing/headings';
 import { getAffirmedTokens, parseNote, type ParsedNote } from '../parsing/parse';
 import { resolveMeaning } from '../readNote';
 import { isWarningQuestion, statesMedicalLimit } from '../rules';
+import { hasTopic } from '../subjects/phrases';
 import type { ReadableNote } from '../types';
 import { hasTag } from '../words/concepts';
 import {
@@ -64,15 +64,9 @@ export const isHealthNote = memoizeByRecord((note: ReadableNote, personName): bo
 });
 
 /** The clauses that name what to avoid. */
-function selectClauses(
-  { title, value, tokens, question }: ParsedNote,
-  isHealth: boolean,
-): Token[][] {
+function selectClauses(parsed: ParsedNote, isHealth: boolean): Token[][] {
+  const { title, value, tokens, question } = parsed;
   const [inTitle, inValue] = [groupByStance(title), groupByStance(value)];
-  // Beside a fear, a hug or a hot drink is what helps.
-  const isFear = title.some(({ role, topic }) => role === 'fear' || topic === 'phobia');
-  const isComfort = ({ topic }: Token): boolean =>
-    topic === 'gesture' || topic === 'rest' || (isFear && isEdible(topic));
   // Under a title that says what the note is about, a story adds nothing.
   const isNamed = title.some(isTermWord) || includesRole(tokens, ['condition']);
   const needsStory = !isNamed && (isHealth || isHeading(title) || question !== null);
@@ -80,11 +74,12 @@ function selectClauses(
   const clauses = [
     ...[inTitle.forbids, inTitle.lists, inTitle.narrates].flat(),
     ...(isHealth || needsStory ? inValue.forbids : inValue.forbids.map(getNegatedTokens)),
-    ...details.filter((clause) => !clause.some(isComfort)),
+    // Beside a warning, a hug or a nap is what helps.
+    ...details.filter((clause) => !clause.some((token) => hasTopic(token, ['gesture', 'rest']))),
   ];
   if (clauses.some((clause) => clause.some(isTermWord))) return clauses;
   // In "loves prawns but allergic", only the praise names the thing.
-  return [...clauses, ...inTitle.praises, ...(needsStory && !isFear ? inValue.praises : [])];
+  return [...clauses, ...inTitle.praises, ...(needsStory && isHealth ? inValue.praises : [])];
 }
 
 /** "Pad thai, no peanuts (allergic)" is a liking that also warns about its negated words. */

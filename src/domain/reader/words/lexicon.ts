@@ -50,10 +50,12 @@ interface Entry {
 /** The words whose keys start with the same letters. */
 interface Bucket {
   words: Map<string, Word>;
-  /** The keys that a longer word starts with. */
-  partialKeys: Set<string>;
+  maxKeyLength: number;
 }
 
+const BUCKET_ID_LENGTH = 3;
+/** Whether the first three letters are the same in the key, as they are not for "fries". */
+const STARTS_LIKE_KEY = /^(?!..ies?\b)[a-zก-ๅ\u0E47-\u0E4C]{3}/i;
 const PREFIX = /^(?:a|the|เล่น|ทำ|ดู|ตี|ไป|ร้อง|ขี่|เต้น)(?= )/;
 
 const getTopicSources = (lists: TopicLists, role: ListedRole): Source[] =>
@@ -62,7 +64,7 @@ const getTopicSources = (lists: TopicLists, role: ListedRole): Source[] =>
 const getGroupSources = (lists: GroupLists[], topic?: Topic): Source[] =>
   lists
     .flatMap((each) => Object.entries(each))
-    .map(([group, list]) => ({ list, role: 'thing', topic, group }));
+    .map(([group, list]) => ({ list, role: 'thing', topic, group: getKey(group) }));
 
 /** Both languages share one lexicon, since a note can mix them. A word keeps its first role. */
 function getSources(): Source[] {
@@ -91,41 +93,38 @@ function getSources(): Source[] {
   );
 }
 
-/** The first two letters, which are the same in a list's spelling and in its key. */
-const getBucketId = (text: string): string =>
-  text[1] === ' ' ? text.charAt(0) + text.charAt(2) : text.slice(0, 2);
-
 function buildIndex(): Map<string, Entry[]> {
   const entriesByBucket = new Map<string, Entry[]>();
-  const addEntry = (entry: Entry): void => {
-    const id = getBucketId(entry.text).toLowerCase();
+  const indexEntry = (start: string, entry: Entry): void => {
+    const id = start.slice(0, BUCKET_ID_LENGTH).toLowerCase();
     const entries = entriesByBucket.get(id);
     if (entries) entries.push(entry);
     else entriesByBucket.set(id, [entry]);
   };
   for (const source of getSources()) {
-    for (const entry of splitEntries(source.list)) {
+    splitEntries(source.list).forEach((entry) => {
       const prefix = source.topic && PREFIX.exec(entry)?.[0];
       const text = prefix ? entry.slice(prefix.length + 1) : entry;
-      // Only alternatives among the first letters need expanding to select a bucket.
-      if (text.lastIndexOf('(', 2) < 0) addEntry({ text, prefix, source });
-      else for (const phrase of expandEntry(text)) addEntry({ text: phrase, prefix, source });
-    }
+      for (const phrase of STARTS_LIKE_KEY.test(text) ? [text] : expandEntry(text)) {
+        const start = STARTS_LIKE_KEY.test(phrase) ? phrase : getKey(phrase.replace(/[=<].*/, ''));
+        indexEntry(start, { text: phrase, prefix, source });
+      }
+    });
   }
   return entriesByBucket;
 }
 
 const getConceptKey = memoizeByKey(getKey);
 
-function addWords({ words, partialKeys }: Bucket, { text, prefix, source }: Entry): void {
+function addEntry(bucket: Bucket, { text, prefix, source }: Entry): void {
   const { role, topic, group, tag, condition } = source;
-  const [definition = '', synonymName] = text.split('=');
-  const [spellings = '', parentNames] = definition.split('<');
-  const synonym = synonymName ? getConceptKey(synonymName) : condition;
-  const parents = parentNames?.split('+').map(getConceptKey);
-  for (const spelling of expandEntry(spellings)) {
+  const markIndex = Math.max(text.indexOf('='), text.indexOf('<'));
+  const target = text.slice(markIndex + 1);
+  const synonym = text[markIndex] === '=' ? getConceptKey(target) : condition;
+  const parents = text[markIndex] === '<' ? target.split('+').map(getConceptKey) : undefined;
+  expandEntry(markIndex < 0 ? text : text.slice(0, markIndex)).forEach((spelling) => {
     const key = getKey(spelling);
-    const word = words.get(key) ?? {
+    const word = bucket.words.get(key) ?? {
       spelling,
       role,
       topic,
@@ -135,13 +134,11 @@ function addWords({ words, partialKeys }: Bucket, { text, prefix, source }: Entr
       groups: [],
       tags: [],
     };
-    words.set(key, word);
-    if (group) word.groups.push(getConceptKey(group));
+    if (group) word.groups.push(group);
     if (tag) word.tags.push(tag);
-    for (let end = key.indexOf(' '); end > 0; end = key.indexOf(' ', end + 1)) {
-      partialKeys.add(key.slice(0, end));
-    }
-  }
+    bucket.words.set(key, word);
+    bucket.maxKeyLength = Math.max(bucket.maxKeyLength, key.length);
+  });
 }
 
 let index: Map<string, Entry[]> | undefined;
@@ -149,12 +146,14 @@ let index: Map<string, Entry[]> | undefined;
 /** Computing keys is the costly step, so it is done per bucket and on first use. */
 const loadBucket = memoizeByKey((id): Bucket => {
   index ??= buildIndex();
-  const bucket: Bucket = { words: new Map(), partialKeys: new Set() };
-  for (const entry of index.get(id) ?? []) addWords(bucket, entry);
+  const bucket: Bucket = { words: new Map(), maxKeyLength: 0 };
+  for (const entry of index.get(id) ?? []) addEntry(bucket, entry);
+  // A shorter id can start the keys of other buckets.
+  if (id.length < BUCKET_ID_LENGTH) bucket.maxKeyLength = Infinity;
   return bucket;
 });
 
-export const getBucket = (key: string): Bucket => loadBucket(getBucketId(key));
+export const getBucket = (key: string): Bucket => loadBucket(key.slice(0, BUCKET_ID_LENGTH));
 
 export const findWord = (key: string): Word | undefined => getBucket(key).words.get(key);
 

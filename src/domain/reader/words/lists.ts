@@ -107,9 +107,11 @@ export function expandEntry(entry: string): string[] {
   const openIndex = entry.indexOf('(');
   if (openIndex < 0) return [entry.trim()];
   const closeIndex = entry.indexOf(')');
-  const [before, after] = [entry.slice(0, openIndex), entry.slice(closeIndex + 1)];
+  const before = entry.slice(0, openIndex);
+  const after = entry.slice(closeIndex + 1);
   const choices = entry.slice(openIndex + 1, closeIndex).split('|');
-  return choices.flatMap((choice) => expandEntry(before + choice + after));
+  const phrases = choices.map((choice) => (before + choice + after).trim());
+  return after.includes('(') ? phrases.flatMap(expandEntry) : phrases;
 }
 
 export const expandList = (list: WordList): string[] => splitEntries(list).flatMap(expandEntry);

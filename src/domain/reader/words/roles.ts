@@ -28,10 +28,13 @@ export function takeUntil(tokens: readonly Token[], roles: readonly Role[]): Tok
 
 /** The non-empty runs between the tokens that have one of `roles`. */
 export function splitAtRoles(tokens: readonly Token[], roles: readonly Role[]): Token[][] {
-  const runs: Token[][] = [[]];
-  for (const token of tokens) {
-    if (roles.includes(token.role)) runs.push([]);
-    else runs.at(-1)?.push(token);
-  }
-  return runs.filter((run) => run.length > 0);
+  const runs: Token[][] = [];
+  let start = 0;
+  tokens.forEach((token, index) => {
+    if (!roles.includes(token.role)) return;
+    if (index > start) runs.push(tokens.slice(start, index));
+    start = index + 1;
+  });
+  if (start < tokens.length) runs.push(tokens.slice(start));
+  return runs;
 }

@@ -1,6 +1,6 @@
 import type { Topic } from '../kinds';
 import { getBucket, type ListedRole, type Word } from './lexicon';
-import { isThai, joinKeys, splitUnits, startsWithLetter, type Unit } from './units';
+import { appendKey, isThai, joinKeys, splitUnits, startsWithLetter, type Unit } from './units';
 
 /** A `pause` ends a clause, and a `stop` also ends the sentence. */
 export type Role = ListedRole | 'unknown' | 'number' | 'symbol' | 'pause' | 'stop';
@@ -22,7 +22,6 @@ interface Step {
 
 const PAUSE = /^[, /()]$/;
 const STOP = /^[\n.;:!=\-–—…|•]$/;
-const LONE_CONSONANT = /^[ก-ฮ]$/;
 const MISSPELT_ALLERGY = /^al+[eu]r?[gj][eiy]|^al+re?g|^intol|^anaph/;
 const SHORT_WORD_LENGTH = 3;
 
@@ -39,7 +38,7 @@ export const isCapitalized = (token: Token | undefined): boolean =>
   /^[A-Z]/.test(getText([token]));
 
 /** A listed word costs 1. A leftover consonant is the surest sign of a wrong split. */
-const getUnknownCost = (key: string): number => (LONE_CONSONANT.test(key) ? 3 : 2);
+const getUnknownCost = (key: string): number => (key.length === 1 && isThai(key) ? 3 : 2);
 
 /** For each unit, the first word of the cheapest split of the rest: few words, and listed ones. */
 function findCheapestSteps(units: readonly Unit[], excludedKey: string | undefined): Step[] {
@@ -53,12 +52,11 @@ function findCheapestSteps(units: readonly Unit[], excludedKey: string | undefin
     };
     for (let to = from + 1; to <= units.length; to++) {
       const cost = 1 + (steps[to]?.cost ?? 0);
-      const { words, partialKeys } = getBucket(key);
+      const { words, maxKeyLength } = getBucket(key);
       const word = key === excludedKey ? undefined : words.get(key);
       if (word && cost <= best.cost) best = { key, word, unitCount: to - from, cost };
-      // One letter is too short to select the bucket of the words that start with it.
-      if (key.length > 1 && !partialKeys.has(key)) break;
-      key += ` ${units[to]?.key}`;
+      key = appendKey(key, units[to]?.key ?? '');
+      if (key.length > maxKeyLength) break;
     }
     steps[from] = best;
   }
@@ -74,7 +72,7 @@ function getUnlistedRole(key: string): Role {
 }
 
 const isLoneConsonant = ({ role, key }: Token): boolean =>
-  role === 'unknown' && LONE_CONSONANT.test(key);
+  role === 'unknown' && key.length === 1 && isThai(key);
 
 const isShortWord = ({ role, start, end }: Token): boolean =>
   end - start <= SHORT_WORD_LENGTH && !['allergy', 'negation', 'limit', 'like'].includes(role);

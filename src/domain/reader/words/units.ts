@@ -11,6 +11,9 @@ export interface Unit {
 const THAI_MARK = '[\\u0E30-\\u0E3A\\u0E45\\u0E47-\\u0E4E]';
 const LETTER = '[a-zÀ-ÖØ-öø-ɏ\\u0300-\\u0DFF\\u0E80-\\u1FFF\\u3040-\\uD7FF]';
 
+/** Has no accent, apostrophe or stretched letter to normalise. */
+const PLAIN_WORD = /^(?:([a-z])(?!\1\1))+$/i;
+
 const UNIT_PATTERNS = [
   // A stretched last letter, as in มากกกก.
   `([ก-ฮ])\\1{2,}(?!${THAI_MARK})ๆ*`,
@@ -71,6 +74,7 @@ function stemPlural(word: string): string {
 }
 
 const normalizeUnit = memoizeByKey((text): string => {
+  if (PLAIN_WORD.test(text)) return stemPlural(text.toLowerCase());
   const unstretched = text.replace(/(\D)\1{2,}/g, '$1');
   if (isThai(text)) {
     const corrected = unstretched.replace('เเ', 'แ').replace(/[ ๆ]/g, '').replace('าา', 'า');
@@ -91,13 +95,21 @@ export function splitUnits(text: string): Unit[] {
   return units;
 }
 
-export const joinKeys = (units: readonly Unit[]): string => units.map(({ key }) => key).join(' ');
+/** Thai units are joined with no space, so that a Thai word's spelling is also its key. */
+export const appendKey = (key: string, next: string): string =>
+  key === '' || (isThai(next) && isThai(key.slice(-1))) ? key + next : `${key} ${next}`;
 
-/** The same for every way of writing a phrase. */
+export const joinKeys = (units: readonly Unit[]): string =>
+  units.map(({ key }) => key).reduce(appendKey, '');
+
+/** The same for every way of writing a phrase. Most list entries need no splitting into units. */
 export function getKey(phrase: string): string {
-  // Most list entries are plain English words, for which the unit pattern is needlessly slow.
-  const parts = /^[a-z]+(?: [a-z]+)*$/i.test(phrase)
-    ? phrase.split(' ')
-    : (phrase.match(getUnitPattern('gi')) ?? []);
-  return parts.map(normalizeUnit).join(' ');
+  if (/^[ก-ๅ\u0E47-\u0E4C]+$/.test(phrase)) return phrase;
+  if (/^[a-z]+(?: [a-z]+)*$/i.test(phrase))
+    return phrase.toLowerCase().split(' ').map(stemPlural).join(' ');
+  return joinKeys(splitUnits(phrase));
 }
+
+/** Whether `key` occurs in `textKey`, other than inside a Latin word. */
+export const containsKey = (textKey: string, key: string): boolean =>
+  ` ${textKey} `.includes(isThai(key) ? key : ` ${key} `);
