@@ -3,7 +3,7 @@ import { removeLinks } from '../text';
 import { getMentions, getTextMentions, type Mentions } from './conflicts/mentions';
 import type { Term } from './conflicts/terms';
 import { getWarning, isHealthNote, type Warning } from './conflicts/warnings';
-import { canGiveIdeas, isEdible } from './kinds';
+import { canGiveIdeas } from './kinds';
 import { memoizeByRecord } from './memoize';
 import { parseNote } from './parsing/parse';
 import { resolveMeaning } from './readNote';

@@ -93,6 +93,9 @@ export const isEdible = (topic: Topic | undefined): boolean =>
 export const isWork = (topic: Topic | undefined): boolean =>
   topic !== undefined && WORK_KINDS.includes(TOPIC_KINDS[topic]);
 
+export const hasTopic = (item: { topic?: Topic } | undefined, topics: readonly Topic[]): boolean =>
+  item?.topic !== undefined && topics.includes(item.topic);
+
 export function canGiveIdeas(category: Category): boolean {
   return category === 'food' || category === 'habits' || category === 'small';
 }

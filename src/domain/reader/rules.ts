@@ -1,8 +1,8 @@
 import { QUESTION_CATEGORY, type Category, type QuestionKey } from '../questions';
-import { isEdible, isWork, type Topic } from './kinds';
+import { hasTopic, isEdible, isWork, type Topic } from './kinds';
 import { isHeading, isNonAnswer } from './parsing/headings';
 import { getAffirmedTokens, type ParsedNote } from './parsing/parse';
-import { hasTopic, type Phrase } from './subjects/phrases';
+import { type Phrase } from './subjects/phrases';
 import type { MeaningChoice } from './types';
 import { hasTag } from './words/concepts';
 import { hasRole, includesRole, LIKING_ROLES, POSITIVE_ROLES, WARNING_ROLES } from './words/roles';

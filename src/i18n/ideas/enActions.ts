@@ -103,7 +103,7 @@ export const actions: IdeaWording['actions'] = {
   screen: [
     'Set an evening aside to watch {subject} with {name}',
     'Bring something to nibble and watch {subject} with {name}, phone away',
-    'Ask {name} for a favourite moment from {subject}, then watch it together',
+    'Let {name} choose the evening for {subject}, and come and watch too',
   ],
   sport: [
     'Find out when you can next watch {subject} with {name}, and keep it free',
@@ -166,8 +166,8 @@ export const actions: IdeaWording['actions'] = {
     'Start {name}’s day with {subject} once this week',
   ],
   favour: [
-    'Do this for {name} once this week, without being asked: {subject}',
-    'Make {name}’s busiest day a little better with this: {subject}',
+    '{name} loves this, so look for a chance to offer it: {subject}',
+    'Next time it would help, do this before {name} has to ask: {subject}',
   ],
   comfort: [
     'Next time {name} has a hard day, remember what helps: {subject}',

@@ -36,8 +36,8 @@ export const actions: IdeaWording['actions'] = {
     { partnerOnly: 'ซื้อ{subject}ติดมือไปให้ โดยที่{name}ไม่ต้องบอก' },
   ],
   fruit: [
-    'เลือก{subject}สวย ๆ ไปฝาก{name}',
-    'จัด{subject}ใส่กล่องแบบพร้อมกินให้{name}',
+    'แวะตลาดคราวหน้า ซื้อ{subject}ไปฝาก{name}',
+    'เตรียม{subject}ไว้ให้{name}แบบพร้อมกิน',
     { partnerOnly: 'ซื้อ{subject}มาวางไว้ แล้วแปะโน้ตว่าของ{name}' },
   ],
   drink: [
@@ -136,14 +136,14 @@ export const actions: IdeaWording['actions'] = {
     { partnerOnly: 'ชวน{name}นั่งวางแผนทริป{subject}กันเล่น ๆ สักสิบนาที' },
   ],
   gesture: [
-    'สัปดาห์นี้หาจังหวะ{subject} โดยที่{name}ไม่ต้องขอ',
+    'สัปดาห์นี้หาจังหวะ{subject} ไม่ต้องรอให้{name}ขอ',
     'วันไหน{name}เหนื่อย อย่าลืม{subject}',
     { partnerOnly: 'เลือกวันธรรมดาสักวัน ทำให้{name}ยิ้มด้วยการ{subject}' },
   ],
   message: ['ระหว่างวัน ส่ง{subject}ไปให้{name}', 'สักเช้าในสัปดาห์นี้ ส่ง{subject}ให้{name}'],
   favour: [
-    'สัปดาห์นี้ทำให้{name}สักครั้งโดยไม่ต้องรอให้ขอ ตามที่จดไว้ว่า{subject}',
-    'วันไหน{name}เหนื่อย ลองทำตามที่จดไว้ว่า{subject}',
+    'จดไว้ว่า{name}ชอบ{subject} มีโอกาสเมื่อไหร่ก็อาสาทำให้เลย',
+    'คราวหน้าทำให้ก่อน{name}จะเอ่ยปาก ตามที่จดไว้ว่า{subject}',
   ],
   comfort: [
     'วันไหน{name}ดูเหนื่อย อย่าลืมว่าสิ่งที่ช่วยได้คือ{subject}',

@@ -43,6 +43,24 @@ describe.each([
   ['Wrist: in a cast', 'knitting', 'a walk'],
   ['halal', 'sausages', 'chicken sausages'],
   ['vegan', 'brownies', 'vegan brownies'],
+  // A dislike covers only the kind that it describes, while an allergy covers every kind.
+  ['cold tea', 'cold green tea', 'tea'],
+  ['garage flowers', 'garage roses', 'freesias'],
+  ['ดอกไม้พลาสติก', 'กุหลาบพลาสติก', 'ดอกจำปี'],
+  ['allergic to fresh pineapple', 'pineapple', 'mango'],
+  // A forbidden list is read to its end, and a story is not read.
+  ['Reflux: doctor says no chocolate, mint for the next year', 'mint tea', 'ginger tea'],
+  ['biopsy came back: its coeliac. even crumbs in the butter', 'crumpets', 'fudge'],
+  ['แพ้ชะพลู', 'เมี่ยงคำ: ห่อใบชะพลู', 'ข้าวมันไก่'],
+  // What a liking involves is inferred from its parts.
+  ['lactose intolerant', 'cheeseboard', 'keyboard'],
+  ['diabetes', 'cherry pie', 'steak pie'],
+  ['เบาหวาน', 'มะตูมเชื่อม', 'ปลานึ่ง'],
+  ['high cholesterol', 'battered whiting', 'steamed whiting'],
+  ['pregnant', 'Oreti: a gallop at low tide', 'Oreti: a picnic at low tide'],
+  ['hayfever', 'lilies', 'Lego flowers'],
+  ['allergic to cats', 'a cat cafe', 'Hello Kitty: anything with that cat on it'],
+  ['Yellow: played at the funeral', 'Favourite song: Yellow', 'yellow roses'],
 ])('the warning "%s"', (warningText, blockedText, allowedText) => {
   const warning = createWarning(...warningText.split(': '));
 
@@ -53,6 +71,15 @@ describe.each([
   test(`does not rule out "${allowedText}"`, () => {
     expect(isBlocked(createLiking(...allowedText.split(': ')), warning)).toBe(false);
   });
+});
+
+test.each([
+  ["don't touch her plants", 'plants'],
+  ['ห้ามแตะต้นไม้', 'ต้นไม้'],
+  ['Wont fly: not since the landing on the way back from Alicante', 'running'],
+  ['ผึ้ง: โดนต่อยแล้วความดันตก', 'ปลาเค็ม'],
+])('a word that the warning "%s" only mentions does not rule out "%s"', (warningText, title) => {
+  expect(isBlocked(createLiking(title), createWarning(...warningText.split(': ')))).toBe(false);
 });
 
 describe('which notes warn', () => {
@@ -66,6 +93,17 @@ describe('which notes warn', () => {
     expect(isBlocked(createLiking('durian'), createNote('diabetes', '', { meaning: 'fact' }))).toBe(
       true,
     );
+  });
+
+  test.each([
+    ['Her brother', 'allergic to peanuts', false],
+    ['peanuts', 'her sister is allergic', false],
+    ['แม่เขา', 'แพ้ถั่วลิสง', false],
+    ['her mum says she is allergic to peanuts', '', true],
+    ['peanuts', 'at her brothers, rash all night', true],
+    ['my mum is allergic to peanuts', '', true],
+  ])('whether the fact "%s: %s" is her own allergy is %s', (title, value, expected) => {
+    expect(isBlocked(satay, createNote(title, value, { meaning: 'fact' }))).toBe(expected);
   });
 
   test('another fact blocks nothing', () => {

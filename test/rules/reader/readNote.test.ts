@@ -62,6 +62,12 @@ describe('readNote', () => {
     ['oysters', 'we left the party early'],
     ['Peanuts', ''],
     ['spiders', ''],
+    ['carnations', ''],
+    ['นมกล่อง', ''],
+    ['นอนตีสอง', ''],
+    ['talking before her first coffee', ''],
+    ['Her brother', 'allergic to peanuts'],
+    ['new pillow', 'neck pain'],
     ['', ''],
   ])('preselects nothing for "%s: %s"', (title, value) => {
     expect(readNote(createNote(title, value), NAME)).toEqual({ rule: 'unclear', meaning: null });
@@ -101,6 +107,13 @@ describe('readNote', () => {
       expect(questionsWithIdea).toEqual([]);
     },
   );
+
+  test.each([
+    ['Cordless drill', "first house and she's sick of borrowing mine every other weekend"],
+    ['The Traitors', 'roaring at the telly all night, and I am not allowed to watch ahead'],
+  ])('a warning word in the story "%s: %s" preselects nothing', (title, value) => {
+    expect(readNote(createNote(title, value), NAME).meaning).toBeNull();
+  });
 
   test('ignores the stored meaning', () => {
     expect(readNote(createLiking('allergic to prawns'), NAME).meaning).toBe('avoid');

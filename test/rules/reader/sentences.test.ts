@@ -24,6 +24,12 @@ test.each([
   ['Favourite flower', 'rose', 'Bring Nim a rose, for no reason at all'],
   ['Favourite flower', 'Roses', 'Bring Nim roses, for no reason at all'],
   ['Favourite dish', 'buffet', 'Take Nim out for a buffet this week'],
+  ['forehead kisses', '', 'Offer Nim forehead kisses this week, without being asked'],
+  [
+    'being picked up from the airport',
+    '',
+    'Nim loves this, so look for a chance to offer it: “being picked up from the airport”',
+  ],
   ['Dream trip', 'japan', 'Find one lovely picture of Japan and send it to Nim'],
   ['Phoebe Bridgers', '', 'Ask Nim about “Phoebe Bridgers” this week, and note one new detail'],
 ])('"%s: %s" gives "%s"', (title, value, expected) => {

@@ -44,6 +44,16 @@ describe.each([
     expect(shadowed).toEqual([]);
   });
 
+  // Stemming can give a brand the key of a common word, as it does "Crunchie" and "crunchy".
+  test('no proper name in a food group is found as a common word', () => {
+    const names = lists.edibleGroups
+      .flatMap(Object.values)
+      .flatMap(listSpellings)
+      .map((text) => text.replace(/^a /, ''))
+      .filter((text) => /^[A-Z]/.test(text));
+    expect(names.filter((name) => !/^[A-Z]/.test(findWord(getKey(name)).spelling))).toEqual([]);
+  });
+
   test('every condition is in the table of conditions', () => {
     expect(Object.keys(CONDITION_GROUPS)).toEqual(
       expect.arrayContaining(Object.keys(lists.conditions)),

@@ -1,8 +1,7 @@
-import { isEdible, isWork, TOPIC_KINDS, type Topic } from '../kinds';
+import { hasTopic, isEdible, isWork, TOPIC_KINDS, type Topic } from '../kinds';
 import { memoizeByRecord } from '../memoize';
 import { getAffirmedTokens, parseNote } from '../parsing/parse';
 import { getSubject, type Subject } from '../subject';
-import { hasTopic } from '../subjects/phrases';
 import type { ReadableNote } from '../types';
 import { getConcept, getImpliedConcepts, guessFoodConcepts, hasTag } from '../words/concepts';
 import { FREE_FROM_GROUPS, USUAL_FILLINGS } from '../words/conditions';
@@ -52,12 +51,12 @@ function findIndirectTopics(tokens: readonly Token[], { topic }: Subject): Topic
 
 /** Whether a word tells what the subject involves. Nobody eats "Watermelon Sugar". */
 function isInvolved(token: Token, { text, topic, kind }: Subject, isFoodNote: boolean): boolean {
+  const isInSubject = text.includes(getText([token]));
   // Only a name or an ingredient counts, since any two remarks can share an unlisted word.
-  if (!token.word)
-    return isFoodNote || text.includes(getText([token])) || /^[A-Z]/.test(getText([token]));
+  if (!token.word) return isFoodNote || isInSubject || /^[A-Z]/.test(getText([token]));
   if (isEdible(token.topic) || hasTag(token, 'taste')) {
     // A sweet sauce does not make a dessert of a dish.
-    if (kind === 'dish' && getConcept(token) === 'sugar') return false;
+    if (kind === 'dish' && getConcept(token) === 'sugar') return topic === 'food' && isInSubject;
     return isFoodNote || kind === 'place' || (token.topic === 'alcohol' && !isWork(topic));
   }
   if (!token.topic) return token.role !== 'thing' || !isEdible(topic);
@@ -80,7 +79,7 @@ export const getMentions = memoizeByRecord((note: ReadableNote, personName): Men
   if (note.subject) clauses.push(tokenize(note.subject));
   const mentioned = clauses.flatMap((clause) => clause.flatMap(getInvolvedConcepts));
   const group = SUBJECT_GROUPS[subject.topic];
-  if (group) mentioned.push(...getImpliedConcepts(group));
+  if (group && !hasTopic(subject, indirectTopics)) mentioned.push(...getImpliedConcepts(group));
   const workKey = isWork(subject.topic) ? getKey(subject.text) : undefined;
   return { concepts: collectConcepts(mentioned), workKey };
 });

@@ -1,6 +1,6 @@
-import { isEdible } from '../kinds';
+import { hasTopic, isEdible } from '../kinds';
 import type { ParsedNote } from '../parsing/parse';
-import { hasTopic, trimPhrase } from '../subjects/phrases';
+import { trimPhrase } from '../subjects/phrases';
 import { getConcept, hasTag } from '../words/concepts';
 import { CONDITION_GROUPS, FREE_FROM_GROUPS } from '../words/conditions';
 import { findWord, getListKeys } from '../words/lexicon';
@@ -78,11 +78,9 @@ function findQualifier(compound: readonly Token[], clause: readonly Token[]): To
 
 /** A dislike covers only the kind that it describes: "cold tea", "garage flowers". */
 export function findNarrowTerms(clause: readonly Token[]): Term[] {
-  const compounds = splitCompounds(clause).map((each) =>
-    each.concat(findQualifier(each, clause) ?? []),
-  );
-  const terms = [...compounds, clause.filter(isName)].map((words) => words.map(getConcept));
-  return terms.filter((term) => term.length > 0);
+  const compounds = splitCompounds(clause);
+  if (compounds.length === 0 && clause.some(isName)) return [clause.filter(isName).map(getConcept)];
+  return compounds.map((each) => each.concat(findQualifier(each, clause) ?? []).map(getConcept));
 }
 
 /** The one term of a dislike whose value narrows its title: "chocolate: hates white". */

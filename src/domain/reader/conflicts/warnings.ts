@@ -1,9 +1,9 @@
+import { hasTopic } from '../kinds';
 import { memoizeByRecord } from '../memoize';
 import { isHeading } from '../parsing/headings';
 import { getAffirmedTokens, parseNote, type ParsedNote } from '../parsing/parse';
 import { resolveMeaning } from '../readNote';
 import { isWarningQuestion, statesMedicalLimit } from '../rules';
-import { hasTopic } from '../subjects/phrases';
 import type { ReadableNote } from '../types';
 import { hasTag } from '../words/concepts';
 import {

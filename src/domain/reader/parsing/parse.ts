@@ -10,11 +10,10 @@ import {
   includesRole,
   NEGATIVE_ROLES,
   NOUN_ROLES,
-  POSITIVE_ROLES,
   splitAtRoles,
   takeUntil,
 } from '../words/roles';
-import { tokenize, type Token } from '../words/tokens';
+import { tokenize, type Role, type Token } from '../words/tokens';
 import { findTitleQuestion } from './headings';
 
 export interface ParsedNote {
@@ -28,13 +27,15 @@ export interface ParsedNote {
   question: QuestionKey | null;
 }
 
-/** A name such as Rose or กุ้ง is also a thing, so it is removed only where it opens a sentence. */
+const PREDICATE_ROLES: Role[] = [...CUE_ROLES, 'filler', 'verb', 'lightVerb', 'favourVerb'];
+
+/** A name such as Rose or กุ้ง is also a thing, so it is the person only before a predicate. */
 function removeLeadingName(text: string, personName: string): string {
   if (!text.toLowerCase().startsWith(personName.toLowerCase())) return text;
   const rest = text.slice(personName.length);
   if (/^['’]s /.test(rest)) return rest.slice(3);
   const [next, ...others] = tokenize(rest.trim());
-  const isSentence = hasRole(next, others.length > 0 ? [...CUE_ROLES, 'filler'] : POSITIVE_ROLES);
+  const isSentence = hasRole(next, others.length > 0 ? PREDICATE_ROLES : ['like', 'want', 'wish']);
   return isSentence && !/^[a-z]/i.test(rest) ? rest.trim() : text;
 }
 

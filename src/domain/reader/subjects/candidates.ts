@@ -1,5 +1,5 @@
 import { sortByKey } from '../../lists';
-import { isEdible, isWork, QUESTION_TOPICS, type Topic } from '../kinds';
+import { hasTopic, isEdible, isWork, QUESTION_TOPICS, type Topic } from '../kinds';
 import { memoizeByRecord } from '../memoize';
 import { findTitleQuestion, isHeading } from '../parsing/headings';
 import { parseNote, type ParsedNote } from '../parsing/parse';
@@ -7,11 +7,12 @@ import type { ReadableNote } from '../types';
 import { isVarietyOf } from '../words/concepts';
 import { CUE_ROLES, includesRole, takeUntil } from '../words/roles';
 import { getText, isCapitalized } from '../words/tokens';
-import { findPhrases, hasTopic, type Phrase } from './phrases';
+import { isThai } from '../words/units';
+import { findPhrases, type Phrase } from './phrases';
 
 const MAX_LEAD_IN_WORD_COUNT = 3;
 /** Bands and brands borrow these words: Blue Rodeo, Spotted Cow. */
-const BORROWED_TOPICS: Topic[] = ['event', 'animal', 'sight', 'gift', 'goods', 'message', 'phobia'];
+const BORROWED_TOPICS: Topic[] = ['event', 'animal', 'sight', 'gift', 'goods', 'phobia'];
 
 /** An answer takes the topic that its heading announces, unless it has a more exact one. */
 function applyTopic(phrase: Phrase, announced: Topic): Phrase {
@@ -41,13 +42,16 @@ function readTitle(phrase: Phrase, { title, value }: ParsedNote, note: ReadableN
   const tokens = includesRole(title, [...CUE_ROLES, 'symbol']) ? phrase.tokens : title;
   const hint = value.find(({ topic }) => topic);
   const workTopic = hint?.role === 'label' && isWork(hint.topic) ? hint.topic : undefined;
-  const isName =
-    !phrase.topic ||
-    (hasTopic(phrase, BORROWED_TOPICS) &&
-      isCapitalized(phrase.head) &&
-      / [A-Z]/.test(note.title)) ||
-    (isEdible(phrase.topic) && note.category !== 'food' && workTopic);
-  return isName ? { tokens, topic: note.category === 'food' ? 'food' : workTopic } : phrase;
+  const isBorrowed =
+    hasTopic(phrase, BORROWED_TOPICS) && isCapitalized(phrase.head) && / [A-Z]/.test(note.title);
+  const isNoFood = note.category !== 'food' && (workTopic || value[0]?.role === 'person');
+  if (!phrase.topic || isBorrowed || (isEdible(phrase.topic) && isNoFood)) {
+    return { tokens, topic: note.category === 'food' ? 'food' : workTopic };
+  }
+  // An unlisted Thai name can contain a filler, as นกเขาชวา does, so it is not cut there.
+  const isThaiName =
+    isThai(note.title) && includesRole(title, ['unknown']) && !note.title.includes(' ');
+  return isThaiName && phrase.tokens[0] === title[0] ? { ...phrase, tokens } : phrase;
 }
 
 /** Whether the value names the subject better than the title does: "cake: basque cheesecake". */

@@ -1,4 +1,4 @@
-import { isEdible, type Topic } from '../kinds';
+import { hasTopic, isEdible, type Topic } from '../kinds';
 import { getAffirmedTokens } from '../parsing/parse';
 import { hasRole, includesRole, NOUN_ROLES, splitAtRoles, takeUntil } from '../words/roles';
 import { getText, type Role, type Token } from '../words/tokens';
@@ -17,9 +17,9 @@ const SEPARATOR_ROLES: readonly Role[] = ['like', 'favourite', 'want', 'wish', '
 const EDGE_ROLES: readonly Role[] = ['filler', 'particle', 'preposition', 'conjunction', 'when'];
 const MODIFIER_ROLES: readonly Role[] = [...NOUN_ROLES, 'quality'];
 const VERB_ROLES: readonly Role[] = ['verb', 'lightVerb', 'favourVerb'];
-
-export const hasTopic = (item: Phrase | Token | undefined, topics: readonly Topic[]): boolean =>
-  item?.topic !== undefined && topics.includes(item.topic);
+/** Drinks that "a cup of" does not fit: "iced tea", "a coffee", "tea and cake". */
+const NOT_A_CUP = /^(?:an?|iced) | (?:w|with|and|\+) /i;
+const GERUND_FAVOUR = /^\w{3,}ing (?:her|his) /i;
 
 export function trimPhrase(tokens: Token[]): Token[] {
   const isRedundantVerb =
@@ -42,9 +42,8 @@ function narrowToThing(tokens: readonly Token[]): Token[] {
 function findHead(tokens: readonly Token[]): Token | undefined {
   if (tokens[0]?.role === 'person') return undefined;
   if (tokens.some(({ key }) => isThai(key))) return tokens[0]?.topic ? tokens[0] : undefined;
-  const noun = takeUntil(tokens, ['preposition']).findLast(
-    (token) => !hasRole(token, ['quality', 'variety', 'number']),
-  );
+  const core = takeUntil(tokens, ['preposition']);
+  const noun = core.findLast((token) => !hasRole(token, ['quality', 'variety', 'number']));
   return noun?.topic ? noun : undefined;
 }
 
@@ -56,8 +55,7 @@ function findTopic(tokens: readonly Token[], head: Token | undefined): Topic | u
   const topic = isAction ? (first.topic ?? 'activity') : head?.topic;
   // The actions of an activity add "with" and the person's name.
   if (topic === 'activity' && / (?:with|her|his) /.test(getText(tokens))) return 'pastime';
-  // "A cup of" fits neither "iced tea" nor "a coffee".
-  if (topic === 'hotDrink' && /^(?:an?|iced) | (?:w|with) /i.test(getText(tokens))) return 'drink';
+  if (topic === 'hotDrink' && NOT_A_CUP.test(getText(tokens))) return 'drink';
   return topic === 'ingredient' ? 'food' : topic;
 }
 
@@ -70,14 +68,15 @@ export function toPhrase(tokens: Token[]): Phrase {
 /** Something that the user does for the person stays whole: "scrape her car", เป่าผมให้. */
 function readFavour(run: Token[]): Phrase | undefined {
   const tokens = run.slice(run.findIndex((token) => !hasRole(token, [...EDGE_ROLES, 'self'])));
-  const isFavour = includesRole(run, ['self']) || tokens[0]?.role === 'favourVerb';
-  const hasVerb =
-    hasRole(tokens[0], VERB_ROLES) || hasTopic(tokens[0], ['activity', 'hobby', 'gesture']);
-  if (!hasVerb || !isThai(getText(tokens)))
-    return isFavour ? { tokens, topic: 'favour' } : undefined;
-  const isGesture =
-    isFavour || tokens[0]?.topic === 'gesture' || tokens.some(({ key }) => key === 'ให้');
-  return isGesture ? { tokens: takeUntil(tokens, ['filler']), topic: 'gesture' } : undefined;
+  const [first] = tokens;
+  const isFavour = includesRole(run, ['self']) || first?.role === 'favourVerb';
+  const hasVerb = hasRole(first, VERB_ROLES) || hasTopic(first, ['activity', 'hobby', 'gesture']);
+  if (hasVerb && isThai(getText(tokens))) {
+    const isGesture =
+      isFavour || first?.topic === 'gesture' || tokens.some(({ key }) => key === 'ให้');
+    return isGesture ? { tokens: takeUntil(tokens, ['filler']), topic: 'gesture' } : undefined;
+  }
+  return isFavour || GERUND_FAVOUR.test(getText(tokens)) ? { tokens, topic: 'favour' } : undefined;
 }
 
 /** A short phrase or an unlisted name stays whole. Otherwise its first listed thing comes first. */
@@ -89,8 +88,7 @@ function readRun(run: Token[]): Phrase[] {
   const start = toPhrase(trimPhrase(takeUntil(tokens, ['filler', 'when', 'doubt', 'mood'])));
   // One action cannot fit both halves of "cuddles and a film".
   const half = toPhrase(takeUntil(start.tokens, ['conjunction']));
-  const isFlavour = hasTopic(half.head, ['ingredient', 'food', 'fruit', 'snack', 'sweets']);
-  if (half.head && half.topic !== start.topic && !isFlavour) return [half, { tokens }];
+  if (half.head && half.topic !== start.topic && !isEdible(start.topic)) return [half, { tokens }];
   if (getText(start.tokens).length > MAX_PHRASE_LENGTH) return [thing, { tokens }];
   if (start.topic) return [start, thing, { tokens }];
   const isName = start.tokens.length === tokens.length || includesRole(start.tokens, ['unknown']);

@@ -70,7 +70,7 @@ function stemPlural(word: string): string {
   return word
     .replace(/([^su])s$/, '$1')
     .replace(/(..)ie$/, '$1y')
-    .replace(/(ch|sh|ss|x|..o)e$/, '$1');
+    .replace(/(.ch|.sh|.ss|..x|..o)e$/, '$1');
 }
 
 const normalizeUnit = memoizeByKey((text): string => {

@@ -64,7 +64,7 @@ export const allergens: GroupLists = {
     bread pudding, mille feuille, crepe, blondie, key lime pie, caramel slice, cookie dough
     phirni, parfait, rocky road, ensaymada, porridge, scalloped potatoes, potato bake, Nesquik
     Muller, Maltesers, Kinder Bueno, Hersheys, KitKat, Twix, Snickers, Mars bar, Freddo, Caramilk
-    Tim Tams, Crunchie, Twirl, Wispa, Aero, Lindt`,
+    Tim Tams, Twirl, Wispa, Aero, Lindt`,
   cheese: `
     cheddar, feta, halloumi, mozzarella, burrata, parmesan, gouda, gruyere, comte, manchego
     ricotta, mascarpone, paneer, cheesecake, cheeseburger, pizza, lasagne, carbonara, alfredo
@@ -81,12 +81,12 @@ export const allergens: GroupLists = {
     cake, brownie, pancake, waffle, crepe, eggnog, tamago, tamagoyaki, okonomiyaki, fry up
     full english, muffin, cookie, doughnut, yorkshire pudding, eclair, profiteroles, fried rice
     brioche, eton mess, trifle, caesar salad, coleslaw, nicoise, cobb, breakfast (taco|burrito)
-    kedgeree, bibimbap, nasi goreng, canele, pad thai, pad see ew, a benny, soldiers
-    egg and cress, a McMuffin, tortilla espanola, Spanish tortilla, menemen, chawanmushi, bhurji
-    tortang talong, tapsilog, balut, kaya, bearnaise, tartare sauce, potato salad, zabaglione
-    advocaat, challah, clafoutis, bread and butter pudding, bread pudding, toad in the hole, choux
-    cream puffs, macaroon, nougat, baked alaska, (whisky|pisco) sour, char kway teow, a Dutch baby
-    pikelets, butter tart, bakewell, blondie, key lime pie`,
+    kedgeree, bibimbap, nasi goreng, canele, pad thai, pad see ew, a benny, egg and cress
+    a McMuffin, tortilla espanola, Spanish tortilla, menemen, chawanmushi, bhurji, tortang talong
+    tapsilog, balut, kaya, bearnaise, tartare sauce, potato salad, zabaglione, advocaat, challah
+    clafoutis, bread and butter pudding, bread pudding, toad in the hole, choux, cream puffs
+    macaroon, nougat, baked alaska, (whisky|pisco) sour, char kway teow, a Dutch baby, pikelets
+    butter tart, bakewell, blondie, key lime pie`,
   gluten: `
     pasta, pizza, noodles, biscuit, blondie, churros, waffle, pancake, crepe, crumble, tiramisu
     pretzel, cracker, dumplings, tempura, katsu, tonkatsu, schnitzel, fried chicken, couscous
@@ -113,8 +113,7 @@ export const allergens: GroupLists = {
     pita, bun, sandwich, panini, banh mi, burger, grilled cheese, flatbread, loaf, a bap, a barm
     a bloomer, a stottie, a farl, a blaa, (dinner|bread|morning|cheese|salad|egg and bacon) roll
     Subway, challah, pumpernickel, rewena, pandesal, kulcha, parotta, lavash, bolillo, a bialy
-    a jaffle, a sausage sizzle, soldiers, frybread, toutons, pav bhaji, vada pav, bunny chow
-    a roll`,
+    a jaffle, a sausage sizzle, frybread, toutons, pav bhaji, vada pav, bunny chow, a roll`,
   pastry: `
     croissant, pain au chocolat, danish, eclair, profiteroles, choux, cannoli, baklava, strudel
     pie, tart, quiche, cinnamon roll, sausage roll, pasty, pastel de nata, a bridie, a Scotch pie
@@ -128,7 +127,7 @@ export const allergens: GroupLists = {
     arrabbiata, orecchiette, fusilli, farfalle, manicotti, agnolotti, alla vodka, Hamburger Helper
     spag`,
   noodles: `
-    ramen, udon, soba, chow mein, lo mein, khao soi, laksa, yakisoba, Maggi, Indomie, Shin, ramyun
+    ramen, udon, soba, chow mein, lo mein, khao soi, laksa, yakisoba, Maggi, Indomie, ramyun
     ramyeon, biang biang, tsukemen, chow fun, mami`,
   dumplings: `
     gyoza, wonton, bao, momos, pierogi, dim sum, siomai, siopao, manti, khinkali, varenyky, jiaozi

@@ -88,8 +88,8 @@ export const foodGroups: GroupLists = {
   chocolate: `
     brownie, mocha, Nutella, Oreo, KitKat, Kit Kat, Snickers, Reeses, Maltesers, Ferrero
     Kinder Bueno, Toblerone, Twix, Milo, black forest, lava cake, fudge, smores, rocky road
-    Tim Tams, eclair, a Crunchie, Yorkie, Milk Duds, jaffa cakes, Tunnocks
-    millionaires shortbread, profiteroles, tiramisu, mud cake, mud pie, cacao, Pocky`,
+    Tim Tams, eclair, Milk Duds, jaffa cakes, Tunnocks, millionaires shortbread, profiteroles
+    tiramisu, mud cake, mud pie, cacao, Pocky`,
   spicy: `
     jalapeno, sriracha, wasabi, kimchi, mala, Sichuan, curry, som tam, tom yum, larb
     pad (kra pao|krapow|kra pow|kaprao|kee mao), tteokbokki, buldak, mapo tofu, jerk chicken
@@ -171,9 +171,9 @@ export const foodGroups: GroupLists = {
     humbugs, Werthers, wine gums, Haribo, biltong, chewing gum, (hard|boiled) (candy|sweets)
     Hi Chews, Starburst, Jolly Ranchers, Tootsie Rolls, Milk Duds, Minties, Fantales, Curly Wurly
     Chewits, Skittles, Twizzlers, Swedish Fish, Sour Patch Kids, Percy Pigs, jelly beans
-    pear drops, sherbet lemons, gobstoppers, a stick of rock, gum, bubblegum, honeycomb
-    a Crunchie, flapjack, Anzac biscuits, chikki, chakli, sugarcane, mochi, turkish delight
-    sourdough, bubble tea, rusks, pork chop, bak kwa, chin chin`,
+    pear drops, sherbet lemons, gobstoppers, a stick of rock, gum, bubblegum, honeycomb, flapjack
+    Anzac biscuits, chikki, chakli, sugarcane, mochi, turkish delight, sourdough, bubble tea
+    rusks, pork chop, bak kwa, chin chin`,
   'stone fruit': `
     peach, nectarine, plum, apricot, cherry, damson, greengage, prune, pluots, bellini
     black forest`,

@@ -35,8 +35,8 @@ export const grammar: GrammarLists = {
     wash (the|her), do (the|her), run her, rub, brush, braid, stroke, scratch, hold, carry
     pick her up, drop her, drive her, walk her, meet her, call her, text her, tell her, let her
     leave her, give her space, make her a, read to, cook for, babysit, listen, to listen
-    just listen, sit with, being (|left), to be (|left), having her, getting her, to vent, to rant
-    to talk, talk it, take the kids, take over, help (with|her)
+    just listen, sit with, being (|left), to be (|left), having her, to vent, to rant, to talk
+    talk it, take the kids, take over, help (with|her)
     (picking|dropping|driving|walking|meeting|calling|ringing|texting|telling|letting) her
     (holding|rubbing|brushing|braiding|stroking|scratching|warming|filling|washing|doing) her
     (painting|drying|packing|charging|carrying|playing with) her
@@ -89,8 +89,8 @@ export const grammar: GrammarLists = {
     seared, braised, filled, pocket, wide, square, dotted, unscented, splash of, whipped
     (iced|ice|cold|frozen|blended|chilled)=iced, steeped, skim, oven, pan fried, slow cooked
     thin crust, deep dish, sweet and salty, proper, fat, burnt, silly, country, early morning
-    late night, sunny, baby, folding, electric, wireless, heated, printed, framed, paper, glass
-    decent, spare, second, sheepskin, street, (gluten free|gf|wheat free|flourless)=gluten free
+    sunny, baby, folding, electric, wireless, heated, printed, framed, paper, glass, decent, spare
+    second, sheepskin, street, (gluten free|gf|wheat free|flourless)=gluten free
     (dairy free|lactose free|non dairy|df)=dairy free, (meat free|meatless|mock|Quorn)=meat free
     (sugar free|sugarless|unsweetened|unsweet|no added sugar|zero sugar)=sugar free
     (alcohol free|non alcoholic|non alc|virgin|0.0|zero alcohol)=alcohol free

@@ -10,8 +10,8 @@ export const otherGroups: GroupLists = {
     Bath and Body Works, Lush, air freshener
     (strong smells|strong scents|anything scented|fragranced|perfumed)=perfume, agarbatti
     joss sticks, bakhoor, attar, oud, patchouli, sandalwood, aftershave, Febreze, fabric softener
-    Glasshouse, Ecoya, Sol de Janeiro, Body Shop, Sephora, smellies=perfume
-    (fragrance free|scent free)=perfume, scented=perfume`,
+    Glasshouse, Ecoya, Sol de Janeiro, Body Shop, Sephora, (fragrance free|scent free)=perfume
+    scented=perfume`,
   jewellery: `
     earrings, hoops, studs, necklace, pendant, locket, bracelet, bangle, anklet, ring, brooch`,
   wool: `

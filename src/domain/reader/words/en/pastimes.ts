@@ -123,9 +123,9 @@ export const pastimes: TopicLists = {
     a vintage shop, a vintage store, the garden (centre|center), IKEA, Muji, Daiso, Target, Costco
     Sephora, a cafe, a coffee shop=cafe, the pub, a rooftop, a rooftop bar, a nightclub
     a vineyard, a winery, a brewery, the cinema, a (theme|amusement) park, a water park
-    the funfair, roller coasters, rollercoasters=roller coasters, the ferris wheel, a cable car
-    the arcade, a escape room, a haunted house, a spa, a sauna, a onsen, hot springs, the pool
-    the gym, the temple, church, caves, a photo booth, a observation deck, the pier
+    the funfair, the roller coasters, the rollercoasters=roller coasters, the ferris wheel
+    a cable car, the arcade, a escape room, a haunted house, a spa, a sauna, a onsen, hot springs
+    the pool, the gym, the temple, church, caves, a photo booth, a observation deck, the pier
     a (steam|heritage) railway, a stately home, a castle, a lighthouse, a cathedral, the allotment
     the harbour, the canal, a orchard, a meadow, a nature reserve, a tea room, a tearoom
     a drive in, the stadium, the ice rink, the bowling alley, the lido, a food (court|hall)

@@ -52,7 +52,7 @@ export const treats: TopicLists = {
     a (chocolate bar|chocolate orange|Mars bar|Kinder egg|Flake bar|Milky Way)<chocolate
     Dubai chocolate
     (truffles|Lindt|Lindor|Cadbury|M&Ms|Galaxy|Minstrels|Twirl|Wispa|Aero)<chocolate
-    (Coffee Crisp|Smarties|Caramilk|Cherry Ripe|Freddo|Whittakers|Tonys)<chocolate
+    (Coffee Crisp|Smarties|Caramilk|Cherry Ripe|Freddo|Whittakers)<chocolate
     (Quality Street|Milk Tray|Hersheys|Godiva|Purdys|Haighs)<chocolate, praline, fudge, toffee
     caramel, nougat, brittle, candy, gummy, gummy bears<gummy, jelly (beans|babies)<candy
     marshmallow, turkish delight, biscuit, shortbread, gingerbread, Oreo, a KitKat, a Kit Kat
@@ -68,9 +68,9 @@ export const treats: TopicLists = {
     (speculoos|rusks|Squiggles|Toffee Pops)<biscuit
     (Hi Chews|Starburst|Jolly Ranchers|Tootsie Rolls|Milk Duds|Airheads|Mentos|Minties)<candy
     (Fantales|Jaffas|Pineapple Lumps|Fruit Pastilles|Jelly Tots|Tangfastics|Maoam|Chewits)<candy
-    (pear drops|gobstoppers|Allens|musk sticks)<candy
+    (pear drops|gobstoppers|musk sticks)<candy
     (ganache|Curly Wurly|Revels|Rolos|Double Decker|Bournville|Thorntons|Ghirardelli)<chocolate
-    (Milka|Ritter Sport|Violet Crumble|Butterfinger|Junior Mints|Terrys|champorado)<chocolate
+    (Milka|Ritter Sport|Violet Crumble|Butterfinger|Junior Mints|champorado)<chocolate
     dark chocolate, white chocolate, peanut M&Ms, bourbon (biscuits|creams)<biscuit`,
   iceCream: `
     ice cream, icecream=ice cream
@@ -178,15 +178,14 @@ export const treats: TopicLists = {
     a Drambuie, a schnapps, a grappa, a cognac, a g and t=g&t, a Irish coffee<whisky+coffee+cream
     a bottomless brunch<alcohol
     (tinnies|pilsner|saison|hefeweizen|real ale|home brew|Peroni|Carling|Carlsberg|Tennents)<beer
-    (Smithwicks|Coors|Bud Light|Miller Lite|Michelob|Modelo|Yuengling|Labatt|Kokanee|Keiths)<beer
+    (Smithwicks|Coors|Bud Light|Miller Lite|Michelob|Modelo|Yuengling|Labatt|Kokanee)<beer
     (VB|Tooheys|Speights|Steinlager|Asahi|Tsingtao|San Miguel|Red Horse|Singha)<beer
     a (cold one|stubby|schooner|six pack)<beer
     (chenin|viognier|gewurztraminer|semillon|verdelho|vinho verde|syrah|claret|bordeaux)<wine
     (montepulciano|primitivo|cremant|Moet|Veuve|Whispering Angel|Oyster Bay|tawny port)<wine
     (champers|chardy)<wine, a (glass of port|spritzer)<wine, happy hour, liqueur, Cointreau
-    Disaronno, Amarula, Fireball, Smirnoff, Titos, Bacardi, Captain Morgan, Jack Daniels
-    Crown Royal, Glenfiddich, Laphroaig, Old Monk, Tanduay, Hendricks, Gordons, Tanqueray, Bulmers
-    Magners, Strongbow, Kopparberg, Rekorderlig, High Noon, Twisted Tea, palm wine, toddy, arak
-    raki, pisco, absinthe, a Long Island, a dram, frose<wine, Stella Artois<beer
-    a Jack and Coke<whisky+cola`,
+    Disaronno, Amarula, Fireball, Smirnoff, Bacardi, Captain Morgan, Jack Daniels, Crown Royal
+    Glenfiddich, Laphroaig, Old Monk, Tanduay, Hendricks, Tanqueray, Bulmers, Magners, Strongbow
+    Kopparberg, Rekorderlig, High Noon, Twisted Tea, palm wine, toddy, arak, raki, pisco, absinthe
+    a Long Island, a dram, frose<wine, Stella Artois<beer, a Jack and Coke<whisky+cola`,
 };
