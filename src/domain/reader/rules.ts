@@ -101,11 +101,13 @@ const statesWarning = ({ tokens, phrase }: RuleInput): boolean =>
   hasFewUnknownWords(tokens) &&
   phrase?.topic !== 'goods';
 
-const statesLiking = (input: RuleInput): boolean =>
-  includesRole(input.tokens, LIKING_ROLES) &&
-  (input.phrase?.topic !== undefined || /^[A-Z]/.test(getText(input.phrase?.tokens ?? []))) &&
-  hasFewUnknownWords(input.tokens) &&
-  isUnopposed(input);
+/** An unlisted subject must be a name with no other thing beside it: "loves Phoebe Bridgers". */
+function statesLiking(input: RuleInput): boolean {
+  const { tokens, phrase } = input;
+  const isName = /^[A-Z]/.test(getText(phrase?.tokens ?? [])) && !includesRole(tokens, ['thing']);
+  if (!phrase?.topic && !isName) return false;
+  return includesRole(tokens, LIKING_ROLES) && hasFewUnknownWords(tokens) && isUnopposed(input);
+}
 
 /** With no cue, the note may only name and describe. A time or a remark can mean anything. */
 function isListedThing(input: RuleInput): boolean {

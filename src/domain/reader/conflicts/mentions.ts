@@ -57,7 +57,7 @@ function isInvolved(token: Token, { text, topic, kind }: Subject, isFoodNote: bo
   if (isEdible(token.topic) || hasTag(token, 'taste')) {
     // A sweet sauce does not make a dessert of a dish.
     if (kind === 'dish' && getConcept(token) === 'sugar') return topic === 'food' && isInSubject;
-    return isFoodNote || kind === 'place' || (token.topic === 'alcohol' && !isWork(topic));
+    return isFoodNote || (token.topic === 'alcohol' && !isWork(topic));
   }
   if (!token.topic) return token.role !== 'thing' || !isEdible(topic);
   return TOPIC_KINDS[token.topic] === kind || (!isEdible(topic) && !isWork(topic));

@@ -64,12 +64,14 @@ export const isHealthNote = memoizeByRecord((note: ReadableNote, personName): bo
 });
 
 /** The clauses that name what to avoid. */
-function selectClauses(parsed: ParsedNote, isHealth: boolean): Token[][] {
+function selectClauses(parsed: ParsedNote, isHealth: boolean, isFood: boolean): Token[][] {
   const { title, value, tokens, question } = parsed;
-  const [inTitle, inValue] = [groupByStance(title), groupByStance(value)];
+  // In a note about food, a place is only where it happened.
+  const words = isFood ? value.filter((token) => !hasTopic(token, ['place', 'trip'])) : value;
+  const [inTitle, inValue] = [groupByStance(title), groupByStance(words)];
   // Under a title that says what the note is about, a story adds nothing.
   const isNamed = title.some(isTermWord) || includesRole(tokens, ['condition']);
-  const needsStory = !isNamed && (isHealth || isHeading(title) || question !== null);
+  const needsStory = !isNamed && (isHealth || isFood || isHeading(title) || question !== null);
   const details = needsStory ? [...inValue.lists, ...inValue.narrates] : inValue.lists;
   const clauses = [
     ...[inTitle.forbids, inTitle.lists, inTitle.narrates].flat(),
@@ -108,7 +110,7 @@ export const getWarning = memoizeByRecord((note: ReadableNote, personName): Warn
 
   const variety = isHealth ? undefined : findTitleVariety(parsed);
   if (variety) return { terms: [variety], exemptions: [], textKey: '', isTentative };
-  const avoided = selectClauses(parsed, isHealth);
+  const avoided = selectClauses(parsed, isHealth, note.category === 'food');
   const isBroad = isHealth || isTentative || note.category === 'fears';
   const terms = [
     ...avoided.flatMap(isBroad ? findBroadTerms : findNarrowTerms),

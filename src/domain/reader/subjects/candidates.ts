@@ -12,7 +12,7 @@ import { findPhrases, type Phrase } from './phrases';
 
 const MAX_LEAD_IN_WORD_COUNT = 3;
 /** Bands and brands borrow these words: Blue Rodeo, Spotted Cow. */
-const BORROWED_TOPICS: Topic[] = ['event', 'animal', 'sight', 'gift', 'goods', 'phobia'];
+const BORROWED_TOPICS: Topic[] = ['event', 'animal', 'sight', 'gift', 'goods', 'phobia', 'food'];
 
 /** An answer takes the topic that its heading announces, unless it has a more exact one. */
 function applyTopic(phrase: Phrase, announced: Topic): Phrase {

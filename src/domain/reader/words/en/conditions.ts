@@ -66,7 +66,7 @@ export const conditions: ConditionLists = {
   pescatarian: `pescatarian, pescetarian`,
   vegetarian: `
     vegetarian, is veggie, went veggie, gone veggie, pure veg, is veg, turned veggie, turned veg
-    meat free now`,
+    meat free now, amrit, amritdhari`,
   vegan: `vegan, plant based`,
   'alpha gal': `alpha gal`,
   keto: `keto, low carb`,
@@ -114,10 +114,10 @@ export const conditions: ConditionLists = {
   epilepsy: `epilepsy, epileptic, seizure, photosensitive`,
   osteoporosis: `
     osteoporosis, osteopenia, bone density, brittle bones, dexa, fall risk, falls risk
-    take a fall, unsteady, had a fall, another fall, balance is (bad|gone|poor)`,
+    take a fall, unsteady, had a fall, another fall, balance is (bad|gone|poor), parkinsons`,
   haemochromatosis: `haemochromatosis, hemochromatosis, ferritin`,
   'sensitive teeth': `sensitive teeth, tooth enamel`,
-  raynauds: `raynauds, chilblains`,
+  raynauds: `raynauds, chilblains, sickle cell`,
   histamine: `histamine, mcas`,
   immobile: `
     crutches, moon boot, stress fracture, broken (ankle|foot|leg), non weight bearing

@@ -22,7 +22,8 @@ export const cues: CueLists = {
     patch test, biopsy, mri, x ray, stitches, interferes, interacts, clashes with
     (feel|feeling|being|been) sick, on the loo, breaks out, eyes stream, streaming, toxic
     poisonous, relapse, flashbacks, ptsd, panic attack, low blood (pressure|sugar)
-    broke (her|his), rolled (it|her|his), twisted (it|her|his), ruptured`,
+    broke (her|his), rolled (it|her|his), twisted (it|her|his), ruptured
+    (set|sets) (her|him|it) off, crisis, tremor, bleeds, endoscopy, infection`,
   medical: `
     doctor, doc, dr, gp, physio, physical therapist, dietitian, dietician, nutritionist
     specialist, consultant, cardiologist, cardio, dermatologist, derm, neurologist, gastro
@@ -45,11 +46,11 @@ export const cues: CueLists = {
     (gave|given|giving) (|it |them )up, stopped, no more, no longer, anymore, never again
     watch (out|for)
     (dont|do not|never) (buy|get|give|bring|order|mention|suggest|book|take|offer)
-    (dont|do not|never) (show|send|serve|cook|play|ever|even), on a diet, boycott, also cannot
-    no no, (has|have) to (skip|stop|avoid|give up|stay off)
+    (dont|do not|never) (show|send|serve|cook|play|ever), on a diet, boycott, also cannot, no no
+    (has|have) to (skip|stop|avoid|give up|stay off)
     (told|meant|supposed) to (stop|avoid|cut|stay off), (months|years|yrs|days|weeks) (dry|clean)
     off (it|them), ease off, (shes|hes|gone|went|sworn) off, (must|has to|have to) go, are off
-    mustnt, stay (|well )clear`,
+    mustnt, stay (|well )clear, for good, for life, not to be`,
   dislike: `
     hate, hated, hating, dislike, detest, loathe, despise, refuses
     least (fav|fave|favourite|favorite), pet (peeve|hate), ick, no go, hard (no|pass)
@@ -77,10 +78,10 @@ export const cues: CueLists = {
     does not, do not, didnt, cant, cannot, couldnt, wont, wouldnt, isnt, arent, wasnt, hasnt
     havent, hardly, barely, rarely, nothing, not too, skip, skip the, without the, no added`,
   allowance: `
-    fine, ok, okay, alright, grand, safe, allowed, no problem, can have, can do, can drink
-    can manage, can still eat, can still have, can still do, can still drink, can still manage
-    not allergic, instead, switched to, swapped to, sticks to, is grand, no bother, no issue
-    doesnt bother, sweet as`,
+    fine, ok, okay, alright, safe, allowed, no problem, can have, can do, can drink, can manage
+    can still eat, can still have, can still do, can still drink, can still manage, not allergic
+    instead, switched to, swapped to, sticks to, is grand, no bother, no issue, doesnt bother
+    sweet as`,
   doubt: `
     used to, use to, was, were, had, did, loved, liked, once, ago, since, until, till, til
     last (time|year), old (fav|fave|favourite|favorite), thought, turns out, supposedly, claims
@@ -90,10 +91,10 @@ export const cues: CueLists = {
     cries, cried, crying, tears, sick, ill, hospital, sore, ache, cramps, period, hangover
     hungover, drunk, regret, mistake, wrong, disaster, incident, accident, problem, issue, trouble
     careful, warning, danger, risk, gives (her|him), gave (her|him), (makes|made|make) (her|him)
-    sets (her|it) off, finds, thinks, left, broke, broken, lost, ruined, medicine, prescription
-    vitamins, appointment, appt, meeting, bill, rent, password, due, name, named, snores, bites
-    complains, moans, limit, only if, maybe, might, check, ?, 🙄, 🙃, 😬, 💀, 😭, 😢, 😱, ⚠, 🤧, 💔, lips
-    tongue, mouth, skin, face, nose, severe, trace, off, away, stop, done, gone, bin, toilet, loo
+    finds, thinks, left, broke, broken, lost, ruined, medicine, prescription, vitamins
+    appointment, appt, meeting, bill, rent, password, due, name, named, snores, bites, complains
+    moans, limit, only if, maybe, might, check, ?, 🙄, 🙃, 😬, 💀, 😭, 😢, 😱, ⚠, 🤧, 💔, lips, tongue
+    mouth, skin, face, nose, severe, trace, off, away, stop, done, gone, bin, toilet, loo
     bathroom, calories, weight, fasting, lent, kill, hell, ugh, within, dont go near enough
     calls (it|them), is off, any more, diet
     my (mum|mom|mam|mother|dad|father|sister|brother|friend|family|parents|kids|dog|cat), mine
@@ -108,7 +109,7 @@ export const cues: CueLists = {
     (need to|to|must|will|should) (ask|check|find out), ask (her|him|again), find out, whatever
     anything really, eats (anything|everything), depends, varies, changes, nothing (yet|really)
     not allergic to anything, 🤷, nowhere, shrugged, beats me, all of them, wish i knew, nope, nah
-    no known, nothing that`,
+    no known`,
   mood: `
     sad, upset, stress, stressed, stressful, angry, grumpy, cranky, moody, sulking, hangry
     anxious, nervous, worried, overwhelmed, lonely, homesick, tired, exhausted, knackered
@@ -143,7 +144,7 @@ export const cues: CueLists = {
     (wont|refuses to) share, (wouldnt|never|wont) (turn|turns) (it|one|them) down
     (cant|cannot|never|wont) (walk|go|pass) (past|by), finishes the bag, so (good|pretty)
     top tier, her (happy|idea of), geeks out over, any excuse, cant have enough
-    never seen her (so happy|happier), die hard, (itching|dying) to, asks for it
+    never seen her (so happy|happier), die hard, (itching|dying) to
     (cant|cannot) go a (day|week) without, little dance, like a kid, could do it all day
     knows by heart, steals mine, (goes|went) (feral|mental|gaga|weak) for, still talks about
     helps`,

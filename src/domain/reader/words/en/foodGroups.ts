@@ -73,7 +73,8 @@ export const foodGroups: GroupLists = {
   coffee: `
     espresso, americano, latte, cappuccino, macchiato, mocha, cortado, piccolo, cold brew
     pour over, frappuccino, affogato, tiramisu, Starbucks, frappe, Kahlua`,
-  tea: `hojicha, oolong, earl grey, chai, darjeeling, assam, London fog, Arnold Palmer`,
+  tea: `
+    hojicha, oolong, earl grey, chai, darjeeling, assam, London fog, Arnold Palmer, doodh patti`,
   'green tea': `green milk tea, sencha`,
   soda: `cola, Sprite, Fanta, energy drink, tonic, ginger (beer|ale)`,
   sugar: `
@@ -99,14 +100,15 @@ export const foodGroups: GroupLists = {
     gochugaru, Tajin, birds eye, Carolina reaper, naga, piri piri, diavola, chilli crisp
     Lao Gan Ma, Hunan, Chettinad, Andhra, Kolhapuri, misal, mirchi, thecha, laal maas, achar
     Bicol express, asun, shito, yaji, ayam penyet, jjamppong, sundubu, dakgalbi, birria, nam tok
-    chilaquiles, horseradish, peppery=spicy`,
+    chilaquiles, horseradish, peppery=spicy, gol gappay`,
   fried: `
     fries, chips, crisps, tempura, katsu, tonkatsu, karaage, nuggets, wings, schnitzel, doughnut
     churros, spring rolls, samosa, onion rings, KFC, calamari, scampi, poutine, fritters
     hash browns, arancini, jalebi, latkes, turon, a Zinger, a blooming onion, corn dog, empanada
     croquettes, mozzarella sticks, scotch egg, prawn toast, prawn crackers, puri, poori, bhatura
     bhaji, chakli, farsan, sev, chivda, youtiao, akara, tostones, korokke, bagnet, crispy pata
-    pork rinds, tenders, goujons, wedges, Pringles, (the|hot|deep) (oil|fryer), vetkoek, amagwinya`,
+    pork rinds, tenders, goujons, wedges, Pringles, (the|hot|deep) (oil|fryer), vetkoek, amagwinya
+    sopaipillas`,
   fermented: `kimchi, sauerkraut, pickle, natto, kombucha`,
   berry: `
     strawberry, raspberry, blueberry, blackberry, cranberry, blackcurrant, gooseberry, boysenberry
@@ -140,7 +142,7 @@ export const foodGroups: GroupLists = {
     steak, ribeye, ribs, brisket, fast food, pastry, lard, crackling, mookata, lechon
     biscuits and gravy, fried chicken, char kway teow, ghee, coconut milk, dripping, suet, mayo
     korma, lamb chops, prime rib, wagyu, duck, biryani, halwa, milkshake, a hog roast, kebab
-    (the|its) fat, marbled, fat cap`,
+    (the|its) fat, marbled, fat cap, manteca`,
   salt: `
     crisps, fries, chips, pretzel, cured meat, bacon, sausage, jerky, olive, instant noodles
     ramen, soy sauce, fish sauce, anchovy, fast food, gammon, Marmite, Vegemite, Pringles, Doritos
@@ -155,7 +157,7 @@ export const foodGroups: GroupLists = {
   sour: `
     citrus, tomato, vinegar, pineapple, pickle, tamarind, pani puri, Sour Patch Kids, kombucha
     ceviche, sinigang, tom yum, som tam, sauerkraut, kimchi, vinaigrette, Warheads, Tangfastics
-    kiwi, passionfruit, rhubarb`,
+    kiwi, passionfruit, rhubarb, khatta`,
   'soft cheese': `
     brie, camembert, blue cheese, cheese board, chevre, Brillat Savarin, queso fresco, Saint Agur
     Stinking Bishop, vacherin`,
@@ -166,7 +168,7 @@ export const foodGroups: GroupLists = {
     lunch meat, Parma ham, serrano, corned beef, smoked meat, nduja, antipasto
     (nitrates|nitrites)=cured meat, polony`,
   'hard food': `
-    nut, toffee, jerky, crackling, pork rinds, steak, caramel, gummy, corn, ribs, apple
+    nut, toffee, jerky, crackling, pork rinds, steak, gummy, corn, ribs, apple
     (crunchy|chewy|crusty)=hard food, crisps, pretzel, bagel, baguette, murukku, licorice, taffy
     humbugs, Werthers, wine gums, Haribo, biltong, chewing gum, (hard|boiled) (candy|sweets)
     Hi Chews, Starburst, Jolly Ranchers, Tootsie Rolls, Milk Duds, Minties, Fantales, Curly Wurly

@@ -27,7 +27,9 @@ export const otherGroups: GroupLists = {
   dog: `
     corgi, shiba, dachshund, labrador, pug, poodle, husky, beagle, samoyed, greyhound, kennels
     Crufts`,
-  bird: `owl, parrot, pigeon, birdwatching`,
+  bird: `
+    owl, parrot, pigeon, birdwatching, hen, chooks, chickens, ducks, budgie, cockatiel, aviary
+    falconry`,
   insect: `butterfly, moth, bee, wasp, cockroach`,
   heights: `
     high places=heights, rooftop, ferris wheel, cable car, roller coasters, hot air balloon
@@ -52,13 +54,15 @@ export const otherGroups: GroupLists = {
     concert, festival, night market, nightclub, clubbing, party, stadium, Christmas market, rave
     parade, mosh pit, state fair, (packed|busy) places=crowds, rammed, heaving, Glastonbury
     Coachella, carnival, Mardi Gras, Stampede, Black Friday, Boxing Day sales, standing tickets
-    sold out`,
+    sold out, packed out, sports bar`,
   noise: `
     fireworks, concert, nightclub, rave, clubbing, live (music|bands), festival, drums
     (loud music|loud places)=noise, (anywhere|anything|somewhere|too|nothing|nowhere) loud=noise
     mosh pit, stadium, loud, amplified=noise
     (bass bins|subwoofer|sound system|full blast|full volume|front row|by the speakers)
-    at the barrier, moshing, dj, karaoke, shooting range, Supercars, Grand Prix, drumming, IMAX`,
+    at the barrier, moshing, dj, karaoke, shooting range, Supercars, Grand Prix, drumming, IMAX
+    hollering, sports bar, deafening, blaring, cranked
+    (noisy|loud) (restaurants|bars|pubs|rooms)=noise`,
   darkness: `caves, haunted house`,
   beach: `snorkelling, scuba, surfing, cruise`,
   horror: `haunted house, zombie, Halloween, Conjuring, Stephen King`,
@@ -104,11 +108,13 @@ export const otherGroups: GroupLists = {
     EuroMillions, slot machines, fruit machines, raffle, lottery, bet`,
   sun: `
     sunbathing, beach, sunbed, (uv|direct sun|midday sun|sunburn|sunlight)=sun, sunbaking
-    sun lounger, laying out, lying out, poolside, solarium, by the pool`,
+    sun lounger, laying out, lying out, poolside, solarium, by the pool, midday, lay out
+    outdoor pool`,
   smoke: `
     bonfire, campfire, incense, cigarette, woodsmoke=smoke, (wood|log|open|peat|turf|coal) fire
     (wood|log) (burner|stove), fireplace, chiminea, brazier, smoker, charcoal, agarbatti
-    joss sticks, bakhoor, palo santo, smudging, sparklers`,
+    joss sticks, bakhoor, palo santo, smudging, sparklers, burn pile, embers, firepit, by the fire
+    kindling`,
   swimming: `
     pool, lido, diving, water park, dip, ocean pool, bodyboarding, boogie boarding, swimming hole`,
   'long walk': `
@@ -124,7 +130,7 @@ export const otherGroups: GroupLists = {
     violin, woodworking, needlework, whittling, calligraphy, macrame, weaving, kneading, fiddle
     cello, banjo, beading, darning`,
   'eye makeup': `mascara, eyeliner, eyeshadow, lashes, eye makeup`,
-  singing: `karaoke, choir`,
+  singing: `karaoke, choir, noraebang, sings, sing=singing`,
   'flashing lights': `
     (strobe|strobe lights|lasers|laser show|light show)=flashing lights, nightclub, clubbing, rave
     edm, concert, arcade, disco, laser tag, fireworks, dj, flashing lights`,
@@ -137,7 +143,9 @@ export const otherGroups: GroupLists = {
   nickel: `(costume|cheap) jewellery, earrings, hoops`,
   dust: `
     plushie, thrifting, attic, flea market, (secondhand|second hand|used|old) books, antiquing`,
-  fire: `candle, bonfire, campfire, fireworks, fire, (flames|open flame)=fire`,
+  fire: `
+    candle, bonfire, campfire, fireworks, fire, (flames|open flame)=fire, Yankee Candle, burn pile
+    tealights, diyas, incense`,
   horse: `races, rodeo, stables, mare, gelding, foal, polo`,
   red: `
     merlot, malbec, pinot noir, rioja, shiraz, cabernet, chianti, beaujolais, zinfandel
@@ -154,7 +162,7 @@ export const otherGroups: GroupLists = {
     (fall off|fall from|fall over|slippery)=fall risk, scrambling`,
   zoo: `aquarium, SeaWorld, circus`,
   grass: `picnic, grass, hay, lawn, mowing, meadow`,
-  feathers: `down (pillow|duvet|jacket)`,
+  feathers: `down (pillow|duvet|jacket), bird`,
   bee: `beekeeping, apiary, beehive`,
   'back strain': `
     gardening, camping, rowing, kayaking, canoeing, foraging, chopping wood, moving furniture
@@ -164,7 +172,7 @@ export const otherGroups: GroupLists = {
   'cold exposure': `
     (the cold|cold water|getting cold|freezing)=cold exposure, (sea|wild|open water) swimming
     (sea|cold water) (swim|dip), cold plunge, ice bath, polar dip, skiing, snowboarding
-    ice skating, ice rink, ice fishing, sledging, snowshoeing, snow`,
+    ice skating, ice rink, ice fishing, sledging, snowshoeing, snow, unheated`,
   'hair dye': `(hair dye|ppd|hair colour|hair color)=hair dye, balayage, henna`,
   manicure: `(acrylates|gel polish|hema)=manicure, nails done, nail salon, biab`,
   'sea swimming': `
@@ -188,4 +196,13 @@ export const otherGroups: GroupLists = {
   diving: `scuba, freediving`,
   'late nights': `
     (late nights|staying up|lack of sleep|all nighter)=late nights, clubbing, nightclub, rave`,
+  shouting: `
+    (shouting|shout|yelling|yells|screaming|screams|hollering|heckle|heckling|hoarse)=shouting
+    chanting`,
+  'open air': `
+    (open air|smog|air pollution|bad air|air quality)=open air, walk, hike, running, cycling
+    picnic`,
+  blades: `
+    (blades|saws|power tools|sharp tools)=blades, carving, whittling, woodworking, chainsaw, lathe`,
+  'bare feet': `(barefoot|bare feet|bare foot)=bare feet`,
 };

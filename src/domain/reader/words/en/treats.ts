@@ -3,73 +3,71 @@ import type { TopicLists } from '../lists';
 export const treats: TopicLists = {
   treat: `
     cake, chocolate cake, cheesecake, shortcake, carrot cake, red velvet, black forest, sponge
-    gateau, lemon drizzle, lava cake, (devils food|sachertorte)<chocolate cake, flapjack, macaroon
-    meringue, pavlova, eton mess, tiramisu, panna cotta, creme brulee, flan, custard, mousse
-    souffle, trifle, crumble, cobbler, pie, banoffee, a tart, a egg tart, a croissant
-    a pain au chocolat, a danish, a eclair, profiteroles, choux, cream puffs, cannoli, canele
-    madeleine, baklava, strudel, a cinnamon (roll|bun), a bun, a scone, a muffin, a doughnut
-    a donut=doughnut, churros, french toast, banana bread, sticky toffee pudding
-    (rice|bread|chocolate) pudding, mochi, dorayaki, taiyaki, mango sticky rice, gulab jamun
-    mooncake, (choc|chocolate) chip<chocolate, halva, candy floss
-    (cotton candy|maple taffy)<candy, jelly, lollipop, smores, rocky road, Nutella, a acai bowl
-    (Krispy Kreme|beignet|Timbits|funnel cake|loukoumades|paczki)<doughnut, cookie dough
-    (mille feuille|knafeh|tarte tatin|galette|kunafa|rugelach|kouign amann|palmier)<pastry
-    (turnover|bear claw|cronut|sfogliatelle)<pastry
+    gateau, lemon drizzle, lava cake, devils food<chocolate cake, flapjack, macaroon, meringue
+    pavlova, eton mess, tiramisu, panna cotta, creme brulee, flan, custard, mousse, souffle
+    trifle, crumble, cobbler, pie, banoffee, a tart, a egg tart, a croissant, a pain au chocolat
+    a danish, a eclair, profiteroles, choux, cream puffs, cannoli, canele, madeleine, baklava
+    strudel, a cinnamon (roll|bun), a bun, a scone, a muffin, a doughnut, a donut=doughnut
+    churros, french toast, banana bread, sticky toffee pudding, (rice|bread|chocolate) pudding
+    mochi, dorayaki, taiyaki, mango sticky rice, gulab jamun, mooncake
+    (choc|chocolate) chip<chocolate, halva, candy floss, (cotton candy|maple taffy)<candy, jelly
+    lollipop, smores, rocky road, Nutella, a acai bowl
+    (Krispy Kreme|beignet|Timbits|funnel cake)<doughnut, cookie dough
+    (mille feuille|knafeh|tarte tatin|galette|kunafa|rugelach)<pastry
+    (turnover|bear claw|cronut)<pastry
     (babka|panettone|fairy bread|conchas|pan dulce|ensaymada)<bread, mince pies<pastry
     (falooda|rasmalai|dulce de leche|barfi|kheer|rasgulla|payasam|Mysore pak|peda)<dairy
-    (soan papdi|shrikhand|gajar halwa|kesari|rabri|sandesh|mishti doi|modak|polvoron)<dairy
-    jalebi, ladoo, kaju katli<cashew, snickerdoodle<cookie, spotted dick
-    a pain (au|aux) raisin<pastry
-    (battenberg|castella|welsh cakes|parkin|malt loaf|barmbrack|tea brack|bara brith)<cake
-    (angel food cake|bibingka|pouding chomeur|malva pudding)<cake, (posset|cranachan)<cream
-    roly poly, (knickerbocker glory|baked alaska)<ice cream
+    (soan papdi|gajar halwa|modak|polvoron)<dairy, jalebi, ladoo, kaju katli<cashew
+    snickerdoodle<cookie, spotted dick, a pain (au|aux) raisin<pastry
+    (battenberg|castella|welsh cakes|parkin|malt loaf|barmbrack)<cake
+    (angel food cake|bibingka)<cake, (posset|cranachan)<cream, roly poly
+    (knickerbocker glory|baked alaska)<ice cream
     (cendol|lod chong|bua loy|khanom krok|chendol|ondeh ondeh)<coconut, hotteok, daifuku<mochi
     honeycomb, teacake<bun, a cupcake, a brownie, a blondie, a cookie, a macaron, a waffle
     a pancake, a crepe, a pastry, a Nanaimo bar<chocolate, a (beaver tail|cruller)<doughnut
     a fritter, a date square, a (caramel slice|eccles cake)<pastry
-    (Anzac biscuits|fifteens|alfajores)<biscuit, a (hot cross bun|pineapple bun)<bun
+    (Anzac biscuits|alfajores)<biscuit, a (hot cross bun|pineapple bun)<bun
     a (iced|chelsea|sticky|cardamom) bun<bun, a bakewell
     a (Victoria sponge|swiss roll|whoopie pie|fondant fancy|fairy cake|tray bake|traybake)<cake
     a (bundt cake|pound cake|sheet cake|king cake|hummingbird cake)<cake
     millionaires shortbread<shortbread, bread and butter pudding
     (key lime|pumpkin|pecan|apple|lemon meringue) pie, banana pudding, tres leches, biscotti
     a financier, taho<soy, leche flan<flan, turon<banana, kueh, ice kacang, tang yuan, halwa
-    mithai, a (portuguese tart|neenish tart)<tart, (Christmas|figgy) pudding<cake
-    (jam roly poly|basbousa|maamoul)<gluten, a (jelly slice|hedgehog slice|melting moment)<biscuit
-    sugar pie<pie, buckeyes<peanut+chocolate, (sopapillas|koeksisters|puff puff)<fried
-    brigadeiro<chocolate, stollen<marzipan+bread, (puto|suman|biko|kutsinta)<rice
-    buko pie<coconut+pie, a butter tart<tart+butter, a (vanilla|custard) slice<pastry+custard
-    a pav=pavlova, Cinnabon<cinnamon roll, a lemon (bar|slice)<cake+lemon
-    a lamington<cake+coconut+chocolate, a pastel de nata
+    mithai, a portuguese tart<tart, (Christmas|figgy) pudding<cake, jam roly poly<gluten
+    a (jelly slice|hedgehog slice|melting moment)<biscuit, sugar pie<pie
+    buckeyes<peanut+chocolate, (sopapillas|koeksisters|puff puff)<fried, brigadeiro<chocolate
+    stollen<marzipan+bread, puto<rice, buko pie<coconut+pie, a butter tart<tart+butter
+    a (vanilla|custard) slice<pastry+custard, a pav=pavlova, Cinnabon<cinnamon roll
+    a lemon (bar|slice)<cake+lemon, a lamington<cake+coconut+chocolate, a pastel de nata
     (Colin the Caterpillar|Mr Kipling|Little Debbie|Arctic roll|Jos Louis|clootie dumpling)<cake
     a (Twinkie|roulade|yule log|torte|friand)<cake, puran poli, gujiya, malpua, phirni, sheera
-    basundi, ube halaya, maja blanca, sans rival, pulut hitam, ambrosia, Jello, Angel Delight
-    ginger crunch, lolly cake, a parfait, Christmas cake, mud cake, summer pudding
-    pasteis de nata=pastel de nata, death by chocolate<chocolate cake, (laddu|laddoo)=ladoo
-    burfi=barfi, kuih=kueh, cheese cake=cheesecake, fruit cocktail<fruit`,
+    basundi, ube halaya, Jello, Angel Delight, ginger crunch, lolly cake, a parfait
+    Christmas cake, mud cake, summer pudding, pasteis de nata=pastel de nata
+    death by chocolate<chocolate cake, (laddu|laddoo)=ladoo, burfi=barfi, kuih=kueh
+    cheese cake=cheesecake, fruit cocktail<fruit`,
   sweets: `
     chocolate, (choc|choco|choccy|chocolat|choclate)=chocolate, milk chocolate
     a (chocolate bar|chocolate orange|Mars bar|Kinder egg|Flake bar|Milky Way)<chocolate
     Dubai chocolate
     (truffles|Lindt|Lindor|Cadbury|M&Ms|Galaxy|Minstrels|Twirl|Wispa|Aero)<chocolate
     (Coffee Crisp|Smarties|Caramilk|Cherry Ripe|Freddo|Whittakers)<chocolate
-    (Quality Street|Milk Tray|Hersheys|Godiva|Purdys|Haighs)<chocolate, praline, fudge, toffee
-    caramel, nougat, brittle, candy, gummy, gummy bears<gummy, jelly (beans|babies)<candy
-    marshmallow, turkish delight, biscuit, shortbread, gingerbread, Oreo, a KitKat, a Kit Kat
-    Snickers, Reeses, Maltesers, Ferrero, Ferrero Rocher<Ferrero, a Kinder Bueno, Haribo, Pocky
-    Biscoff, a Toblerone, a Twix, Skittles, Tim Tams
+    (Quality Street|Milk Tray|Hersheys|Godiva)<chocolate, praline, fudge, toffee, caramel, nougat
+    brittle, candy, gummy, gummy bears<gummy, jelly (beans|babies)<candy, marshmallow
+    turkish delight, biscuit, shortbread, gingerbread, Oreo, a KitKat, a Kit Kat, Snickers, Reeses
+    Maltesers, Ferrero, Ferrero Rocher<Ferrero, a Kinder Bueno, Haribo, Pocky, Biscoff
+    a Toblerone, a Twix, Skittles, Tim Tams
     (Sour Patch Kids|Percy Pigs|Twizzlers|Swedish Fish|Werthers|wine gums|humbugs)<candy
     (allsorts|sherbet lemons|taffy|bonbons)<candy, pick (n|and) mix<candy
     (mini|creme) eggs<chocolate, (jaffa cakes|Hobnobs|digestives|custard creams|Tunnocks)<biscuit
     peanut butter cups<Reeses, stroopwafel, Dairy Milk<milk chocolate, a Bounty<chocolate+coconut
     (ginger nuts|gingernuts)<biscuit+ginger+hard food, After Eights<chocolate+mint
-    (Rich Tea|Jammie Dodgers|Wagon Wheels|Mikado|Iced VoVo|Monte Carlos|Scotch Fingers)<biscuit
-    (Arnotts|Thin Mints|Chips Ahoy|Milanos|Fig Newtons|fig rolls|Parle G|graham crackers)<biscuit
-    (speculoos|rusks|Squiggles|Toffee Pops)<biscuit
+    (Rich Tea|Jammie Dodgers|Wagon Wheels|Iced VoVo|Scotch Fingers)<biscuit
+    (Arnotts|Thin Mints|Chips Ahoy|Fig Newtons|fig rolls|graham crackers)<biscuit
+    (speculoos|rusks|Toffee Pops)<biscuit
     (Hi Chews|Starburst|Jolly Ranchers|Tootsie Rolls|Milk Duds|Airheads|Mentos|Minties)<candy
-    (Fantales|Jaffas|Pineapple Lumps|Fruit Pastilles|Jelly Tots|Tangfastics|Maoam|Chewits)<candy
-    (pear drops|gobstoppers|musk sticks)<candy
-    (ganache|Curly Wurly|Revels|Rolos|Double Decker|Bournville|Thorntons|Ghirardelli)<chocolate
+    (Fantales|Pineapple Lumps|Fruit Pastilles|Jelly Tots|Tangfastics|Chewits)<candy
+    (pear drops|gobstoppers)<candy
+    (ganache|Curly Wurly|Revels|Rolos|Bournville|Thorntons|Ghirardelli)<chocolate
     (Milka|Ritter Sport|Violet Crumble|Butterfinger|Junior Mints|champorado)<chocolate
     dark chocolate, white chocolate, peanut M&Ms, bourbon (biscuits|creams)<biscuit`,
   iceCream: `
@@ -142,10 +140,10 @@ export const treats: TopicLists = {
     a almond (latte|flat white|cappuccino)<coffee+almond
     a (Diet Coke|Coke Zero|Pepsi Max)<cola+sugar free
     (yerba mate|Nespresso|Nescafe|cafecito)<caffeine
-    (Lilt|Tizer|L&P|Passiona|Schweppes|Canada Dry|Vernors|Jarritos|Thums Up|Limca)<soda
-    (Baja Blast|Fresca|Big Red|Cheerwine|Appletiser|sarsaparilla|dandelion and burdock)<soda
-    fizzy pop<soda, (Aeropress|French press|kaapi|ca phe|cafe con leche|barako|Moccona)<coffee
-    a (ristretto|lungo|breve)<coffee, cream soda<soda`,
+    (L&P|Schweppes|Canada Dry|Jarritos|Thums Up)<soda
+    (Baja Blast|Fresca|Appletiser|sarsaparilla|dandelion and burdock)<soda, fizzy pop<soda
+    (Aeropress|French press|kaapi|ca phe|cafe con leche)<coffee, a (ristretto|breve)<coffee
+    cream soda<soda`,
   hotDrink: `
     tea, coffee, (cofee|coffe)=coffee, green tea, hojicha, oolong, earl grey
     (english breakfast|lady grey|lapsang|Yorkshire Tea|PG Tips|Barrys|Tetley|Twinings)<tea
@@ -166,26 +164,24 @@ export const treats: TopicLists = {
     a pina colada, a cosmopolitan, a bloody mary, a highball
     a (whisky|whiskey|amaretto|pisco) sour, a moscow mule, a paloma
     a dark (and|n) stormy<cocktail, Pimms, mulled wine
-    a (mai tai|caipirinha|old fashioned|gimlet|sidecar|french 75|kir royale)<cocktail
-    a (white russian|sazerac|mint julep|ranch water|michelada)<cocktail, guiness=Guinness, Jager
-    a shandy, a hard seltzer, White Claw, Hennessy, advocaat, ouzo, makgeolli, a hot toddy
-    vermouth, mead, a (albarino|chianti|sancerre|chablis|beaujolais)<wine, a pint<beer
+    a (mai tai|caipirinha|old fashioned|gimlet|french 75|kir royale)<cocktail
+    a (white russian|mint julep|michelada)<cocktail, guiness=Guinness, Jager, a shandy
+    a hard seltzer, White Claw, Hennessy, advocaat, ouzo, makgeolli, a hot toddy, vermouth, mead
+    a (albarino|chianti|sancerre|chablis|beaujolais)<wine, a pint<beer
     (rosé wine|sav blanc|savvy b|pinot gris|zinfandel|tempranillo|picpoul|barolo|cab sav)<wine
-    (gamay|grenache|lambrusco)<wine, a glass of (red|white|rose|bubbles)<wine
-    a (marg|margs)=margarita, a espresso martini, vino=wine, (Jameson|single malt)<whisky
-    (craft beer|Beamish|Murphys|Heineken|Corona|Budweiser|Molson|Coopers|Shiner)<beer, a Bundy
-    a Buckfast, a WKD, a Babycham, a Dubonnet, a Campari, a Kahlua, a Malibu, a Tia Maria
-    a Drambuie, a schnapps, a grappa, a cognac, a g and t=g&t, a Irish coffee<whisky+coffee+cream
-    a bottomless brunch<alcohol
-    (tinnies|pilsner|saison|hefeweizen|real ale|home brew|Peroni|Carling|Carlsberg|Tennents)<beer
-    (Smithwicks|Coors|Bud Light|Miller Lite|Michelob|Modelo|Yuengling|Labatt|Kokanee)<beer
-    (VB|Tooheys|Speights|Steinlager|Asahi|Tsingtao|San Miguel|Red Horse|Singha)<beer
+    (grenache|lambrusco)<wine, a glass of (red|white|rose|bubbles)<wine, a (marg|margs)=margarita
+    a espresso martini, vino=wine, (Jameson|single malt)<whisky
+    (craft beer|Heineken|Corona|Budweiser|Molson|Coopers|Shiner)<beer, a Bundy, a Buckfast, a WKD
+    a Campari, a Kahlua, a Malibu, a Tia Maria, a schnapps, a grappa, a cognac, a g and t=g&t
+    a Irish coffee<whisky+coffee+cream, a bottomless brunch<alcohol
+    (tinnies|pilsner|hefeweizen|real ale|home brew|Peroni|Carling|Carlsberg|Tennents)<beer
+    (Coors|Bud Light|Miller Lite|Michelob|Modelo|Yuengling|Labatt)<beer
+    (VB|Tooheys|Speights|Asahi|San Miguel|Red Horse|Singha)<beer
     a (cold one|stubby|schooner|six pack)<beer
-    (chenin|viognier|gewurztraminer|semillon|verdelho|vinho verde|syrah|claret|bordeaux)<wine
-    (montepulciano|primitivo|cremant|Moet|Veuve|Whispering Angel|Oyster Bay|tawny port)<wine
-    (champers|chardy)<wine, a (glass of port|spritzer)<wine, happy hour, liqueur, Cointreau
-    Disaronno, Amarula, Fireball, Smirnoff, Bacardi, Captain Morgan, Jack Daniels, Crown Royal
-    Glenfiddich, Laphroaig, Old Monk, Tanduay, Hendricks, Tanqueray, Bulmers, Magners, Strongbow
-    Kopparberg, Rekorderlig, High Noon, Twisted Tea, palm wine, toddy, arak, raki, pisco, absinthe
-    a Long Island, a dram, frose<wine, Stella Artois<beer, a Jack and Coke<whisky+cola`,
+    (chenin|viognier|vinho verde|syrah|claret|bordeaux)<wine
+    (Moet|Veuve|Whispering Angel|Oyster Bay|tawny port)<wine, (champers|chardy)<wine
+    a (glass of port|spritzer)<wine, happy hour, liqueur, Cointreau, Disaronno, Fireball, Smirnoff
+    Bacardi, Captain Morgan, Jack Daniels, Crown Royal, Glenfiddich, Laphroaig, Hendricks
+    Tanqueray, Bulmers, Magners, Strongbow, Kopparberg, High Noon, Twisted Tea, palm wine, toddy
+    pisco, a Long Island, a dram, frose<wine, Stella Artois<beer, a Jack and Coke<whisky+cola`,
 };
