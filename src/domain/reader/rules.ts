@@ -104,8 +104,8 @@ const statesWarning = ({ tokens, phrase }: RuleInput): boolean =>
 /** An unlisted subject must be a name with no other thing beside it: "loves Phoebe Bridgers". */
 function statesLiking(input: RuleInput): boolean {
   const { tokens, phrase } = input;
-  const isName = /^[A-Z]/.test(getText(phrase?.tokens ?? [])) && !includesRole(tokens, ['thing']);
-  if (!phrase?.topic && !isName) return false;
+  const isName = /^[A-Z]/.test(getText(phrase?.tokens ?? []));
+  if (!phrase?.topic && (!isName || includesRole(tokens, ['thing', 'label']))) return false;
   return includesRole(tokens, LIKING_ROLES) && hasFewUnknownWords(tokens) && isUnopposed(input);
 }
 

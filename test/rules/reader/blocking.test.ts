@@ -82,6 +82,16 @@ test.each([
   expect(isBlocked(createLiking(title), createWarning(...warningText.split(': ')))).toBe(false);
 });
 
+test.each([
+  ['omelette', true],
+  ['the temple', false],
+])('whether the story of a food warning rules out "%s" is %s', (title, expected) => {
+  const warning = createWarning('took a vow', 'eggs are finished since the temple', {
+    category: 'food',
+  });
+  expect(isBlocked(createLiking(title), warning)).toBe(expected);
+});
+
 describe('which notes warn', () => {
   const satay = createLiking('satay');
 
@@ -133,8 +143,8 @@ describe('which notes warn', () => {
     expect(isBlocked(createLiking('ต้มยำกุ้ง'), createWarning('กุ้งแพ้นม'), 'กุ้ง')).toBe(false);
   });
 
-  test('a person can be allergic to the thing that she is named after', () => {
-    expect(isBlocked(createLiking('ต้มยำกุ้ง'), createWarning('กุ้งแพ้กุ้ง'), 'กุ้ง')).toBe(true);
+  test.each(['กุ้งแพ้กุ้ง', 'กุ้งกินไม่ได้เลย', 'แพ้กุ้งแพ้ปู'])('"%s" names the food and not her', (title) => {
+    expect(isBlocked(createLiking('ต้มยำกุ้ง'), createWarning(title), 'กุ้ง')).toBe(true);
   });
 });
 

@@ -43,8 +43,9 @@ export const getTextMentions = (text: string): Mentions => ({
 
 /** Watching tennis is no exercise, and Lego flowers have no pollen. */
 function findIndirectTopics(tokens: readonly Token[], { topic }: Subject): Topic[] {
-  if (topic !== 'other' && tokens.some((token) => hasTag(token, 'spectating')))
+  if (topic !== 'other' && tokens.some((token) => hasTag(token, 'spectating'))) {
     return ['activity', 'hobby', 'sport'];
+  }
   const isDepiction = topic === 'motif' || tokens.some((token) => hasTag(token, 'depiction'));
   return isDepiction ? ['animal', 'flower'] : [];
 }

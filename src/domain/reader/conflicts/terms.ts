@@ -13,6 +13,8 @@ export type Term = readonly string[];
 
 /** A shorter unlisted word is usually a fragment of Thai or an abbreviation. */
 const MIN_NAME_LENGTH = 3;
+/** A body part in a clause this short states an injury with no cue: "her left knee". */
+const MAX_INJURY_WORD_COUNT = 3;
 
 /** A label such as "song" is too wide to block, unless it names a group as "dessert" does. */
 export const isTermWord = (token: Token): boolean =>
@@ -101,9 +103,12 @@ export function findConditionTerms({ title, titleClauses, valueClauses }: Parsed
   const hasCause = includesRole(title, ['condition', 'allergy', 'bodyPart', 'thing']);
   const getGroups = (token: Token, _index: number, clause: Token[]): string | undefined => {
     // In a warning, "gluten free" states a diet.
-    if (token.word?.role === 'quality' && !isThai(token.key))
+    if (token.word?.role === 'quality' && !isThai(token.key)) {
       return FREE_FROM_GROUPS[getConcept(token)];
-    const isHurt = clause.length <= 3 || includesRole(clause, ['health', 'medical', 'limit']);
+    }
+    const isHurt =
+      clause.length <= MAX_INJURY_WORD_COUNT ||
+      includesRole(clause, ['health', 'medical', 'limit']);
     const isInjury = token.role === 'bodyPart' && isHurt && (title.includes(token) || !hasCause);
     return isInjury || token.word?.role === 'condition' ? CONDITION_GROUPS[getConcept(token)] : '';
   };

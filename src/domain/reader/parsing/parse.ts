@@ -13,7 +13,7 @@ import {
   splitAtRoles,
   takeUntil,
 } from '../words/roles';
-import { tokenize, type Role, type Token } from '../words/tokens';
+import { tokenize, type Token } from '../words/tokens';
 import { findTitleQuestion } from './headings';
 
 export interface ParsedNote {
@@ -27,27 +27,29 @@ export interface ParsedNote {
   question: QuestionKey | null;
 }
 
-const PREDICATE_ROLES: Role[] = [...CUE_ROLES, 'filler', 'verb', 'lightVerb', 'favourVerb'];
-
 /** A name such as Rose or กุ้ง is also a thing, so it is the person only before a predicate. */
+function isPredicate([first, ...rest]: readonly Token[]): boolean {
+  if (hasRole(first, ['like', 'want', 'wish'])) return true;
+  const hasObject = includesRole(rest, [...NOUN_ROLES, 'unknown', 'verb']);
+  return hasObject && hasRole(first, [...CUE_ROLES, 'filler', 'favourVerb']);
+}
+
 function removeLeadingName(text: string, personName: string): string {
   if (!text.toLowerCase().startsWith(personName.toLowerCase())) return text;
   const rest = text.slice(personName.length);
   if (/^['’]s /.test(rest)) return rest.slice(3);
-  const [next, ...others] = tokenize(rest.trim());
-  const isSentence = hasRole(next, others.length > 0 ? PREDICATE_ROLES : ['like', 'want', 'wish']);
-  return isSentence && !/^[a-z]/i.test(rest) ? rest.trim() : text;
+  return !/^[a-z]/i.test(rest) && isPredicate(tokenize(rest)) ? rest.trim() : text;
 }
 
 function tokenizeField(text: string, personName: string): Token[] {
   const tokens = tokenize(removeLeadingName(removeLinks(text).trim(), personName));
   return tokens.map((token, index): Token => {
-    const next = tokens[index + 1];
-    const isPerson = token.word?.spelling === personName && hasRole(next, CUE_ROLES);
-    if (isPerson && index > 0) return { ...token, role: 'filler', topic: undefined };
+    const isName = token.word?.spelling === personName && !hasRole(tokens[index - 1], CUE_ROLES);
+    const isPerson = isName && isPredicate(tokens.slice(index + 1));
+    if (isPerson) return { ...token, role: 'filler', topic: undefined };
     // Before a noun, a diet describes the food and is no warning: "vegan brownies".
     const isDiet = token.role === 'condition' && getConcept(token) in FREE_FROM_GROUPS;
-    const isModifier = isDiet && hasRole(next, NOUN_ROLES) && !/\bonly\b/i.test(text);
+    const isModifier = isDiet && hasRole(tokens[index + 1], NOUN_ROLES) && !/\bonly\b/i.test(text);
     return isModifier ? { ...token, role: 'quality' } : token;
   });
 }

@@ -58,7 +58,7 @@ export const CONDITION_GROUPS: Readonly<Record<string, WordList>> = {
   claustrophobic: 'small spaces',
   nonswimmer: 'deep water',
 
-  halal: 'pork, alcohol',
+  halal: 'pork, alcohol, gelatin',
   kosher: 'pork, shellfish',
   hindu: 'beef',
   jain: 'meat, sealife, egg, onion, garlic',

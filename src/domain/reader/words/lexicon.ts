@@ -86,7 +86,7 @@ function getSources(): Source[] {
       ...getGroupSources(groups),
       ...Object.entries(tags).map(([tag, list]): Source => ({
         list,
-        role: 'thing',
+        role: 'plain',
         tag: tag as Tag,
       })),
     ],

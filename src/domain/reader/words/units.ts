@@ -105,8 +105,9 @@ export const joinKeys = (units: readonly Unit[]): string =>
 /** The same for every way of writing a phrase. Most list entries need no splitting into units. */
 export function getKey(phrase: string): string {
   if (/^[ก-ๅ\u0E47-\u0E4C]+$/.test(phrase)) return phrase;
-  if (/^[a-z]+(?: [a-z]+)*$/i.test(phrase))
+  if (/^[a-z]+(?: [a-z]+)*$/i.test(phrase)) {
     return phrase.toLowerCase().split(' ').map(stemPlural).join(' ');
+  }
   return joinKeys(splitUnits(phrase));
 }
 

@@ -22,9 +22,9 @@ export const allergens: GroupLists = {
     herring, eel, unagi, roe, caviar, sushi, sashimi, poke, ceviche, fishcake, nicoise, dashi
     Worcestershire sauce, smokies, finnan haddie, rollmops, pilchards, pollock, mahi mahi, grouper
     flounder, branzino, bream, flathead, whiting, hoki, tarakihi, kingfish, pomfret, hilsa, surmai
-    bacalao, bacalhau, gefilte, taramasalata, ahi, hamachi, bonito, meen curry, machher jhol
-    tinapa, daing, ikan bilis, nasi lemak, Filet O Fish, Arctic char, chowder, Gentlemans Relish
-    escovitch`,
+    bacalao, bacalhau, gefilte, taramasalata, ahi, hamachi, meen curry, machher jhol, tinapa
+    daing, ikan bilis, nasi lemak, Filet O Fish, Arctic char, chowder, Gentlemans Relish
+    escovitch, barra, whitebait, plaice, monkfish`,
   salmon: `lox, gravlax`,
   anchovy: `caesar salad, puttanesca`,
   nut: `
@@ -81,12 +81,12 @@ export const allergens: GroupLists = {
     cake, brownie, pancake, waffle, crepe, eggnog, tamago, tamagoyaki, okonomiyaki, fry up
     full english, muffin, cookie, doughnut, yorkshire pudding, eclair, profiteroles, fried rice
     brioche, eton mess, trifle, caesar salad, coleslaw, nicoise, cobb, breakfast (taco|burrito)
-    kedgeree, bibimbap, nasi goreng, canele, pad thai, pad see ew, a benny, egg and cress
-    a McMuffin, tortilla espanola, Spanish tortilla, menemen, chawanmushi, bhurji, tortang talong
-    tapsilog, balut, kaya, bearnaise, tartare sauce, potato salad, zabaglione, advocaat, challah
-    clafoutis, bread and butter pudding, bread pudding, toad in the hole, choux, cream puffs
-    macaroon, nougat, baked alaska, (whisky|pisco) sour, char kway teow, a Dutch baby, pikelets
-    butter tart, bakewell, blondie, key lime pie`,
+    kedgeree, bibimbap, nasi goreng, canele, pad thai, pad see ew, egg and cress, a McMuffin
+    tortilla espanola, Spanish tortilla, menemen, chawanmushi, bhurji, tortang talong, tapsilog
+    balut, kaya, bearnaise, tartare sauce, potato salad, zabaglione, advocaat, challah, clafoutis
+    bread and butter pudding, bread pudding, toad in the hole, choux, cream puffs, macaroon
+    nougat, baked alaska, (whisky|pisco) sour, char kway teow, a Dutch baby, pikelets, butter tart
+    bakewell, blondie, key lime pie`,
   gluten: `
     pasta, pizza, noodles, biscuit, blondie, churros, waffle, pancake, crepe, crumble, tiramisu
     pretzel, cracker, dumplings, tempura, katsu, tonkatsu, schnitzel, fried chicken, couscous
@@ -116,7 +116,7 @@ export const allergens: GroupLists = {
     a jaffle, a sausage sizzle, frybread, toutons, pav bhaji, vada pav, bunny chow, a roll`,
   pastry: `
     croissant, pain au chocolat, danish, eclair, profiteroles, choux, cannoli, baklava, strudel
-    pie, tart, quiche, cinnamon roll, sausage roll, pasty, pastel de nata, a bridie, a Scotch pie
+    pie, tart, quiche, cinnamon roll, sausage roll, pasty, pastel de nata, a Scotch pie
     vol au vents, filo, a Pop Tart, a cruffin, empanada, spanakopita, wellington, tourtiere, hopia`,
   cake: `
     cheesecake, shortcake, cupcake, red velvet, black forest, sponge, gateau, lemon drizzle
@@ -128,7 +128,7 @@ export const allergens: GroupLists = {
     spag`,
   noodles: `
     ramen, udon, soba, chow mein, lo mein, khao soi, laksa, yakisoba, Maggi, Indomie, ramyun
-    ramyeon, biang biang, tsukemen, chow fun, mami`,
+    ramyeon, biang biang, tsukemen, chow fun`,
   dumplings: `
     gyoza, wonton, bao, momos, pierogi, dim sum, siomai, siopao, manti, khinkali, varenyky, jiaozi
     shumai, har gow, gow gee`,

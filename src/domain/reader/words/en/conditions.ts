@@ -11,7 +11,7 @@ export const conditions: ConditionLists = {
   cholesterol: `
     cholesterol, statins, ldl, triglycerides, fatty liver, gallbladder, gall bladder, gallstones
     pancreatitis, heart attack, stent, bypass, low fat, angina, heart disease, atorvastatin
-    lipitor, lipids, arteries, blocked artery, heart scare, angioplasty, gall stones, cardiac`,
+    lipitor, lipids, arteries, blocked artery, heart scare, angioplasty, gall stones`,
   hypertension: `
     blood pressure, bp, hypertension, low sodium, low salt, heart failure, pressure is high
     pressure is up, pressure was, fluid retention, water pills, edema, oedema, menieres
@@ -26,8 +26,8 @@ export const conditions: ConditionLists = {
     pregnant, pregnancy, preggo, expecting, trimester, weeks along, weeks gone, baby due
     baby comes, baby arrives, baby on the way, midwife, bub arrives, bub comes, bub is due
     the baby is born, wks pregnant, antenatal, prenatal, morning sickness, til the baby
-    till the baby, until the baby, after the baby, up the duff, wks along, due date, shes due
-    bubs, baby bump, til baby, until baby, 12 week scan, 20 week scan, obstetrician`,
+    till the baby, until the baby, after the baby, up the duff, wks along, shes due, bubs
+    baby bump, til baby, until baby, 12 week scan, 20 week scan, obstetrician`,
   coeliac: `
     coeliac, celiac, is gluten free, gone gluten free, glutened, strictly gluten free, is gf
     gone gf`,
@@ -43,7 +43,8 @@ export const conditions: ConditionLists = {
   denture: `
     dentures, false teeth, braces, new teeth, tmj, wisdom teeth, root canal, veneers, new crown
     cracked tooth, jaw surgery, invisalign, dysphagia, trouble swallowing, cant chew, orthodontist
-    aligners, implants, dental, loose teeth, broken tooth, cannot chew, bridgework`,
+    aligners, implants, loose teeth, broken tooth, cannot chew, bridgework, soft food only
+    soft foods only, soft diet, swallowing, choking, choked`,
   'leg injury': `
     acl, meniscus, achilles, plantar fasciitis, shin splints, hip replacement, knee replacement
     new hip, new knee, bunion, sprained ankle, bad knee, bad hip, runners knee, walking frame
@@ -87,8 +88,8 @@ export const conditions: ConditionLists = {
     melanoma, skin cancer, lupus, bcc, accutane, roaccutane, basal cell, squamous, mole removed
     sun damage, sle, melasma, photosensitivity`,
   tinnitus: `
-    tinnitus, audiologist, hyperacusis, hearing loss, ears ring, ears ringing, hearing aids
-    ringing in her ears, noise sensitive`,
+    tinnitus, audiologist, hyperacusis, hearing loss, ears ring, ears ringing, ringing in her ears
+    noise sensitive`,
   mormon: `mormon, lds`,
   jain: `jain`,
   diverticulitis: `diverticulitis, diverticulosis`,

@@ -29,7 +29,7 @@ export const cues: CueLists = {
     specialist, consultant, cardiologist, cardio, dermatologist, derm, neurologist, gastro
     surgeon, ortho, ob, obgyn, nurse, pharmacist, chiro, dentist (says|said), (in|to|at) hospital
     bloods, bloodwork, meds, medication, tablets, pill, optician, optometrist, oncologist
-    rheumatologist, osteopath, endo, ent, clinic, vet, scan, urologist, nephrologist`,
+    rheumatologist, osteopath, endo, ent, clinic, scan, urologist, nephrologist, hearing aids`,
   bodyPart: `
     (knee|hip|ankle|foot|feet|leg|toe|hamstring|calf|shin|groin)=leg injury
     (shoulder|elbow|arm|collarbone)=arm injury, (back|spine|disc|neck)=back injury
@@ -50,7 +50,7 @@ export const cues: CueLists = {
     (has|have) to (skip|stop|avoid|give up|stay off)
     (told|meant|supposed) to (stop|avoid|cut|stay off), (months|years|yrs|days|weeks) (dry|clean)
     off (it|them), ease off, (shes|hes|gone|went|sworn) off, (must|has to|have to) go, are off
-    mustnt, stay (|well )clear, for good, for life, not to be`,
+    mustnt, stay (|well )clear, for good, not to be`,
   dislike: `
     hate, hated, hating, dislike, detest, loathe, despise, refuses
     least (fav|fave|favourite|favorite), pet (peeve|hate), ick, no go, hard (no|pass)

@@ -19,7 +19,8 @@ export const foodGroups: GroupLists = {
     risotto, paella, biryani, congee, sushi, bibimbap, onigiri, donburi, dosa, idli, nasi goreng
     nasi lemak, kimbap, jollof, mochi`,
   potato: `
-    fries, chips, crisps, mash, wedges, hash browns, gnocchi, poutine, bubble and squeak, pierogi`,
+    fries, chips, crisps, mash, wedges, hash browns, gnocchi, poutine, bubble and squeak, pierogi
+    tatties`,
   chickpea: `hummus, falafel, chana`,
   meat: `
     red meat, poultry, offal, bbq, kbbq, kebab, shawarma, gyro, souvlaki, satay, larb, roast
@@ -35,7 +36,7 @@ export const foodGroups: GroupLists = {
     kbbq, rendang, pho, gyudon, jerky, biltong, tartare, carpaccio, birria, boat noodles, donair
     meat pie, rump, scotch fillet, eye fillet, silverside, short ribs, carne, asado, a Whopper
     a Quarter Pounder, cottage pie, Bovril, Swiss steak, salisbury, kare kare, pares, kalbi
-    sukiyaki, a bridie, moussaka, filet, tenderloin, pasty`,
+    sukiyaki, moussaka, filet, tenderloin, pasty`,
   pork: `
     bacon, ham, gammon, prosciutto, jamon, pancetta, salami, pepperoni, chorizo, sausage
     bratwurst, charcuterie, lard, ribs, carnitas, al pastor, blt, carbonara, char siu, tonkatsu
@@ -60,7 +61,8 @@ export const foodGroups: GroupLists = {
     prosecco, champagne, cava, bubbly, merlot, malbec, pinot, rioja, shiraz, cabernet, chardonnay
     riesling, sauvignon, sauv blanc, moscato, sangria, mimosa, bellini, spritz, vineyard, winery
     sherry, vermouth, kir royale, sav, Marlborough`,
-  beer: `lager, ale, IPA, stout, Guinness, brewery, shandy, michelada, a taproom, Blue Moon`,
+  beer: `
+    lager, ale, IPA, stout, Guinness, brewery, shandy, michelada, a taproom, Blue Moon, frothies`,
   cocktail: `
     margarita, mojito, martini, negroni, spritz, daiquiri, mimosa, bellini, pina colada
     cosmopolitan, bloody mary, moscow mule, paloma`,
@@ -69,7 +71,7 @@ export const foodGroups: GroupLists = {
   rum: `mojito, daiquiri, pina colada`,
   caffeine: `
     coffee, tea, cola, energy drink, Thai tea, Monster energy, pre workout, Mountain Dew, Irn Bru
-    guarana, dark chocolate`,
+    guarana, dark chocolate, Dutch Bros, yerba, cafe cubano`,
   coffee: `
     espresso, americano, latte, cappuccino, macchiato, mocha, cortado, piccolo, cold brew
     pour over, frappuccino, affogato, tiramisu, Starbucks, frappe, Kahlua`,
@@ -142,7 +144,7 @@ export const foodGroups: GroupLists = {
     steak, ribeye, ribs, brisket, fast food, pastry, lard, crackling, mookata, lechon
     biscuits and gravy, fried chicken, char kway teow, ghee, coconut milk, dripping, suet, mayo
     korma, lamb chops, prime rib, wagyu, duck, biryani, halwa, milkshake, a hog roast, kebab
-    (the|its) fat, marbled, fat cap, manteca`,
+    marbled, fat cap, manteca, fat left on`,
   salt: `
     crisps, fries, chips, pretzel, cured meat, bacon, sausage, jerky, olive, instant noodles
     ramen, soy sauce, fish sauce, anchovy, fast food, gammon, Marmite, Vegemite, Pringles, Doritos
@@ -150,7 +152,8 @@ export const foodGroups: GroupLists = {
     halloumi, papad, pot noodle, Cheetos, namkeen, Bovril, stock cubes, canned soup, tinned soup
     Cup a Soup, tv dinners, Maggi, Indomie, chow mein, Chinese takeaway, capers, roe, fermented
     shrimp paste, daing, tinapa, poppadoms, bhujia, farsan, chivda, bombay mix, Funyuns, saltines
-    Ritz, Spitz, a deli sandwich, black pudding, smoked haddock, pork pie`,
+    Ritz, Spitz, a deli sandwich, black pudding, smoked haddock, pork pie, Campbells, Cheez Its
+    lox`,
   purine: `
     sardine, anchovy, mackerel, duck, bamboo shoots, herring, kippers, whitebait, roe, Marmite
     Vegemite, bak kut teh, bulalo, monggo`,
@@ -175,7 +178,7 @@ export const foodGroups: GroupLists = {
     Chewits, Skittles, Twizzlers, Swedish Fish, Sour Patch Kids, Percy Pigs, jelly beans
     pear drops, sherbet lemons, gobstoppers, a stick of rock, gum, bubblegum, honeycomb, flapjack
     Anzac biscuits, chikki, chakli, sugarcane, mochi, turkish delight, sourdough, bubble tea
-    rusks, pork chop, bak kwa, chin chin`,
+    rusks, pork chop, bak kwa, chin chin, Ryvita, cracker`,
   'stone fruit': `
     peach, nectarine, plum, apricot, cherry, damson, greengage, prune, pluots, bellini
     black forest`,
@@ -212,7 +215,7 @@ export const foodGroups: GroupLists = {
     green curry, red curry, massaman, panang, laksa, tom kha, rendang, khao soi, nasi lemak
     mango sticky rice`,
   lentil: `dal, dosa, khichdi`,
-  'dried fruit': `raisin, prune, dates`,
+  'dried fruit': `raisin, prune, dates, mince pies, Christmas cake, fruit cake`,
   mercury: `swordfish, tuna`,
   iodine: `seaweed, kelp, sushi, kombu, wakame`,
   tyramine: `
@@ -228,7 +231,7 @@ export const foodGroups: GroupLists = {
     ice cream, sorbet, ice lolly, popsicle, shaved ice, bingsu, slushie, frappe, milkshake
     Zooper Doopers, freezies`,
   spinach: `spanakopita, saag, palak, eggs florentine, callaloo`,
-  fibre: `(fibre|fiber|roughage)=fibre, nut, seeds, legumes, bran, dried fruit, corn`,
+  fibre: `(fibre|fiber|roughage)=fibre, nut, seeds, legumes, dried fruit, corn`,
   yeast: `bread, beer, Marmite, Vegemite, kombucha, yeast`,
   sweetener: `(aspartame|sucralose|sorbitol)=sweetener, Diet Coke, Coke Zero, Pepsi Max, gum`,
   'oily fish': `salmon, mackerel, sardine, kippers, herring, trout`,

@@ -61,7 +61,7 @@ export const grammar: GrammarLists = {
     (shed|hed|would) (pick|choose|go for), has to be, nana, then, eats, buys, listens to, plays
     to play, to eat, to go to, to go, to see, to have, having, getting, a trip to, trip to, a good
     a bit of, a cup of, cup of, mum, (she|he) (gets|says|said|has|picks|wears), going to watch
-    to watch, anything (by|with|from|about), to drinks, watches`,
+    to watch, anything (by|with|from|about), to drinks, watches, being given`,
   particle: ``,
   variety: `
     red, pink, blue, green, yellow, purple, white, black, brown, dark, gold, silver, raw

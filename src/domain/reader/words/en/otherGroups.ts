@@ -16,7 +16,7 @@ export const otherGroups: GroupLists = {
     earrings, hoops, studs, necklace, pendant, locket, bracelet, bangle, anklet, ring, brooch`,
   wool: `
     cashmere, merino, mohair, yarn, lambswool, angora, alpaca, Fair Isle, Shetland, Pendleton
-    sheepskin, pashmina, knitting, felting`,
+    sheepskin, pashmina, knitting, felting, Aran, knits, woolly`,
   latex: `balloons, rubber gloves`,
   plushie: `Jellycat, Squishmallow`,
   plant: `succulent, cactus, monstera, fern, bonsai, pothos`,
@@ -38,14 +38,15 @@ export const otherGroups: GroupLists = {
     suspension bridge, abseiling, high ropes, Go Ape, via ferrata, treetop, viewing platform
     Sky Tower, Skytree, Burj Khalifa, Empire State, Top of the Rock, Harbour Bridge, Capilano
     canopy walk, top floor, big wheel, helicopter, clifftop, ridge, summit
-    (high up|anything high|anywhere high|sheer drops)=heights`,
+    (high up|anything high|anywhere high|sheer drops)=heights, zip lining, abseil`,
   'deep water': `
     open water=deep water, swimming, boat, deep end, kayak, jet skiing, tubing, waterhole
     swimming hole`,
   boat: `
     cruise, sailing, kayaking, paddleboarding, yacht, canoeing, rowing, whale watching
     paddle boarding, ship, catamaran, dinghy, tinny, steamer, barge, houseboat, speedboat
-    sailboat, pedalo, kayak, canoe, raft, sail, rafting, charter, (on the water|out to sea)=boat`,
+    sailboat, pedalo, kayak, canoe, raft, sail, rafting, charter, (on the water|out to sea)=boat
+    paddleboard`,
   'car ride': `
     road trip, (winding|windy|twisty|back) roads=car ride, (long|scenic) drive=car ride, hairpins
     switchbacks, coach trip`,
@@ -54,7 +55,7 @@ export const otherGroups: GroupLists = {
     concert, festival, night market, nightclub, clubbing, party, stadium, Christmas market, rave
     parade, mosh pit, state fair, (packed|busy) places=crowds, rammed, heaving, Glastonbury
     Coachella, carnival, Mardi Gras, Stampede, Black Friday, Boxing Day sales, standing tickets
-    sold out, packed out, sports bar`,
+    sold out, packed out, sports bar, Glasto, Ekka, Easter Show, Disneyland`,
   noise: `
     fireworks, concert, nightclub, rave, clubbing, live (music|bands), festival, drums
     (loud music|loud places)=noise, (anywhere|anything|somewhere|too|nothing|nowhere) loud=noise
@@ -86,26 +87,28 @@ export const otherGroups: GroupLists = {
     tennis, badminton, padel, pickleball, squash, volleyball, basketball, netball, softball, golf
     bowling, climbing, bouldering, boxing, weights, CrossFit, kayaking, canoeing, rowing
     paddleboarding, swimming, archery, cycling, yoga, paddle boarding, darts
-    (overhead|racket sports|racquet sports|throwing)=arm exercise, racquetball, push ups, pull ups
+    (overhead|racket sports|racquet sports)=arm exercise, racquetball, push ups, pull ups
     bench press, lawn bowls, curling, fly fishing, chopping wood, drumming, gardening, frisbee
-    batting cages, SUP`,
+    batting cages, SUP, (splitting|chopping) (wood|logs)`,
   running: `parkrun, marathon`,
   dancing: `zumba, tango, clubbing`,
   'hot soak': `
     sauna, onsen, hot springs, hot tub, hot yoga, (overheating|getting too hot)=hot soak, bikram
     hammam, banya, jjimjilbang, bathhouse, spa pool, thermal spa, Nordic spa
     mineral (baths|pools), sweat lodge, (scalding|boiling|very hot) baths, Blue Lagoon, Hanmer
-    (the heat|steam)=hot soak`,
+    the heat=hot soak`,
   'thrill ride': `
     roller coasters, theme park, bungee, skydiving, ziplining, go karting, horse riding, skiing
     diving, trampolining, motorbike, water slides, waltzers, funfair
     (jolting|jolts|jarring|bumpy)=thrill ride, off roading, four wheeling, 4 wd, jet boat, luge
-    go karts, fairground rides, tubing, sledging, thrill ride`,
+    go karts, fairground rides, tubing, sledging, thrill ride, fairground, Tilt a Whirl
+    snowboarding`,
   'small spaces': `caves, lifts, escape room, tunnels`,
   gambling: `
-    bingo, poker, scratch card, races, bookies, lotto, blackjack, roulette, Vegas, flutter
-    accumulator, acca, parlay, sportsbet, Paddy Power, keno, scratchers, scratch offs, Powerball
-    EuroMillions, slot machines, fruit machines, raffle, lottery, bet`,
+    bingo, poker, scratch card, races, bookies, lotto, blackjack, roulette, Vegas, accumulator
+    acca, parlay, sportsbet, Paddy Power, keno, scratchers, scratch offs, Powerball, EuroMillions
+    slot machines, fruit machines, raffle, lottery, pull tabs, DraftKings, FanDuel, racecourse
+    each way`,
   sun: `
     sunbathing, beach, sunbed, (uv|direct sun|midday sun|sunburn|sunlight)=sun, sunbaking
     sun lounger, laying out, lying out, poolside, solarium, by the pool, midday, lay out
@@ -116,7 +119,7 @@ export const otherGroups: GroupLists = {
     joss sticks, bakhoor, palo santo, smudging, sparklers, burn pile, embers, firepit, by the fire
     kindling`,
   swimming: `
-    pool, lido, diving, water park, dip, ocean pool, bodyboarding, boogie boarding, swimming hole`,
+    pool, lido, diving, water park, ocean pool, bodyboarding, boogie boarding, swimming hole`,
   'long walk': `
     (stairs|steps|climbing steps|climbing stairs|steep|uphill)=long walk, Camino, sightseeing
     (inclines|uneven ground|rough ground|walking far|on her feet)=long walk, hike, pilgrimage
@@ -124,7 +127,8 @@ export const otherGroups: GroupLists = {
   surprise: `turn up`,
   'contact sport': `
     football, basketball, netball, boxing, judo, karate, jiu jitsu, bjj, taekwondo, muay thai
-    roller derby, five a side, 5 a side, beer league, shinny, camogie, touch footy, contact sport`,
+    roller derby, five a side, 5 a side, beer league, shinny, camogie, touch footy, contact sport
+    sparring`,
   handicraft: `
     knitting, crochet, pottery, sewing, embroidery, cross stitch, quilting, piano, guitar, ukulele
     violin, woodworking, needlework, whittling, calligraphy, macrame, weaving, kneading, fiddle
@@ -134,19 +138,25 @@ export const otherGroups: GroupLists = {
   'flashing lights': `
     (strobe|strobe lights|lasers|laser show|light show)=flashing lights, nightclub, clubbing, rave
     edm, concert, arcade, disco, laser tag, fireworks, dj, flashing lights`,
-  chlorine: `pool, lido, hot tub, water park, laps, aqua aerobics, chlorine`,
+  chlorine: `
+    pool, lido, hot tub, water park, laps, aqua aerobics, chlorine, lane swimming, lane swim
+    lengths, aquafit, water aerobics`,
   screens: `
     video games, gaming, screen time=screens, screens, PlayStation, Xbox, Nintendo, cinema
-    Netflix, TikToks, scrolling, film, movie, tv`,
+    Netflix, TikToks, scrolling, film, movie, tv, Call of Duty, Zelda, Mario Kart, Fortnite
+    Minecraft, binge watching, FIFA`,
   shopping: `
-    mall, thrifting, (spending|no spend|impulse buys)=shopping, haul, outlet, Shein, Temu, Vinted`,
-  nickel: `(costume|cheap) jewellery, earrings, hoops`,
+    mall, thrifting, (no spend|impulse buys)=shopping, outlet, Shein, Temu, Vinted, TK Maxx
+    TJ Maxx, Target, Sephora, Kmart, Primark, Penneys, (overspending|spending ban)=shopping`,
+  nickel: `
+    (costume|cheap) jewellery, earrings, hoops, Lovisa, bracelet, necklace, bangle, studs, anklet`,
   dust: `
-    plushie, thrifting, attic, flea market, (secondhand|second hand|used|old) books, antiquing`,
+    plushie, thrifting, attic, flea market, (secondhand|second hand|used|old) books, antiquing
+    thrift, rug, charity shops, op shop`,
   fire: `
     candle, bonfire, campfire, fireworks, fire, (flames|open flame)=fire, Yankee Candle, burn pile
     tealights, diyas, incense`,
-  horse: `races, rodeo, stables, mare, gelding, foal, polo`,
+  horse: `races, rodeo, stables, mare, gelding, foal`,
   red: `
     merlot, malbec, pinot noir, rioja, shiraz, cabernet, chianti, beaujolais, zinfandel
     tempranillo, glass of red, barolo, cab sav, mulled wine, sangria`,
@@ -190,7 +200,7 @@ export const otherGroups: GroupLists = {
     paperback`,
   fumes: `
     (chemicals|solvents|fumes)=fumes, hair dye, manicure, nail polish, resin, spray paint
-    oil painting, turpentine`,
+    oil painting, turpentine, (aerosols|sprays)=fumes, hairspray, body spray`,
   walk: `on foot`,
   mosquito: `(mosquito|mozzies|midges)=mosquito, camping`,
   diving: `scuba, freediving`,
@@ -203,6 +213,7 @@ export const otherGroups: GroupLists = {
     (open air|smog|air pollution|bad air|air quality)=open air, walk, hike, running, cycling
     picnic`,
   blades: `
-    (blades|saws|power tools|sharp tools)=blades, carving, whittling, woodworking, chainsaw, lathe`,
+    (blades|power tools|sharp tools)=blades, carving, whittling, woodworking, chainsaw, lathe
+    table saw`,
   'bare feet': `(barefoot|bare feet|bare foot)=bare feet`,
 };

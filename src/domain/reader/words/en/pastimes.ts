@@ -102,7 +102,8 @@ export const pastimes: TopicLists = {
     embroidery, cross stitch, needlepoint<embroidery, crafts, origami, scrapbooking, journaling
     journalling, writing, reading, photography, baking, cooking, gardening, flower arranging, diy
     macrame, quilting, weaving, felting, woodworking, doodling, choir, meditation, genealogy
-    family history, diamond painting, paint by numbers, card making, beekeeping, volunteering`,
+    family history, diamond painting, paint by numbers, card making, beekeeping, volunteering
+    glassblowing`,
   game: `
     board games, card games, video games, gaming, chess, Scrabble, Monopoly, Catan, Uno, mahjong
     backgammon, rummy, poker, darts, Mario Kart, Stardew, Minecraft, Overcooked, Nintendo
