@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useRef, type ReactNode } from 'react';
-import { TextInput } from 'react-native';
+import { TextInput, useWindowDimensions } from 'react-native';
+import { ChipGroup } from '../../components/controls/Chip';
 import { SelectChip } from '../../components/controls/SelectChip';
 import { MeaningPicker } from '../../components/notes/MeaningPicker';
 import { PersonPicker } from '../../components/people/PersonPicker';
@@ -20,6 +21,9 @@ import { TitleChips } from './TitleChips';
 
 type Params = ParamsOf<'NoteEditor'>;
 
+/** At a font scale of 1. In a narrower window the selects move from the footer into the form. */
+const MIN_FOOTER_WIDTH = 340;
+
 function NoteForm({
   notebook: initialNotebook,
   noteId,
@@ -32,6 +36,8 @@ function NoteForm({
   const editor = useNoteEditor(initialNotebook, note ?? { category });
   const { draft, change, notebook, meaning } = editor;
   const detailsRef = useRef<TextInput>(null);
+  const { width, fontScale } = useWindowDimensions();
+  const fitsFooter = width >= MIN_FOOTER_WIDTH * fontScale;
 
   const chooseCategory = (chosen: Category): void => {
     const params = { notebookId: notebook.id };
@@ -41,7 +47,7 @@ function NoteForm({
     else navigation.dispatch(StackActions.replace('DateEditor', params));
   };
 
-  const footerControls = (
+  const selects = meaning !== 'gift' && (
     <>
       <SelectChip
         label={t('noteEditor.category')}
@@ -67,7 +73,7 @@ function NoteForm({
         <PersonPicker notebook={notebook} onChange={({ id }) => change({ notebookId: id })} />
       }
       editor={editor}
-      footerControls={meaning !== 'gift' && footerControls}
+      footerControls={fitsFooter && selects}
       remove={note && { label: t('noteEditor.delete'), onPress: () => deleteNote(note.id) }}
     >
       <NoteFields editor={editor} detailsRef={detailsRef} autoFocus={!note} />
@@ -83,6 +89,7 @@ function NoteForm({
         />
       )}
       <MeaningEffects editor={editor} />
+      {!fitsFooter && selects && <ChipGroup>{selects}</ChipGroup>}
       {meaning !== 'gift' && <QuestionLink editor={editor} />}
     </EditorScreen>
   );

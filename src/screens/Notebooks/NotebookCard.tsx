@@ -21,6 +21,8 @@ import { joinWithDots } from '../../i18n/phrases';
 import { areIdeasPaused, selectWeekIdea } from '../../store/selectors';
 import { space } from '../../theme/tokens';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export function NotebookCard({
   notebook,
   isOnlyPerson,
@@ -39,10 +41,11 @@ export function NotebookCard({
 
   const { t, format } = translator;
   const relation = t(`relations.${notebook.relation}`);
+  const nextDay = next && format.day(next.day, 'dayAndMonth').replaceAll(' ', NO_BREAK_SPACE);
   const summary = joinWithDots(
     !containsPhrase(notebook.name, relation) && relation,
     next
-      ? `${formatShortTitle(translator, next.date, notebook)} ${format.day(next.day, 'dayAndMonth')}`
+      ? `${formatShortTitle(translator, next.date, notebook)} ${nextDay}`
       : t('notebooks.noUpcoming'),
   );
 
