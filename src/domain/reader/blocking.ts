@@ -3,7 +3,7 @@ import { removeLinks } from '../text';
 import { getMentions, getTextMentions, type Mentions } from './conflicts/mentions';
 import type { Term } from './conflicts/terms';
 import { getWarning, isHealthNote, type Warning } from './conflicts/warnings';
-import { canGiveIdeas } from './kinds';
+import { canGiveIdeas, isEdible } from './kinds';
 import { memoizeByRecord } from './memoize';
 import { parseNote } from './parsing/parse';
 import { resolveMeaning } from './readNote';
@@ -105,10 +105,12 @@ export function rankWarnings<N extends ReadableNote>(
   const suggested = new Set(
     warnings.filter((note) => findConflictTerms(note, liking, personName).length > 0),
   );
+  const isFood = liking.category === 'food' || isEdible(getSubject(liking, personName).topic);
+  const couldBlock = (note: N): boolean =>
+    isHealthNote(note, personName) && (isFood || note.category !== 'food');
   const others = warnings.filter(
     (note) =>
-      !suggested.has(note) &&
-      (typeof note.rulings[liking.id] === 'boolean' || isHealthNote(note, personName)),
+      !suggested.has(note) && (typeof note.rulings[liking.id] === 'boolean' || couldBlock(note)),
   );
   return [...suggested, ...others].map((note) => ({
     note,

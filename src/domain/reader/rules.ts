@@ -78,14 +78,32 @@ const isFavourite = (input: RuleInput): boolean => answersFavourite(input) && is
 const statesAllergy = ({ tokens }: RuleInput): boolean =>
   includesRole(tokens, ['allergy']) && !includesRole(tokens, [...POSITIVE_ROLES, 'person']);
 
-function statesWish({ titleClauses, valueClauses, tokens, phrase }: RuleInput): boolean {
+/** An unlisted word can be a brand, while common words alone name no present: "needs a new job". */
+function canBeBought({ title, tokens, phrase }: RuleInput): boolean {
+  const isWishTitle = includesRole(title, ['wish']);
+  if (isWishTitle && isHeading(title) && tokens.length > title.length) return true;
+  const namesSomething = tokens.some(
+    ({ role, topic }) => topic ?? ['thing', 'unknown'].includes(role),
+  );
+  return namesSomething && (isWishTitle || !isEdible(phrase?.topic));
+}
+
+function statesWish(input: RuleInput): boolean {
+  const { titleClauses, valueClauses, tokens, phrase } = input;
   const affirmed = [...titleClauses, ...valueClauses].flatMap(getAffirmedTokens);
   const isObject = hasTopic(phrase, ['gift', 'goods', 'plant', 'book']);
   return (
     includesRole(affirmed, isObject ? ['wish', 'want'] : ['wish']) &&
-    (includesRole(titleClauses.flat(), ['wish']) || !isEdible(phrase?.topic)) &&
+    canBeBought(input) &&
     !includesRole(tokens, [...WARNING_ROLES, 'self', 'mood'])
   );
+}
+
+/** The title can name another person or a pet, as in "Tom: loves pizza". */
+function mayDescribeOtherPerson({ title, value, phrase }: RuleInput): boolean {
+  const [cue, object] = value.filter(({ role }) => role !== 'lightVerb');
+  const isFromTitle = phrase?.tokens.some((token) => title.includes(token)) ?? false;
+  return isFromTitle && cue?.role === 'like' && object?.role === 'thing';
 }
 
 const isLongStory = ({ tokens }: RuleInput): boolean =>
@@ -145,6 +163,7 @@ export const RULES = [
   { name: 'wish-cue', meaning: 'gift', matches: statesWish },
   { name: 'long-story', meaning: null, matches: isLongStory },
   { name: 'warning-cue', meaning: 'avoid', matches: statesWarning },
+  { name: 'someone-else', meaning: null, matches: mayDescribeOtherPerson },
   { name: 'liking-cue', meaning: 'like', matches: statesLiking },
   { name: 'listed-thing', meaning: 'like', matches: isListedThing },
 ] as const satisfies readonly Rule[];

@@ -1,11 +1,13 @@
 import { QUESTION_CATEGORY, type Category, type QuestionKey } from '../questions';
+import { findConditionTerms } from './conflicts/terms';
 import { isEdible, TOPIC_KINDS, type SubjectKind } from './kinds';
 import { findTitleQuestion, statesSize } from './parsing/headings';
 import { parseNote, type ParsedNote } from './parsing/parse';
 import { rankPhrases } from './subjects/candidates';
 import type { ReadableNote } from './types';
 import { hasTag } from './words/concepts';
-import { includesRole, LIKING_ROLES } from './words/roles';
+import { findWord } from './words/lexicon';
+import { HEALTH_ROLES, includesRole, LIKING_ROLES } from './words/roles';
 
 const HABIT_KINDS: readonly SubjectKind[] = ['activity', 'gesture', 'rest'];
 
@@ -30,6 +32,11 @@ export function suggestCategory(note: ReadableNote, personName: string): Categor
   const question = suggestQuestion(note, personName);
   if (question) return QUESTION_CATEGORY[question];
   if (isClothingSize(parsed)) return 'sizes';
+  const ruledOutGroups = includesRole(parsed.title, HEALTH_ROLES)
+    ? findConditionTerms(parsed).flat()
+    : [];
+  if (ruledOutGroups.length > 0)
+    return ruledOutGroups.some((group) => isEdible(findWord(group)?.topic)) ? 'food' : 'habits';
   const [phrase] = rankPhrases({ ...note, category: 'small', questionKey: null }, personName);
   const topic = phrase?.topic ?? parsed.tokens.find((token) => token.topic)?.topic;
   if (!topic) return parsed.tokens.some((token) => hasTag(token, 'taste')) ? 'food' : null;

@@ -197,11 +197,11 @@ export const actions: IdeaWording['actions'] = {
     'When you spot something that says {subject}, send {name} a photo',
   ],
   other: [
-    'Ask {name} about {subject} this week, and note one new detail',
+    'Ask {name} about {subject} this week, to show that you remembered',
     'Plan one small thing around {subject} for {name} this week',
     'Look out for something about {subject} to send to {name}',
   ],
-  phobia: ['Ask {name} about {subject} this week, and note one new detail'],
+  phobia: ['Ask {name} about {subject} this week, to show that you remembered'],
   memory: ['If the moment feels right, let {name} talk about {subject}, and just listen'],
   vice: ['You noted {subject}. Offer your company first: ask how {name}’s week is going'],
   unanswered: ['Listen out for {name}’s answer to this one: {subject}'],

@@ -33,7 +33,7 @@ export const actions: IdeaWording['actions'] = {
   snack: [
     'ออกไปข้างนอกคราวหน้า ซื้อ{subject}มาฝาก{name}',
     'หิ้ว{subject}ไปนั่งกินไปคุยไปกับ{name}',
-    { partnerOnly: 'ซื้อ{subject}ติดมือไปให้ โดยที่{name}ไม่ต้องบอก' },
+    { partnerOnly: 'ซื้อ{subject}ติดมือไปให้{name} ไม่ต้องรอให้ขอ' },
   ],
   fruit: [
     'แวะตลาดคราวหน้า ซื้อ{subject}ไปฝาก{name}',
@@ -41,7 +41,7 @@ export const actions: IdeaWording['actions'] = {
     { partnerOnly: 'ซื้อ{subject}มาวางไว้ แล้วแปะโน้ตว่าของ{name}' },
   ],
   drink: [
-    'ซื้อ{subject}ไปให้ โดยที่{name}ไม่ต้องบอก',
+    'ซื้อ{subject}ไปฝาก{name} ไม่ต้องรอให้ขอ',
     'ชวน{name}ไปนั่งคุยกัน แล้วสั่ง{subject}ให้',
     'วันที่{name}ยุ่งที่สุด สั่ง{subject}ไปส่งให้',
   ],
@@ -51,7 +51,7 @@ export const actions: IdeaWording['actions'] = {
     'สัปดาห์นี้พา{name}ไปนั่งจิบ{subject}',
     { partnerOnly: 'ยก{subject}ไปให้ ก่อน{name}จะเอ่ยปาก' },
   ],
-  alcohol: ['สุดสัปดาห์นี้ชวน{name}จิบ{subject}สักแก้ว', 'หาเย็นวันที่ว่าง นั่งจิบ{subject}คุยกับ{name}'],
+  alcohol: ['สุดสัปดาห์นี้ชวน{name}จิบ{subject}สักแก้ว', 'เย็นไหนว่าง นั่งจิบ{subject}คุยกับ{name}'],
   coffeeOrder: [
     'ซื้อกาแฟไปให้{name} สั่งตามที่จดไว้ว่า{subject}',
     'พา{name}ไปร้านกาแฟ แล้วสั่ง{subject}ให้โดยไม่ต้องถาม',
@@ -89,7 +89,7 @@ export const actions: IdeaWording['actions'] = {
   ],
   audio: ['ขอให้{name}แนะนำ{subject}สักตอน แล้วลองฟังดู', 'เดินทางด้วยกันคราวหน้า เปิด{subject}ฟังกับ{name}'],
   screen: [
-    'หาเวลาสักเย็น นั่งดู{subject}กับ{name}',
+    'เย็นไหนว่าง นั่งดู{subject}กับ{name}',
     'เตรียมของว่าง วางมือถือ แล้วดู{subject}เป็นเพื่อน{name}',
     'ถาม{name}ว่าชอบ{subject}ตอนไหนที่สุด แล้วเปิดดูด้วยกัน',
   ],
@@ -101,7 +101,7 @@ export const actions: IdeaWording['actions'] = {
   ],
   activity: [
     'สัปดาห์นี้หาเวลาชวน{name}{subject}',
-    'ถาม{name}ว่าอยาก{subject}วันไหน แล้วเว้นวันนั้นไว้ให้',
+    'ถาม{name}ว่าอยาก{subject}วันไหน แล้วทำตัวให้ว่างไว้',
     'วันหยุดนี้จัดเวลาให้{name}ได้{subject}แบบไม่ต้องรีบ',
   ],
   pastime: [
@@ -114,7 +114,7 @@ export const actions: IdeaWording['actions'] = {
     'ถาม{name}ว่าเวลา{subject}ยังขาดอะไร แล้วหามาให้',
   ],
   game: [
-    'หาเวลาสักเย็น เล่น{subject}กับ{name}',
+    'เย็นไหนว่าง เล่น{subject}กับ{name}',
     'เตรียมของว่างไว้ แล้วชวน{name}เล่น{subject}',
     'ขอให้{name}สอนเคล็ดลับเล่น{subject}',
   ],
@@ -151,7 +151,7 @@ export const actions: IdeaWording['actions'] = {
   ],
   rest: [
     'อาสาทำธุระแทนสักอย่าง ให้{name}ได้{subject}',
-    'ถาม{name}ว่าอยาก{subject}วันไหน แล้วช่วยกันเวลาไว้ให้',
+    'ถาม{name}ว่าอยาก{subject}วันไหน แล้วช่วยเคลียร์เวลาให้',
     { partnerOnly: 'วันหยุดนี้เหมางานบ้านเอง ให้{name}ได้{subject}เต็มที่' },
   ],
   bath: [
@@ -167,11 +167,11 @@ export const actions: IdeaWording['actions'] = {
   ],
   style: ['เลือกของชิ้นเล็ก ๆ ให้{name} ตามที่จดไว้ว่า{subject}', 'เจออะไรที่เข้ากับ{subject} ถ่ายส่งไปให้{name}ดู'],
   other: [
-    'สัปดาห์นี้ชวน{name}คุยเรื่อง{subject} แล้วจดเพิ่มอีกสักอย่าง',
+    'สัปดาห์นี้ชวน{name}คุยเรื่อง{subject} ให้รู้ว่ายังจำได้',
     'จดไว้ว่า{name}ชอบ{subject} สัปดาห์นี้หาโอกาสจัดให้สักครั้ง',
-    'ทักไปบอก{name}ว่ายังจำเรื่อง{subject}ได้',
+    'เจออะไรเกี่ยวกับ{subject} ส่งไปให้{name}ดู',
   ],
-  phobia: ['สัปดาห์นี้ชวน{name}คุยเรื่อง{subject} แล้วจดเพิ่มอีกสักอย่าง'],
+  phobia: ['สัปดาห์นี้ชวน{name}คุยเรื่อง{subject} ให้รู้ว่ายังจำได้'],
   memory: ['ถ้า{name}อยากเล่าเรื่อง{subject} ก็นั่งฟังเป็นเพื่อน'],
   vice: ['จากที่จดไว้ว่า{subject} ลองถาม{name}ว่าช่วงนี้เหนื่อยไหม แล้วอยู่เป็นเพื่อน'],
   unanswered: ['สัปดาห์นี้ลองสังเกต{name} เพื่อหาคำตอบเรื่อง{subject}'],

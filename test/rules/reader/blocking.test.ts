@@ -34,6 +34,7 @@ describe.each([
   ['เบาหวาน', 'ลำไย', 'ลำไย ไหทองคำ: นักร้องคนโปรด'],
   ['high cholesterol', 'pork belly', 'grilled fish'],
   ['blood pressure', 'crisps', 'mango'],
+  ['ความดันสูง', 'ชอบกินเหล้า', 'มะม่วง'],
   ['gout', 'beer', 'cherries'],
   ['ulcer', 'som tam', 'congee'],
   ['pregnant', 'sashimi', 'pad see ew'],
@@ -213,6 +214,11 @@ describe('rankLikings', () => {
     const notes = [createLiking('cake', '', { category: 'sizes' }), createWarning('fudge')];
     expect(rankLikings(checkUp, notes, NAME)).toEqual([]);
   });
+});
+
+test('rankWarnings lists no food allergy for a liking that is not food', () => {
+  const notes = [createWarning('allergic to prawns', '', { category: 'food' })];
+  expect(rankWarnings(createLiking('jazz'), notes, NAME)).toEqual([]);
 });
 
 test('rankWarnings lists suggested blockers, then other health notes', () => {

@@ -40,6 +40,9 @@ describe('readNote', () => {
     ['wish-cue', 'gift', 'wants a Kindle', '', {}],
     ['wish-cue', 'gift', 'อยากได้หูฟัง', '', {}],
     ['long-story', null, 'Perogies', 'potato cheddar w fried onions + way too much sour cream', {}],
+    ['someone-else', null, 'Tom', 'loves pizza', {}],
+    ['someone-else', null, 'น้องมิ้น', 'ชอบกินเค้ก', {}],
+    ['liking-cue', 'like', 'flowers', 'loves tulips', {}],
     ['liking-cue', 'like', 'loves tulips', '', {}],
     ['liking-cue', 'like', 'dinner', 'never says no to sushi', {}],
     ['listed-thing', 'like', 'sunflowers', '', {}],
@@ -68,6 +71,8 @@ describe('readNote', () => {
     ['talking before her first coffee', ''],
     ['Her brother', 'allergic to peanuts'],
     ['new pillow', 'neck pain'],
+    ['needs a new job', ''],
+    ['อยากได้ลูกสองคน', ''],
     ['', ''],
   ])('preselects nothing for "%s: %s"', (title, value) => {
     expect(readNote(createNote(title, value), NAME)).toEqual({ rule: 'unclear', meaning: null });

@@ -31,7 +31,7 @@ test.each([
     'Nim loves this, so look for a chance to offer it: “being picked up from the airport”',
   ],
   ['Dream trip', 'japan', 'Find one lovely picture of Japan and send it to Nim'],
-  ['Phoebe Bridgers', '', 'Ask Nim about “Phoebe Bridgers” this week, and note one new detail'],
+  ['Phoebe Bridgers', '', 'Ask Nim about “Phoebe Bridgers” this week, to show that you remembered'],
 ])('"%s: %s" gives "%s"', (title, value, expected) => {
   expect(getTexts(createLiking(title, value))[0]).toBe(expected);
 });
@@ -42,7 +42,7 @@ test.each([
   ['โยคะ', '', 'สัปดาห์นี้หาเวลาชวนแม่เล่นโยคะ'],
   ['บุฟเฟ่ต์', '', 'สัปดาห์นี้พาแม่ไปกินบุฟเฟ่ต์'],
   ['กาแฟที่สั่งประจำ', '25%', 'ซื้อกาแฟไปให้แม่ สั่งตามที่จดไว้ว่า “25%”'],
-  ['latte', '', 'ซื้อ latte ไปให้ โดยที่แม่ไม่ต้องบอก'],
+  ['latte', '', 'ซื้อ latte ไปฝากแม่ ไม่ต้องรอให้ขอ'],
   ['knitting', '', 'ช่วยให้แม่มีเวลาสักชั่วโมงสำหรับ “knitting”'],
 ])('in Thai, "%s: %s" gives "%s"', (title, value, expected) => {
   expect(
@@ -93,7 +93,7 @@ test('the note is quoted when every action breaks a warning', () => {
 test('slots and patterns in his text stay text', () => {
   const note = createLiking('x', '', { subject: '{name} $& (' });
   expect(getTexts(note, { name: '{subject}' })[0]).toBe(
-    'Ask {subject} about “{name} $& (” this week, and note one new detail',
+    'Ask {subject} about “{name} $& (” this week, to show that you remembered',
   );
 });
 

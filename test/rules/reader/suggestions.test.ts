@@ -6,6 +6,8 @@ test.each([
   ['allergic to prawns', '', 'food'],
   ['Favourite drink', '', 'food'],
   ['check-up', 'sugar is high, go easy on anything sweet', 'food'],
+  ['ความดันสูง', '', 'food'],
+  ['bad knee', '', 'habits'],
   ['long baths', '', 'habits'],
   ['ดูทีวี', '', 'habits'],
   ['shoe size', '38', 'sizes'],

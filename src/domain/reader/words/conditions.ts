@@ -3,8 +3,8 @@ import type { WordList } from './lists';
 /** The groups that each condition rules out. Each language lists its names for the keys. */
 export const CONDITION_GROUPS: Readonly<Record<string, WordList>> = {
   diabetic: 'sugar',
-  cholesterol: 'fatty',
-  hypertension: 'salt',
+  cholesterol: 'fatty, offal',
+  hypertension: 'salt, alcohol',
   gout: 'offal, beer, shellfish, red meat, purine',
   ulcer: 'spicy, coffee, soda, sour, alcohol',
   coeliac: 'gluten',

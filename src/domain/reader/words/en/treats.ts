@@ -153,7 +153,7 @@ export const treats: TopicLists = {
     Horlicks<Ovaltine, darjeeling, assam, sencha, genmaicha<green tea, (filter coffee|kopi)<coffee
     teh<milk tea, matcha=green tea, (warm|hot) milk<dairy
     (Lyons|Typhoo|Dilmah|orange pekoe|pu erh|Ceylon|karak|cutting chai)<tea`,
-  coffeeOrder: `(one|two|three|1|2|3) sugars<sugar`,
+  coffeeOrder: `(one|two|three|1|2|3) sugars<sugar, coffee (black|white|strong|milky)<coffee`,
   alcohol: `
     alcohol, (booze|liquor|spirits|grog)=alcohol, wine, prosecco, champagne, cava, bubbly, merlot
     malbec, pinot, pinot (noir|grigio), rioja, shiraz, cabernet, chardonnay, riesling, sauvignon
