@@ -33,13 +33,13 @@ function isExempt(term: Term, { exemptions }: Warning, concepts: ReadonlySet<str
   return members.every((member) => allowed.includes(member));
 }
 
-function matchTerms(warning: Warning, { concepts, workKey }: Mentions): string[] {
+function matchTerms(warning: Warning, { concepts, nameKey }: Mentions): string[] {
   const matches = warning.terms
     .filter(
       (term) => term.every((each) => concepts.has(each)) && !isExempt(term, warning, concepts),
     )
     .map((term) => term.join(' + '));
-  if (workKey && containsKey(warning.textKey, workKey)) matches.push(workKey);
+  if (nameKey && containsKey(warning.textKey, nameKey)) matches.push(nameKey);
   return [...new Set(matches)];
 }
 

@@ -53,6 +53,9 @@ describe.each([
   ['Reflux: doctor says no chocolate, mint for the next year', 'mint tea', 'ginger tea'],
   ['biopsy came back: its coeliac. even crumbs in the butter', 'crumpets', 'fudge'],
   ['แพ้ชะพลู', 'เมี่ยงคำ: ห่อใบชะพลู', 'ข้าวมันไก่'],
+  ['vegetarian: stop offering mutura', 'mutura', 'githeri'],
+  ['หน้าแข้งร้าว: หมอสั่งหยุดวิ่ง', 'วิ่งเทรล', 'ดูหนัง'],
+  ['camping: rain, burnt sausages', 'camping', 'sausages'],
   // What a liking involves is inferred from its parts.
   ['lactose intolerant', 'cheeseboard', 'keyboard'],
   ['diabetes', 'cherry pie', 'steak pie'],

@@ -12,8 +12,8 @@ import { getKey, isThai } from '../words/units';
 /** What an idea would put in front of the person. */
 export interface Mentions {
   concepts: ReadonlySet<string>;
-  /** The key of the subject, if it is the title of a work. */
-  workKey?: string;
+  /** The key of the subject, if it is the title of a work or an unlisted name. */
+  nameKey?: string;
 }
 
 /** An unlisted flower is still a flower, and "two sugars" is still coffee. */
@@ -81,6 +81,10 @@ export const getMentions = memoizeByRecord((note: ReadableNote, personName): Men
   const mentioned = clauses.flatMap((clause) => clause.flatMap(getInvolvedConcepts));
   const group = SUBJECT_GROUPS[subject.topic];
   if (group && !hasTopic(subject, indirectTopics)) mentioned.push(...getImpliedConcepts(group));
-  const workKey = isWork(subject.topic) ? getKey(subject.text) : undefined;
-  return { concepts: collectConcepts(mentioned), workKey };
+  const isName =
+    isWork(subject.topic) || tokenize(subject.text).some(({ role }) => role === 'unknown');
+  return {
+    concepts: collectConcepts(mentioned),
+    nameKey: isName ? getKey(subject.text) : undefined,
+  };
 });

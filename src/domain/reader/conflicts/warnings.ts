@@ -1,4 +1,4 @@
-import { hasTopic } from '../kinds';
+import { hasTopic, isEdible } from '../kinds';
 import { memoizeByRecord } from '../memoize';
 import { isHeading } from '../parsing/headings';
 import { getAffirmedTokens, parseNote, type ParsedNote } from '../parsing/parse';
@@ -30,7 +30,7 @@ export interface Warning {
   terms: Term[];
   /** What the note says is fine all the same. */
   exemptions: Term[];
-  /** The key of the text that warns, in which the title of a liked work is searched for. */
+  /** The key of the text that warns, in which a liking's `nameKey` is searched for. */
   textKey: string;
   /** An unsorted note that only might warn. It blocks no liking that the user has sorted. */
   isTentative: boolean;
@@ -66,8 +66,11 @@ export const isHealthNote = memoizeByRecord((note: ReadableNote, personName): bo
 /** The clauses that name what to avoid. */
 function selectClauses(parsed: ParsedNote, isHealth: boolean, isFood: boolean): Token[][] {
   const { title, value, tokens, question } = parsed;
-  // In a note about food, a place is only where it happened.
-  const words = isFood ? value.filter((token) => !hasTopic(token, ['place', 'trip'])) : value;
+  // In a note about food, a place is only the setting, and so is a meal in a note about a quarrel.
+  const canNameFood = isHealth || isHeading(title) || title.some(({ topic }) => isEdible(topic));
+  const isSetting = (token: Token): boolean =>
+    isFood ? hasTopic(token, ['place', 'trip']) : !canNameFood && token.topic === 'dish';
+  const words = value.filter((token) => !isSetting(token));
   const [inTitle, inValue] = [groupByStance(title), groupByStance(words)];
   // Under a title that says what the note is about, a story adds nothing.
   const isNamed = title.some(isTermWord) || includesRole(tokens, ['condition']);
@@ -117,7 +120,8 @@ export const getWarning = memoizeByRecord((note: ReadableNote, personName): Warn
     ...(includesRole(tokens, ['allergy']) ? avoided.flatMap(findAllergenTerms) : []),
     ...findConditionTerms(parsed),
   ];
-  const textKey = avoided.map(joinKeys).join(' , ');
-  const exemptions = groupByStance(parsed.value).allows.flatMap(findBroadTerms);
+  const { allows, narrates } = groupByStance(parsed.value);
+  const textKey = [...avoided, ...(isHealth ? narrates : [])].map(joinKeys).join(' , ');
+  const exemptions = allows.flatMap(findBroadTerms);
   return { terms, exemptions, textKey, isTentative };
 });

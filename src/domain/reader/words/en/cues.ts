@@ -83,6 +83,7 @@ export const cues: CueLists = {
     instead, switched to, swapped to, sticks to, is grand, no bother, no issue, doesnt bother
     sweet as`,
   doubt: `
+    collects (her|him)
     used to, use to, was, were, had, did, loved, liked, once, ago, since, until, till, til
     last (time|year), old (fav|fave|favourite|favorite), thought, turns out, supposedly, claims
     pretends, polite, yeah right, as if, jk, sarcasm, too, enough, bad, worst, awful, terrible
