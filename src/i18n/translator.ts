@@ -1,4 +1,3 @@
-import { I18n } from 'i18n-js';
 import type { QuestionKey } from '../domain/questions';
 import { isFamily, type Language, type Notebook } from '../domain/records';
 import type { Preferences } from '../domain/settings';
@@ -41,10 +40,21 @@ function fillIsolated(template: string, values: TextValues): string {
   return fillTemplate(template, Object.fromEntries(entries));
 }
 
+/** A nested table of texts. A plural is a table with the keys `one` and `other`. */
+type TextTree = string | { [name: string]: TextTree };
+
+function findTemplate(tree: TextTree, path: readonly string[], count: unknown): string {
+  if (typeof tree === 'string') return tree;
+  const [name = count === 1 ? 'one' : 'other', ...rest] = path;
+  const subtree = tree[name];
+  if (subtree === undefined) throw new Error(`No translation under the key segment ${name}`);
+  return findTemplate(subtree, rest, count);
+}
+
 function createTranslator(conventions: Conventions): Translator {
-  const i18n = new I18n(TRANSLATIONS, { locale: conventions.language });
-  i18n.interpolate = (_i18n, template, values) => fillIsolated(template, values);
-  const t: Translator['t'] = (key, values) => i18n.t(key, values);
+  const translation = TRANSLATIONS[conventions.language];
+  const t: Translator['t'] = (key, values = {}) =>
+    fillIsolated(findTemplate(translation, key.split('.'), values.count), values);
 
   return {
     ...conventions,
