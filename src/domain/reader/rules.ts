@@ -22,6 +22,8 @@ interface Rule {
 
 const DOUBT_ROLES: Role[] = ['doubt', 'medical', 'nonAnswer', 'contrast', 'person', 'allowance'];
 const OBJECTION_ROLES: Role[] = [...WARNING_ROLES, ...DOUBT_ROLES, 'negation', 'size'];
+/** These alone name no subject: "likes breakfast: early". */
+const NON_SUBJECT_ROLES: Role[] = ['quality', 'number', 'time', 'plain'];
 /** With no cue, these are as likely to be a fear, a dislike or a wish as a liking. */
 const AMBIGUOUS_TOPICS: Topic[] = ['phobia', 'ingredient', 'food', 'goods'];
 const MAX_UNKNOWN_WORD_COUNT = 2;
@@ -60,10 +62,14 @@ const hasWarningTitle = ({ title }: RuleInput): boolean =>
   !(title[0]?.role === 'condition' && hasRole(title[1], ['label', 'plain'])) &&
   !includesRole(title, [...LIKING_ROLES, 'when', 'person']);
 
+/** "Favourite drink" or "book she adores", but not the sentence "likes breakfast". */
+const isFavouriteHeading = (title: readonly Token[]): boolean =>
+  isHeading(title) &&
+  includesRole(title, ['label']) &&
+  includesRole(title, title[0]?.role === 'label' ? LIKING_ROLES : ['favourite']);
+
 const answersFavourite = ({ question, title, phrase }: RuleInput): boolean =>
-  phrase !== undefined &&
-  (question !== null ||
-    (isHeading(title) && includesRole(title, ['favourite']) && includesRole(title, ['label'])));
+  phrase !== undefined && (question !== null || isFavouriteHeading(title));
 
 /** A work's title can hold any cue, as in "Don't Stop Me Now", so only a remark about her counts. */
 const isFavouriteWork = (input: RuleInput): boolean =>
@@ -124,6 +130,7 @@ function statesLiking(input: RuleInput): boolean {
   const { tokens, phrase } = input;
   const isName = /^[A-Z]/.test(getText(phrase?.tokens ?? []));
   if (!phrase?.topic && (!isName || includesRole(tokens, ['thing', 'label']))) return false;
+  if (phrase?.tokens.every((token) => hasRole(token, NON_SUBJECT_ROLES))) return false;
   return includesRole(tokens, LIKING_ROLES) && hasFewUnknownWords(tokens) && isUnopposed(input);
 }
 

@@ -49,8 +49,11 @@ export const getTexts = (note, options = {}) => getSentences(note, options).map(
 export const containsAny = (text, parts) =>
   parts.some((part) => text.toLowerCase().includes(part.toLowerCase()));
 
-export const readFixture = (fileName) =>
-  readFileSync(join(__dirname, '../../fixtures/notes', fileName), 'utf8')
+export const readRows = (path) =>
+  readFileSync(path, 'utf8')
     .trim()
     .split('\n')
     .map((line) => JSON.parse(line));
+
+export const readFixture = (fileName) =>
+  readRows(join(__dirname, '../../fixtures/notes', fileName));

@@ -20,6 +20,7 @@ describe('readNote', () => {
     ['wish-cue', 'gift', 'On the wish list', 'film camera', {}],
     ['wish-cue', 'gift', 'ของที่อยากได้', 'กล้องฟิล์ม', {}],
     ['favourite-work', 'like', 'Favourite song', "Don't Stop Me Now", {}],
+    ['favourite-work', 'like', 'book she adores', 'Never Let Me Go', {}],
     ['vice', null, 'When stressed', 'wine', { questionKey: 'stress_wish' }],
     ['favourite-answer', 'like', 'Coffee order', 'iced latte, no sugar', {}],
     ['favourite-answer', 'like', 'Favourite drink', 'sarsaparilla', {}],
@@ -38,6 +39,7 @@ describe('readNote', () => {
     ['warning-cue', 'avoid', 'Prawns', 'mild rash', {}],
     ['warning-cue', 'avoid', 'check-up', 'doctor said no coffee', {}],
     ['wish-cue', 'gift', 'wants a Kindle', '', {}],
+    ['wish-cue', 'gift', 'เซรั่ม', 'บ่นอยากลอง', {}],
     ['wish-cue', 'gift', 'อยากได้หูฟัง', '', {}],
     ['long-story', null, 'Perogies', 'potato cheddar w fried onions + way too much sour cream', {}],
     ['someone-else', null, 'Tom', 'loves pizza', {}],
@@ -72,6 +74,7 @@ describe('readNote', () => {
     ['Her brother', 'allergic to peanuts'],
     ['new pillow', 'neck pain'],
     ['needs a new job', ''],
+    ['likes breakfast', 'early'],
     ['อยากได้ลูกสองคน', ''],
     ['', ''],
   ])('preselects nothing for "%s: %s"', (title, value) => {

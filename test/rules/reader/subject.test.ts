@@ -12,6 +12,7 @@ describe('getSubject', () => {
     ['Perogies', 'potato cheddar w fried onions + way too much sour cream', 'perogies', 'dish'],
     ['loves yellow roses', '', 'yellow roses', 'flower'],
     ['cake', 'basque cheesecake', 'Basque cheesecake', 'treat'],
+    ['date night', 'loves bowling', 'bowling', 'activity'],
     ['flowers', 'not lilies, white tulips', 'white tulips', 'flower'],
     ['Mood booster', 'cuddles and a film', 'cuddles', 'gesture'],
     ['When I scrape her car', '', 'scrape her car', 'gesture'],

@@ -31,7 +31,7 @@ export interface ParsedNote {
 function isPredicate([first, ...rest]: readonly Token[]): boolean {
   if (hasRole(first, ['like', 'want', 'wish'])) return true;
   const hasObject = includesRole(rest, [...NOUN_ROLES, 'unknown', 'verb']);
-  return hasObject && hasRole(first, [...CUE_ROLES, 'filler', 'favourVerb']);
+  return hasObject && hasRole(first, [...CUE_ROLES, 'filler', 'particle', 'favourVerb']);
 }
 
 function removeLeadingName(text: string, personName: string): string {

@@ -64,6 +64,10 @@ function isBetterAnswer({ head, topic }: Phrase, title: Phrase, note: ReadableNo
   return title.tokens.length === 1 && topic !== 'restaurant' && isVarietyOf(head, title.head);
 }
 
+/** Whether the title only says when the liking applies: "date night: loves bowling". */
+const isOccasion = (title: Phrase, { value: [cue, object] }: ParsedNote): boolean =>
+  title.topic === 'activity' && cue?.role === 'like' && object?.role === 'thing';
+
 /** Replaces a topic whose actions would be unkind: alcohol for a bad mood, or a pet that died. */
 function applyContext(phrase: Phrase, { tokens, question }: ParsedNote): Phrase {
   const isBadMood = question === 'stress_wish' || includesRole(tokens, ['mood']);
@@ -83,7 +87,9 @@ function orderPhrases(parsed: ParsedNote, note: ReadableNote): Phrase[] {
     const phrases = [readTitle(title, parsed, note), ...titles, ...answers];
     const opening = parsed.valueClauses[0]?.slice(0, MAX_LEAD_IN_WORD_COUNT + 1);
     const opensValue = answer && opening?.some((token) => token === answer.tokens[0]);
-    return opensValue && isBetterAnswer(answer, title, note) ? [answer, ...phrases] : phrases;
+    const prefersAnswer =
+      opensValue && (isOccasion(title, parsed) || isBetterAnswer(answer, title, note));
+    return prefersAnswer ? [answer, ...phrases] : phrases;
   }
   if (parsed.question || includesRole(parsed.title, ['favourite'])) return answers;
   // Under a bare label, the value can be a remark and no answer: "flowers: any excuse will do".

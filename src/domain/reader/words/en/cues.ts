@@ -148,16 +148,20 @@ export const cues: CueLists = {
     never seen her (so happy|happier), die hard, (itching|dying) to
     (cant|cannot) go a (day|week) without, little dance, like a kid, could do it all day
     knows by heart, steals mine, (goes|went) (feral|mental|gaga|weak) for, still talks about
-    helps`,
+    helps, (winds down|switches off|chills out|de-stresses) (by|with), never (bored|tired) of
+    (wont|wouldnt) ever (turn down|say no), rewatches, stans, fixation, never happier, beaming
+    always (down|game|grabs), keeps asking for, usually (gets|orders|goes for), gets excited
+    right up (her|his) (street|alley), way to (her|his) heart, (her|his) whole personality
+    gets a (|real )kick out of, cant beat it, dangerously good, better than anything`,
   favourite: `
     favourite, favorite, fav, fave, favorit, go to, goto, usual, regular, order, signature
     top pick, best, number (one|1), #1, comfort, all time, of choice, preferred, dream, dreams of
     bucket list, weakness, guilty pleasure, obsession, kryptonite, last meal, death row meal
     mood (booster|lifter), pick me up, stress relief, reward, treat
-    (wants|wanted|dying|would love|would like) to (go|see|visit|try|learn), no 1, no.1`,
+    (wants|wanted|dying|would love|would like) to (go|see|visit|learn), no 1, no.1`,
   want: `
     wants, wanted, wanting, needs, asks for, asked for, could do with, could use, would love
-    id love, shed love, would like`,
+    id love, shed love, would like, (wants|wanted|dying|would love|would like) to try`,
   wish: `
     wishlist, wish list, on the wish list, gift idea, present idea
     (christmas|xmas|birthday|bday) list, eyeing, eye on, hinting, hinted, hints, saving (|up )for

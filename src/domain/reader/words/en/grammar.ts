@@ -46,12 +46,12 @@ export const grammar: GrammarLists = {
   filler: `
     she, shes, shed, he, hes, they, theyre, her, him, his, their, them, em, herself, himself, we
     us, you, it, its, there, here, who, what, which, where, how, why, is, are, be, been, has, have
-    do, does, can, as, also, so, very, really, rly, just, only, even, still, always, usually
+    do, does, can, as, also, so, just, only, even, still, always, usually
     often, sometimes, mostly, mainly, especially, esp, particularly, preferably, ideally
     absolutely, totally, literally, honestly, seriously, secretly, definitely, def, obviously
     apparently, basically, actually, probably, quite, much, most, a lot, loads, so much, ever
     forever, again, now, rn, atm, at the moment, instantly, anything, on it, on them, something
-    everything, all, both, kind of, (any|all|every) (kind|sort|type), etc, eg, lol, lmao, haha
+    everything, all, both, kind of, (any|all|every) (kind|sort|type), eg, lol, lmao, haha
     tbh, btw, please, yes, yeah, oh, well, i think, i guess, her words, dont forget, for no reason
     just because, without (asking|being asked|her asking), eating, drinking, buying, get her
     bringing, take her, give her, send her, visit, see, wears, wearing, mom, u, lowkey, v
@@ -60,9 +60,9 @@ export const grammar: GrammarLists = {
     daddy, generally, very much, go, going, trying, own, heaps, pretty much
     (shed|hed|would) (pick|choose|go for), has to be, nana, then, eats, buys, listens to, plays
     to play, to eat, to go to, to go, to see, to have, having, getting, a trip to, trip to, a good
-    a bit of, a cup of, cup of, mum, (she|he) (gets|says|said|has|picks|wears), going to watch
+    a cup of, cup of, mum, (she|he) (gets|says|said|has|picks|wears), going to watch
     to watch, anything (by|with|from|about), to drinks, watches, being given`,
-  particle: ``,
+  particle: `very, really, rly, (a bit|loads|a splash|a dash) of, etc`,
   variety: `
     red, pink, blue, green, yellow, purple, white, black, brown, dark, gold, silver, raw
     (rare|uncooked)=raw, fried, (deep fried|greasy|oily|battered)=fried, spicy

@@ -20,7 +20,7 @@ export const labels: TopicLists = {
     first dance, musician, rapper, composer, singalong, track, our song, lyrics, chorus`,
   screen: `
     tv, series, programme, drama, channel, youtuber, Netflix, telly, soap opera, box set, boxset
-    flick, tv show, show, a film, a movie, episode, rewatches`,
+    flick, tv show, show, a film, a movie, episode`,
   book: `author, writer, poem, poet, book series, a book, a novel`,
   gift: `accessory, keepsake, souvenir, stocking (filler|stuffer|idea), pressie, a gift, a present`,
   motif: `character`,
