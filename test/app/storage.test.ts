@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { encodeBackup } from '../../src/storage/backupFile';
 import {
   advanceTime,
@@ -24,7 +25,7 @@ test('a failed write is shown, keeps the change, and is tried again', async () =
   expect([hasText(/^Couldn’t save/), phone.readStored('notebooks').length]).toEqual([false, 1]);
 });
 
-test('a note with no room is refused while he still has his text', async () => {
+test('a note with no room is refused while the editor still holds its text', async () => {
   const filler = buildNote({ category: 'sizes', value: ' '.repeat(1_499_700) });
   const phone = await openApp({ data: buildData({ notes: [filler] }) });
   await tapControls(/^Nim$/, 'Add note');
@@ -87,6 +88,8 @@ test('a crash is logged, and its screen leads back into the app', async () => {
 test('unreadable settings turn Discreet on, and the notice says so', async () => {
   const prepare = (phone) => phone.editStoredText('settings', (text) => text.slice(0, 40));
   const phone = await openApp({ data: buildData({ dates: [buildDate()] }), prepare });
+  // The lost settings also bring Android's delivery guide back.
+  if (Platform.OS === 'android') await tapControl('Got it');
   expect([hasText(/Discreet reminders are now on/), phone.getPendingBodies()]).toEqual([
     true,
     ['Open Saijai to see it'],
