@@ -5,7 +5,14 @@ import { getAffirmedTokens, type ParsedNote } from './parsing/parse';
 import { type Phrase } from './subjects/phrases';
 import type { MeaningChoice } from './types';
 import { hasTag } from './words/concepts';
-import { hasRole, includesRole, LIKING_ROLES, POSITIVE_ROLES, WARNING_ROLES } from './words/roles';
+import {
+  hasRole,
+  includesRole,
+  LIKING_ROLES,
+  NOUN_ROLES,
+  POSITIVE_ROLES,
+  WARNING_ROLES,
+} from './words/roles';
 import { getText, type Role, type Token } from './words/tokens';
 
 interface RuleInput extends ParsedNote {
@@ -145,6 +152,7 @@ function isListedThing(input: RuleInput): boolean {
     !includesRole(tokens, ['unknown', 'self', 'bodyPart']) &&
     !includesRole(value, ['mood', 'time', 'when']) &&
     (isHeading(title) || !hasRemark) &&
+    (value.length === 0 || includesRole(value, [...NOUN_ROLES, 'quality', 'number'])) &&
     (isEdible(phrase.topic) || !includesRole(value, ['number'])) &&
     isUnopposed(input)
   );

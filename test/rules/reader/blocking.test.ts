@@ -58,6 +58,7 @@ describe.each([
   ['camping: rain, burnt sausages', 'camping', 'sausages'],
   // What a liking involves is inferred from its parts.
   ['lactose intolerant', 'cheeseboard', 'keyboard'],
+  ['no saltfish', 'ackee and saltfish', 'grilled fish'],
   ['diabetes', 'cherry pie', 'steak pie'],
   ['เบาหวาน', 'มะตูมเชื่อม', 'ปลานึ่ง'],
   ['high cholesterol', 'battered whiting', 'steamed whiting'],

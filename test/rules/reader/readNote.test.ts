@@ -74,6 +74,7 @@ describe('readNote', () => {
     ['Her brother', 'allergic to peanuts'],
     ['new pillow', 'neck pain'],
     ['needs a new job', ''],
+    ['stamps', 'about out'],
     ['likes breakfast', 'early'],
     ['อยากได้ลูกสองคน', ''],
     ['', ''],

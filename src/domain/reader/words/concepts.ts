@@ -31,16 +31,17 @@ export function hasTag(token: Token | undefined, tag: Tag): boolean {
   return tags.includes(tag) || Boolean(synonym && findWord(synonym)?.tags.includes(tag));
 }
 
-/** A word's listed parents, or else the words inside it: the mango in "mango sticky rice". */
+/** The words inside a word: the mango in "mango sticky rice". Listed parents replace all but dishes. */
 function getPartKeys(key: string): string[] {
   const word = findWord(key);
-  if (word?.parents) return word.parents;
-  if (word?.role !== 'thing' || !word.topic || word.synonym) return [];
-  if (/^[A-Z]/.test(word.spelling) && !isEdible(word.topic)) return [];
-  return tokenize(word.spelling, key)
+  const parents = word?.parents ?? [];
+  if (word?.role !== 'thing' || !word.topic || word.synonym) return parents;
+  if (/^[A-Z]/.test(word.spelling) && !isEdible(word.topic)) return parents;
+  const parts = tokenize(word.spelling, key)
     .filter((part) => hasRole(part, ['thing', 'label', 'variety']))
     .filter((part) => !part.topic || !isEdible(word.topic) || isEdible(part.topic))
-    .map((part) => part.key);
+    .filter((part) => parents.length === 0 || (part.topic === 'dish' && word.topic === 'dish'));
+  return [...parents, ...parts.map((part) => part.key)];
 }
 
 /** Everything that a word names, contains or belongs to: a latte is coffee, caffeine and dairy. */

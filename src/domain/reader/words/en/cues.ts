@@ -25,6 +25,7 @@ export const cues: CueLists = {
     broke (her|his), rolled (it|her|his), twisted (it|her|his), ruptured
     (set|sets) (her|him|it) off, crisis, tremor, bleeds, endoscopy, infection`,
   medical: `
+    cholesterol (pill|tablet)
     doctor, doc, dr, gp, physio, physical therapist, dietitian, dietician, nutritionist
     specialist, consultant, cardiologist, cardio, dermatologist, derm, neurologist, gastro
     surgeon, ortho, ob, obgyn, nurse, pharmacist, chiro, dentist (says|said), (in|to|at) hospital
@@ -37,7 +38,7 @@ export const cues: CueLists = {
     (lungs|chest)=asthma, heart=cholesterol, hearing=tinnitus, voice=voice injury, ears=tinnitus
     (eyes|eyesight|vision)=low vision`,
   limit: `
-    avoid, avoiding
+    avoid, avoiding, (said|says) (|to )stop, (is|are) (the|a|her|his) trigger
     (cant|cannot|can not|shouldnt|mustnt|must not) (eat|have|drink|do|wear|use|take)
     (cant|cannot) (go near|be near|be around|tolerate|manage|touch|digest|go on|get on)
     not allowed, not supposed to, off limits, forbidden, banned, ban, bawal, ruled out

@@ -105,6 +105,7 @@ export const pastimes: TopicLists = {
     family history, diamond painting, paint by numbers, card making, beekeeping, volunteering
     glassblowing`,
   game: `
+    VR
     board games, card games, video games, gaming, chess, Scrabble, Monopoly, Catan, Uno, mahjong
     backgammon, rummy, poker, darts, Mario Kart, Stardew, Minecraft, Overcooked, Nintendo
     claw machines, bingo, cribbage, solitaire, draughts, whist, air hockey, snooker, billiards

@@ -61,5 +61,5 @@ export const objects: TopicLists = {
     (คนเยอะ|คนแน่น|ฝูงชน|แออัด|คนเบียด)=crowds, (เสียงดัง|ประทัด)=noise, ที่แคบ=small spaces
     (ลิฟต์|ลิฟท์)=lifts, น้ำลึก=deep water, (|ขึ้น|นั่ง)เครื่องบิน=flying, ผี=horror, ฝุ่น=dust, ควัน=smoke
     (เกสร|ละอองเกสร|เกสรดอกไม้)=flower, แดด=sun, ขนแมว=cat, ขนหมา=dog`,
-  vice: `(|สูบ)บุหรี่=cigarette, กัญชา=weed, ยานอนหลับ=sleeping pills`,
+  vice: `หมาก, (|สูบ)บุหรี่=cigarette, กัญชา=weed, ยานอนหลับ=sleeping pills`,
 };
