@@ -20,6 +20,6 @@ module.exports = defineConfig({
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
     { name: 'screenshots', testDir: 'scripts', testMatch: 'screenshots.ts' },
-    { name: 'bench', testDir: 'scripts/bench', testMatch: 'bench.ts', timeout: 0 },
+    { name: 'bench', testDir: 'scripts/bench', testMatch: '*.bench.ts', timeout: 0 },
   ],
 });

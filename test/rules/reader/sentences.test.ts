@@ -90,7 +90,7 @@ test('the note is quoted when every action breaks a warning', () => {
   ]);
 });
 
-test('slots and patterns in his text stay text', () => {
+test('slots and patterns in the user’s text stay text', () => {
   const note = createLiking('x', '', { subject: '{name} $& (' });
   expect(getTexts(note, { name: '{subject}' })[0]).toBe(
     'Ask {subject} about “{name} $& (” this week, to show that you remembered',

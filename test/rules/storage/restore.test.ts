@@ -119,7 +119,7 @@ describe('on a new phone that already has Nim and her birthday', () => {
     expect(app.getData().notebooks.map(({ name }) => name)).toEqual(['nim', 'Nim (2)']);
   });
 
-  test('she stays joined after a rename', async () => {
+  test('a person stays joined after a rename', async () => {
     const { app } = await launchNewPhone();
     await app.restoreFile(FILE);
     await app.runAction('saveNotebook', 'new-nim', buildNotebook({ name: 'Nimmy' }));
