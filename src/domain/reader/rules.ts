@@ -147,7 +147,10 @@ function isListedThing(input: RuleInput): boolean {
   if (!phrase?.topic || !includesRole(phrase.tokens, ['thing'])) return false;
   const head = phrase.head ?? phrase.tokens.find(({ role }) => role === 'thing');
   if (hasTopic(head, AMBIGUOUS_TOPICS) || hasTag(head, 'divisive')) return false;
-  const hasRemark = includesRole(title, ['when']) || includesRole(value, ['filler']);
+  const hasRemark =
+    includesRole(title, ['when']) ||
+    title.at(-1)?.role === 'time' ||
+    includesRole(value, ['filler']);
   return (
     !includesRole(tokens, ['unknown', 'self', 'bodyPart']) &&
     !includesRole(value, ['mood', 'time', 'when']) &&

@@ -58,6 +58,8 @@ describe.each([
   ['camping: rain, burnt sausages', 'camping', 'sausages'],
   // What a liking involves is inferred from its parts.
   ['lactose intolerant', 'cheeseboard', 'keyboard'],
+  ['allergic to cats', 'cuddling my cat', 'cuddles'],
+  ['Fainting: cardiologist says stay out of hot tubs, saunas', 'saunas', 'the cinema'],
   ['no saltfish', 'ackee and saltfish', 'grilled fish'],
   ['diabetes', 'cherry pie', 'steak pie'],
   ['เบาหวาน', 'มะตูมเชื่อม', 'ปลานึ่ง'],

@@ -75,6 +75,7 @@ describe('readNote', () => {
     ['new pillow', 'neck pain'],
     ['needs a new job', ''],
     ['stamps', 'about out'],
+    ['สวดมนต์หนึ่งทุ่ม', ''],
     ['likes breakfast', 'early'],
     ['อยากได้ลูกสองคน', ''],
     ['', ''],

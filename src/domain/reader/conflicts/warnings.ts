@@ -59,17 +59,19 @@ export const isHealthNote = memoizeByRecord((note: ReadableNote, personName): bo
   const parsed = parseNote(note, personName);
   const hasCue = includesRole(parsed.tokens, HEALTH_ROLES) || statesMedicalLimit(parsed.tokens);
   if (note.questionKey === 'allergies') return true;
-  if (note.meaning === 'avoid') return hasCue || includesRole(parsed.title, ['bodyPart']);
-  return hasCue && !isAboutOtherPerson(parsed);
+  if (note.meaning !== 'avoid') return hasCue && !isAboutOtherPerson(parsed);
+  return (
+    hasCue || includesRole(parsed.tokens, ['medical']) || includesRole(parsed.title, ['bodyPart'])
+  );
 });
 
 /** The clauses that name what to avoid. */
 function selectClauses(parsed: ParsedNote, isHealth: boolean, isFood: boolean): Token[][] {
   const { title, value, tokens, question } = parsed;
-  // In a note about food, a place is only the setting, and so is a meal in a note about a quarrel.
+  // In a note about food, a place or sleep is only the setting, as a meal is in one about a quarrel.
   const canNameFood = isHealth || isHeading(title) || title.some(({ topic }) => isEdible(topic));
   const isSetting = (token: Token): boolean =>
-    isFood ? hasTopic(token, ['place', 'trip']) : !canNameFood && token.topic === 'dish';
+    isFood ? hasTopic(token, ['place', 'trip', 'rest']) : !canNameFood && token.topic === 'dish';
   const words = value.filter((token) => !isSetting(token));
   const [inTitle, inValue] = [groupByStance(title), groupByStance(words)];
   // Under a title that says what the note is about, a story adds nothing.

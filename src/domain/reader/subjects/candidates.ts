@@ -66,7 +66,9 @@ function isBetterAnswer({ head, topic }: Phrase, title: Phrase, note: ReadableNo
 
 /** Whether the title only says when the liking applies: "date night: loves bowling". */
 const isOccasion = (title: Phrase, { value: [cue, object] }: ParsedNote): boolean =>
-  title.topic === 'activity' && cue?.role === 'like' && object?.role === 'thing';
+  hasTopic(title, ['activity', 'event', 'game', 'hobby']) &&
+  cue?.role === 'like' &&
+  object?.role === 'thing';
 
 /** Replaces a topic whose actions would be unkind: alcohol for a bad mood, or a pet that died. */
 function applyContext(phrase: Phrase, { tokens, question }: ParsedNote): Phrase {

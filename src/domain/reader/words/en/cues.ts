@@ -38,6 +38,7 @@ export const cues: CueLists = {
     (lungs|chest)=asthma, heart=cholesterol, hearing=tinnitus, voice=voice injury, ears=tinnitus
     (eyes|eyesight|vision)=low vision`,
   limit: `
+    (stay|keep) out of
     avoid, avoiding, (said|says) (|to )stop, (is|are) (the|a|her|his) trigger
     (cant|cannot|can not|shouldnt|mustnt|must not) (eat|have|drink|do|wear|use|take)
     (cant|cannot) (go near|be near|be around|tolerate|manage|touch|digest|go on|get on)
@@ -99,7 +100,7 @@ export const cues: CueLists = {
     mouth, skin, face, nose, severe, trace, off, away, stop, done, gone, bin, toilet, loo
     bathroom, calories, weight, fasting, lent, kill, hell, ugh, within, dont go near enough
     calls (it|them), is off, any more, diet
-    my (mum|mom|mam|mother|dad|father|sister|brother|friend|family|parents|kids|dog|cat), mine
+    my (mum|mom|mam|mother|dad|father|sister|brother|friend|family|parents|kids), my dog<dog, my cat<cat, mine
     i (love|like|prefer|adore|want), my (fav|fave|favourite|favorite|own|go to|order), cutting
     rip, out of the, best man`,
   nonAnswer: `
@@ -153,7 +154,8 @@ export const cues: CueLists = {
     (wont|wouldnt) ever (turn down|say no), rewatches, stans, fixation, never happier, beaming
     always (down|game|grabs), keeps asking for, usually (gets|orders|goes for), gets excited
     right up (her|his) (street|alley), way to (her|his) heart, (her|his) whole personality
-    gets a (|real )kick out of, cant beat it, dangerously good, better than anything`,
+    gets a (|real )kick out of, cant beat it, (dangerously|criminally) good, better than anything
+    never (turns down|skips|has enough|too tired for), always room for, first (pick|choice)`,
   favourite: `
     favourite, favorite, fav, fave, favorit, go to, goto, usual, regular, order, signature
     top pick, best, number (one|1), #1, comfort, all time, of choice, preferred, dream, dreams of

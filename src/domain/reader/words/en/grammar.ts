@@ -5,7 +5,8 @@ export const grammar: GrammarLists = {
   person: `
     (her|his|their) (mum|mom|mam|mother|dad|father|gran|granny|grandma|nan|nana|grandad|grandpa)
     (her|his|their) (sister|brother|aunt|uncle|husband|wife|friend|best friend|parents|son)
-    (her|his|their) (daughter|kids|family|mate|cousin|boyfriend|girlfriend|dog|cat), niece, nephew
+    (her|his|their) (daughter|kids|family|mate|cousin|boyfriend|girlfriend), niece, nephew
+    (her|his|their) dog<dog, (her|his|their) cat<cat
     boss, colleague, coworker, roommate, flatmate, housemate, neighbour, neighbor, in law
     someone else, everyone else, (little|big|younger|older|twin) (brother|sister)
     (stepdad|stepmum|stepmom)`,

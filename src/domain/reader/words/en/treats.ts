@@ -122,6 +122,7 @@ export const treats: TopicLists = {
     gooseberry, a apple, a pear, a peach, a orange, a banana, feijoa, tamarillo, loquat, quandong
     soursop, boysenberry, mulberry, chikoo`,
   drink: `
+    a tender coconut<coconut
     a espresso, a americano, a long black<americano, a latte, a cappuccino, a capuccino=cappuccino
     a (flat white|double double|London fog|pumpkin spice latte|psl|dirty chai)<latte
     a cafe au lait<latte, a macchiato, a mocha, a cortado, a piccolo, a cold brew, a pour over
