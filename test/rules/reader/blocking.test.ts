@@ -60,6 +60,7 @@ describe.each([
   ['lactose intolerant', 'cheeseboard', 'keyboard'],
   ['allergic to cats', 'cuddling my cat', 'cuddles'],
   ['Fainting: cardiologist says stay out of hot tubs, saunas', 'saunas', 'the cinema'],
+  ['Grapefruit: not with her statins', 'grapefruit juice', 'pork belly'],
   ['no saltfish', 'ackee and saltfish', 'grilled fish'],
   ['diabetes', 'cherry pie', 'steak pie'],
   ['เบาหวาน', 'มะตูมเชื่อม', 'ปลานึ่ง'],
@@ -220,6 +221,10 @@ describe('rankLikings', () => {
     const notes = [createLiking('cake', '', { category: 'sizes' }), createWarning('fudge')];
     expect(rankLikings(checkUp, notes, NAME)).toEqual([]);
   });
+});
+
+test('a body part in the name of a food states no condition', () => {
+  expect(isBlocked(createLiking('pork belly'), createWarning('chicken hearts'))).toBe(false);
 });
 
 test('rankWarnings lists no food allergy for a liking that is not food', () => {

@@ -13,7 +13,7 @@ export type Term = readonly string[];
 
 /** A shorter unlisted word is usually a fragment of Thai or an abbreviation. */
 const MIN_NAME_LENGTH = 3;
-/** A body part in a clause this short states an injury with no cue: "her left knee". */
+/** A body part in a clause this short is an injury: "her left knee", but not "chicken hearts". */
 const MAX_INJURY_WORD_COUNT = 3;
 
 /** A label such as "song" is too wide to block, unless it names a group as "dessert" does. */
@@ -106,8 +106,9 @@ export function findConditionTerms({ title, titleClauses, valueClauses }: Parsed
     if (token.word?.role === 'quality' && !isThai(token.key)) {
       return FREE_FROM_GROUPS[getConcept(token)];
     }
+    const isFood = clause.some(({ topic }) => isEdible(topic));
     const isHurt =
-      clause.length <= MAX_INJURY_WORD_COUNT ||
+      (clause.length <= MAX_INJURY_WORD_COUNT && !isFood) ||
       includesRole(clause, ['health', 'medical', 'limit']);
     const isInjury = token.role === 'bodyPart' && isHurt && (title.includes(token) || !hasCause);
     return isInjury || token.word?.role === 'condition' ? CONDITION_GROUPS[getConcept(token)] : '';

@@ -9,13 +9,13 @@ export const conditions: ConditionLists = {
     his sugars, borderline sugar, sugar problem, has sugar, glucometer, finger prick, gliclazide
     low sugar, low gi, fillings, endocrinologist`,
   cholesterol: `
-    cholesterol, statins, ldl, triglycerides, fatty liver, gallbladder, gall bladder, gallstones
-    pancreatitis, heart attack, stent, bypass, low fat, angina, heart disease, atorvastatin
-    lipitor, lipids, arteries, blocked artery, heart scare, angioplasty, gall stones`,
+    cholesterol, ldl, triglycerides, fatty liver, gallbladder, gall bladder, gallstones
+    pancreatitis, heart attack, stent, bypass, low fat, angina, heart disease
+    lipids, arteries, blocked artery, heart scare, angioplasty, gall stones`,
   hypertension: `
     blood pressure, bp, hypertension, low sodium, low salt, heart failure, pressure is high
     pressure is up, pressure was, fluid retention, water pills, edema, oedema, menieres
-    preeclampsia, high pressure, pressure tablets, amlodipine, lisinopril, ramipril, mini stroke
+    preeclampsia, high pressure, mini stroke
     (the|her|his) stroke, chf, dash diet`,
   gout: `gout, uric acid, urate, allopurinol`,
   ulcer: `

@@ -5,6 +5,7 @@ export const cues: CueLists = {
     allergy, allergic, allergen, allergist, intolerant, intolerance, anaphylaxis, epipen, epi pen
     sensitive to, sensitivity, reacts to, reaction`,
   health: `
+    (messes|clashes) with (her|his|the) (statins|meds|pills|tablets)
     nurse says, nurse said, diagnosed, diagnosis, surgery, operation, post op, a&e, er, ambulance
     antihistamine, inhaler, crohns, eczema, rosacea, arthritis, migraine, headache, rash, hives
     welts, itch, itchy, itching, swell, swelled, swelling, swollen, puffy, puffs up, puffed up
@@ -25,7 +26,8 @@ export const cues: CueLists = {
     broke (her|his), rolled (it|her|his), twisted (it|her|his), ruptured
     (set|sets) (her|him|it) off, crisis, tremor, bleeds, endoscopy, infection`,
   medical: `
-    cholesterol (pill|tablet)
+    (cholesterol|pressure|blood pressure|bp) (pill|tablet|meds), statins, atorvastatin, lipitor
+    amlodipine, lisinopril, ramipril
     doctor, doc, dr, gp, physio, physical therapist, dietitian, dietician, nutritionist
     specialist, consultant, cardiologist, cardio, dermatologist, derm, neurologist, gastro
     surgeon, ortho, ob, obgyn, nurse, pharmacist, chiro, dentist (says|said), (in|to|at) hospital

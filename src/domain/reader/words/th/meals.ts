@@ -74,7 +74,7 @@ export const meals: TopicLists = {
     (ถั่วเปลือกแข็ง|ถั่ว)=nut, (เห็ดเข็มทอง|เห็ดหอม|เห็ดนางรม|เห็ดหูหนู)<mushroom, รังนก=swiftlet nest
     ดอกกะหล่ำ=cauliflower, ผักกาด, ตำลึง, กระเจี๊ยบ, มะตูม, สมุนไพร, ไข่เยี่ยวม้า<egg, เนยน้ำตาล<butter
     หอยขม<mollusc, ผักเหลียง, สะเดา, หัวปลี, น้ำตาล=sugar, ถั่วลิสง=peanut, (นม|นมวัว|นมข้น)=dairy
-    นม(|ข้าว)โอ๊ต<oat, น้ำมันหอย=oyster sauce, น้ำปลา=fish sauce, (ของมัน|อาหารมัน|หนังสัตว์|มันสัตว์)=fatty
+    นม(|ข้าว)โอ๊ต<oat, น้ำมันหอย=oyster sauce, น้ำปลา=fish sauce, (ของมัน|อาหารมัน|มันสัตว์)=fatty
     (ของแข็ง|ของเหนียว)=hard food, (ยอดผัก|ยอดฟักแม้ว|ยอดมะระ)<purine, ของเย็น=iced, (ปลานิล|ปลาช่อน)<fish
     บูดู<fish sauce, ผักดอง<fermented, แมลงทอด<insect, เนื้อแพะ=goat, ผักหวาน<vegetable
     (|ปลา)หมึกแห้ง<squid+salt+hard food, ปลาแห้ง<fish+salt, (เอ็นไก่|ข้อไก่|เอ็นข้อไก่)<chicken+hard food
