@@ -12,6 +12,9 @@ import type {
 import type { Backup, BackupProblem } from '../storage/backupFile';
 import type { LoadFailure } from '../storage/load';
 
+/** A pending reminder of an unreadable date. `lead` is in days before that date. */
+export type OrphanedReminder = ReminderRequest & { lead: number };
+
 export interface MessageAction {
   labelKey: TextKey;
   run: () => void;
@@ -45,7 +48,7 @@ export interface SessionState {
   /** The planned reminders that the phone holds, soonest first. */
   scheduled: readonly PlannedReminder[];
   /** Pending reminders whose dates are unreadable. */
-  orphanedReminders: readonly ReminderRequest[];
+  orphanedReminders: readonly OrphanedReminder[];
   schedulingFailed: boolean;
   /** Deleted since launch, as opposed to unreadable. */
   deletedDateIds: readonly string[];

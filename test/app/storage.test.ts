@@ -96,6 +96,14 @@ test('unreadable settings turn Discreet on, and the notice says so', async () =>
   ]);
 });
 
+test('an unreadable moving occasion is listed by its next day', async () => {
+  const dates = [buildDate({ kind: 'other', rule: 'second_sunday_of_may', month: 5, day: 14 })];
+  const phone = await openApp({ data: buildData({ dates }) });
+  await phone.restartApp(() => phone.editStoredText('dates', (text) => text.slice(0, 40)));
+  await tapControl('Dismiss');
+  expect(hasText('Reminder on 9 May 2027')).toBe(true);
+});
+
 test('no weekly idea shows until the notice for damaged notes is dismissed', async () => {
   const prepare = (phone) => phone.editStoredText('notes', (text) => text.slice(0, -40));
   await openApp({

@@ -4,20 +4,20 @@ import { AppDialog } from '../../components/controls/AppDialog';
 import { Notice } from '../../components/controls/Notice';
 import { Row } from '../../components/controls/Row';
 import { getLocalDay } from '../../domain/day';
-import { groupByKey } from '../../domain/lists';
+import { groupByKey, sortByKey } from '../../domain/lists';
 import { useSetting } from '../../hooks/records';
 import { useActions, useAppState } from '../../hooks/runtime';
 import { useTranslator } from '../../hooks/translator';
 import { joinList } from '../../i18n/phrases';
-import type { ReminderRequest } from '../../services/reminderScheduler';
 import { selectDamagedCollections } from '../../store/selectors';
+import type { OrphanedReminder } from '../../store/state';
 
 /** Lists the unreadable dates by the text of their reminders, so that they can be entered again. */
 function CancelRemindersDialog({
   orphans,
   onClose,
 }: {
-  orphans: readonly ReminderRequest[];
+  orphans: readonly OrphanedReminder[];
   onClose: () => void;
 }): ReactNode {
   const { t, format } = useTranslator();
@@ -32,7 +32,7 @@ function CancelRemindersDialog({
       confirm={{ label: t('storage.cancelReminders'), destructive: true, onPress: dismissDamage }}
     >
       {remindersByDate
-        .flatMap((reminders) => reminders.slice(-1))
+        .flatMap((reminders) => sortByKey(reminders, ({ lead }) => lead).slice(0, 1))
         .map(({ id, title, fireAt }) => (
           <Row
             key={id}

@@ -14,7 +14,7 @@ import { formatReminder, isDiscreetText } from '../../i18n/reminderText';
 import type { HeldReminder, ReminderRequest } from '../../services/reminderScheduler';
 import type { Core } from '../core';
 import { isDateUnreadable } from '../selectors';
-import type { AppState } from '../state';
+import type { AppState, OrphanedReminder } from '../state';
 import { syncPending } from './syncPending';
 import type { SchedulerCalls } from './timeouts';
 
@@ -35,15 +35,15 @@ function rebuildOrphanedRequests(
   pending: readonly HeldReminder[],
   state: AppState,
   now: Date,
-): ReminderRequest[] {
+): OrphanedReminder[] {
   return pending.flatMap((held) => {
     const parsed =
       held.dateId !== null && isDateUnreadable(state, held.dateId) && parseLeadId(held.id, now);
     if (!parsed) return [];
-    const { lead, ...trigger } = parsed;
+    const { lead } = parsed;
     const discreetText =
       state.data.settings.discreet && formatReminder(state.translator, { kind: 'discreet', lead });
-    return { ...held, ...trigger, ...discreetText };
+    return { ...held, ...parsed, ...discreetText };
   });
 }
 
