@@ -1,15 +1,19 @@
 import { COLLECTIONS, type ListName, type Lists, type Records } from '../domain/collections';
 import { findPaletteColor } from '../domain/colors';
-import { LEAP_YEAR } from '../domain/day';
 import { findById } from '../domain/lists';
-import { getDayInYear } from '../domain/occurrence';
 import { SUBJECT_KINDS } from '../domain/reader/kinds';
 import type { ImportantDate, Note } from '../domain/records';
 import { getLeads } from '../domain/reminders/firings';
 import type { Conflict } from '../domain/restore/mergeLists';
 import type { TextKey } from './en';
 import { getIdeaWording } from './ideas/wording';
-import { joinForSpeech, joinWithDots } from './phrases';
+import {
+  formatLead,
+  formatRecurringDay,
+  formatSwitchState,
+  joinForSpeech,
+  joinWithDots,
+} from './phrases';
 import { QUESTION_TEXTS } from './questions';
 import type { Translator } from './translator';
 
@@ -35,18 +39,16 @@ function describeNote({ t, language }: Translator, note: Note): FieldTexts {
   };
 }
 
-function describeDate({ t, format }: Translator, date: ImportantDate): FieldTexts {
-  const fixedDay = format.day(getDayInYear(date, LEAP_YEAR), 'dayAndLongMonth');
-  const day = date.rule
-    ? t(`dayRules.${date.rule}`)
-    : `${fixedDay} ${date.year === null ? '' : format.year(date.year)}`.trim();
+function describeDate(translator: Translator, date: ImportantDate): FieldTexts {
+  const { t, format } = translator;
+  const recurringDay = formatRecurringDay(translator, date);
+  const day =
+    date.rule || date.year === null ? recurringDay : `${recurringDay} ${format.year(date.year)}`;
   const kind = t(date.occasion ? `occasions.${date.occasion}` : `dateKinds.${date.kind}`);
-  const leads = getLeads(date).map((count) =>
-    t(count === 0 ? 'dateEditor.leadOnDay' : 'reminders.daysAhead', { count }),
-  );
+  const leads = getLeads(date).map((lead) => formatLead(translator, lead));
   const reminders = `${t('reminders.heading')}: ${joinForSpeech(...leads) || t('common.off')}`;
   const formatSwitch = (labelKey: TextKey, isOn: boolean): string =>
-    `${t(labelKey)}: ${t(isOn ? 'common.on' : 'common.off')}`;
+    `${t(labelKey)}: ${formatSwitchState(translator, isOn)}`;
   return {
     title: date.title,
     kind,

@@ -1,8 +1,8 @@
-import { getLocalDay, getLocalTime, getMonth, getYear, type Day } from '../domain/day';
+import { getLocalDay, getLocalTime, getMonth, getYear, LEAP_YEAR, type Day } from '../domain/day';
 import type { FieldError } from '../domain/forms/fields';
 import type { GiftSummary } from '../domain/gifts';
 import { quoteNote } from '../domain/notes';
-import type { Occurrence } from '../domain/occurrence';
+import { getDayInYear, type Occurrence, type Recurrence } from '../domain/occurrence';
 import { NOTE_QUESTIONS } from '../domain/questions';
 import { LANGUAGES, type Note } from '../domain/records';
 import { normalizeText } from '../domain/text';
@@ -59,6 +59,27 @@ export function formatGiftSummary({ t }: Translator, { toBuy, bought }: GiftSumm
   return toBuy.length > 0
     ? t('notebooks.giftsToBuy', { count: toBuy.length })
     : t('notebooks.noGifts');
+}
+
+/** "Bought for 12 Jan 2027", or "Bought on" for a gift that has no date. */
+export function formatBoughtDay({ t, format }: Translator, day: Day, hasDate: boolean): string {
+  return t(hasDate ? 'gifts.boughtFor' : 'gifts.boughtOn', { day: format.fullDay(day) });
+}
+
+/** "Second Sunday in May" or "12 August" */
+export function formatRecurringDay({ t, format }: Translator, recurrence: Recurrence): string {
+  return recurrence.rule
+    ? t(`dayRules.${recurrence.rule}`)
+    : format.day(getDayInYear(recurrence, LEAP_YEAR), 'dayAndLongMonth');
+}
+
+/** "7 days ahead" or "on the day" */
+export function formatLead({ t }: Translator, lead: number): string {
+  return t(lead === 0 ? 'dateEditor.leadOnDay' : 'reminders.daysAhead', { count: lead });
+}
+
+export function formatSwitchState({ t }: Translator, isOn: boolean): string {
+  return t(isOn ? 'common.on' : 'common.off');
 }
 
 /** Includes the year only when `day` and `today` are in different years. */

@@ -9,10 +9,11 @@ import { useRecord } from '../hooks/records';
 import { useActions } from '../hooks/runtime';
 import { useTranslator } from '../hooks/translator';
 import { useEditor } from '../hooks/useEditor';
-import { joinWithDots } from '../i18n/phrases';
+import { formatBoughtDay, joinWithDots } from '../i18n/phrases';
 
 function GiftEditor({ gift }: { gift: GiftIdea }): ReactNode {
-  const { t, format } = useTranslator();
+  const translator = useTranslator();
+  const { t } = translator;
   const { editGift, deleteGift } = useActions();
   const notebook = useRecord('notebooks', gift.notebookId);
   const date = useRecord('dates', gift.dateId);
@@ -47,8 +48,7 @@ function GiftEditor({ gift }: { gift: GiftIdea }): ReactNode {
         {joinWithDots(
           notebook?.name,
           date?.title ?? t('gifts.anyOccasion'),
-          gift.boughtFor &&
-            t(date ? 'gifts.boughtFor' : 'gifts.boughtOn', { day: format.fullDay(gift.boughtFor) }),
+          gift.boughtFor && formatBoughtDay(translator, gift.boughtFor, date !== undefined),
         )}
       </IconLine>
     </EditorScreen>

@@ -6,7 +6,7 @@ import { getTimestampDay, type GiftIdea, type ImportantDate } from '../../domain
 import { capitalize, splitLinks } from '../../domain/text';
 import { useActions, useToday } from '../../hooks/runtime';
 import { useTranslator } from '../../hooks/translator';
-import { formatRecentMonth, joinWithDots } from '../../i18n/phrases';
+import { formatBoughtDay, formatRecentMonth, joinWithDots } from '../../i18n/phrases';
 import type { Translator } from '../../i18n/translator';
 import { space } from '../../theme/tokens';
 import { CheckRow } from '../controls/CheckRow';
@@ -22,13 +22,10 @@ interface Props {
 }
 
 function formatStatus(translator: Translator, { gift, date }: Props, today: Day): string {
-  const { t, format } = translator;
+  const { t } = translator;
   const details = splitLinks(gift.details).prose;
   if (gift.boughtFor !== null) {
-    return joinWithDots(
-      t(date ? 'gifts.boughtFor' : 'gifts.boughtOn', { day: format.fullDay(gift.boughtFor) }),
-      details,
-    );
+    return joinWithDots(formatBoughtDay(translator, gift.boughtFor, date !== null), details);
   }
   if (gift.dateId === date?.id) return details;
   const notedDay = getTimestampDay(gift.createdAt);

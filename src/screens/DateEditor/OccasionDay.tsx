@@ -5,26 +5,19 @@ import { OptionsSheet } from '../../components/controls/OptionsSheet';
 import { Panel } from '../../components/controls/Panel';
 import { Row } from '../../components/controls/Row';
 import { Text } from '../../components/controls/Text';
-import { LEAP_YEAR } from '../../domain/day';
 import { applyObservance, followsObservance } from '../../domain/forms/dateDraft';
 import { parseRecurrence } from '../../domain/forms/dateForm';
 import { OBSERVANCES, type Observance } from '../../domain/occasions';
-import { getComingDay, getDayInYear, type Recurrence } from '../../domain/occurrence';
+import { getComingDay, type Recurrence } from '../../domain/occurrence';
 import type { Occasion } from '../../domain/records';
 import { useToday } from '../../hooks/runtime';
 import { useAppTheme, useNotebookTone } from '../../hooks/theme';
 import { useTranslator } from '../../hooks/translator';
-import type { Translator } from '../../i18n/translator';
+import { formatRecurringDay } from '../../i18n/phrases';
 import type { DateEditorState } from './useDateEditor';
 
 function toRecurrence(observance: Observance): Recurrence {
   return { month: 1, day: 1, ...observance, year: null, repeatsYearly: true };
-}
-
-function formatRule({ t, format }: Translator, recurrence: Recurrence): string {
-  return recurrence.rule
-    ? t(`dayRules.${recurrence.rule}`)
-    : format.day(getDayInYear(recurrence, LEAP_YEAR), 'dayAndLongMonth');
 }
 
 export function OccasionDayRow({
@@ -53,7 +46,8 @@ export function OccasionDayRow({
               : t('dateEditor.chooseDay')
           }
           subtitle={
-            recurrence && t('dateEditor.everyYear', { rule: formatRule(translator, recurrence) })
+            recurrence &&
+            t('dateEditor.everyYear', { rule: formatRecurringDay(translator, recurrence) })
           }
           detail={
             <Text variant="label" color={colors.primary}>
@@ -85,7 +79,7 @@ export function ObservanceSheet({
   const today = useToday();
   const { t, format } = translator;
   const options = OBSERVANCES[occasion].map((observance) => ({
-    label: formatRule(translator, toRecurrence(observance)),
+    label: formatRecurringDay(translator, toRecurrence(observance)),
     hint: format.dayWithYear(getComingDay(toRecurrence(observance), today), 'long'),
     selected: followsObservance(draft, observance),
     onPress: () => change(applyObservance(observance)),

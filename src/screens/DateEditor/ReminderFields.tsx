@@ -12,7 +12,7 @@ import { ADVANCE_DAYS } from '../../domain/records';
 import { getNoReminderReason, listNextFirings } from '../../domain/reminders/firings';
 import { useRuntime, useToday } from '../../hooks/runtime';
 import { useTranslator } from '../../hooks/translator';
-import { formatDayWithOptionalYear } from '../../i18n/phrases';
+import { formatDayWithOptionalYear, formatLead } from '../../i18n/phrases';
 import type { DateEditorState } from './useDateEditor';
 
 function FirstReminder({ draft }: { draft: DateDraft }): ReactNode {
@@ -38,7 +38,7 @@ function FirstReminder({ draft }: { draft: DateDraft }): ReactNode {
       {t('dateEditor.firstReminder', {
         day: formatDayWithOptionalYear(translator, getLocalDay(fireAt), today),
         time: format.time(getLocalTime(fireAt)),
-        lead: t(lead === 0 ? 'dateEditor.leadOnDay' : 'reminders.daysAhead', { count: lead }),
+        lead: formatLead(translator, lead),
       })}
     </IconLine>
   );

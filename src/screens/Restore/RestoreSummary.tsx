@@ -8,19 +8,20 @@ import { useAppState } from '../../hooks/runtime';
 import { useAppTheme } from '../../hooks/theme';
 import { useTranslator } from '../../hooks/translator';
 import type { TextKey } from '../../i18n/en';
+import { formatSwitchState } from '../../i18n/phrases';
 import type { Translator } from '../../i18n/translator';
 import { hasMissingDates } from '../../store/selectors';
 
 function formatPreference(
-  { t, format }: Translator,
+  translator: Translator,
   name: keyof Preferences,
   settings: Settings,
 ): string {
-  const formatSwitch = (isOn: boolean): string => t(isOn ? 'common.on' : 'common.off');
+  const { t, format } = translator;
   const texts: Record<keyof Preferences, [TextKey, string]> = {
     defaultRemindTime: ['settings.defaultTime', format.time(settings.defaultRemindTime)],
-    discreet: ['settings.discreet', formatSwitch(settings.discreet)],
-    weeklyNudge: ['settings.nudge', formatSwitch(settings.weeklyNudge)],
+    discreet: ['settings.discreet', formatSwitchState(translator, settings.discreet)],
+    weeklyNudge: ['settings.nudge', formatSwitchState(translator, settings.weeklyNudge)],
     theme: ['settings.theme', t(`settings.themes.${settings.theme}`)],
     language: ['settings.language', t(`settings.languages.${settings.language}`)],
     era: ['settings.years', t(`settings.eras.${settings.era}`)],

@@ -15,8 +15,7 @@ export function DataSettings(): ReactNode {
   const { saveBackup, pickBackup } = useActions();
   const lastBackupAt = useSetting('lastBackupAt');
   const [erasing, setErasing] = useState(false);
-  const day =
-    lastBackupAt && format.dayWithYear(getLocalDay(new Date(lastBackupAt)), 'dayAndMonth');
+  const day = lastBackupAt && format.fullDay(getLocalDay(new Date(lastBackupAt)));
 
   return (
     <Section title={t('settings.data')}>
