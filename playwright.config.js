@@ -1,5 +1,5 @@
 const { defineConfig } = require('@playwright/test');
-const { chromiumOptions } = require('./scripts/chromium');
+const { getChromiumOptions } = require('./scripts/chromium');
 
 const port = Number(process.env.PREVIEW_PORT ?? 4173);
 
@@ -11,7 +11,7 @@ module.exports = defineConfig({
   webServer: { command: `sirv dev/dist --quiet --etag --host 127.0.0.1 --port ${port}`, port },
   use: {
     baseURL: `http://127.0.0.1:${port}`,
-    launchOptions: chromiumOptions(),
+    launchOptions: getChromiumOptions(),
     actionTimeout: 15_000,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',

@@ -13,7 +13,7 @@ const CLOCK_STEPS = {
   '+1 year': 365,
 };
 
-const print = (instant: Date): string =>
+const formatInstant = (instant: Date): string =>
   `${instant.toDateString()}, ${instant.toTimeString().slice(0, 5)}`;
 
 interface SettingProps<Value> {
@@ -81,7 +81,7 @@ function Controls(): ReactNode {
         onChange={(scale) => preview.setFontScale(Number(scale))}
       />
 
-      <h3>Clock: {print(phone.now())}</h3>
+      <h3>Clock: {formatInstant(phone.now())}</h3>
       <div className="buttons">
         {Object.entries(CLOCK_STEPS).map(([label, days]) => (
           <button key={label} onClick={() => preview.moveClock(days)}>
@@ -98,7 +98,7 @@ function Controls(): ReactNode {
         {pending.map(({ id, title, body, fireAt, repeat }) => (
           <li key={id}>
             <small>
-              {print(fireAt)} · {repeat ?? 'once'}
+              {formatInstant(fireAt)} · {repeat ?? 'once'}
             </small>
             <strong>{title}</strong>
             {body}

@@ -64,7 +64,7 @@ export const systemPrompt = createStore<{ answer?: (state: PermissionState) => v
 let alarm: ReturnType<typeof setTimeout> | undefined;
 let publishing: ReturnType<typeof setTimeout> | undefined;
 
-function publish(): void {
+function publishState(): void {
   publishing = undefined;
   phoneView.setState(takeSnapshot());
   localStorage.setItem(STORAGE_KEY, JSON.stringify(takeSnapshot()));
@@ -75,11 +75,11 @@ function publish(): void {
 }
 
 // Once per burst of calls, so that the stand-in's own work does not show up in the app's timings.
-reminders.changes.subscribe(() => (publishing ??= setTimeout(publish, 0)));
+reminders.changes.subscribe(() => (publishing ??= setTimeout(publishState, 0)));
 reminders.deliverDue();
 
 function returnToApp(): void {
-  publish();
+  publishState();
   phone.returnToApp();
 }
 
@@ -114,7 +114,7 @@ export const preview = {
   /** Restarts the app, as Android does when the system text size changes. */
   setFontScale(scale: number): void {
     fontScale = scale;
-    publish();
+    publishState();
     location.reload();
   },
 

@@ -3,7 +3,7 @@ const which = require('which');
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Playwright's launch options for the Chromium in CHROMIUM_PATH, or else on PATH. */
-function chromiumOptions() {
+function getChromiumOptions() {
   const executablePath =
     process.env.CHROMIUM_PATH ??
     NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
@@ -11,4 +11,4 @@ function chromiumOptions() {
   return { executablePath };
 }
 
-module.exports = { chromiumOptions };
+module.exports = { getChromiumOptions };

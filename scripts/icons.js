@@ -1,7 +1,7 @@
 // Draws every icon and splash image from assets/icon.svg.
 const { readFileSync } = require('node:fs');
 const { chromium } = require('@playwright/test');
-const { chromiumOptions } = require('./chromium');
+const { getChromiumOptions } = require('./chromium');
 
 const MOSS = '#2E6A4E';
 const CREAM = '#F6F1E8';
@@ -18,7 +18,7 @@ const IMAGES = {
 
 async function drawImages() {
   const mark = readFileSync('assets/icon.svg', 'utf8');
-  const browser = await chromium.launch(chromiumOptions());
+  const browser = await chromium.launch(getChromiumOptions());
   for (const [name, image] of Object.entries(IMAGES)) {
     const { size, share, color = CREAM, background = 'none', corners = 0 } = image;
     const page = await browser.newPage({ viewport: { width: size, height: size } });

@@ -64,7 +64,7 @@ for (const { language, colorScheme, width, height, largeText } of CONFIGURATIONS
     test(directory, async ({ page }) => {
       const app = await openPreview(page, language);
       if (largeText) await app.restartWith('setFontScale', 2);
-      const capture = async (name) => {
+      const captureScreen = async (name) => {
         await page.mouse.move(0, 0);
         await page.waitForTimeout(500);
         await page.screenshot({
@@ -72,9 +72,9 @@ for (const { language, colorScheme, width, height, largeText } of CONFIGURATIONS
           style: '.fold { display: none }',
         });
       };
-      await tourScreens(app, capture);
-      await tourStorageFaults(app, capture);
-      await tourLongestTexts(app, capture);
+      await tourScreens(app, captureScreen);
+      await tourStorageFaults(app, captureScreen);
+      await tourLongestTexts(app, captureScreen);
     });
   });
 }

@@ -6,21 +6,27 @@ import { useNotebookRecords } from './records';
 /** Opens the screen that answers a question: a date question is answered in the Date Editor. */
 export function useOpenQuestion(
   notebookId: string,
-  how: 'push' | 'replace' = 'push',
+  navigationMode: 'push' | 'replace' = 'push',
 ): (key: QuestionKey) => void {
   const navigation = useNavigation();
   const dates = useNotebookRecords('dates', notebookId);
 
-  const open = <Name extends keyof ReactNavigation.RootParamList>(
+  const openScreen = <Name extends keyof ReactNavigation.RootParamList>(
     name: Name,
     params: ReactNavigation.RootParamList[Name],
   ): void =>
     navigation.dispatch(
-      how === 'replace' ? StackActions.replace(name, params) : CommonActions.navigate(name, params),
+      navigationMode === 'replace'
+        ? StackActions.replace(name, params)
+        : CommonActions.navigate(name, params),
     );
 
   return (key) =>
     isDateQuestion(key)
-      ? open('DateEditor', { notebookId, kind: key, dateId: getAnswer(key, [], dates).date?.id })
-      : open('QuestionDetail', { notebookId, questionKey: key });
+      ? openScreen('DateEditor', {
+          notebookId,
+          kind: key,
+          dateId: getAnswer(key, [], dates).date?.id,
+        })
+      : openScreen('QuestionDetail', { notebookId, questionKey: key });
 }

@@ -49,13 +49,13 @@ function getLocaleTag({ language, region }: Conventions): string {
 
 export function createFormats(
   conventions: Conventions,
-  buddhistYear: (digits: string) => string,
+  formatBuddhistYear: (digits: string) => string,
 ): Formats {
   const formatters = new Map<Style, Intl.DateTimeFormat>();
   let tag: string | undefined;
 
   // A formatter keeps the zone that it was made in, so all of them work in UTC.
-  const format = (style: Style, day: Day, time: Time = '12:00'): string => {
+  const formatInStyle = (style: Style, day: Day, time: Time = '12:00'): string => {
     tag ??= `${getLocaleTag(conventions)}-u-ca-gregory`;
     const formatter =
       formatters.get(style) ??
@@ -65,23 +65,27 @@ export function createFormats(
   };
 
   // Years are added here, since the platforms disagree on how Intl prints an era.
-  const yearDigits = (value: number): string => String(value + ERA_OFFSET[conventions.era]);
-  const year = (value: number): string =>
-    conventions.era === 'buddhist' ? buddhistYear(yearDigits(value)) : yearDigits(value);
+  const formatYearDigits = (value: number): string => String(value + ERA_OFFSET[conventions.era]);
+  const formatYear = (value: number): string =>
+    conventions.era === 'buddhist'
+      ? formatBuddhistYear(formatYearDigits(value))
+      : formatYearDigits(value);
 
   const formatDayWithYear = (day: Day, style: DayStyle): string => {
-    const text = format(style, day);
-    return `${text}${/\d$/.test(text) ? ',' : ''} ${year(getYear(day))}`;
+    const text = formatInStyle(style, day);
+    return `${text}${/\d$/.test(text) ? ',' : ''} ${formatYear(getYear(day))}`;
   };
 
   return {
-    year,
-    yearDigits,
-    day: (day, style) => format(style, day),
+    year: formatYear,
+    yearDigits: formatYearDigits,
+    day: (day, style) => formatInStyle(style, day),
     dayWithYear: formatDayWithYear,
     fullDay: (day) => formatDayWithYear(day, 'dayAndMonth'),
-    monthName: (month) => format('month', makeDay(LEAP_YEAR, month, 1)),
+    monthName: (month) => formatInStyle('month', makeDay(LEAP_YEAR, month, 1)),
     time: (time) =>
-      conventions.uses24HourClock ? time : format('twelveHour', makeDay(LEAP_YEAR, 1, 1), time),
+      conventions.uses24HourClock
+        ? time
+        : formatInStyle('twelveHour', makeDay(LEAP_YEAR, 1, 1), time),
   };
 }

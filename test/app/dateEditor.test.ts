@@ -164,15 +164,15 @@ describe('the editor', () => {
 describe('deleting', () => {
   test('Undo brings back the date with its gifts, steps and reminders', async () => {
     const phone = await openDetail({ gifts: [buildGift()], steps: [buildStep()] });
-    const everything = () => [
+    const takeSnapshot = () => [
       ...['dates', 'gifts', 'steps'].flatMap(phone.readStored),
       ...phone.reminders.pending,
     ];
-    const before = everything();
+    const before = takeSnapshot();
     await tapControls('Edit date', 'Delete date');
-    expect([hasText('This week’s idea'), everything()]).toEqual([true, []]);
+    expect([hasText('This week’s idea'), takeSnapshot()]).toEqual([true, []]);
     await tapControl('Undo');
-    expect(everything()).toEqual(before);
+    expect(takeSnapshot()).toEqual(before);
     expect(impactAsync).toHaveBeenCalledTimes(1);
   });
 

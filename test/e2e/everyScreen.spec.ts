@@ -33,7 +33,7 @@ for (const [colorScheme, language] of [
       await page.addInitScript(axe.source);
       const app = await openPreview(page, language);
       const found = [];
-      const check = async (screen) => {
+      const checkScreen = async (screen) => {
         // Contrast cannot be judged in the middle of a fade.
         await page.waitForTimeout(400);
         const { violations } = await page.evaluate(
@@ -42,8 +42,8 @@ for (const [colorScheme, language] of [
         );
         for (const { id, nodes } of violations) found.push(`${screen}: ${id}: ${nodes[0].html}`);
       };
-      await tourScreens(app, check);
-      await tourStorageFaults(app, check);
+      await tourScreens(app, checkScreen);
+      await tourStorageFaults(app, checkScreen);
       expect(found).toEqual([]);
     });
   });

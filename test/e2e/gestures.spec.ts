@@ -3,14 +3,14 @@ import { openPreview } from './previewApp';
 
 async function createPointer(page, hasTouch) {
   const devtools = await page.context().newCDPSession(page);
-  const touch = (type, ...touchPoints) =>
+  const dispatchTouch = (type, ...touchPoints) =>
     devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
   const { mouse } = page;
   return hasTouch
     ? {
-        down: (x, y) => touch('touchStart', { x, y }),
-        move: (x, y) => touch('touchMove', { x, y }),
-        up: () => touch('touchEnd'),
+        down: (x, y) => dispatchTouch('touchStart', { x, y }),
+        move: (x, y) => dispatchTouch('touchMove', { x, y }),
+        up: () => dispatchTouch('touchEnd'),
       }
     : {
         down: (x, y) => mouse.move(x, y).then(() => mouse.down()),
@@ -28,7 +28,7 @@ for (const hasTouch of [false, true]) {
       await app.loadSampleData();
     });
 
-    async function drag(target, right, down) {
+    async function dragElement(target, right, down) {
       const { page } = app;
       const pointer = await createPointer(page, hasTouch);
       // Rows measure themselves before they can move, and a finger rests at both ends of a drag.
@@ -48,7 +48,7 @@ for (const hasTouch of [false, true]) {
     test('a swipe deletes a note, and Undo puts it back', async () => {
       await app.openNotebook('Nim');
       await app.tap('Food, ');
-      await drag(app.getControl('Prawns'), -160, 0);
+      await dragElement(app.getControl('Prawns'), -160, 0);
       await expect(app.getText('mild rash')).toBeHidden();
       await app.tap('Undo');
       await app.tap('Prawns');
@@ -58,7 +58,7 @@ for (const hasTouch of [false, true]) {
     test('a swipe deletes a date and its reminders', async () => {
       await app.openNotebook('Nim');
       await app.tap('Dates, ');
-      await drag(app.getControl('Anniversary'), -160, 0);
+      await dragElement(app.getControl('Anniversary'), -160, 0);
       await expect(app.getText('Date deleted')).toBeVisible();
       await expect(app.getControl('Nim · Dates', 'heading')).toBeVisible();
       await expect
@@ -69,13 +69,13 @@ for (const hasTouch of [false, true]) {
     test('a drag reorders the plan, and a long plan still scrolls', async ({ page }) => {
       await app.tap('plan 2/3');
       await app.tap('Surprise plan');
-      await drag(page.getByTestId('drag-handle').first(), 0, 160);
+      await dragElement(page.getByTestId('drag-handle').first(), 0, 160);
       await expect(page.getByRole('checkbox')).toContainText(['Invite', 'Collect', 'Book']);
       expect((await app.readStored('steps')).map(({ order }) => order)).toEqual([2, 0, 1]);
 
       await page.setViewportSize({ width: 390, height: 330 });
       await expect(app.getControl('Add a step', 'textbox')).not.toBeInViewport();
-      if (hasTouch) await drag(app.getControl('Collect', 'checkbox'), 0, -180);
+      if (hasTouch) await dragElement(app.getControl('Collect', 'checkbox'), 0, -180);
       else
         await app
           .getControl('Invite', 'checkbox')

@@ -93,21 +93,21 @@ test('the meaning row and Save fit above a 336-point keyboard', async ({ page })
 test('backup, delete all and restore give the same notebooks and reminders', async ({ page }) => {
   const app = await openPreview(page);
   await app.loadSampleData();
-  const everything = () =>
+  const takeSnapshot = () =>
     Promise.all([
       ...['notebooks', 'notes', 'dates', 'gifts', 'steps', 'ideas'].map(app.readStored),
       app.runCommand('pending'),
     ]);
   await app.openTab('Settings');
-  const before = await everything();
+  const before = await takeSnapshot();
   const [download] = await Promise.all([page.waitForEvent('download'), app.tap('Save a backup')]);
   expect(download.suggestedFilename()).toBe('saijai-backup-2027-01-07.json');
 
   await app.press('erase.action');
   await page.keyboard.type('delete\n');
-  await expect.poll(async () => (await everything()).flat()).toEqual([]);
+  await expect.poll(async () => (await takeSnapshot()).flat()).toEqual([]);
   await app.openTab('Notebooks');
   await app.pickFile(readFileSync(await download.path()));
   await app.press('backup.confirm');
-  await expect.poll(everything).toEqual(before);
+  await expect.poll(takeSnapshot).toEqual(before);
 });

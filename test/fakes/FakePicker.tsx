@@ -12,14 +12,14 @@ export function FakePicker({ mode, title, value, onPick, onDismiss }: PickerProp
   const [typed, setTyped] = useState(print(value));
   const picked = mode === 'date' ? getInstant(typed) : getInstant(getLocalDay(value), typed);
   const isValid = print(picked) === typed;
-  const confirm = (): void => (isValid ? onPick(picked) : undefined);
+  const confirmPick = (): void => (isValid ? onPick(picked) : undefined);
 
   return (
     <AppDialog
       placement="top"
       title={title}
       onClose={onDismiss}
-      confirm={{ label: t('common.ok'), onPress: confirm }}
+      confirm={{ label: t('common.ok'), onPress: confirmPick }}
     >
       <DialogContent>
         <TextField
@@ -28,7 +28,7 @@ export function FakePicker({ mode, title, value, onPick, onDismiss }: PickerProp
           value={typed}
           invalid={!isValid}
           onChangeText={setTyped}
-          onSubmitEditing={confirm}
+          onSubmitEditing={confirmPick}
         />
       </DialogContent>
     </AppDialog>

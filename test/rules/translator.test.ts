@@ -76,11 +76,11 @@ test('the longest name fits the longest suggested title', () => {
 });
 
 test('every Thai text has the same slots as the English', () => {
-  const slots = (texts) =>
+  const listSlots = (texts) =>
     typeof texts === 'string' || 'one' in texts
       ? [...((texts.other ?? texts).match(/%\{\w+\}/g) ?? [])].sort()
-      : Object.fromEntries(Object.entries(texts).map(([key, text]) => [key, slots(text)]));
-  expect(slots(th)).toEqual(slots(en));
+      : Object.fromEntries(Object.entries(texts).map(([key, text]) => [key, listSlots(text)]));
+  expect(listSlots(th)).toEqual(listSlots(en));
 });
 
 test.each([

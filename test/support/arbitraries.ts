@@ -4,12 +4,12 @@ import { ADVANCE_DAYS, CERTAINTIES, DATE_KINDS, RELATIONS } from '../../src/doma
 import { buildData, buildDate, buildGift, buildNote, buildNotebook, buildStep } from './records';
 
 const MONTH_LENGTHS = [31, 29, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
-const between = (min, max) => fc.noBias(fc.integer({ min, max }));
+const generateInteger = (min, max) => fc.noBias(fc.integer({ min, max }));
 
 // Leap days, the turn of the year and clock changes come up far more often than by chance.
 const monthAndDay = fc.oneof(
   fc
-    .tuple(between(1, 12), between(1, 31))
+    .tuple(generateInteger(1, 12), generateInteger(1, 31))
     .filter(([month, day]) => day <= MONTH_LENGTHS[month - 1]),
   fc.constantFrom([2, 29], [2, 28], [3, 1], [3, 3], [3, 14], [3, 30], [1, 1], [12, 31], [9, 26]),
 );
@@ -48,17 +48,17 @@ export const noteValues = fc.record({
   givesIdeas: fc.boolean(),
 });
 
-const some = (item) => fc.array(item, { minLength: 2, maxLength: 6 });
-const ticks = some(
+const generateList = (item) => fc.array(item, { minLength: 2, maxLength: 6 });
+const ticks = generateList(
   fc.record({ text: anyText, day: fc.constantFrom(null, '2026-01-17', '2027-01-17') }),
 );
 
 /** A whole store in which every record has its parent. */
 export const wholeData = fc
   .record({
-    relations: some(fc.constantFrom(...RELATIONS)),
-    notes: some(noteValues),
-    dates: some(dateValues),
+    relations: generateList(fc.constantFrom(...RELATIONS)),
+    notes: generateList(noteValues),
+    dates: generateList(dateValues),
     gifts: ticks,
     steps: ticks,
     settings: fc.record({
@@ -68,20 +68,28 @@ export const wholeData = fc
     }),
   })
   .map(({ relations, notes, dates, gifts, steps, settings }) => {
-    const ofPerson = (kind, index) => ({ id: `${kind}${index}`, notebookId: `p${index % 2}` });
-    const ofDate = (kind, index) => ({ id: `${kind}${index}`, dateId: `d${index % 2}` });
+    const buildNotebookChildIds = (kind, index) => ({
+      id: `${kind}${index}`,
+      notebookId: `p${index % 2}`,
+    });
+    const buildDateChildIds = (kind, index) => ({ id: `${kind}${index}`, dateId: `d${index % 2}` });
     return buildData({
       settings,
       notebooks: relations.map((relation, i) =>
         buildNotebook({ id: `p${i}`, name: `Person ${i}`, relation, sortIndex: i }),
       ),
-      notes: notes.map((note, i) => buildNote({ ...note, ...ofPerson('n', i) })),
-      dates: dates.map((date, i) => buildDate({ ...date, ...ofPerson('d', i) })),
+      notes: notes.map((note, i) => buildNote({ ...note, ...buildNotebookChildIds('n', i) })),
+      dates: dates.map((date, i) => buildDate({ ...date, ...buildNotebookChildIds('d', i) })),
       gifts: gifts.map((gift, i) =>
-        buildGift({ text: gift.text, boughtFor: gift.day, ...ofPerson('g', i), ...ofDate('g', i) }),
+        buildGift({
+          text: gift.text,
+          boughtFor: gift.day,
+          ...buildNotebookChildIds('g', i),
+          ...buildDateChildIds('g', i),
+        }),
       ),
       steps: steps.map((step, i) =>
-        buildStep({ text: step.text, doneFor: step.day, ...ofDate('s', i) }),
+        buildStep({ text: step.text, doneFor: step.day, ...buildDateChildIds('s', i) }),
       ),
     });
   });

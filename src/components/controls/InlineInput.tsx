@@ -34,7 +34,7 @@ export function InlineInput<Value>({
   const parsed = parse(value);
   const error = wasRejected || parsed.error?.code === 'tooLong' ? parsed.error : undefined;
 
-  const submit = (): void => {
+  const submitText = (): void => {
     blockTaps();
     if (parsed.error) setRejected(true);
     else if (onAdd(parsed.value)) onChangeText('');
@@ -54,12 +54,12 @@ export function InlineInput<Value>({
           }}
           // The keyboard stays open for the next item.
           submitBehavior="submit"
-          onSubmitEditing={submit}
+          onSubmitEditing={submitText}
           onBlur={() => setRejected(false)}
           enterKeyHint="done"
           style={styles.input}
         />
-        {value !== '' && <Button label={t('common.add')} onPress={submit} />}
+        {value !== '' && <Button label={t('common.add')} onPress={submitText} />}
       </View>
       <ErrorText error={error} />
     </View>

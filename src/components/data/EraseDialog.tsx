@@ -12,7 +12,7 @@ export function EraseDialog({ onClose }: { onClose: () => void }): ReactNode {
   const [error, setError] = useState<string>();
   const word = t('erase.word');
 
-  const erase = async (): Promise<void> => {
+  const eraseData = async (): Promise<void> => {
     if (!isEraseWord(typed)) setError(t('erase.mismatch', { word }));
     else if (await deleteAllData()) onClose();
     else setError(t('erase.failed'));
@@ -23,7 +23,7 @@ export function EraseDialog({ onClose }: { onClose: () => void }): ReactNode {
       title={t('erase.title')}
       message={t('erase.body')}
       onClose={onClose}
-      confirm={{ label: t('erase.confirm'), destructive: true, onPress: () => void erase() }}
+      confirm={{ label: t('erase.confirm'), destructive: true, onPress: () => void eraseData() }}
     >
       <DialogContent>
         <TextField
@@ -33,7 +33,7 @@ export function EraseDialog({ onClose }: { onClose: () => void }): ReactNode {
             setTyped(text);
             setError(undefined);
           }}
-          onSubmitEditing={() => void erase()}
+          onSubmitEditing={() => void eraseData()}
           error={error}
           autoFocus
           autoCorrect={false}

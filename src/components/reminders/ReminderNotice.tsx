@@ -8,20 +8,20 @@ import { Notice } from '../controls/Notice';
 export function ReminderNotice(): ReactNode {
   const { t } = useTranslator();
   const { turnOnReminders, reconcileReminders } = useActions();
-  const trouble = useAppState(getReminderProblem);
+  const problem = useAppState(getReminderProblem);
   const canPrompt = useAppState((state) => state.permission === 'undetermined');
-  if (!trouble) return null;
+  if (!problem) return null;
 
   const turnOn = t(canPrompt ? 'reminders.turnOn' : 'reminders.openSettings');
   const remedy =
-    trouble === 'off'
+    problem === 'off'
       ? { label: turnOn, onPress: () => void turnOnReminders() }
       : { label: t('reminders.retry'), onPress: () => void reconcileReminders() };
   return (
     <Notice
       icon="bell-off-outline"
-      title={t(`reminders.${trouble}`)}
-      body={t(`reminders.${trouble}Body`)}
+      title={t(`reminders.${problem}`)}
+      body={t(`reminders.${problem}Body`)}
       actions={[remedy]}
     />
   );

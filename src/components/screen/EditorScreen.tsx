@@ -32,13 +32,13 @@ export function EditorScreen({
   const { colors } = useAppTheme();
   const scrollView = useRef<ScrollView>(null);
 
-  const save = (): void => {
+  const submitForm = (): void => {
     if (!editor.submit()) scrollView.current?.scrollTo({ y: errorOffset, animated: false });
   };
   const footer = (
     <View style={styles.footer}>
       {footerControls}
-      <Button filled label={t('common.save')} onPress={save} style={styles.save} />
+      <Button filled label={t('common.save')} onPress={submitForm} style={styles.save} />
     </View>
   );
 

@@ -2,7 +2,7 @@ import type { PlanStep } from '../records';
 import { isBlank, TEXT_LIMITS } from '../text';
 import { parseRequiredLine, parseWholeNumber, type Field, type ParsedForm } from './fields';
 
-const MOST_DAYS_BEFORE = 365;
+const MAX_DAYS_BEFORE = 365;
 
 export type StepValues = Pick<PlanStep, 'text' | 'daysBefore'>;
 export type StepDraft = Record<keyof StepValues, string>;
@@ -10,9 +10,9 @@ export type StepDraft = Record<keyof StepValues, string>;
 export function parseDaysBefore(typed: string): Field<number | null> {
   if (isBlank(typed)) return { value: null };
   const days = parseWholeNumber(typed);
-  return days <= MOST_DAYS_BEFORE
+  return days <= MAX_DAYS_BEFORE
     ? { value: days }
-    : { error: { code: 'daysBeforeRange', limit: MOST_DAYS_BEFORE } };
+    : { error: { code: 'daysBeforeRange', limit: MAX_DAYS_BEFORE } };
 }
 
 export function parseStepText(typed: string): Field<string> {

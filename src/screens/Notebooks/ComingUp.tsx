@@ -21,7 +21,7 @@ function ComingUpCard({ item }: { item: AgendaItem }): ReactNode {
   const translator = useTranslator();
   const tone = useAppTheme().tones.soon;
   const [{ date, daysLeft }] = item;
-  const { title, names, open, sheet } = useOpenAgendaItem(item);
+  const { title, names, openItem, sheet } = useOpenAgendaItem(item);
   const gifts = useGiftSummary(date);
   const { done, total } = useSurprisePlan(date);
 
@@ -40,7 +40,7 @@ function ComingUpCard({ item }: { item: AgendaItem }): ReactNode {
             total > 0 && translator.t('notebooks.plan', { done, total }),
           )
         }
-        onPress={open}
+        onPress={openItem}
       />
       {sheet}
     </Panel>

@@ -15,7 +15,7 @@ function PassedCard({ item }: { item: AgendaItem }): ReactNode {
   const { t } = useTranslator();
   const tone = useAppTheme().tones.neutral;
   const { dismissOccurrences } = useActions();
-  const { title, names, open, sheet } = useOpenAgendaItem(item);
+  const { title, names, openItem, sheet } = useOpenAgendaItem(item);
   const count = -item[0].daysLeft;
 
   return (
@@ -36,7 +36,7 @@ function PassedCard({ item }: { item: AgendaItem }): ReactNode {
             count,
           })}
           subtitle={names}
-          onPress={open}
+          onPress={openItem}
         />
       </RowWithControl>
       {sheet}

@@ -15,7 +15,7 @@ import { formatGiftSummary, joinList, prefixName } from '../../i18n/phrases';
 export function useOpenAgendaItem(item: AgendaItem): {
   title: string;
   names: string;
-  open: () => void;
+  openItem: () => void;
   sheet: ReactNode;
 } {
   const navigation = useNavigation();
@@ -43,7 +43,7 @@ export function useOpenAgendaItem(item: AgendaItem): {
   return {
     title: prefixName(isShared ? null : getNamePrefix(firstDate, notebooks), firstDate.title),
     names: isShared ? joinList(translator, item.map(getName)) : '',
-    open: () => (isShared ? setOptions(item.map(createOption)) : openDate(firstDate)),
+    openItem: () => (isShared ? setOptions(item.map(createOption)) : openDate(firstDate)),
     sheet: options && (
       <OptionsSheet title={firstDate.title} options={options} onClose={() => setOptions(null)} />
     ),

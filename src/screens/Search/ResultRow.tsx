@@ -47,7 +47,7 @@ interface ResultDescription {
   /** Shown when the record has no details. */
   kindLabel: string;
   dayLabel: string | null;
-  open: () => void;
+  openRecord: () => void;
 }
 
 function useResultDescription(record: SearchableRecord): ResultDescription {
@@ -60,31 +60,31 @@ function useResultDescription(record: SearchableRecord): ResultDescription {
   };
 
   if ('text' in record) {
-    const open = (): void =>
+    const openRecord = (): void =>
       navigation.navigate('GiftEditor', { giftId: record.id }, { pop: true });
     return {
       icon: 'gift-outline',
       kindLabel: t('gifts.field'),
       dayLabel: formatMonth(record.createdAt),
-      open,
+      openRecord,
     };
   }
   if ('value' in record) {
     const { id, notebookId, category, updatedAt } = record;
-    const open = (): void => navigation.navigate('NoteEditor', { notebookId, noteId: id });
+    const openRecord = (): void => navigation.navigate('NoteEditor', { notebookId, noteId: id });
     return {
       icon: CATEGORY_ICONS[category],
       kindLabel: t(`categories.${category}`),
       dayLabel: formatMonth(updatedAt),
-      open,
+      openRecord,
     };
   }
-  const open = (): void => navigation.navigate('DateDetail', { dateId: record.id });
+  const openRecord = (): void => navigation.navigate('DateDetail', { dateId: record.id });
   return {
     icon: getDateIcon(record),
     kindLabel: format.dayWithYear(getComingDay(record, today), 'long'),
     dayLabel: null,
-    open,
+    openRecord,
   };
 }
 
@@ -95,7 +95,7 @@ export function ResultRow({
   record: SearchableRecord;
   query: string;
 }): ReactNode {
-  const { icon, kindLabel, dayLabel, open } = useResultDescription(record);
+  const { icon, kindLabel, dayLabel, openRecord } = useResultDescription(record);
   const { ink } = useNotebookTone(useRecord('notebooks', record.notebookId)?.color ?? '');
   const { title, details } = getSearchFields(record);
   return (
@@ -112,7 +112,7 @@ export function ResultRow({
       }
       subtitleLines={2}
       detail={dayLabel !== null && <Text muted>{dayLabel}</Text>}
-      onPress={open}
+      onPress={openRecord}
     />
   );
 }

@@ -19,7 +19,7 @@ const platforms = fc.constantFrom('ios', 'android');
 const describeFiring = (dateId, lead, instant) =>
   `${dateId}, ${lead} ahead, ${instant.toDateString()}`;
 
-function fallsOn(date, day) {
+function occursOnDay(date, day) {
   const year = day.getFullYear();
   if (date.repeatsYearly ? year < (date.year ?? 0) : year !== date.year) return false;
   if (date.rule)
@@ -39,7 +39,7 @@ function listExpectedFirings(dates, from, to) {
     for (const lead of new Set(leads.filter((each) => each !== false))) {
       for (let offset = 0; getDayAt(offset, ...time) <= to; offset += 1) {
         const instant = getDayAt(offset, ...time);
-        if (instant > from && fallsOn(date, getDayAt(offset + lead, 12)))
+        if (instant > from && occursOnDay(date, getDayAt(offset + lead, 12)))
           expected.push(describeFiring(date.id, lead, instant));
       }
     }
@@ -121,7 +121,7 @@ test('edits, restarts, blocking and refused calls never leave a wrong reminder o
         const phone = createPhone({ platform, data: buildData() });
         const { reminders } = phone;
         let app = await launchRuntime(phone);
-        const recover = async () => {
+        const recoverApp = async () => {
           Object.assign(reminders, { permission: 'granted', refuses: () => false });
           phone.returnToApp();
           await flushTasks();
@@ -147,11 +147,11 @@ test('edits, restarts, blocking and refused calls never leave a wrong reminder o
           if (app.getData().settings.discreet)
             expect(JSON.stringify(reminders.pending)).not.toMatch(/Nim|Scarf/);
 
-          await recover();
+          await recoverApp();
           expectPendingToEqualPlan(phone, app.getState());
           expectCorrectFirings(phone, app.getData().dates, event.hoursLater * HOUR);
         }
-        await recover();
+        await recoverApp();
         app.close();
         expectCorrectFirings(phone, app.getData().dates, THREE_YEARS);
       },
